@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+export const MAX_QUANTITY = 99;
+export const MAX_CART_LINES = 150;
+
+/** Ids become parts of Firestore paths, storage keys and URLs, so they hold nothing that those treat specially. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
+export const skuSchema = z.string().min(1).max(64);
+export const quantitySchema = z.int().min(1).max(MAX_QUANTITY);
+/** A calendar day in Lisbon, as YYYY-MM-DD. Days compare as text. */
+export const daySchema = z.iso.date();
+export const instantSchema = z.iso.datetime();
+
+export const languageSchema = z.enum(['pt-PT', 'en-GB']);
+export type Language = z.infer<typeof languageSchema>;
+
+export const shopperSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  retailerCustomerId: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type Shopper = z.infer<typeof shopperSchema>;
+
+/** Prices are euros for one orderable unit. */
+export const productSchema = z.object({
+  sku: skuSchema,
+  ean: z.array(z.string()),
+  name: z.string().min(1),
+  brand: z.string(),
+  size: z.string(),
+  price: z.number().nonnegative(),
+  promoPrice: z.number().nonnegative().nullable(),
+  promoEnds: daySchema.nullable(),
+  imageUrl: z.string(),
+  category: z.string(),
+});
+export type Product = z.infer<typeof productSchema>;
+
+/** `count` is the number of orders that held the product. */
+export const purchaseStatSchema = z.object({ sku: skuSchema, count: z.int().min(1), lastPurchased: daySchema });
+export type PurchaseStat = z.infer<typeof purchaseStatSchema>;
+
+/** `product` is null once the shop no longer sells it, and `name` is then the one on its last order. */
+export const purchaseSchema = purchaseStatSchema.extend({ name: z.string(), product: productSchema.nullable() });
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+export const addedViaSchema = z.enum(['voice', 'text', 'barcode', 'list', 'history']);
+export type AddedVia = z.infer<typeof addedViaSchema>;
+
+/** So many of one product, on their way into the cart or a list. */
+export interface Choice {
+  product: Product;
+  quantity: number;
+}
+
+export const sentLineSchema = z.object({ sku: skuSchema, quantity: quantitySchema });
+export type SentLine = z.infer<typeof sentLineSchema>;
+
+export const rejectionSchema = z.object({
+  sku: skuSchema,
+  reason: z.enum(['out-of-stock', 'not-sold', 'quantity-limit', 'other']).catch('other'),
+});
+export type Rejection = z.infer<typeof rejectionSchema>;
+
+/** Every line of `cartSnapshot` is either accepted or rejected. `error` means that none was accepted. */
+export const handoffSchema = z.object({
+  id: idSchema,
+  cartSnapshot: z.array(sentLineSchema),
+  accepted: z.array(skuSchema),
+  rejected: z.array(rejectionSchema),
+  status: z.enum(['ok', 'partial', 'error']),
+  createdAt: instantSchema,
+  appUrl: z.url(),
+  webUrl: z.url({ protocol: /^https?$/ }),
+});
+export type Handoff = z.infer<typeof handoffSchema>;
