@@ -12,3 +12,8 @@ export const termSchema = z.object({
   promoOnly: z.boolean().default(false),
 });
 export type Term = z.infer<typeof termSchema>;
+
+/** The term written back as a command that parses to the same term. */
+export function wordsOf({ text, quantity, promoOnly }: Term): string {
+  return [quantity > 1 && quantity, text, promoOnly && 'em promoção'].filter(Boolean).join(' ');
+}
