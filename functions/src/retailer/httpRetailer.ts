@@ -1,0 +1,98 @@
+import * as logger from 'firebase-functions/logger';
+import ky, { HTTPError, type Options } from 'ky';
+import type { z } from 'zod';
+import type { Order } from '@/core/purchases';
+import { type Reason, Refusal } from '@/core/refusal';
+import { cartReplySchema, customerSchema, orderPageSchema, productPageSchema, type Retailer } from './contract';
+
+interface RetailerAccess {
+  url: string;
+  apiKey: string;
+  /** The time from now within which every request must be answered, with its retries and its further pages. */
+  patienceMs?: number;
+}
+
+interface Endpoint<Reply> {
+  name: string;
+  path: string;
+  reply: z.ZodType<Reply>;
+  /** What a 404 means here. */
+  notFound: Reason;
+}
+
+const customerPath = (customerId: string): string => `customers/${encodeURIComponent(customerId)}`;
+
+function refusalFor(error: unknown, { name, notFound }: Endpoint<unknown>): Refusal {
+  const status = error instanceof HTTPError ? error.response.status : null;
+  // Not the error's message: that can quote the reply, and the reply can quote the shopper's address.
+  logger.warn('A request to the retailer failed', {
+    request: name,
+    status,
+    kind: error instanceof Error && error.name,
+  });
+  if (status === 404) return new Refusal(notFound);
+  return new Refusal(status === 429 ? 'retailer-busy' : 'retailer-unavailable');
+}
+
+/** A connection for one job: a shopper's call, or one copy of the catalogue. */
+export function httpRetailer({ url, apiKey, patienceMs = 8 * 60_000 }: RetailerAccess): Retailer {
+  const signal = AbortSignal.timeout(patienceMs);
+  const api = ky.create({
+    prefixUrl: url,
+    headers: { Authorization: `Bearer ${apiKey}` },
+    signal,
+    timeout: 30_000,
+    // All three are safe to repeat: the POST only looks up, and the PUT replaces.
+    retry: { limit: 2, methods: ['get', 'post', 'put'], maxRetryAfter: patienceMs / 4, retryOnTimeout: true },
+  });
+
+  async function ask<Reply>(endpoint: Endpoint<Reply>, options: Options): Promise<Reply> {
+    try {
+      return endpoint.reply.parse(await api(endpoint.path, options).json());
+    } catch (error) {
+      throw refusalFor(error, endpoint);
+    }
+  }
+
+  async function* pages<Page extends { nextCursor: string | null }>(endpoint: Endpoint<Page>): AsyncGenerator<Page> {
+    const asked = new Set<string | undefined>();
+    let cursor: string | undefined;
+    do {
+      if (asked.has(cursor)) throw refusalFor(new RangeError('The pages run in a circle'), endpoint);
+      asked.add(cursor);
+      const page = await ask(endpoint, { searchParams: { cursor } });
+      yield page;
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+  }
+
+  return {
+    productPages: () =>
+      pages({ name: 'products', path: 'products', reply: productPageSchema, notFound: 'retailer-unavailable' }),
+
+    async findCustomer(email) {
+      const { id } = await ask(
+        { name: 'lookup', path: 'customers/lookup', reply: customerSchema, notFound: 'link-refused' },
+        { method: 'post', json: { email } },
+      );
+      return id;
+    },
+
+    async orders(customerId) {
+      const path = `${customerPath(customerId)}/orders`;
+      const orders: Order[] = [];
+      for await (const page of pages({ name: 'orders', path, reply: orderPageSchema, notFound: 'not-linked' })) {
+        orders.push(...page.orders);
+      }
+      return orders;
+    },
+
+    replaceCart(customerId, cartId, lines) {
+      const path = `${customerPath(customerId)}/carts/${cartId}`;
+      return ask(
+        { name: 'cart', path, reply: cartReplySchema, notFound: 'not-linked' },
+        { method: 'put', json: { lines } },
+      );
+    },
+  };
+}
