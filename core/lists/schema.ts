@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { MAX_TERM_LENGTH } from '../command/term';
 import { idSchema, productSchema, quantitySchema, skuSchema } from '../model';
 
 export const MAX_LISTS = 100;
 export const MAX_LIST_ITEMS = 500;
 export const MAX_LIST_NAME = 40;
-export const MAX_ITEM_NAME = 120;
+export const MAX_ITEM_NAME = MAX_TERM_LENGTH;
+export const MAX_ITEM_ID = 80;
 /** How many removals a list remembers. They count against no other limit. */
 export const MAX_REMOVALS = 500;
 /** How many changed lists one call sends, and how many more it fetches. */
@@ -18,7 +20,7 @@ export const timeSchema = z.int();
 
 /** `name` is the free text when there is no `sku`, and otherwise the product's last known name. */
 export const listItemSchema = z.object({
-  id: textSchema(MAX_ITEM_NAME),
+  id: textSchema(MAX_ITEM_ID),
   sku: skuSchema.nullable(),
   name: textSchema(MAX_ITEM_NAME),
   quantity: quantitySchema,

@@ -1,0 +1,41 @@
+import { edited } from './edits';
+import { tidy } from './names';
+import { liveList, liveLists, nameProblem } from './read';
+import { type DeviceList, type DeviceLists, MAX_LISTS } from './schema';
+
+function named(lists: DeviceLists, list: DeviceList, name: string, now: number): DeviceLists {
+  const problem = nameProblem(name, lists, list.id);
+  if (problem) throw new RangeError(`The list's name is ${problem}`);
+  return { ...lists, [list.id]: edited(list, { name: tidy(name) }, [{ kind: 'name', itemId: null }], now) };
+}
+
+/** Throws if the name has a `nameProblem`, or if there are `MAX_LISTS` already. */
+export function createList(lists: DeviceLists, listId: string, name: string, now: number): DeviceLists {
+  if (liveLists(lists).length >= MAX_LISTS) throw new RangeError(`There are ${MAX_LISTS} lists already`);
+  const list: DeviceList = {
+    format: 1,
+    id: listId,
+    name,
+    createdAt: now,
+    revision: 0,
+    items: [],
+    copyId: listId,
+    edits: [],
+    lastSerial: 0,
+    refusal: null,
+  };
+  return named(lists, list, name, now);
+}
+
+/** Throws if the name has a `nameProblem`. */
+export function renameList(lists: DeviceLists, listId: string, name: string, now: number): DeviceLists {
+  const list = liveList(lists, listId);
+  return list && list.name !== tidy(name) ? named(lists, list, name, now) : lists;
+}
+
+export function deleteList(lists: DeviceLists, listId: string, now: number): DeviceLists {
+  const list = liveList(lists, listId);
+  if (!list) return lists;
+  const deleted = edited({ ...list, edits: [] }, { items: [] }, [{ kind: 'deletion', itemId: null }], now);
+  return { ...lists, [listId]: deleted };
+}
