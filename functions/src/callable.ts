@@ -18,6 +18,10 @@ export interface Caller {
 }
 
 export type Handler<Name extends CallName> = (request: CallRequest<Name>, caller: Caller) => Promise<CallReply<Name>>;
+export type ShopperHandler<Name extends CallName> = (
+  request: CallRequest<Name>,
+  shopperId: string,
+) => Promise<CallReply<Name>>;
 
 const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
   'sign-in-required': 'unauthenticated',

@@ -1,4 +1,5 @@
 import { type CollectionReference, type DocumentReference, getFirestore } from 'firebase-admin/firestore';
+import { sha256 } from './sha256';
 
 export const usersRef = (): CollectionReference => getFirestore().collection('users');
 export const userRef = (shopperId: string): DocumentReference => usersRef().doc(shopperId);
@@ -9,5 +10,7 @@ export const handoffsRef = (shopperId: string): CollectionReference => userRef(s
 export const historyRef = (shopperId: string): DocumentReference =>
   userRef(shopperId).collection('history').doc('purchases');
 
-export const signInCodesRef = (): CollectionReference => getFirestore().collection('signInCodes');
-export const callersRef = (): CollectionReference => getFirestore().collection('callers');
+// Addresses are hashed because Firestore's errors, and so the logs, quote document paths.
+export const signInCodeRef = (email: string): DocumentReference => getFirestore().doc(`signInCodes/${sha256(email)}`);
+export const callerRef = (network: string, hour: number): DocumentReference =>
+  getFirestore().doc(`callers/${sha256(network)}-${hour}`);

@@ -12,6 +12,11 @@ export async function readShopper(shopperId: string): Promise<Shopper> {
   return shopperIn(await userRef(shopperId).get());
 }
 
+export function customerIdOf({ retailerCustomerId }: Shopper): string {
+  if (retailerCustomerId === null) throw new Refusal('not-linked');
+  return retailerCustomerId;
+}
+
 /**
  * Runs `work` in a transaction that has read the shopper's user document. Deleting an account removes that document
  * first, so a racing write either lands before the sweep or is refused, and nothing is left behind.

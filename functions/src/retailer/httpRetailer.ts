@@ -3,7 +3,10 @@ import ky, { HTTPError, type Options } from 'ky';
 import type { z } from 'zod';
 import type { Order } from '@/core/purchases';
 import { type Reason, Refusal } from '@/core/refusal';
+import { MINUTE_MS } from '../durations';
 import { cartReplySchema, customerSchema, orderPageSchema, productPageSchema, type Retailer } from './contract';
+
+export const CATALOGUE_PATIENCE_MS = 8 * MINUTE_MS;
 
 interface RetailerAccess {
   url: string;
@@ -35,7 +38,7 @@ function refusalFor(error: unknown, { name, notFound }: Endpoint<unknown>): Refu
 }
 
 /** A connection for one job: a shopper's call, or one copy of the catalogue. */
-export function httpRetailer({ url, apiKey, patienceMs = 8 * 60_000 }: RetailerAccess): Retailer {
+export function httpRetailer({ url, apiKey, patienceMs = CATALOGUE_PATIENCE_MS }: RetailerAccess): Retailer {
   const signal = AbortSignal.timeout(patienceMs);
   const api = ky.create({
     prefixUrl: url,

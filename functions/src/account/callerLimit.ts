@@ -1,0 +1,24 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import ipaddr from 'ipaddr.js';
+import { Refusal } from '@/core/refusal';
+import { HOUR_MS } from '../durations';
+import { callerRef } from '../firestore';
+
+/** High, because a mobile carrier puts thousands of phones behind one address. */
+const MAX_REQUESTS_AN_HOUR = 1_000;
+
+/** One IPv6 subscriber can choose any address in a /64. */
+function networkOf(ipAddress: string): string {
+  return ipaddr.isValid(ipAddress) ? ipaddr.process(ipAddress).toByteArray().slice(0, 8).join('.') : 'unknown';
+}
+
+export async function limitCaller(ipAddress: string): Promise<void> {
+  const hour = Math.floor(Date.now() / HOUR_MS);
+  const counter = callerRef(networkOf(ipAddress), hour);
+  // Counting before reading never admits too many, and unlike a transaction makes no neighbour wait for a lock.
+  await counter.set(
+    { format: 1, requests: FieldValue.increment(1), expireAt: new Date((hour + 1) * HOUR_MS) },
+    { merge: true },
+  );
+  if ((await counter.get()).get('requests') > MAX_REQUESTS_AN_HOUR) throw new Refusal('too-many-requests');
+}

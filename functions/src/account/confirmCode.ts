@@ -1,0 +1,26 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import type { Shopper } from '@/core/model';
+import type { Handler } from '../callable';
+import { usersRef } from '../firestore';
+import { NO_HISTORY, writeHistory } from '../purchases/storedHistory';
+import { shopperIn } from './shopper';
+import { redeemCode } from './signInCodes';
+
+function openAccount(transaction: Transaction, email: string): Shopper {
+  const user = usersRef().doc();
+  const fields = { email, retailerCustomerId: null, createdAt: new Date().toISOString() };
+  transaction.create(user, { format: 1, ...fields });
+  writeHistory(transaction, user.id, NO_HISTORY);
+  return { id: user.id, ...fields };
+}
+
+export const confirmCode: Handler<'confirmCode'> = async ({ email, code }) => {
+  await redeemCode(email, code);
+  const shopper = await getFirestore().runTransaction(async (transaction) => {
+    // Not looked up in Firebase Auth, where a client can give its own user an address that it has not proved.
+    const [user] = (await transaction.get(usersRef().where('email', '==', email).limit(1))).docs;
+    return user ? shopperIn(user) : openAccount(transaction, email);
+  });
+  return { token: await getAuth().createCustomToken(shopper.id), shopper };
+};

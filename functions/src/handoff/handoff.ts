@@ -1,0 +1,33 @@
+import type { Handoff, SentLine } from '@/core/model';
+import { customerIdOf, readShopper, whileShopperExists } from '../account/shopper';
+import type { ShopperHandler } from '../callable';
+import { connectRetailer } from '../connections';
+import { DAY_MS } from '../durations';
+import { handoffsRef } from '../firestore';
+import type { CartReply } from '../retailer/contract';
+
+const KEPT_FOR_MS = 90 * DAY_MS;
+
+/** "Clear" removes accepted lines from the phone, so any line that the retailer left in doubt counts as rejected. */
+function settle(lines: SentLine[], reply: CartReply): Pick<Handoff, 'accepted' | 'rejected' | 'status'> {
+  const reasons = new Map(reply.rejected.map(({ sku, reason }) => [sku, reason]));
+  const isAccepted = (sku: string): boolean => reply.accepted.includes(sku) && !reasons.has(sku);
+
+  const skus = lines.map(({ sku }) => sku);
+  const accepted = skus.filter(isAccepted);
+  const rejected = skus.filter((sku) => !isAccepted(sku)).map((sku) => ({ sku, reason: reasons.get(sku) ?? 'other' }));
+  if (accepted.length === 0) return { accepted, rejected, status: 'error' };
+  return { accepted, rejected, status: rejected.length === 0 ? 'ok' : 'partial' };
+}
+
+export const handoff: ShopperHandler<'handoff'> = async ({ cartId, cartSnapshot }, shopperId) => {
+  const customerId = customerIdOf(await readShopper(shopperId));
+  const reply = await connectRetailer().replaceCart(customerId, cartId, cartSnapshot);
+
+  const record = handoffsRef(shopperId).doc();
+  const result = { ...reply, ...settle(cartSnapshot, reply), cartSnapshot, createdAt: new Date().toISOString() };
+  await whileShopperExists(shopperId, (transaction) => {
+    transaction.create(record, { format: 1, cartId, ...result, expireAt: new Date(Date.now() + KEPT_FOR_MS) });
+  });
+  return { id: record.id, ...result };
+};

@@ -1,0 +1,10 @@
+import { lisbonDay } from '@/core/day';
+import { isOnPromotion } from '@/core/money';
+import type { ShopperHandler } from '../callable';
+import { getPurchases } from './getPurchases';
+
+export const getPromotions: ShopperHandler<'getPromotions'> = async (request, shopperId) => {
+  const { purchases } = await getPurchases(request, shopperId);
+  const today = lisbonDay();
+  return { purchases: purchases.filter(({ product }) => product && isOnPromotion(product, today)) };
+};

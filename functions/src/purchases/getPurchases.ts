@@ -1,0 +1,33 @@
+import { customerIdOf, readShopper } from '../account/shopper';
+import type { ShopperHandler } from '../callable';
+import { currentProductsBySku } from '../catalogue/currentCatalogue';
+import { connectRetailer } from '../connections';
+import { HOUR_MS } from '../durations';
+import { fetchHistory } from './fetchHistory';
+import { readHistory } from './storedHistory';
+
+const FRESH_FOR_MS = 6 * HOUR_MS;
+
+export const getPurchases: ShopperHandler<'getPurchases'> = async ({ refresh }, shopperId) => {
+  const retailer = connectRetailer();
+  const [shopper, history, products] = await Promise.all([
+    readShopper(shopperId),
+    readHistory(shopperId),
+    currentProductsBySku(),
+  ]);
+  const customerId = customerIdOf(shopper);
+
+  let { stats } = history;
+  if (refresh || history.fetchedAt === null) {
+    stats = await fetchHistory(retailer, shopperId, customerId);
+  } else if (Date.now() - history.fetchedAt > FRESH_FOR_MS) {
+    stats = await fetchHistory(retailer, shopperId, customerId, history.stats);
+  }
+
+  return {
+    purchases: stats.map((stat) => {
+      const product = products.get(stat.sku) ?? null;
+      return { ...stat, name: product?.name ?? stat.name, product };
+    }),
+  };
+};

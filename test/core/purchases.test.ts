@@ -1,0 +1,44 @@
+import fc from 'fast-check';
+import { tallyOrders } from '@/core/purchases';
+
+const line = (sku, changes = {}) => ({ sku, name: sku, quantity: 1, ...changes });
+const order = (placedAt, ...lines) => ({ id: placedAt, placedAt, lines });
+/** One order a day from 1 March, each given as the letters of its SKUs. */
+const daily = (...baskets) =>
+  baskets.map((skus, day) => order(`2026-03-0${day + 1}T12:00:00Z`, ...[...skus].map((sku) => line(sku))));
+
+test('the most often bought come first, and then the most recent', () => {
+  expect(tallyOrders(daily('A', 'AC', 'AC', 'AC', 'ABC', 'C', 'B'))).toEqual([
+    { sku: 'C', name: 'C', count: 5, lastPurchased: '2026-03-06' },
+    { sku: 'A', name: 'A', count: 5, lastPurchased: '2026-03-05' },
+    { sku: 'B', name: 'B', count: 2, lastPurchased: '2026-03-07' },
+  ]);
+});
+
+test('an order counts once, whatever its quantities, repeated lines or repeats across pages', () => {
+  const weekly = order('2026-03-01T12:00:00Z', line('A', { quantity: 6 }), line('A', { quantity: 0.4 }));
+  expect(tallyOrders([weekly, weekly])).toMatchObject([{ sku: 'A', count: 1 }]);
+});
+
+test('a cancelled or refunded line is no purchase', () => {
+  const lines = [line('A', { quantity: 0 }), line('B', { quantity: -1 })];
+  expect(tallyOrders([order('2026-03-01T12:00:00Z', ...lines)])).toEqual([]);
+});
+
+test("the name and the Lisbon day are the last order's, whatever its time zone", () => {
+  const orders = [
+    order('2026-07-01T23:30:00Z', line('A', { name: 'New name' })),
+    order('2026-07-02T00:30:00+02:00', line('A', { name: 'Old name' })),
+  ];
+  expect(tallyOrders(orders)).toEqual([{ sku: 'A', name: 'New name', count: 2, lastPurchased: '2026-07-02' }]);
+});
+
+test('the order in which the retailer lists orders makes no difference', () => {
+  const orders = daily('AB', 'BCD', 'A', 'DE', 'FE', 'GH');
+  fc.assert(
+    fc.property(fc.shuffledSubarray(orders, { minLength: orders.length }), (shuffled) => {
+      expect(tallyOrders(shuffled)).toEqual(tallyOrders(orders));
+    }),
+    { seed: 1 },
+  );
+});
