@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkDigit, findByBarcode, indexBarcodes } from '@/core/barcode';
 
 /** Looks a code up in a catalogue given as SKU → barcodes. */
@@ -11,7 +11,7 @@ test.each([
   ['400638133393', 1],
   ['03600029145', 2],
   ['9638507', 4],
-  ['560131200007', 0],
+  ['560131200002', 0],
 ])('the check digit of %s is %i', (digits, expected) => {
   expect(checkDigit(digits)).toBe(expected);
 });

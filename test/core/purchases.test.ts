@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { tallyOrders } from '@/core/purchases';
 
 const line = (sku, changes = {}) => ({ sku, name: sku, quantity: 1, ...changes });
