@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import * as logger from 'firebase-functions/logger';
+import { answerSync } from '@/core/lists/answer';
+import { skusOf } from '@/core/lists/read';
+import type { SyncReply } from '@/core/lists/schema';
+import { whileShopperExists } from '../account/shopper';
+import type { ShopperHandler } from '../callable';
+import { currentProductsBySku } from '../catalogue/currentCatalogue';
+import { listsRef } from '../firestore';
+import { openListStore } from './listStore';
+
+export const syncLists: ShopperHandler<'syncLists'> = async (request, shopperId) => {
+  // Read before any waiting, since it stands for the same moment as the phone's `sentAt`.
+  const now = Date.now();
+  const lists = listsRef(shopperId);
+  const reply = await whileShopperExists(shopperId, async (transaction) => {
+    const { writes, ...answer } = await answerSync(request, await openListStore(transaction, lists), now);
+    for (const list of writes) transaction.set(lists.doc(list.id), list);
+    return answer;
+  });
+  const skus = new Set([...request.skus, ...reply.lists.flatMap(skusOf)]);
+  return { ...reply, ...(await lookUp([...skus])), copyId: randomUUID() };
+};
+
+async function lookUp(skus: readonly string[]): Promise<Pick<SyncReply, 'products' | 'droppedSkus'>> {
+  const nothing = { products: [], droppedSkus: [] };
+  if (skus.length === 0) return nothing;
+  try {
+    const sold = await currentProductsBySku();
+    return { products: skus.flatMap((sku) => sold.get(sku) ?? []), droppedSkus: skus.filter((sku) => !sold.has(sku)) };
+  } catch (error) {
+    logger.warn('Synced lists without the catalogue', error);
+    return nothing;
+  }
+}
