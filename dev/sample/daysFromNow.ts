@@ -1,0 +1,3 @@
+import { DAY_MS } from '@/functions/src/durations';
+
+export const daysFromNow = (days: number): Date => new Date(Date.now() + days * DAY_MS);

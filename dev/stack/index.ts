@@ -1,0 +1,99 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { MiddlewareHandler } from 'hono';
+import type { Product } from '@/core/model';
+import { copyCatalogue } from '@/functions/src/catalogue/copyCatalogue';
+import { httpRetailer } from '@/functions/src/retailer/httpRetailer';
+import { ROOT } from '@/scripts/root';
+import { LOOPBACK, portsFrom, PROJECT_ID, type Ports } from '../addresses';
+import { sampleShop } from '../sample';
+import { API_KEY } from '../shop/api';
+import type { Shop } from '../shop/shop';
+import { shopSite } from '../shop/site';
+import { restoreSignIns } from './authEmulator';
+import { connectClient, warmUp, type Client } from './client';
+import { offlineEnv } from './emulatorProject';
+import { startEmulators, type Emulators } from './emulators';
+import { startInbox, type Inbox, type MailMiddleware } from './inbox';
+import { freeAppPort, requireFreePorts } from './ports';
+import { requireEmulatorTools } from './prerequisites';
+import { serve } from './serve';
+
+export interface StackOptions {
+  /** Every other port follows from it. A free one by default. */
+  appPort?: number;
+  /** This computer's address on the local network, to let a phone in. Without it, all listens on loopback. */
+  lanAddress?: string;
+  /** The sample catalogue by default. */
+  products?: Product[];
+  /** Keeps accounts and documents for the next stack on the same port. */
+  keepData?: boolean;
+  retailerMiddleware?: MiddlewareHandler;
+  mailMiddleware?: MailMiddleware;
+}
+
+export interface Stack extends Client {
+  ports: Ports;
+  folder: string;
+  shopUrl: string;
+  shop: Shop;
+  inbox: Inbox;
+  emulators: Emulators;
+  db: Firestore;
+  auth: Auth;
+  /** Does what the scheduled function does, since the emulator fires no schedule. */
+  refreshCatalogue(patienceMs?: number): Promise<number>;
+  stop(): Promise<void>;
+}
+
+/** Starts all that the app talks to. It becomes firebase-admin's default app, so a process runs one stack at a time. */
+export async function startStack(options: StackOptions = {}): Promise<Stack> {
+  const { appPort = await freeAppPort(), lanAddress, keepData = false } = options;
+  requireEmulatorTools();
+  await requireFreePorts(appPort);
+
+  const ports = portsFrom(appPort);
+  const folder = path.join(ROOT, '.cache', `stack-${appPort}`);
+  const host = lanAddress ? '0.0.0.0' : LOOPBACK;
+  const shopUrl = `http://${lanAddress ?? 'localhost'}:${ports.shop}`;
+  const retailer = { url: `http://${LOOPBACK}:${ports.shop}/api`, apiKey: API_KEY };
+
+  const stops: (() => Promise<void>)[] = keepData ? [] : [() => rm(folder, { recursive: true, force: true })];
+  async function stop(): Promise<void> {
+    for (const stopPart of stops.splice(0).reverse()) await stopPart();
+  }
+
+  try {
+    const inbox = await startInbox(ports.smtp, options.mailMiddleware);
+    stops.push(inbox.stop);
+
+    const shop = sampleShop(shopUrl, options.products);
+    stops.push(await serve(shopSite(shop, shopUrl, inbox.mails, options.retailerMiddleware), ports.shop, host));
+
+    const emulators = await startEmulators({ folder, ports, host, retailer }, keepData);
+    stops.push(emulators.stop);
+
+    Object.assign(process.env, offlineEnv(ports), {
+      FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+      FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+    });
+    const admin = initializeApp({ projectId: PROJECT_ID });
+    const [db, auth] = [getFirestore(admin), getAuth(admin)];
+    stops.push(() => db.terminate().then(() => deleteApp(admin)));
+
+    const client = connectClient(ports, inbox);
+    const refreshCatalogue: Stack['refreshCatalogue'] = (patienceMs) =>
+      copyCatalogue(db, httpRetailer({ ...retailer, patienceMs }));
+    await Promise.all([refreshCatalogue(), restoreSignIns(ports, auth)]);
+    await warmUp(client).catch((cause) => {
+      throw new Error(`The functions do not answer:\n${emulators.log()}`, { cause });
+    });
+    return { ...client, ports, folder, shopUrl, shop, inbox, emulators, db, auth, refreshCatalogue, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
