@@ -32,7 +32,7 @@ export type TestStack = ReturnType<typeof forOneTest>;
 
 /** Each worker starts one stack. After each test its faults are cleared, and its catalogue and stock are put back. */
 export const test = base.extend<{ stack: TestStack }, { faults: Faults; workerStack: Stack }>({
-  faults: [({}, provide) => provide(new Faults()), { scope: 'worker' }],
+  faults: [new Faults(), { scope: 'worker' }],
 
   workerStack: [
     async ({ faults: { retailerMiddleware, mailMiddleware } }, provide) => {
