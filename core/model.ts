@@ -45,6 +45,10 @@ export type PurchaseStat = z.infer<typeof purchaseStatSchema>;
 export const purchaseSchema = purchaseStatSchema.extend({ name: z.string(), product: productSchema.nullable() });
 export type Purchase = z.infer<typeof purchaseSchema>;
 
+/** The words are kept and not their terms, so that a later release reads them with its own rules. */
+export const commandSchema = z.object({ raw: z.string(), source: z.enum(['voice', 'text']), createdAt: instantSchema });
+export type Command = z.infer<typeof commandSchema>;
+
 export const addedViaSchema = z.enum(['voice', 'text', 'barcode', 'list', 'history']);
 export type AddedVia = z.infer<typeof addedViaSchema>;
 

@@ -27,6 +27,7 @@ export const reasonSchema = z.enum([
   'offline',
   'unreachable',
   'timeout',
+  'interrupted',
   'unexpected',
 ]);
 export type Reason = z.infer<typeof reasonSchema>;
