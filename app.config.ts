@@ -1,0 +1,46 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import palette from './constants/palette.json';
+import { version } from './package.json';
+import { ios as purposes } from './src/i18n/permissions.pt.json';
+
+const microphonePermission = purposes.NSMicrophoneUsageDescription;
+
+const config: ExpoConfig = {
+  name: 'Dito e Cesto',
+  slug: 'dito-e-cesto',
+  scheme: 'ditoecesto',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  locales: { 'pt-PT': './src/i18n/permissions.pt.json', en: './src/i18n/permissions.en.json' },
+  ios: { bundleIdentifier: 'pt.ditoecesto.app', infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  android: {
+    package: 'pt.ditoecesto.app',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: palette.amber },
+  },
+  web: { favicon: './assets/favicon.png', lang: 'pt-PT', themeColor: palette.primary },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 120, backgroundColor: palette.primary }],
+    ['expo-camera', { cameraPermission: purposes.NSCameraUsageDescription, microphonePermission }],
+    [
+      'expo-speech-recognition',
+      { speechRecognitionPermission: purposes.NSSpeechRecognitionUsageDescription, microphonePermission },
+    ],
+    'expo-localization',
+  ],
+  experiments: { reactCompiler: true },
+  extra: {
+    FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
+    FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
+    FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+  },
+};
+
+// Android's AsyncStorage stops at 6 MB by default, which is less than a shopper's lists may hold.
+export default withGradleProperties(config, (android) => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(android.modResults, 'AsyncStorage_db_size_in_MB', '64');
+  return android;
+});
