@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { palette } from '@/constants/theme';
+import type { List } from '@/core/lists/schema';
+import { listActions } from '../../hooks/useLists';
+import { ActionButton } from '../ui/ActionButton';
+import { Confirmation } from './Confirmation';
+import { NameForm } from './NameForm';
+import { Sheet } from './Sheet';
+
+interface ListOptionsProps {
+  list: List;
+  onClose: () => void;
+}
+
+export function ListOptions({ list: { id, name }, onClose }: ListOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'choose' | 'rename' | 'delete'>('choose');
+  const titles = { choose: name, rename: t('lists.rename'), delete: t('lists.deleteQuestion', { name }) };
+  return (
+    <Sheet title={titles[step]} onClose={onClose}>
+      {step === 'choose' && (
+        <>
+          <ActionButton mode="outlined" label={t('lists.rename')} run={() => setStep('rename')} />
+          <ActionButton
+            mode="outlined"
+            color={palette.danger}
+            label={t('lists.delete')}
+            run={() => setStep('delete')}
+          />
+          <ActionButton mode="text" label={t('common.cancel')} run={onClose} />
+        </>
+      )}
+      {step === 'rename' && (
+        <NameForm current={name} onSave={(typed) => listActions.rename(id, typed)} onClose={onClose} />
+      )}
+      {step === 'delete' && (
+        <Confirmation
+          warning={t('lists.deleteWarning')}
+          label={t('lists.delete')}
+          onConfirm={() => listActions.remove(id)}
+          onClose={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useCart } from '../../hooks/useCart';
+import { useHandoff } from '../../hooks/useHandoff';
+import { goTo } from '../../navigation/navigator';
+import { NameForm } from '../modals/NameForm';
+import { Sheet } from '../modals/Sheet';
+import { ActionButton } from '../ui/ActionButton';
+import { CartRow } from '../ui/CartRow';
+import { CartSummary } from '../ui/CartSummary';
+import { Notice } from '../ui/Notice';
+import { Page, pageScroll } from '../ui/Page';
+import { Panel } from '../ui/Panel';
+import { Placeholder } from '../ui/Placeholder';
+
+export function Cart(): ReactNode {
+  const { t } = useTranslation();
+  const { lines, cost, actions, saveAsList } = useCart();
+  const { state, receipt, send } = useHandoff();
+  const [isNaming, setIsNaming] = useState(false);
+  const stopNaming = (): void => setIsNaming(false);
+
+  const seeResult = { label: t('cart.seeResult'), run: () => goTo('Handoff') };
+  let status = null;
+  if (state === 'failed') status = <Notice icon="warning" message={t('handoff.failed')} action={seeResult} />;
+  else if (receipt) status = <Notice message={t('cart.sent')} action={seeResult} />;
+  else if (state === 'sent') status = <Notice message={t('cart.sent')} />;
+
+  const footer = lines.length > 0 && (
+    <Panel>
+      <CartSummary cost={cost} />
+      <ActionButton label={t('cart.send')} busy={state === 'sending'} run={send} />
+      <ActionButton mode="outlined" label={t('cart.saveAsList')} run={() => setIsNaming(true)} />
+    </Panel>
+  );
+  const goHome = { label: t('cart.goHome'), run: () => goTo('Tabs', { screen: 'Home' }) };
+
+  return (
+    <Page isTab title={t('tabs.Cart')} footer={footer}>
+      <FlatList
+        {...pageScroll}
+        data={lines}
+        windowSize={5}
+        ListHeaderComponent={status}
+        ListEmptyComponent={<Placeholder icon="cart" title={t('cart.empty')} action={goHome} />}
+        renderItem={({ item }) => <CartRow line={item} actions={actions} />}
+      />
+      {isNaming && (
+        <Sheet title={t('cart.saveAsList')} onClose={stopNaming}>
+          <NameForm onSave={saveAsList} onClose={stopNaming} />
+        </Sheet>
+      )}
+    </Page>
+  );
+}

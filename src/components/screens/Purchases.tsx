@@ -1,0 +1,56 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { palette, space, TOUCH_TARGET } from '@/constants/theme';
+import { usePurchases } from '../../hooks/useHistory';
+import { AccountGate } from '../ui/AccountGate';
+import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { Page } from '../ui/Page';
+import { Placeholder } from '../ui/Placeholder';
+import { PurchaseList } from '../ui/PurchaseList';
+
+export function Purchases(): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const filter = useDeferredValue(typed.trim());
+  const history = usePurchases(filter);
+
+  const field = (filter !== '' || Boolean(history.purchases?.length)) && (
+    <View style={styles.filter}>
+      <Field
+        value={typed}
+        onChangeText={setTyped}
+        placeholder={t('purchases.filter')}
+        autoCorrect={false}
+        clearButtonMode="always"
+        contentStyle={styles.text}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" color={palette.muted} />
+      </View>
+    </View>
+  );
+  const empty = (
+    <Placeholder icon="receipt" title={filter ? t('purchases.noMatch', { filter }) : t('purchases.empty')} />
+  );
+
+  return (
+    <Page
+      isTab
+      title={t('purchases.title')}
+      tool={history.purchases && { icon: 'refresh', label: t('common.refresh'), ...history.refresh }}
+      top={field}
+    >
+      <AccountGate prompt={t('account.purchases')}>
+        <PurchaseList history={history} highlight="count" empty={empty} />
+      </AccountGate>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { justifyContent: 'center' },
+  text: { paddingLeft: TOUCH_TARGET },
+  lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+});

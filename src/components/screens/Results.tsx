@@ -1,0 +1,77 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { wordsOf } from '@/core/command/term';
+import type { Section } from '@/core/search/section';
+import { useCommandBox } from '../../hooks/useCommandBox';
+import { useResults } from '../../hooks/useResults';
+import { goTo } from '../../navigation/navigator';
+import type { Routes } from '../../types';
+import { ActionButton } from '../ui/ActionButton';
+import { CartBar } from '../ui/CartBar';
+import { CommandBar } from '../ui/CommandBar';
+import { Notice } from '../ui/Notice';
+import { Page, pageScroll } from '../ui/Page';
+import { ResultSection } from '../ui/ResultSection';
+
+export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): ReactNode {
+  const { t } = useTranslation();
+  const { destination } = route.params;
+  const { id, shelves, leads, waiting, actions } = useResults(destination);
+  const [asking, setAsking] = useState<Section | 'by-voice' | 'by-text' | null>(shelves.length > 0 ? null : 'by-text');
+  const replacing = shelves.find(({ section }) => section === asking)?.section;
+  const box = useCommandBox(destination, replacing);
+
+  const speak = (): void => {
+    setAsking('by-voice');
+    box.voice.toggle();
+  };
+  const tryAgain = (section: Section): void => {
+    setAsking(section);
+    box.setText(wordsOf(section.term));
+  };
+
+  const footer = (
+    <>
+      {leads && (
+        <ActionButton
+          label={t(leads.areUsual ? 'results.addUsuals' : 'results.addLeads', { count: leads.count })}
+          run={leads.add}
+        />
+      )}
+      {destination.kind === 'cart' ? (
+        <CartBar />
+      ) : (
+        <ActionButton mode="outlined" label={t('results.viewList')} run={() => goTo('ListDetail', destination)} />
+      )}
+    </>
+  );
+
+  return (
+    <Page
+      title={t('results.title')}
+      tool={asking ? undefined : { icon: 'mic', label: t('voice.start'), run: speak }}
+      top={asking && <CommandBar box={box} placeholder={t('command.field')} hasMic autoFocus={asking !== 'by-voice'} />}
+      footer={footer}
+    >
+      <FlatList
+        key={id}
+        {...pageScroll}
+        data={shelves}
+        initialNumToRender={3}
+        ListHeaderComponent={
+          waiting && <Notice message={waiting.message} action={{ label: t('results.next'), ...waiting }} />
+        }
+        renderItem={({ item }) => (
+          <ResultSection
+            shelf={item}
+            preview={shelves.length > 1 ? 2 : 6}
+            actions={actions}
+            onTryAgain={() => tryAgain(item.section)}
+          />
+        )}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,105 @@
+import { Image } from 'expo-image';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logo from '@/assets/logo.png';
+import { palette, radius, space, typeface } from '@/constants/theme';
+import { useIsTyping } from '../../hooks/useDeviceState';
+import { useSignIn } from '../../hooks/useSignIn';
+import { minutesAndSeconds } from '../../i18n/formats';
+import { ActionButton } from '../ui/ActionButton';
+import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { ToastSlot } from '../ui/ToastSlot';
+import { Words } from '../ui/Words';
+
+export function SignIn(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isTyping = useIsTyping();
+  const form = useSignIn();
+  const { wantsCode, secondsToResend } = form;
+
+  const codeField = useRef<TextInput>(null);
+  useEffect(() => {
+    if (wantsCode) codeField.current?.focus();
+  }, [wantsCode]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.content}>
+        {!isTyping && (
+          <View style={styles.brand}>
+            <Image source={logo} accessibilityLabel={t('appName')} style={styles.logo} />
+            <Words variant="displaySmall" tone="surface" centred>
+              {t('appName')}
+            </Words>
+            <Words tone="mutedOnPrimary" centred>
+              {t('signIn.motto')}
+            </Words>
+          </View>
+        )}
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.xl }]}>
+          <Words variant="headlineSmall" role="heading">
+            {t('common.signIn')}
+          </Words>
+          {form.hasExpired ? <Notice message={t('signIn.expired')} /> : <Words tone="muted">{t('signIn.intro')}</Words>}
+          <Field
+            label={t('signIn.email')}
+            value={form.email}
+            onChangeText={form.setEmail}
+            onSubmitEditing={form.send.run}
+            problem={form.emailProblem && t(`reason.${form.emailProblem}`)}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+          />
+          <Field
+            ref={codeField}
+            label={t('signIn.code')}
+            value={form.code}
+            onChangeText={form.setCode}
+            onSubmitEditing={form.confirm.run}
+            problem={form.codeProblem && t(`reason.${form.codeProblem}`)}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            contentStyle={styles.code}
+          />
+          {secondsToResend > 0 && (
+            <Words variant="bodySmall" tone="muted">
+              {t('signIn.sent', { wait: minutesAndSeconds(secondsToResend) })}
+            </Words>
+          )}
+          {!wantsCode && <ActionButton label={t('signIn.send')} {...form.send} />}
+          {wantsCode && <ActionButton label={t('signIn.confirm')} {...form.confirm} />}
+          {wantsCode && secondsToResend <= 0 && (
+            <ActionButton mode="outlined" label={t('signIn.resend')} {...form.send} />
+          )}
+          <ActionButton mode="text" label={t('signIn.guest')} run={form.continueAsGuest} />
+        </View>
+      </ScrollView>
+      <View style={{ bottom: insets.bottom }}>
+        <ToastSlot />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.primary },
+  content: { flexGrow: 1 },
+  brand: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  logo: { alignSelf: 'center', width: 92, height: 92, marginBottom: space.md },
+  sheet: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.xl,
+    backgroundColor: palette.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  code: { fontFamily: typeface.bold, fontSize: 20, letterSpacing: 6 },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button } from 'react-native-paper';
+import { palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
+import type { Action } from '../../types';
+
+interface ActionButtonProps extends Action {
+  mode?: 'contained' | 'outlined' | 'text';
+  color?: string;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const spinner = ({ color }: { color: string }): ReactNode => <ActivityIndicator color={color} aria-hidden />;
+
+export function ActionButton(props: ActionButtonProps): ReactNode {
+  const { label, run, busy, mode = 'contained', color = palette.primary, disabled, style } = props;
+  return (
+    <Button
+      mode={mode}
+      theme={{ colors: { primary: color, outline: color } }}
+      icon={busy ? spinner : undefined}
+      disabled={disabled}
+      onPress={() => run()}
+      // Paper keeps a label to one line, and larger text than this would be cut.
+      maxFontSizeMultiplier={1.3}
+      style={[styles.button, style]}
+      contentStyle={mode === 'text' ? styles.low : styles.tall}
+      labelStyle={[styles.label, busy && styles.besideSpinner]}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.card },
+  low: { minHeight: TOUCH_TARGET },
+  tall: { minHeight: 48 },
+  label: { marginHorizontal: space.sm },
+  besideSpinner: { marginHorizontal: space.xl },
+});

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLink, useShopper } from '../../hooks/useAccount';
+import { Notice } from './Notice';
+
+/** Tells a shopper who is signed in, but not linked to the retailer, why not. */
+export function LinkNotice(): ReactNode {
+  const { t } = useTranslation();
+  const shopper = useShopper();
+  const link = useLink();
+  if (!shopper || shopper.retailerCustomerId) return null;
+  if (link.busy) return <Notice icon="link" message={t('account.linking')} />;
+  return <Notice icon="unlink" message={t(`reason.${link.reason}`)} action={{ label: t('account.link'), ...link }} />;
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { cardStyle, palette, space } from '@/constants/theme';
+import type { ListItem } from '@/core/lists/schema';
+import { useListedProduct, type ItemActions } from '../../hooks/useListDetail';
+import { Icon } from './Icon';
+import { RowControl } from './RowControl';
+import { SwipeToRemove } from './SwipeToRemove';
+import { Words } from './Words';
+
+interface ListItemRowProps {
+  item: ListItem;
+  actions: ItemActions;
+  isDragged: boolean;
+  onDrag: () => void;
+  onOptions: (item: ListItem) => void;
+}
+
+export function ListItemRow({ item, actions, isDragged, onDrag, onOptions }: ListItemRowProps): ReactNode {
+  const { t } = useTranslation();
+  const product = useListedProduct(item);
+  const name = product?.name ?? item.name;
+  return (
+    <SwipeToRemove onRemove={() => actions.remove(item)}>
+      <View style={[styles.row, isDragged && styles.dragged]}>
+        <RowControl role="checkbox" aria-checked={item.checked} onPress={() => actions.tick(item)} style={styles.tick}>
+          <Icon name={item.checked ? 'checkbox' : 'square-outline'} size={28} color={palette.primary} />
+          <View style={styles.words}>
+            <Words tone={item.checked ? 'muted' : 'text'} style={item.checked && styles.struck}>
+              {name}
+            </Words>
+            {product === null && (
+              <Words variant="bodySmall" tone="danger">
+                {t('product.dropped')}
+              </Words>
+            )}
+          </View>
+          <Words variant="labelLarge">{`${item.quantity}×`}</Words>
+        </RowControl>
+        <RowControl aria-label={t('list.reorder', { name })} onPressIn={onDrag} onPress={() => onOptions(item)}>
+          <Icon name="reorder-two" size={24} />
+        </RowControl>
+      </View>
+    </SwipeToRemove>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...cardStyle, flexDirection: 'row' },
+  dragged: { backgroundColor: palette.tint },
+  tick: { flex: 1, flexDirection: 'row', gap: space.sm, padding: space.md, paddingRight: 0 },
+  words: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { palette, radius, space } from '@/constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Action } from '../../types';
+import { ActionButton } from './ActionButton';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  action?: Action;
+  /** Keeps a screen reader from speaking it, as into an open microphone. */
+  isQuiet?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Notice({ message, icon = 'information-circle', action, isQuiet, style }: NoticeProps): ReactNode {
+  useAnnouncement(isQuiet ? null : message);
+  return (
+    <View style={[styles.notice, style]}>
+      <View style={styles.line} role={isQuiet ? undefined : 'alert'}>
+        <Icon name={icon} size={20} />
+        <Words style={styles.message}>{message}</Words>
+      </View>
+      {action && <ActionButton {...action} mode="text" color={palette.deep} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { backgroundColor: palette.amberTint, borderRadius: radius.card, paddingHorizontal: space.md },
+  line: { flexDirection: 'row', gap: space.sm, paddingVertical: 10 },
+  message: { flex: 1 },
+  action: { alignSelf: 'flex-end', marginTop: -space.sm },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { palette, radius, space } from '@/constants/theme';
+import { Words } from './Words';
+
+interface PillProps {
+  text: string | number;
+  fill?: 'amber' | 'deep';
+  /** What a screen reader says, where the text alone is not enough. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Pill({ text, fill = 'amber', label, style }: PillProps): ReactNode {
+  const spoken = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : null;
+  return (
+    <View style={[styles.pill, { backgroundColor: palette[fill] }, style]} {...spoken}>
+      <Words variant="labelSmall" tone={fill === 'amber' ? 'text' : 'surface'} maxFontSizeMultiplier={1.3}>
+        {text}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.round,
+    pointerEvents: 'none',
+  },
+});

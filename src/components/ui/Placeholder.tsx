@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { palette, radius, space } from '@/constants/theme';
+import type { Action } from '../../types';
+import { ActionButton } from './ActionButton';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+interface PlaceholderProps {
+  icon: IconName | 'progress';
+  title: string;
+  detail?: string;
+  tone?: 'success' | 'danger';
+  action?: Action;
+}
+
+/** What a screen shows in place of its content: that it is loading, is empty or has failed, and what to do next. */
+export function Placeholder({ icon, title, detail, tone, action }: PlaceholderProps): ReactNode {
+  return (
+    <View style={styles.placeholder}>
+      <View style={[styles.disc, { backgroundColor: palette[tone ?? 'tint'] }]}>
+        {icon === 'progress' ? (
+          <ActivityIndicator size="large" color={palette.primary} aria-label={title} />
+        ) : (
+          <Icon name={icon} size={38} color={tone ? palette.surface : palette.primary} />
+        )}
+      </View>
+      <Words variant="titleLarge" role="heading" aria-live="polite" centred>
+        {title}
+      </Words>
+      {detail ? (
+        <Words tone="muted" centred>
+          {detail}
+        </Words>
+      ) : null}
+      {action && <ActionButton {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xl },
+  disc: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 72,
+    height: 72,
+    borderRadius: radius.round,
+  },
+  action: { marginTop: space.sm },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { cardStyle, palette, space } from '@/constants/theme';
+import { costOf, percentOff } from '@/core/money';
+import type { Card, CardActions } from '../../hooks/useResults';
+import { useToday } from '../../hooks/useToday';
+import { brandAndSize } from '../../i18n/formats';
+import { AddButton } from './AddButton';
+import { IconAction } from './IconAction';
+import { Pill } from './Pill';
+import { Price } from './Price';
+import { ProductPicture } from './ProductPicture';
+import { Words } from './Words';
+
+interface ProductCardProps extends Card {
+  actions: CardActions;
+}
+
+export function ProductCard({ product, bought, held, step, isLead, actions }: ProductCardProps): ReactNode {
+  const { t } = useTranslation();
+  const cost = costOf([{ product, quantity: 1 }], useToday());
+  const { name } = product;
+  return (
+    <View role="listitem" style={[styles.card, isLead && styles.lead]}>
+      <View>
+        <ProductPicture url={product.imageUrl} size={72} style={styles.picture} />
+        {cost.due < cost.regular && <Pill text={`−${percentOff(cost)}%`} style={styles.discount} />}
+        {bought > 0 && <Pill fill="deep" text={t('product.bought', { times: bought })} style={styles.bought} />}
+        {held > 0 && (
+          <IconAction
+            icon="remove"
+            label={t('product.takeOne', { name })}
+            fill={palette.tint}
+            onPress={() => actions.takeOne(product)}
+            style={styles.takeOne}
+          />
+        )}
+      </View>
+      <Words variant="titleSmall" style={styles.name}>
+        {name}
+      </Words>
+      <View style={styles.foot}>
+        <View style={styles.facts}>
+          <Words variant="bodySmall" tone="muted">
+            {brandAndSize(product)}
+          </Words>
+          <Price cost={cost} variant="labelLarge" />
+        </View>
+        <AddButton
+          name={name}
+          step={step}
+          held={held}
+          heldIn={actions.destination.kind}
+          onPress={() => actions.add({ product, quantity: step })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...cardStyle,
+    width: '48.5%',
+    gap: space.sm,
+    padding: space.sm,
+    borderWidth: 2,
+    borderColor: palette.surface,
+  },
+  lead: { borderColor: palette.primary },
+  picture: { height: 112 },
+  discount: { position: 'absolute', top: space.xs, right: space.xs },
+  bought: { position: 'absolute', bottom: space.xs, left: space.xs },
+  takeOne: { position: 'absolute', top: 0, left: 0 },
+  name: { flexGrow: 1 },
+  foot: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  facts: { flex: 1 },
+});

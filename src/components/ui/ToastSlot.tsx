@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { palette, radius, space } from '@/constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToast } from '../../hooks/useToast';
+import type { Toast } from '../../types';
+import { ActionButton } from './ActionButton';
+import { Icon } from './Icon';
+import { Words } from './Words';
+
+interface ToastBarProps extends Toast {
+  dismiss: () => void;
+}
+
+/** Shows the current toast at the bottom of its parent. */
+export function ToastSlot(): ReactNode {
+  const { toast, dismiss } = useToast();
+  return toast && <ToastBar key={toast.id} {...toast} dismiss={dismiss} />;
+}
+
+function ToastBar({ kind, message, actions, dismiss }: ToastBarProps): ReactNode {
+  useAnnouncement(message);
+  return (
+    <Snackbar visible onDismiss={dismiss} wrapperStyle={styles.slot} style={styles.bar} contentStyle={styles.content}>
+      <View style={styles.parts}>
+        <View style={styles.line} role="alert">
+          <Icon name={kind === 'done' ? 'checkmark-circle' : 'alert-circle'} color={palette.surface} />
+          <Words tone="surface" style={styles.message}>
+            {message}
+          </Words>
+        </View>
+        <View style={styles.actions}>
+          {actions.map(({ label, run }) => {
+            const choose = (): void => {
+              dismiss();
+              run();
+            };
+            return <ActionButton key={label} label={label} run={choose} mode="text" color={palette.amber} />;
+          })}
+        </View>
+      </View>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { paddingBottom: 0 },
+  bar: { marginHorizontal: space.lg, borderRadius: radius.card },
+  content: { marginHorizontal: space.md, marginVertical: space.xs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  line: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+  message: { flex: 1 },
+  actions: { flexDirection: 'row' },
+});

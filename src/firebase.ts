@@ -1,0 +1,15 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth } from 'firebase/auth';
+import { getFunctions, type Functions } from 'firebase/functions';
+import { REGION } from '@/core/calls';
+import { authPersistence } from './services/authPersistence';
+
+export interface FirebaseConnection {
+  auth: Auth;
+  functions: Functions;
+}
+
+export function connectFirebase(options: FirebaseOptions): FirebaseConnection {
+  const app = initializeApp(options);
+  return { auth: initializeAuth(app, { persistence: authPersistence }), functions: getFunctions(app, REGION) };
+}

@@ -1,0 +1,43 @@
+import type { Line } from '@/core/cart';
+import { costOf, type Cost } from '@/core/money';
+import { t } from '../i18n';
+import { deleteLine, lowerLine, raiseLine } from '../services/cart';
+import { newId } from '../services/ids';
+import { nameList, putOnList } from '../services/lists';
+import { currentCart, useCartStore } from '../stores/cart';
+import { showToast } from '../stores/toast';
+import { useToday } from './useToday';
+
+export type LineActions = Record<'raise' | 'lower' | 'remove', (line: Line) => void>;
+
+interface CartView {
+  lines: Line[];
+  cost: Cost;
+  actions: LineActions;
+  /** Returns why not, if it cannot. */
+  saveAsList: (name: string) => string | null;
+}
+
+const actions: LineActions = { raise: raiseLine, lower: lowerLine, remove: deleteLine };
+
+function saveAsList(name: string): string | null {
+  const listId = newId();
+  const problem = nameList(listId, name);
+  if (problem) return problem;
+  putOnList(listId, currentCart().lines);
+  showToast('done', t('cart.savedAsList', { name: name.trim() }));
+  return null;
+}
+
+export function useCart(): CartView {
+  const lines = useCartStore(({ cart }) => cart.lines);
+  return { lines, cost: costOf(lines, useToday()), actions, saveAsList };
+}
+
+export function useLineCount(): number {
+  return useCartStore(({ cart }) => cart.lines.length);
+}
+
+export function useUnitsInCart(sku: string): number {
+  return useCartStore(({ cart }) => cart.lines.find((line) => line.sku === sku)?.quantity ?? 0);
+}

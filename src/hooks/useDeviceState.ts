@@ -1,0 +1,27 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+import { useStorageStore, type StorageFault } from '../stores/saved';
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+const dismiss = (): void => useStorageStore.setState({ fault: null });
+
+export function useStorageFault(): { fault: StorageFault | null; dismiss: () => void } {
+  return { fault: useStorageStore(({ fault }) => fault), dismiss };
+}
+
+function watchKeyboard(onChange: () => void): () => void {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+/** Whether the on-screen keyboard is up. A screen then puts away what stands above its fields. */
+export function useIsTyping(): boolean {
+  return useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+}

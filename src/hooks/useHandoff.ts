@@ -1,0 +1,15 @@
+import type { Cart } from '@/core/cart';
+import type { Handoff } from '@/core/model';
+import { answerReceipt, pay, visitRetailer } from '../services/handoff';
+import { useCartStore } from '../stores/cart';
+
+interface HandoffView extends Pick<Cart, 'state' | 'receipt' | 'failure'> {
+  send: () => void;
+  visitRetailer: (handoff: Handoff) => void;
+  answerReceipt: (answer: 'clear' | 'keep') => void;
+}
+
+export function useHandoff(): HandoffView {
+  const { state, receipt, failure } = useCartStore().cart;
+  return { state, receipt, failure, send: pay, visitRetailer, answerReceipt };
+}

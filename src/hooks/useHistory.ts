@@ -1,0 +1,73 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Product, Purchase } from '@/core/model';
+import { isOnPromotion } from '@/core/money';
+import { reasonOf, type Reason } from '@/core/refusal';
+import { fold } from '@/core/text';
+import { call } from '../services/backend';
+import { queryClient } from '../services/connection';
+import { addTo } from '../services/destination';
+import { rememberProducts } from '../stores/products';
+import { CART } from '../types';
+import { useIsLinked } from './useAccount';
+import { useTask, type Task } from './useTask';
+import { useToday } from './useToday';
+
+const FRESH_MS = 5 * 60_000;
+
+type HistoryCall = 'getPurchases' | 'getPromotions';
+
+export interface History {
+  /** Undefined until they have loaded. */
+  purchases: Purchase[] | undefined;
+  failure: Reason | null;
+  retry: () => void;
+  /** Has the server ask the retailer for the latest orders. */
+  refresh: Task;
+  add: (product: Product) => void;
+}
+
+async function fetchHistory(name: HistoryCall, refresh: boolean): Promise<Purchase[]> {
+  const { purchases } = await call(name, { refresh });
+  rememberProducts(purchases.flatMap(({ product }) => product ?? []));
+  return purchases;
+}
+
+async function refreshHistory(name: HistoryCall): Promise<void> {
+  queryClient.setQueryData(['history', name], await fetchHistory(name, true));
+  void queryClient.invalidateQueries({ queryKey: ['history'], predicate: ({ queryKey }) => queryKey[1] !== name });
+}
+
+const add = (product: Product): void => addTo(CART, [{ product, quantity: 1 }], 'history');
+
+function useHistory(name: HistoryCall): History {
+  const { data, error, refetch } = useQuery({
+    queryKey: ['history', name],
+    queryFn: () => fetchHistory(name, false),
+    enabled: useIsLinked(),
+    staleTime: FRESH_MS,
+  });
+  return {
+    purchases: data,
+    failure: error && reasonOf(error),
+    retry: () => void refetch(),
+    refresh: useTask(() => refreshHistory(name)),
+    add,
+  };
+}
+
+/** The purchases whose name or brand holds every word of the filter, whatever its accents and case. */
+export function usePurchases(filter: string): History {
+  const { purchases, ...history } = useHistory('getPurchases');
+  const texts = purchases?.map(({ name, product }) => fold(product ? `${product.name} ${product.brand}` : name));
+  const words = fold(filter).split(/\s+/);
+  return {
+    ...history,
+    purchases: purchases?.filter((_, index) => words.every((word) => texts?.[index]?.includes(word))),
+  };
+}
+
+export function usePromotions(): History {
+  const { purchases, ...history } = useHistory('getPromotions');
+  const today = useToday();
+  return { ...history, purchases: purchases?.filter(({ product }) => product && isOnPromotion(product, today)) };
+}

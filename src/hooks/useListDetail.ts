@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { moveItem, removeItem, restoreItem, tickItem } from '@/core/lists/items';
+import { liveList } from '@/core/lists/read';
+import type { DeviceList, ListItem } from '@/core/lists/schema';
+import type { Product } from '@/core/model';
+import { t } from '../i18n';
+import { syncLists } from '../services/listSync';
+import { addListToCart } from '../services/listToCart';
+import { editLists, useListsStore } from '../stores/lists';
+import { useProductsStore } from '../stores/products';
+import { showToast } from '../stores/toast';
+import { useTask, type Task } from './useTask';
+
+export interface ItemActions {
+  tick: (item: ListItem) => void;
+  move: (item: ListItem, index: number) => void;
+  /** Moves by one place, for shoppers who cannot drag. */
+  nudge: (item: ListItem, by: 1 | -1) => void;
+  remove: (item: ListItem) => void;
+}
+
+interface ListDetail {
+  /** Undefined once it is deleted, which another phone can do at any time. */
+  list: DeviceList | undefined;
+  actions: ItemActions;
+  addAll: Task;
+  /** What the last "Add all to cart" could not add. */
+  leftOut: string[];
+}
+
+function actionsFor(listId: string): ItemActions {
+  return {
+    tick: ({ id, checked }) => editLists((lists, now) => tickItem(lists, listId, id, !checked, now)),
+    move: ({ id }, index) => editLists((lists, now) => moveItem(lists, listId, id, index, now)),
+    nudge: ({ id }, by) =>
+      editLists((lists, now) => {
+        const index = liveList(lists, listId)?.items.findIndex((item) => item.id === id) ?? 0;
+        return moveItem(lists, listId, id, index + by, now);
+      }),
+    remove: (item) => {
+      editLists((lists, now) => removeItem(lists, listId, item.id, now));
+      const restore = (): void => editLists((lists, now) => restoreItem(lists, listId, item, now));
+      showToast('done', t('product.removed', { name: item.name }), [{ label: t('common.undo'), run: restore }]);
+    },
+  };
+}
+
+export function useListDetail(listId: string): ListDetail {
+  const list = useListsStore((lists) => liveList(lists, listId));
+  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const addAll = useTask(async () => setLeftOut(await addListToCart(list?.items ?? [])));
+  useEffect(() => void syncLists(listId), [listId]);
+  return { list, actions: actionsFor(listId), addAll, leftOut };
+}
+
+/** Null if the shop no longer sells it, and undefined for free text or a product not yet looked up. */
+export function useListedProduct({ sku }: ListItem): Product | null | undefined {
+  return useProductsStore((products) => (sku === null ? undefined : products[sku]));
+}

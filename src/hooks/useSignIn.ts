@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { CODE_DIGITS } from '@/core/calls';
+import { reasonOf, type Reason } from '@/core/refusal';
+import { goTo } from '../navigation/navigator';
+import { signIn } from '../services/account';
+import { call } from '../services/backend';
+import { useSessionStore } from '../stores/session';
+import { useLink } from './useAccount';
+import { useLanguage } from './useLanguage';
+import type { Task } from './useTask';
+
+interface SignInForm {
+  email: string;
+  setEmail: (email: string) => void;
+  code: string;
+  setCode: (code: string) => void;
+  hasExpired: boolean;
+  wantsCode: boolean;
+  secondsToResend: number;
+  emailProblem: Reason | null;
+  codeProblem: Reason | null;
+  send: Task;
+  confirm: Task;
+  continueAsGuest: () => void;
+}
+
+function continueAsGuest(): void {
+  if (useSessionStore.getState().isGuest) goTo('Tabs', { screen: 'Home' });
+  else useSessionStore.setState({ isGuest: true });
+}
+
+/** Counts by the clock, since timers stand still while the shopper is in their mail app. */
+function useCountdown(): [secondsLeft: number, start: (seconds: number) => void] {
+  const [{ endsAt, secondsLeft }, setCountdown] = useState({ endsAt: 0, secondsLeft: 0 });
+  const isRunning = secondsLeft > 0;
+  useEffect(() => {
+    if (!isRunning) return;
+    const timer = setInterval(
+      () => setCountdown({ endsAt, secondsLeft: Math.round((endsAt - Date.now()) / 1000) }),
+      1000,
+    );
+    return () => clearInterval(timer);
+  }, [endsAt, isRunning]);
+  return [secondsLeft, (seconds) => setCountdown({ endsAt: Date.now() + seconds * 1000, secondsLeft: seconds })];
+}
+
+export function useSignIn(): SignInForm {
+  const language = useLanguage();
+  const link = useLink();
+  const [email, setEmail] = useState('');
+  const [code, setCode] = useState('');
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [secondsLeft, startCountdown] = useCountdown();
+
+  const confirmation = useMutation({ mutationFn: signIn, onSuccess: link.run });
+  const request = useMutation({
+    mutationFn: (address: string) => call('requestCode', { email: address, language }),
+    onSuccess: ({ resendAfterSeconds }, address) => {
+      setSentTo(address);
+      setCode('');
+      confirmation.reset();
+      startCountdown(resendAfterSeconds);
+    },
+  });
+  const isBusy = request.isPending || confirmation.isPending;
+  const confirm = (digits: string): void => (isBusy ? undefined : confirmation.mutate({ email, code: digits }));
+
+  return {
+    email,
+    setEmail,
+    code,
+    setCode: (typed) => {
+      const digits = typed.replace(/\D/g, '').slice(0, CODE_DIGITS);
+      setCode(digits);
+      if (digits.length === CODE_DIGITS && digits !== code) confirm(digits);
+    },
+    hasExpired: useSessionStore(({ expired, isGuest }) => expired.length > 0 && !isGuest),
+    wantsCode: sentTo === email || code !== '',
+    secondsToResend: sentTo === email ? secondsLeft : 0,
+    emailProblem: request.error && request.variables === email ? reasonOf(request.error) : null,
+    codeProblem: confirmation.error && reasonOf(confirmation.error),
+    send: { run: () => (isBusy ? undefined : request.mutate(email)), busy: request.isPending },
+    confirm: { run: () => confirm(code), busy: confirmation.isPending },
+    continueAsGuest,
+  };
+}

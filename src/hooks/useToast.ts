@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { dismissToast, useToastStore } from '../stores/toast';
+import type { Toast } from '../types';
+
+/** The current toast, for the screen that is in front. */
+export function useToast(): { toast: Toast | null; dismiss: () => void } {
+  const isFocused = useIsFocused();
+  return { toast: useToastStore(({ toast }) => (isFocused ? toast : null)), dismiss: dismissToast };
+}

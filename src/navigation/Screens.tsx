@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { palette } from '@/constants/theme';
+import { Handoff } from '../components/screens/Handoff';
+import { ListDetail } from '../components/screens/ListDetail';
+import { Promotions } from '../components/screens/Promotions';
+import { Results } from '../components/screens/Results';
+import { Scanner } from '../components/screens/Scanner';
+import { Settings } from '../components/screens/Settings';
+import { SignIn } from '../components/screens/SignIn';
+import { useIsGuest, useShopper } from '../hooks/useAccount';
+import { resumeHandoff } from '../services/handoff';
+import type { Routes } from '../types';
+import { navigationRef } from './navigator';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.background } };
+
+export function Screens(): ReactNode {
+  const shopper = useShopper();
+  const isGuest = useIsGuest();
+  const visitor = shopper?.id ?? (isGuest ? 'guest' : undefined);
+  return (
+    // A new visitor gets new screens, with nothing left in them of what the last one typed or saw.
+    <NavigationContainer
+      key={visitor}
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={resumeHandoff}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {visitor && (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Results" component={Results} />
+            <Stack.Screen name="Scanner" component={Scanner} options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen name="Handoff" component={Handoff} />
+            <Stack.Screen name="Promotions" component={Promotions} />
+            <Stack.Screen name="ListDetail" component={ListDetail} />
+            <Stack.Screen name="Settings" component={Settings} />
+          </>
+        )}
+        {!shopper && <Stack.Screen name="SignIn" component={SignIn} />}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

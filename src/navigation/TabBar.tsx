@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { palette, radius, space } from '@/constants/theme';
+import { Icon } from '../components/ui/Icon';
+import { Pill } from '../components/ui/Pill';
+import { Words } from '../components/ui/Words';
+import { useLineCount } from '../hooks/useCart';
+
+const FACES = [
+  { name: 'Home', icon: 'home' },
+  { name: 'Cart', icon: 'cart' },
+  { name: 'Purchases', icon: 'receipt' },
+  { name: 'Lists', icon: 'list' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const count = useLineCount();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {FACES.map(({ name, icon }) => {
+        const isCurrent = state.routes[state.index]?.name === name;
+        return (
+          <TouchableRipple
+            key={name}
+            role="tab"
+            aria-selected={isCurrent}
+            borderless
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={styles.face}>
+              <View style={[styles.icon, isCurrent && styles.current]}>
+                <Icon name={icon} color={isCurrent ? palette.primary : palette.surface} />
+              </View>
+              <Words variant={isCurrent ? 'labelMedium' : 'bodySmall'} tone="surface" maxFontSizeMultiplier={1.3}>
+                {t(`tabs.${name}`)}
+              </Words>
+              {name === 'Cart' && count > 0 && (
+                <Pill text={count} label={t('cart.count', { count })} style={styles.count} />
+              )}
+            </View>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: palette.primary,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+  },
+  tab: { flex: 1, paddingVertical: space.md, borderRadius: radius.bar },
+  face: { alignItems: 'center' },
+  icon: { paddingHorizontal: 18, paddingVertical: 5, borderRadius: radius.round, overflow: 'hidden' },
+  current: { backgroundColor: palette.surface },
+  count: { position: 'absolute', top: -6, left: '58%' },
+});

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Cart } from '../components/screens/Cart';
+import { Home } from '../components/screens/Home';
+import { Lists } from '../components/screens/Lists';
+import { Purchases } from '../components/screens/Purchases';
+import type { TabRoutes } from '../types';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Cart" component={Cart} />
+      <Tab.Screen name="Purchases" component={Purchases} />
+      <Tab.Screen name="Lists" component={Lists} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,16 @@
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import type { Routes } from '../types';
+
+export const navigationRef = createNavigationContainerRef<Routes>();
+
+/** Goes back to the screen if it is already open, so that the stack never holds one twice. */
+export function goTo<Name extends keyof Routes>(
+  name: Name,
+  ...[params]: undefined extends Routes[Name] ? [Routes[Name]?] : [Routes[Name]]
+): void {
+  navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
+}
+
+export function goBack(): void {
+  navigationRef.goBack();
+}

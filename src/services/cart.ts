@@ -1,0 +1,51 @@
+import { withLines, withoutUnits, type Line } from '@/core/cart';
+import { MAX_CART_LINES, MAX_QUANTITY, type AddedVia, type Choice } from '@/core/model';
+import { t } from '../i18n';
+import { currentCart, setCart } from '../stores/cart';
+import { showToast } from '../stores/toast';
+import { announceAddition, namesOf, type AdditionReport } from './addition';
+import { newId } from './ids';
+
+const named = (lines: Line[]): AdditionReport['added'] =>
+  lines.map(({ product, quantity }) => ({ name: product.name, quantity }));
+
+export function putLines(lines: readonly Line[], position?: number): AdditionReport {
+  const hadRoom = currentCart().lines.length < MAX_CART_LINES;
+  const { cart, added, capped, unfit } = withLines(currentCart(), lines, position);
+  setCart(cart);
+
+  let roomNote;
+  if (unfit.length > 0) roomNote = t('added.cartFull', { limit: MAX_CART_LINES, names: namesOf(named(unfit)) });
+  else if (hadRoom && cart.lines.length === MAX_CART_LINES) roomNote = t('added.lastLine', { limit: MAX_CART_LINES });
+  const undo = (): void => setCart(withoutUnits(currentCart(), added));
+  return { added: named(added), capped: named(capped), unfit: named(unfit), roomNote, undo };
+}
+
+export function putInCart(choices: readonly Choice[], addedVia: AddedVia): AdditionReport {
+  const addedAt = new Date().toISOString();
+  return putLines(choices.map((choice) => ({ ...choice, id: newId(), sku: choice.product.sku, addedVia, addedAt })));
+}
+
+export function raiseLine(line: Line): void {
+  putLines([{ ...line, quantity: 1 }]);
+  if (line.quantity + 1 < MAX_QUANTITY) return;
+  showToast('problem', t('added.capped', { limit: MAX_QUANTITY, names: line.product.name }));
+}
+
+export function lowerLine(line: Line): void {
+  if (line.quantity === 1) deleteLine(line);
+  else setCart(withoutUnits(currentCart(), [{ id: line.id, quantity: 1 }]));
+}
+
+export function deleteLine({ id }: Line): void {
+  const { lines } = currentCart();
+  const position = lines.findIndex((each) => each.id === id);
+  const line = lines[position];
+  if (!line) return;
+  setCart(withoutUnits(currentCart(), [line]));
+  const restore = (): void => {
+    const report = putLines([line], position);
+    if (report.unfit.length > 0) announceAddition(report);
+  };
+  showToast('done', t('product.removed', { name: line.product.name }), [{ label: t('common.undo'), run: restore }]);
+}

@@ -1,0 +1,89 @@
+import { onlineManager } from '@tanstack/react-query';
+import { autoAdd } from '@/core/command/choose';
+import { MAX_COMMAND_LENGTH, parseCommand } from '@/core/command/parse';
+import { MAX_TERMS, wordsOf, type Term } from '@/core/command/term';
+import { reasonOf } from '@/core/refusal';
+import type { Section } from '@/core/search/section';
+import type { Command } from '@/core/model';
+import { t } from '../i18n';
+import { queueCommand, rememberCommand, unqueueCommand } from '../stores/commands';
+import type { Destination } from '../types';
+import { announceAddition } from './addition';
+import { addTo, heldIn } from './destination';
+import { pay } from './handoff';
+import { putEntries } from './lists';
+import { replaceSection, searchFor, showResults } from './search';
+
+export interface CommandContext {
+  destination: Destination;
+  /** The section of the results that this command tries again. */
+  replacing?: Section;
+  /** Runs the words past the tenth term, when the shopper asks for that from the results. */
+  runRest: (rest: string) => Promise<void>;
+}
+
+export interface Outcome {
+  /** The words that were not acted on, for the text box. */
+  leftover: string;
+  notice: string | null;
+}
+
+/** The one path of every spoken or typed command, to the cart or to a list. */
+export async function runCommand(command: Command, context: CommandContext): Promise<Outcome> {
+  const refuse = (notice: string): Outcome => ({ leftover: command.raw, notice });
+  const answer = (notice: string | null, leftover = ''): Outcome => ({ leftover, notice });
+  if (command.raw.length > MAX_COMMAND_LENGTH) return refuse(t('command.tooLong', { limit: MAX_COMMAND_LENGTH }));
+
+  const { intent, terms, rest, mentionsPay } = parseCommand(command.raw);
+  const toCart = context.destination.kind === 'cart';
+  const payHint = t(toCart ? 'command.payHint' : 'command.payInList');
+  if (intent === 'pay' ? !toCart : mentionsPay && terms.length <= 1) return answer(payHint);
+  if (intent === 'add' && terms.length === 0) return refuse(t('command.noProduct'));
+  if (toCart && !onlineManager.isOnline()) {
+    queueCommand(command);
+    return answer(t('command.queued'));
+  }
+
+  try {
+    if (intent === 'pay') pay();
+    else present(await find(terms, context.destination), command, rest, context);
+  } catch (error) {
+    return (intent === 'pay' ? answer : refuse)(t(`reason.${reasonOf(error)}`));
+  }
+  unqueueCommand(command);
+  rememberCommand(command);
+  return answer(rest ? t('command.overflow', { limit: MAX_TERMS }) : null, rest);
+}
+
+/** On a list, a term that finds nothing, or cannot be searched now, is kept as text. */
+async function find(terms: Term[], destination: Destination): Promise<Section[]> {
+  if (destination.kind === 'cart') return searchFor(terms);
+
+  const sections = await searchFor(terms).catch((error: unknown) => {
+    if (!['offline', 'unreachable', 'timeout', 'catalogue-unavailable'].includes(reasonOf(error))) throw error;
+    return terms.map((term) => ({ term, matches: [] }));
+  });
+  const texts = sections
+    .filter(({ matches }) => matches.length === 0)
+    .map(({ term: { text, quantity, promoOnly } }) => ({
+      sku: null,
+      name: wordsOf({ text, promoOnly, quantity: 1 }),
+      quantity,
+    }));
+  if (texts.length > 0) announceAddition(putEntries(destination.listId, texts));
+  return sections.filter(({ matches }) => matches.length > 0);
+}
+
+function present(sections: Section[], { source }: Command, rest: string, context: CommandContext): void {
+  const { destination, replacing, runRest } = context;
+  const waiting = rest
+    ? { message: t('command.overflow', { limit: MAX_TERMS }), search: () => runRest(rest) }
+    : undefined;
+  const results = { sections, via: source, heldBefore: heldIn(destination), waiting };
+  const show = (): void => showResults(destination, results);
+
+  const choice = autoAdd(sections);
+  if (choice) addTo(destination, [choice], source, replacing ? [] : [{ label: t('added.others'), run: show }]);
+  if (replacing) replaceSection(replacing, sections);
+  else if (!choice && sections.length > 0) show();
+}

@@ -1,0 +1,44 @@
+import { parseCommand } from '@/core/command/parse';
+import { MAX_TERMS, type Term } from '@/core/command/term';
+import type { ListItem } from '@/core/lists/schema';
+import type { Choice } from '@/core/model';
+import { useProductsStore } from '../stores/products';
+import { showFailure } from '../stores/toast';
+import { t } from '../i18n';
+import { CART } from '../types';
+import { announceAddition } from './addition';
+import { putInCart } from './cart';
+import { searchFor, showResults } from './search';
+
+async function searchInTurns(terms: Term[]): Promise<void> {
+  const later = terms.slice(MAX_TERMS);
+  const waiting = { message: t('list.waiting', { count: later.length }), search: () => searchInTurns(later) };
+  const sections = await searchFor(terms.slice(0, MAX_TERMS));
+  showResults(CART, { sections, via: 'list', waiting: later.length > 0 ? waiting : undefined });
+}
+
+/** Adds the products that are not ticked, and takes free text to Results. Returns the names of what was left out. */
+export async function addListToCart(items: readonly ListItem[]): Promise<string[]> {
+  const choices: Choice[] = [];
+  const terms: Term[] = [];
+  const leftOut: string[] = [];
+  for (const { sku, name, quantity } of items.filter(({ checked }) => !checked)) {
+    const product = sku === null ? undefined : useProductsStore.getState()[sku];
+    if (product) choices.push({ product, quantity });
+    else if (product === null) leftOut.push(name);
+    else terms.push(...parseCommand(quantity > 1 ? `${quantity} ${name}` : name).terms);
+  }
+
+  if (choices.length > 0) {
+    const report = putInCart(choices, 'list');
+    announceAddition(report);
+    leftOut.push(...report.unfit.map(({ name }) => name));
+  }
+  if (terms.length > 0) {
+    await searchInTurns(terms).catch((error: unknown) => {
+      showFailure(error);
+      leftOut.push(...terms.map(({ text }) => text));
+    });
+  }
+  return leftOut;
+}

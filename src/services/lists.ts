@@ -1,0 +1,40 @@
+import { addEntries, undoAddition, type Entry } from '@/core/lists/add';
+import { createList, renameList } from '@/core/lists/manage';
+import { liveList, liveLists, nameProblem, type NameProblem } from '@/core/lists/read';
+import { MAX_LIST_ITEMS, MAX_LIST_NAME, MAX_LISTS, type ListRefusal } from '@/core/lists/schema';
+import type { Choice } from '@/core/model';
+import { t } from '../i18n';
+import { editLists, useListsStore } from '../stores/lists';
+import { rememberProducts } from '../stores/products';
+import { namesOf, type AdditionReport } from './addition';
+
+export function describeListProblem(problem: NameProblem | ListRefusal): string {
+  return t(`lists.problem.${problem}`, { name: MAX_LIST_NAME, lists: MAX_LISTS, items: MAX_LIST_ITEMS });
+}
+
+/** Names a list, making it if it is new. Returns why not, if it cannot. */
+export function nameList(listId: string, name: string): string | null {
+  const held = useListsStore.getState();
+  const isNew = !liveList(held, listId);
+  const problem = isNew && liveLists(held).length >= MAX_LISTS ? 'too-many-lists' : nameProblem(name, held, listId);
+  if (problem) return describeListProblem(problem);
+  editLists((lists, now) => (isNew ? createList : renameList)(lists, listId, name, now));
+  return null;
+}
+
+export function putEntries(listId: string, entries: readonly Entry[]): AdditionReport {
+  const { lists, ...report } = addEntries(useListsStore.getState(), listId, entries, Date.now());
+  editLists(() => lists);
+
+  let roomNote;
+  if (!liveList(lists, listId)) roomNote = t('list.gone');
+  else if (report.unfit[0]) roomNote = t('added.listFull', { limit: MAX_LIST_ITEMS, names: namesOf(report.unfit) });
+  return { ...report, roomNote, undo: () => editLists((held, now) => undoAddition(held, listId, report.added, now)) };
+}
+
+export function putOnList(listId: string, choices: readonly Choice[]): AdditionReport {
+  const entries = choices.map(({ product: { sku, name }, quantity }) => ({ sku, name, quantity }));
+  const report = putEntries(listId, entries);
+  rememberProducts(choices.map(({ product }) => product));
+  return report;
+}

@@ -1,0 +1,51 @@
+import type { Shopper } from '@/core/model';
+import { currentCart, useCartStore } from '../stores/cart';
+import { queueCommand, useCommandsStore } from '../stores/commands';
+import { useListsStore } from '../stores/lists';
+import { useProductsStore } from '../stores/products';
+import { useResultsStore } from '../stores/results';
+import { eraseOwner } from '../stores/saved';
+import { useSessionStore } from '../stores/session';
+import { dismissToast } from '../stores/toast';
+import { announceAddition } from './addition';
+import { putLines } from './cart';
+import { queryClient } from './connection';
+
+const GUEST = 'guest';
+const ownedStores = [useCartStore, useListsStore, useCommandsStore, useProductsStore];
+
+/** Reads an owner's data. The function that it returns switches to it in one step, leaving nothing of the last owner. */
+export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
+  const switches = await Promise.all(ownedStores.map((store) => store.load(shopper?.id ?? GUEST)));
+  return () => {
+    for (const switchStore of switches) switchStore();
+    useResultsStore.setState(useResultsStore.getInitialState(), true);
+    queryClient.removeQueries({ queryKey: ['history'] });
+    dismissToast();
+  };
+}
+
+/** Opens the shopper's data, and moves the guest's into it. */
+export async function passToShopper(shopper: Shopper): Promise<void> {
+  const switchOwner = await loadOwner(shopper);
+  const { lines } = currentCart();
+  const { queued } = useCommandsStore.getState();
+  const lists = useListsStore.getState();
+  const products = useProductsStore.getState();
+
+  switchOwner();
+  const report = putLines(lines);
+  if (report.unfit.length > 0) announceAddition(report);
+  queued.forEach(queueCommand);
+  useListsStore.setState(lists);
+  useProductsStore.setState(products);
+  useSessionStore.setState(({ expired }) => ({
+    shopper,
+    isGuest: false,
+    expired: expired.filter((id) => id !== shopper.id),
+  }));
+
+  await eraseOwner(GUEST);
+  // On a full device, only now is there room for what moved.
+  await Promise.all([useSessionStore, ...ownedStores].map((store) => store.save()));
+}

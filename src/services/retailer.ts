@@ -1,0 +1,8 @@
+import { openURL } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { Handoff } from '@/core/model';
+
+/** `canOpenURL` denies any scheme that the build did not declare, so the link is tried instead. */
+export async function openRetailer({ appUrl, webUrl }: Handoff): Promise<void> {
+  await openURL(appUrl).catch(() => openBrowserAsync(webUrl));
+}

@@ -1,0 +1,5 @@
+import type { Handoff } from '@/core/model';
+
+export async function openRetailer({ webUrl }: Handoff): Promise<void> {
+  window.open(webUrl, '_blank', 'noopener,noreferrer');
+}

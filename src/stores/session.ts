@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema, languageSchema, shopperSchema } from '@/core/model';
+import { createSavedStore } from './saved';
+
+/** The one store that belongs to the device. Each of the others belongs to a shopper, or to the guest. */
+export const useSessionStore = createSavedStore(
+  'session',
+  z.object({
+    shopper: shopperSchema.nullable().default(null),
+    isGuest: z.boolean().default(false),
+    /** Shoppers whose sign-in expired here. Their data waits, unseen, until they sign in again. */
+    expired: z.array(idSchema).default([]),
+    /** Null follows the device. */
+    language: languageSchema.nullable().default(null),
+  }),
+);
+
+export function shopperId(): string | undefined {
+  return useSessionStore.getState().shopper?.id;
+}
