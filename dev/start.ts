@@ -1,0 +1,63 @@
+import path from 'node:path';
+import { context } from 'esbuild';
+import { z } from 'zod';
+import { productSchema } from '@/core/model';
+import { bundleOptions } from '@/scripts/bundleFunctions';
+import { run } from '@/scripts/run';
+import { DEFAULT_APP_PORT } from './addresses';
+import { readJsonLines } from './jsonLines';
+import { LOGINS } from './sample/logins';
+import { startStack, type Stack } from './stack';
+import { startMetro } from './stack/app';
+
+const optionsSchema = z.object({
+  PORT: z.coerce.number('Expected a port number').int().min(1024).max(65_500).default(DEFAULT_APP_PORT),
+  LAN: z.ipv4("Expected this computer's address on the local network, such as 192.168.1.20").optional(),
+  CATALOGUE: z.string().optional(),
+});
+
+function welcome({ ports, shopUrl, shop, emulators }: Stack): string {
+  const logins = Object.values(LOGINS).map(({ email, about }) => `  ${email.padEnd(24)}${about}`);
+  return `
+Dito e Cesto is running, with ${shop.products.length} products.
+
+  App        http://${new URL(shopUrl).hostname}:${ports.app}
+  Inbox      ${shopUrl}/inbox
+  Basket     ${shopUrl}/basket
+  Barcodes   ${shopUrl}/barcodes
+  Log        ${path.relative('', emulators.logFile)}
+
+Sign in as one of these, with the code from the inbox:
+
+${logins.join('\n')}
+
+Ctrl-C stops it all.`;
+}
+
+run(async () => {
+  const { data: options, error } = optionsSchema.safeParse(process.env);
+  if (error) throw new Error(z.prettifyError(error));
+  const products = options.CATALOGUE ? readJsonLines(options.CATALOGUE, productSchema) : undefined;
+
+  const interrupted = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve)).then(() =>
+    console.log('\nStopping…'),
+  );
+  console.log('Starting the emulators and building the app. The first time takes a minute or two.');
+  const stack = await startStack({ appPort: options.PORT, lanAddress: options.LAN, products, keepData: true });
+  const metro = startMetro(options.PORT, options.LAN);
+  const functions = await context({ ...bundleOptions(path.join(stack.folder, 'functions')), logLevel: 'warning' });
+  await functions.watch();
+
+  try {
+    await Promise.race([
+      interrupted,
+      metro.ready.then(() => console.log(welcome(stack))).then(() => interrupted),
+      metro.exited.then(() => Promise.reject(new Error('Expo stopped.'))),
+      stack.emulators.exited.then(() =>
+        Promise.reject(new Error(`The emulators stopped: see ${stack.emulators.logFile}`)),
+      ),
+    ]);
+  } finally {
+    await Promise.all([functions.dispose(), metro.stop(), stack.stop()]);
+  }
+});
