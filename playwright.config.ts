@@ -1,5 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
+import { webExportFolder } from './test/support/webExport';
+
+// Picked here, in the runner, so that every worker inherits the same folder.
+webExportFolder();
 
 export default defineConfig({
   testMatch: '*.test.ts',
@@ -13,6 +17,19 @@ export default defineConfig({
   projects: [
     { name: 'functions', testDir: 'test/functions' },
     { name: 'rules', testDir: 'test/rules' },
-    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'export', testDir: 'test/support', testMatch: 'export.setup.ts', timeout: 600_000 },
+    {
+      name: 'e2e',
+      testDir: 'test/e2e',
+      dependencies: ['export'],
+      use: {
+        viewport: { width: 390, height: 844 },
+        locale: 'pt-PT',
+        timezoneId: 'Europe/Lisbon',
+        permissions: ['camera', 'microphone'],
+        actionTimeout: 20_000,
+        screenshot: 'only-on-failure',
+      },
+    },
   ],
 });

@@ -1,0 +1,5 @@
+import { test } from '@playwright/test';
+import { exportWebApp } from '@/dev/stack/app';
+import { webExportFolder } from './webExport';
+
+test('export the app for the web', () => exportWebApp(webExportFolder()));
