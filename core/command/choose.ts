@@ -1,26 +1,49 @@
 import type { Choice, Product } from '../model';
-import type { Section } from '../search/section';
+import { STRONG_SCORE, type Match, type Section } from '../search/section';
+import { marksOf, marksOffered, piecesIn, sizesOf, takeSizes } from '../size';
+import { containerOf } from './containers';
 import type { Term } from './term';
 
-const STRONG_SCORE = 0.9;
+/** "2 queijos frescos" may well mean two packs of two, but "12 ovos" never means twelve boxes. */
+const SMALLEST_COUNTED_PACK = 4;
 
-const piecesIn = ({ size }: Product): number => Number(/(\d+) ?(?:x|un)/i.exec(size)?.[1] ?? 1);
-
-/** What the first tap on "+" adds. */
-export function unitsFor({ quantity }: Term, product: Product): number {
-  const pieces = piecesIn(product);
-  return pieces >= 4 && quantity % pieces === 0 ? quantity / pieces : quantity;
+/** How many of the things that the term counts are in one orderable unit of the product. */
+function countedIn(product: Product, { text }: Term): number {
+  const sizes = sizesOf(product);
+  const container = containerOf(text);
+  // The "8 un" of a jar are sausages, where "6 x 33 cl" are six vessels.
+  const isMultipack = sizes.some(({ count, amount }) => count && amount);
+  return container === 'pack' || (container === 'vessel' && !isMultipack) ? 1 : piecesIn(sizes);
 }
 
-/** The section's first card, if it is a strong match. */
+function lacksSize(product: Product, { text }: Term): boolean {
+  const asked = takeSizes(text).sizes.flatMap(marksOf);
+  return asked.some((mark) => !marksOffered(sizesOf(product)).includes(mark));
+}
+
+/** "2 cervejas" must not add two crates, nor "6 maçãs" six bags. */
+function isDoubtful(term: Term, { product, byWeight }: Match): boolean {
+  if (lacksSize(product, term)) return true;
+  if (term.quantity === 1) return false;
+  const countsPieces = (containerOf(term.text) ?? 'piece') === 'piece';
+  return countedIn(product, term) > 1 || (byWeight === true && countsPieces);
+}
+
+/** What the first tap on "+" adds: the term's quantity, or the whole packs that hold just so many. */
+export function unitsFor(term: Term, product: Product): number {
+  const pieces = countedIn(product, term);
+  return pieces >= SMALLEST_COUNTED_PACK && term.quantity % pieces === 0 ? term.quantity / pieces : term.quantity;
+}
+
+/** The section's first card, if it is a strong match and there is no doubt about the amount. */
 export function strongLead({ term, matches: [first] }: Section): Choice | null {
-  if (!first || first.score < STRONG_SCORE || (term.quantity > 1 && piecesIn(first.product) > 1)) return null;
+  if (!first || first.score < STRONG_SCORE || isDoubtful(term, first)) return null;
   return { product: first.product, quantity: term.quantity };
 }
 
-/** What a command adds with no tap. */
-export function autoAdd(sections: readonly Section[]): Choice | null {
-  const [section] = sections;
-  if (!section || sections.length > 1 || (section.matches[1]?.score ?? 0) >= STRONG_SCORE) return null;
-  return strongLead(section);
+/** What a command adds with no tap: the one strong match of its one term. */
+export function autoAdd([section, ...others]: readonly Section[]): Choice | null {
+  if (!section || others.length > 0) return null;
+  const runnerUp = section.matches[1];
+  return runnerUp && runnerUp.score >= STRONG_SCORE ? null : strongLead(section);
 }

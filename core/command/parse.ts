@@ -1,30 +1,51 @@
 import { MAX_QUANTITY } from '../model';
+import { unwrap, withoutPromotion } from './phrases';
+import { takeQuantity } from './quantity';
+import { splitCommand } from './split';
 import { MAX_TERMS, type Term } from './term';
+import { tidy } from './tidy';
 
+/** Room for a pasted list of a hundred lines. */
 export const MAX_COMMAND_LENGTH = 4000;
 
 export interface ParsedCommand {
   intent: 'add' | 'pay';
   terms: Term[];
-  /** The terms past the tenth, as the shopper wrote them. */
+  /** The terms past the tenth as the shopper wrote them, ready to be given again. */
   rest: string;
-  /** "pagar" was said among other words, which does not pay. */
+  /** Paying came up among other words, which does not pay. */
   mentionsPay: boolean;
 }
 
-function readTerm(piece: string): Term {
-  const [, count = '1', text = '', promo] =
-    /^(?:(\d+) )?(.*?) ?(em promo[cç][aã]o)?[.!?]*$/.exec(piece.toLowerCase().trim().replace(/\s+/g, ' ')) ?? [];
-  return { text, quantity: Math.min(MAX_QUANTITY, Math.max(1, Number(count))), promoOnly: promo !== undefined };
+const PAY = /^[^\p{L}\p{N}]*pagar[^\p{L}\p{N}]*$/iu;
+const PAYING = /\b(?:pagar|pagamento|checkout|finalizar)\b/i;
+
+function readTerm(words: string): Term | undefined {
+  const request = unwrap(tidy(words));
+  // "em promoção" may come after a trailing quantity, or before it.
+  const goods = withoutPromotion(request);
+  const counted = takeQuantity(goods);
+  const named = counted ? unwrap(counted.text) : goods;
+  const text = withoutPromotion(named);
+  if (!text) return undefined;
+
+  const quantity = Math.min(MAX_QUANTITY, Math.max(1, counted?.count ?? 1));
+  const term = { text, quantity, promoOnly: goods !== request || text !== named };
+  return counted && counted.numeral !== String(quantity) ? { ...term, numeral: counted.numeral } : term;
 }
 
+/** Reads what was said, typed or pasted. It needs no catalogue, and never throws. */
 export function parseCommand(raw: string): ParsedCommand {
-  if (/^\W*pagar\W*$/i.test(raw)) return { intent: 'pay', terms: [], rest: '', mentionsPay: false };
-  const pieces = raw.split(/\bmais\b|[\n;]|, | \+ /i).filter((piece) => readTerm(piece).text);
+  if (PAY.test(raw)) return { intent: 'pay', terms: [], rest: '', mentionsPay: false };
+
+  const items = splitCommand(raw).flatMap(({ words, start }) => {
+    const term = readTerm(words);
+    return term ? [{ term, start }] : [];
+  });
   return {
     intent: 'add',
-    terms: pieces.slice(0, MAX_TERMS).map(readTerm),
-    rest: pieces.slice(MAX_TERMS).join('\n'),
-    mentionsPay: /\bpagar\b/i.test(raw),
+    terms: items.slice(0, MAX_TERMS).map(({ term }) => term),
+    rest: raw.slice(items[MAX_TERMS]?.start ?? raw.length).trim(),
+    mentionsPay: PAYING.test(raw),
   };
 }

@@ -1,19 +1,27 @@
 import { z } from 'zod';
 import { quantitySchema } from '../model';
+import { takeQuantity } from './quantity';
 
 export const MAX_TERMS = 10;
 export const MAX_TERM_LENGTH = 200;
 
+const wordsSchema = z.string().min(1).max(MAX_TERM_LENGTH, 'command-too-long');
+
 /** One thing that the shopper asked for. */
 export const termSchema = z.object({
   /** The product's words, lower-cased and with their accents, without the quantity or "em promoção". */
-  text: z.string().min(1).max(MAX_TERM_LENGTH, 'command-too-long'),
+  text: wordsSchema,
   quantity: quantitySchema.default(1),
   promoOnly: z.boolean().default(false),
+  /** The quantity as written, where not as its digits. Only the catalogue can tell that "duas quintas" is a name. */
+  numeral: wordsSchema.optional(),
 });
 export type Term = z.infer<typeof termSchema>;
 
 /** The term written back as a command that parses to the same term. */
-export function wordsOf({ text, quantity, promoOnly }: Term): string {
-  return [quantity > 1 && quantity, text, promoOnly && 'em promoção'].filter(Boolean).join(' ');
+export function wordsOf({ text, quantity, promoOnly, numeral }: Term): string {
+  const count = numeral ?? (quantity > 1 ? String(quantity) : '');
+  // "2 litro de leite" would read as a size.
+  const times = count && takeQuantity(`${count} ${text}`)?.text !== text ? 'x' : '';
+  return [count, times, text, promoOnly ? 'em promoção' : ''].filter(Boolean).join(' ');
 }

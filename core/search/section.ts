@@ -2,8 +2,17 @@ import { z } from 'zod';
 import { termSchema } from '../command/term';
 import { productSchema } from '../model';
 
-/** `bought` is how many of the shopper's orders held the product. */
-const matchSchema = z.object({ product: productSchema, score: z.number(), bought: z.int() });
+/** From this score up, a match may be added without a tap on its card. */
+export const STRONG_SCORE = 0.9;
+
+const matchSchema = z.object({
+  product: productSchema,
+  score: z.number(),
+  /** How many of the shopper's orders held the product. */
+  bought: z.int(),
+  /** Fresh food packed by weight, so that nobody knows how many pieces one unit holds. */
+  byWeight: z.boolean().optional(),
+});
 export type Match = z.infer<typeof matchSchema>;
 
 /** A term, as the catalogue settled its reading, and its best matches in order. */

@@ -1,0 +1,17 @@
+import { FAMILIES, FRESH_FAMILIES, STAPLES } from './lexicon/families';
+import { OTHER_GOODS } from './lexicon/otherGoods';
+import { keysOf, setOf } from './words';
+
+const MEMBERS = new Map(Object.entries(FAMILIES).map(([family, members]) => [keysOf(family).join(''), setOf(members)]));
+const FAMILY = new Map([...MEMBERS].flatMap(([family, members]) => [...members].map((key) => [key, family] as const)));
+
+export const familyOf = (key: string): string | undefined => FAMILY.get(key);
+export const membersOf = (family: string): Iterable<string> => MEMBERS.get(family) ?? [];
+
+/** Produce, meat and fish. */
+export const PERISHABLES = setOf(Object.entries(FRESH_FAMILIES).flat().join());
+
+export const FOODS = new Set([...MEMBERS.keys(), ...FAMILY.keys(), ...setOf(STAPLES)]);
+
+/** Words that always name a thing in itself. Whoever asks for peaches out of season does not want peach yoghurt. */
+export const THINGS = new Set([...PERISHABLES, ...setOf(Object.values(OTHER_GOODS).join())]);

@@ -1,0 +1,81 @@
+const PETS = 'cão|gato|gatinho|animal|pássaro|roedor';
+const BODY = 'corpo|hidratante|reafirmante|massagem|duche|banho|karité|mãos';
+const FACE = 'rosto|limpeza|desmaquilhante|micelar';
+const SUN = 'solar|bronzeador|protetor|after sun|fps';
+const BABY = 'bebé|infantil|lactente|transição|crescimento';
+const CAR = 'automóvel|auto|carro|motor';
+const DRIED = 'desidratado|liofilizado|chips|crocante|cristalizado|snack';
+const GROUND = 'pó|moído|granulado|tempero|especiaria';
+const SWEETS = 'chocolate|goma|páscoa|guloseima';
+const MEATLESS = 'vegan|vegetariano|vegetal|veggie|soja|tofu|seitan';
+const DISH = `refeição|take away|brás|gomes|espiritual|lagareiro|bolonhesa|carbonara|gratinado|estufado|guisado|assado|grelhado|
+  recheado|salteado|caril|com natas|com broa|com arroz|com batata|com legumes`;
+
+/**
+ * Compound nouns: words that, after a noun, name another thing. Coconut milk is not milk, nor a leek ("alho francês")
+ * garlic. Commas part the things, and bars the words for one thing. A word counts in either gender, and after "com" only
+ * where that is written here. What is said of a family holds for its members.
+ */
+export const COMPOUNDS: Record<string, string> = {
+  // Produce
+  fruta: `${DRIED}|seco|passa, ${GROUND}|ralado, calda, ${SWEETS}, ${BABY}`,
+  legume: `${DRIED}|frito|palha, ${GROUND}, vinagre|pickles|agridoce, ${DISH}`,
+  erva: `${GROUND}|seco`,
+  batata: 'doce, palitos|noisette|gomos|congelado',
+  alho: 'francês',
+  tomate: 'pelado|triturado|pedaço|cubo|polpa|concentrado, seco',
+  lima: 'unhas|pés|calos|calosidades',
+  feijão: `verde, ${DISH}|com chouriço`,
+  milho: 'frito|torrado|tostado, pipocas',
+  noz: 'moscada',
+  castanha: 'caju, brasil|pará|maranhão',
+  amêndoa: `${SWEETS}|coberta|drageia|francês, amarga`,
+
+  // Meat and fish
+  'peixe, marisco, molusco': `${DISH}, panado|crocante|tempura|romana, fumado`,
+  carne: `${DISH}, panado|crocante, fumado|charcutaria|fiambre, ${SWEETS}, peluche|brinquedo, ${PETS}`,
+  'hambúrguer, almôndega, salsicha, nuggets, enchido, fiambre, bife': MEATLESS,
+  salame: 'chocolate',
+  delícias: 'canela|biscoito',
+
+  // Dairy and eggs
+  leite: `coco, condensado, evaporado, pó, creme, fermentado, soja, aveia, amêndoa, arroz, ${BABY}, ${BODY}, ${FACE},
+    ${SUN}, ${PETS}, achocolatado|chocolate|cacau|com chocolate|com cacau, galão|café|com café,
+    morango|com morango, baunilha|com baunilha, com cereais`,
+  manteiga: `amendoim, amêndoa, caju, avelã, pistácio, cacau|lábios, ${BODY}`,
+  natas: 'soja|vegetal|aveia, céu',
+  ovo: `moles, codorniz, ${SWEETS}|surpresa|brinquedo`,
+
+  // Bakery and larder
+  pão: 'ralado, ló, deus, leite, queijo, com chouriço',
+  massa: `folhada, quebrada, areada, filo, tenra, pizza, pimentão, alho, modelar|moldar|plasticina, ${DISH}`,
+  arroz: `doce, pato|marisco|tamboril|polvo|cabidela|valenciana|chau|${DISH}, tufado`,
+  farinha: `láctea|não láctea|papa|${BABY}`,
+  açúcar: 'baunilhado',
+  sal: `máquina|loiça|regenerador, fruta|fruto, ${BODY}`,
+  óleo: `coco, linhaça, sésamo, fígado|peixe|suplemento, essencial, ${BODY}|amêndoa, ${FACE}, ${SUN}, ${BABY}, ${CAR},
+    cabelo, barba, madeira|móveis|cedro, lubrificante`,
+  vinagre: 'limpeza',
+  chocolate: 'pó|solúvel|quente|cápsula',
+  café: 'frio|gelado|frappuccino|leite, cevada|chicória',
+  caldo: 'verde',
+  doce: 'leite, ovo',
+  'biscoito, bolacha, patê, snack, barra, salsicha, mousse, sopa': PETS,
+  pastilha: 'máquina|loiça|roupa|calcário|anticalcário, sanita|wc|sanitário, prótese|dentadura, inseticida|mosquito',
+
+  // Drinks
+  água: `tónica, coco, colónia|perfume|perfumada, oxigenada, destilada|desmineralizada|ferro|engomar, termal|${FACE}`,
+  vinho: 'porto, espumante',
+  cola: 'escolar|escritório|papelaria|bazar|bricolage|stick|batom|tubo|líquida|branca|universal|contacto',
+
+  // Home and personal care
+  'champô, escova, toalhita, brinquedo, perfume, pente, resguardo, saco, bola': PETS,
+  champô: `${CAR}, tapete|carpete|alcatifa`,
+  desodorizante: 'pés|calçado, frigorífico',
+  toalhita: `desmaquilhante|micelar|rosto, íntima, incontinência, multiusos|multissuperfícies|desinfetante|wc|vidros|móveis|chão|casa,
+    roupa, óculos, ${CAR}`,
+  algodão: 'doce',
+  fralda: 'incontinência|adulto, pano',
+  guardanapo: 'pastelaria|bolo',
+  vela: 'aniversário',
+};

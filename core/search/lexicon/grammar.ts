@@ -1,0 +1,48 @@
+/** The small classes of words that give a product's name its structure. Each list is of single words. */
+
+/** Parts of an animal or a plant. "Filetes de Pescada" are fillets, and they are also hake. */
+export const CUTS = `
+  filete, posta, lombo, lombinho, medalhão, mimo, tranche, rodela, tira, tentáculo, argola, anel, migas, barriga, supremo,
+  coração, cabeça, ventresca, desfiado, lascas, bife, bifinho, bifana, febra, escalope, costeleta, costela, peito, perna,
+  perninha, coxa, coxinha, sobrecoxa, asa, asinha, pá, cachaço, entremeada, entrecosto, rojões, secretos, plumas,
+  lagartos, bochecha, espetada, mãozinha, pernil, chispe, naco, jardineira, strogonoff, picanha, alcatra, vazia, acém,
+  chambão, metade, quarto, dente`;
+
+/** Ways to present anything. "Flocos de Aveia" are flakes, and they are also oats. */
+export const FORMS = `
+  miolo, pedaço, cubo, fatia, folha, ramo, flor, pau, vagem, baga, semente, floco, mistura, mix, sortido, seleção,
+  tablete, cápsula, recarga, garrafão, barril, resma, conjunto, pack`;
+
+/** Words that may stand before the noun: "Mini Tostas" are toasts. */
+export const PREFIXES = 'mini, maxi, mega, super, ultra, extra, meio, meia, novo, nova';
+
+/** Words that make no difference to what a product is: "Pescada Fresca" is plain hake. */
+export const PLAIN = `
+  fresco, fresca, congelado, descongelado, descongelada, refrigerado, refrigerada, uht, biológico, nacional, importado,
+  importada, embalado, embalada, granel, inteiro, inteira, alimentar, clássico, clássica, original, tradicional,
+  embalagem, unidade, pack, formato, poupança, familiar, cal, calibre, aprox`;
+
+/** What a shopper may wish for and a label seldom says. A product without it is still offered, lower down. */
+export const PREFERENCES = `
+  fresco, fresca, fresquinho, fresquinha, maduro, madura, grande, pequeno, pequena, médio, média, normal, simples, bom,
+  boa, barato, barata, económico, económica, caseiro, caseira, nacional, tenro, tenra, fininho, fininha, bem, muito,
+  pouco, meio, meia, metade, granel, avulso, fatia, lata, garrafa, garrafão, pack`;
+
+/** What goods come in, or are counted by: "um pacote de leite" is milk. */
+export const PACKAGING = `
+  pacote, caixa, embalagem, saco, rede, cuvete, palete, frasco, pote, copo, tubo, rolo, maço, ramo, cacho, cabeça, dente,
+  par, peça, unidade`;
+
+/** What a product can be free of, so that "0% Lactose" and "Zero Açúcar" read as "sem". */
+export const ABSENCES = 'lactose, açúcar, glúten, gordura, álcool, cafeína, sal, gás, alumínio, calorias, adição';
+
+/** Words that say nothing about a product. */
+export const FILLERS = `
+  a, o, as, os, ao, aos, em, na, no, nas, nos, por, que, ou, uns, umas, the, of, for, adição, adicionado, adicionados,
+  tamanho, tam, t, número, num, nr, n, classe, tipo, marca, costume, habitual, habituais, sempre, meu, minha, meus,
+  minhas, qualquer`;
+
+/** In a name or a category, these say that produce, meat or fish is not sold fresh. */
+export const PRESERVED = `
+  congelado, conserva, lata, frasco, calda, azeite, óleo, escabeche, mercearia, despensa, tempero, especiaria,
+  leguminosa, aperitivo, snack, charcutaria, refeição`;

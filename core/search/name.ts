@@ -1,0 +1,62 @@
+import type { Role } from './entry';
+import { familyOf, FOODS } from './families';
+import { CUTS, FORMS, PLAIN, PREFIXES } from './lexicon/grammar';
+import { isDenial, isNumber, setOf, type Word } from './words';
+
+const CUT = setOf(CUTS);
+export const FORM = new Set([...CUT, ...setOf(FORMS)]);
+const PREFIX = setOf(PREFIXES);
+const UNTELLING = setOf(PLAIN);
+const FLAVOUR = setOf('sabor, aroma, recheio');
+
+export interface Name {
+  noun: string;
+  roles: Map<string, Role>;
+  details: string[];
+}
+
+const mayBeNoun = (key: string): boolean => !PREFIX.has(key) && !isNumber(key) && !isDenial(key);
+
+/** Where the noun is: first, but for "Mini" and the like, and for forms, as in "Bife do Lombo de Porco". */
+function findNoun(words: readonly Word[], start: number, nouns: ReadonlySet<string>): number {
+  const form = words[start]?.key ?? '';
+  if (!FORM.has(form)) return start;
+  const place = words.findIndex(({ key }, place) => place > start && !UNTELLING.has(key) && mayBeNoun(key));
+  const next = words[place];
+  // Some retailers drop the "de": "FILETES PESCADA".
+  const isOf = next?.link === 'de' || (next?.link === 'none' && (nouns.has(next.key) || FOODS.has(next.key)));
+  const nounPlace = isOf ? findNoun(words, place, nouns) : start;
+  // "Pá do Lixo" is no cut of rubbish.
+  return CUT.has(form) && !FOODS.has(words[nounPlace]?.key ?? '') ? start : nounPlace;
+}
+
+/** What follows "com" or "sabor" is an extra, and so is the rest of such a list: "com Mel e Nozes". */
+function isExtra(words: readonly Word[], place: number): boolean {
+  const link = words[place]?.link;
+  return link === 'com' || FLAVOUR.has(words[place - 1]?.key ?? '') || (link === 'e' && isExtra(words, place - 1));
+}
+
+/**
+ * Reads a name that is rid of its brand and its size. Portuguese names open with what the product is, and whatever
+ * follows is only mentioned. `nouns` are the words that open some name in this catalogue.
+ */
+export function readName(words: readonly Word[], nouns: ReadonlySet<string>, hasNoun = true): Name {
+  const start = hasNoun ? words.findIndex(({ key }) => mayBeNoun(key)) : -1;
+  const nounPlace = findNoun(words, start, nouns);
+  const noun = words[nounPlace]?.key ?? '';
+
+  const roles = new Map<string, Role>();
+  const details: string[] = [];
+  words.forEach(({ key, link }, place) => {
+    if (roles.has(key)) return;
+    if (place === start || place === nounPlace) roles.set(key, 'head');
+    else if (isExtra(words, place)) roles.set(key, 'extra');
+    else if (link === 'para') roles.set(key, 'purpose');
+    else roles.set(key, familyOf(key) === noun ? 'head' : 'detail');
+    if (key !== noun && !UNTELLING.has(key) && !isNumber(key)) details.push(key);
+  });
+
+  const family = familyOf(noun);
+  if (family) roles.set(family, 'head');
+  return { noun, roles, details };
+}

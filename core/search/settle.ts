@@ -1,0 +1,17 @@
+import { MAX_TERM_LENGTH, type Term } from '../command/term';
+import type { SearchIndex } from './buildIndex';
+import { keysOf } from './words';
+
+/**
+ * Gives a leading number back to the name that it is part of: "7 up", "duas quintas". Before a kind of product it stays
+ * a quantity, so "4 queijos" are four cheeses although a pizza is called that.
+ */
+export function settle(index: SearchIndex, term: Term): Term {
+  const { quantity, promoOnly, numeral = quantity > 1 ? String(quantity) : '' } = term;
+  if (!numeral) return term;
+
+  const text = `${numeral} ${term.text}`;
+  const [number, word = ''] = keysOf(text);
+  const isName = index.numberedNames.has(`${number} ${word}`) && !index.heads.has(word);
+  return isName && text.length <= MAX_TERM_LENGTH ? { text, quantity: 1, promoOnly } : term;
+}

@@ -1,0 +1,29 @@
+type Rewrite = [pattern: RegExp, replacement: string];
+
+/** The first that fits applies. */
+const PLURALS: Rewrite[] = [
+  [/[oa]es$/, 'ao'],
+  [/(?<=..)([aeou])is$/, '$1l'],
+  [/ns$/, 'm'],
+  [/(?<=[aeo]r|z|anas|[clnu]es)es$/, ''],
+  [/s$/, ''],
+];
+
+/** Letters that one label has and the next has not: "protector" and "protetor", "mozzarella" and "mozarela". */
+const SILENT_LETTERS = /(?<=[aeiou])[cp](?=t)|([bcdfglmnptz])(?=\1)/g;
+
+/** "gás", "xxl" and "aaa" are as short as they can be. */
+const SHORTEST_INFLECTED = 4;
+
+/** A folded word in the singular and in today's spelling. Gender stays, since "pimento" is not "pimenta". */
+export function stem(word: string): string {
+  if (word.length < SHORTEST_INFLECTED) return word;
+  const plural = word.endsWith('s') ? PLURALS.find(([ending]) => ending.test(word)) : undefined;
+  return (plural ? word.replace(...plural) : word).replace(SILENT_LETTERS, '');
+}
+
+/** The stem of an adjective in its other gender, or the same stem where it has only one. */
+export function otherGender(key: string): string {
+  if (key.length < SHORTEST_INFLECTED) return key;
+  return key.replace(/[oa]$/, (ending) => (ending === 'o' ? 'a' : 'o'));
+}

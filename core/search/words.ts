@@ -1,0 +1,81 @@
+import { takeSizes } from '../size';
+import { fold } from '../text';
+import { ABSENCES, FILLERS } from './lexicon/grammar';
+import { SPELLINGS } from './lexicon/spellings';
+import { stem } from './stem';
+
+/** How a word hangs on the one before it. */
+export type Link = 'none' | 'de' | 'com' | 'para' | 'e';
+
+export interface Word {
+  /** The same for every spelling and number of a word. "sem lactose" is a key of its own, and so never "lactose". */
+  key: string;
+  link: Link;
+}
+
+const stemsOf = (folded: string): string[] => (folded.match(/[a-z]+|\d+(?:\.\d+|h\b)?/g) ?? []).map(stem);
+
+const LINKS = new Map<string, Link>([
+  ...['de', 'do', 'da', 'dos', 'das'].map((word): [string, Link] => [word, 'de']),
+  ...['para', 'pra', 'pro'].map((word): [string, Link] => [word, 'para']),
+  ['com', 'com'],
+  ['e', 'e'],
+  ['and', 'e'],
+]);
+const FILLER = new Set(stemsOf(fold(FILLERS)));
+const NEGATIONS = new Set(['sem', 'nao', 'isento']);
+/** These deny only what a product can be free of. A recogniser may write "cem" for "sem". */
+const NOUGHTS = new Set(['zero', '100']);
+const ABSENT = new Set(stemsOf(fold(ABSENCES)));
+
+const USUAL_SPELLING = new Map(
+  Object.entries(SPELLINGS).flatMap(([usual, others]) =>
+    others.split(',').map((other) => [stemsOf(fold(other)).join(' '), stemsOf(fold(usual)).join('')] as const),
+  ),
+);
+
+const SHORTHAND: Record<string, string> = { 's/': 'sem ', 'c/': 'com ', 'p/': 'para ', '0%': 'zero ', ',': '.' };
+/** The shorthand, a decimal comma, and the marks inside one word: "Lay's", "O.B.". */
+const SIGNS = /\b[scp]\/|(?<![\d.,])0%|(?<=\d),(?=\d)|['´’`]|(?<=\b[a-z])\.(?=[a-z]\b)/g;
+
+function keysIn(folded: string): string[] {
+  const stems = stemsOf(folded.replace(SIGNS, (sign) => SHORTHAND[sign] ?? ''));
+  const keys: string[] = [];
+  for (let word = stems.shift(); word; word = stems.shift()) {
+    const ofPair = stems.length > 0 ? USUAL_SPELLING.get(`${word} ${stems[0]}`) : undefined;
+    if (ofPair) stems.shift();
+    keys.push(ofPair ?? USUAL_SPELLING.get(word) ?? word);
+  }
+  return keys;
+}
+
+/** The words that mean something in what `takeSizes` leaves of a text. */
+export function readWords(rest: string): Word[] {
+  const keys = keysIn(rest);
+  const words: Word[] = [];
+  let link: Link = 'none';
+  let isDenied = false;
+  keys.forEach((key, place) => {
+    if (NEGATIONS.has(key) || (NOUGHTS.has(key) && ABSENT.has(keys[place + 1] ?? ''))) isDenied = true;
+    else if (LINKS.has(key) || FILLER.has(key)) link = LINKS.get(key) ?? link;
+    else {
+      words.push({ key: isDenied ? `sem ${key}` : key, link });
+      link = 'none';
+      isDenied = false;
+    }
+  });
+  return words;
+}
+
+export const isNumber = (key: string): boolean => /^\d/.test(key);
+export const isDenial = (key: string): boolean => key.startsWith('sem ');
+
+/** The keys of a brand, a category or a piece of the lexicon. */
+export function keysOf(text: string): string[] {
+  return readWords(takeSizes(text).rest).map(({ key }) => key);
+}
+
+/** The keys of a list of single words with commas between them. */
+export function setOf(list: string): Set<string> {
+  return new Set(list.split(',').flatMap(keysOf));
+}

@@ -1,0 +1,109 @@
+import { NUMBER_IN_WORDS, valueOf } from './command/numbers';
+import type { Product } from './model';
+import { fold } from './text';
+
+/** "6 x 33 cl" has both parts, "1,5 l" only an amount and "12 un" only a count. */
+export interface Size {
+  count?: number;
+  /** Of each piece, in grams or millilitres: labels give a yoghurt or an ice cream in either. */
+  amount?: number;
+  isLiquid?: boolean;
+  /** The count is of washes, and not of things in a pack. */
+  isDoses?: boolean;
+}
+
+const UNITS = [
+  { names: 'kgs?|kgm|quilos?|kilos?|quilogramas?', scale: 1000, isLiquid: false },
+  { names: 'g|grs?|gramas?', scale: 1, isLiquid: false },
+  { names: 'l|lts?|litros?', scale: 1000, isLiquid: true },
+  { names: 'dl|decilitros?', scale: 100, isLiquid: true },
+  { names: 'cl|centilitros?', scale: 10, isLiquid: true },
+  { names: 'ml|mililitros?', scale: 1, isLiquid: true },
+].map((unit) => ({ ...unit, pattern: new RegExp(`^(?:${unit.names})$`) }));
+const MEASURES = UNITS.map(({ names }) => names).join('|');
+const LITRE = 1000;
+const DOSES = 'doses?|lavagens';
+
+/** The source of a pattern for the words that make the number before them a size. */
+export const SIZE_UNIT = `(?:${MEASURES}|${DOSES})`;
+
+/** Sizes as people say them, and as a label writes them. */
+const SPOKEN_SIZES: [RegExp, string][] = [
+  [/\b(\d+) (litro|quilo|kilo)s? e meio\b/g, '$1.5 $2'],
+  [/\b(litro|quilo|kilo) e meio\b/g, '1.5 $1'],
+  [/\b(?:meio|1\/2) (litro|quilo|kilo|kg|l)\b/g, '0.5 $1'],
+  [/\b(?:(?:1 )?quarto|1\/4) (?:de )?(litro|quilo|kilo|kg|l)\b/g, '0.25 $1'],
+  [/(?<!\d ?)\b(litro|quilo|kilo|kg)\b/g, '1 $1'],
+  [/\b(?:meia|1\/2) duzia\b/g, '6 un'],
+  [/\b(?:1 )?duzia\b/g, '12 un'],
+];
+const MAY_BE_SPOKEN = /litro|ilo|kg|duzia|meio|1\//;
+const SPELLED_NUMBER = new RegExp(`\\b${NUMBER_IN_WORDS}`, 'g');
+
+const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+/** "15+5" is how a label gives a pack with some for free. */
+const SUM = `${NUMBER}(?: ?\\+ ?${NUMBER})?`;
+const SIZE = new RegExp(
+  [
+    // A range is the weight of a baby or a dog, and no size of the product.
+    `(?:${NUMBER} ?-|[<>]|(?<!\\d)\\+) ?${NUMBER} ?kg\\b`,
+    `(?:(\\d+) ?[x×] ?)?(${SUM}) ?(?:(${MEASURES})|(${DOSES}|(?<=\\d\\d)d)|un|unds?|unids?|uni|unidades?|rolos?|pack)\\b`,
+    String.raw`\bpack (?:de )?(\d+)\b(?! ?[x×]|[.,]\d| ?(?:${MEASURES})\b)`,
+  ].join('|'),
+  'g',
+);
+
+/** A point before three digits marks thousands in "1.000 ml", and decimals in "0.330 l". */
+const sumOf = (text: string, scale: number): number =>
+  (scale === 1 ? text.replace(/\.(\d{3})/, '$1') : text)
+    .split('+')
+    .reduce((sum, part) => sum + Number(part.replace(',', '.')) * scale, 0);
+
+function inDigits(text: string): string {
+  const digits = text.replace(SPELLED_NUMBER, (words) => String(valueOf(words)));
+  if (!MAY_BE_SPOKEN.test(digits)) return digits;
+  return SPOKEN_SIZES.reduce((written, [spoken, label]) => written.replace(spoken, label), digits);
+}
+
+/** Takes the sizes out of a name or a term. What is left is folded, and has its numbers in digits. */
+export function takeSizes(text: string): { sizes: Size[]; rest: string } {
+  const sizes: Size[] = [];
+  const rest = inDigits(fold(text)).replace(SIZE, (_, ...parts: (string | undefined)[]) => {
+    const [times, number, measure, doses, pack] = parts;
+    const unit = UNITS.find(({ pattern }) => measure && pattern.test(measure));
+    if (number && unit) {
+      sizes.push({
+        count: times ? Number(times) : undefined,
+        amount: sumOf(number, unit.scale),
+        isLiquid: unit.isLiquid,
+      });
+    } else if (number) sizes.push({ count: Number(times ?? 1) * sumOf(number, 1), isDoses: doses !== undefined });
+    else if (pack) sizes.push({ count: Number(pack) });
+    return ' ';
+  });
+  return { sizes, rest };
+}
+
+/** Retailers put a size in its own field, in the name or in both. */
+export function sizesOf({ name, size }: Product): Size[] {
+  return takeSizes(`${size} | ${name}`).sizes;
+}
+
+/** What a product must have to be of this size, as words: "6 x 33 cl" is `6un` and `330g`. */
+export function marksOf({ count, amount }: Size): string[] {
+  const marks = count ? [`${count}un`] : [];
+  return amount ? [...marks, `${Number(amount.toFixed(1))}g`] : marks;
+}
+
+/** The marks that a product of these sizes answers to. A pack also has its whole weight, but four cans are no litre. */
+export function marksOffered(sizes: readonly Size[]): string[] {
+  return sizes.flatMap(({ count = 0, amount = 0, isLiquid }) => [
+    ...marksOf({ count, amount }),
+    ...(isLiquid && amount < LITRE ? [] : marksOf({ amount: count * amount })),
+  ]);
+}
+
+/** How many things one orderable unit holds. */
+export function piecesIn(sizes: readonly Size[]): number {
+  return sizes.find(({ count = 1, isDoses }) => count > 1 && !isDoses)?.count ?? 1;
+}
