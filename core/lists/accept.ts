@@ -15,6 +15,7 @@ type StampedEdit = Edit & { stamp: number };
 export function acceptCopy(stored: StoredList | undefined, copy: Copy, clocks: Clocks): StoredList {
   const held = stored ?? filledFrom(copy, { updatedAt: 0, revision: 0, removals: [], receipts: [] });
   const receipt = held.receipts.find(({ copyId }) => copyId === copy.copyId) ?? { serial: 0, revision: 0 };
+  // Edits sent again after a lost reply were weighed the first time, and get no newer stamp.
   const unseen = copy.edits.filter(({ serial }) => serial > receipt.serial);
   if (stored && unseen.length === 0) return stored;
 
@@ -24,6 +25,7 @@ export function acceptCopy(stored: StoredList | undefined, copy: Copy, clocks: C
   const edits = unseen
     .filter(({ isNew, itemId }) => !isNew || kept.has(itemId) || missedReply)
     .map((edit) => {
+      // An edit is later than the version that it changed, and than this phone's earlier edits.
       const version = Math.max(Math.min(edit.after, held.revision), receipt.revision);
       return { ...edit, stamp: Math.max(serverTime(edit.at, clocks), version + 1) };
     });

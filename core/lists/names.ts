@@ -1,5 +1,5 @@
 import { fold } from '../text';
-import { type ListItem, MAX_LIST_NAME } from './schema';
+import { type ListItem, MAX_ITEM_ID, MAX_LIST_NAME } from './schema';
 
 /** Typed or pasted text as it is kept: one Unicode form, single spaces, none at the ends. */
 export function tidy(text: string): string {
@@ -14,6 +14,10 @@ export function cut(text: string, most: number): string {
   return Array.from(text).slice(0, most).join('').trimEnd();
 }
 
+function endingIn(text: string, suffix: string, most: number): string {
+  return cut(text, most - suffix.length) + suffix;
+}
+
 export function isNameTaken(name: string, names: readonly string[]): boolean {
   const comparable = (text: string): string => tidy(text.normalize('NFKC')).toLowerCase();
   return names.map(comparable).includes(comparable(name));
@@ -23,8 +27,7 @@ export function isNameTaken(name: string, names: readonly string[]): boolean {
 export function freeName(name: string, names: readonly string[]): string {
   let candidate = name;
   for (let number = 2; isNameTaken(candidate, names); number++) {
-    const suffix = ` (${number})`;
-    candidate = cut(name, MAX_LIST_NAME - suffix.length) + suffix;
+    candidate = endingIn(name, ` (${number})`, MAX_LIST_NAME);
   }
   return candidate;
 }
@@ -32,9 +35,8 @@ export function freeName(name: string, names: readonly string[]): string {
 /** An item's id says what it is, so two phones that add the same thing edit one row. */
 export function itemIdOf({ sku, name }: Pick<ListItem, 'sku' | 'name'>): string {
   if (sku !== null) return `sku:${sku}`;
-  const text = fold(name);
-  const start = cut(text, 64);
-  return start === text ? `text:${text}` : `text:${start}#${checksum(text)}`;
+  const id = `text:${fold(name)}`;
+  return id.length <= MAX_ITEM_ID ? id : endingIn(id, `#${checksum(id)}`, MAX_ITEM_ID);
 }
 
 function checksum(text: string): number {

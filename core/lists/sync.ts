@@ -13,11 +13,10 @@ import {
   type SyncRequest,
 } from './schema';
 
-/** Deletions and renames free the room and the names that new lists need. Refused lists take any places left. */
+/** Deletions free the room and the names that other lists need. Refused lists take any places left. */
 function turnOf(list: DeviceList): number {
-  if (list.refusal) return 3;
-  if (isDeleted(list)) return 0;
-  return list.revision > 0 ? 1 : 2;
+  if (list.refusal) return 2;
+  return isDeleted(list) ? 0 : 1;
 }
 
 /** With `openListId`, the reply also has that list's products, changed or not. */

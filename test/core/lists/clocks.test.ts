@@ -49,11 +49,11 @@ describe('an edit dated in the future', () => {
 });
 
 test('an edit dated long ago still replaces the version that it changed', async () => {
-  ana.skew = -YEAR;
-  ana.tick('leite');
-  ana.skew = 0;
-  await syncAll(ana, rui);
-  expect(rui.ticked()).toEqual(['leite']);
+  rui.skew = -YEAR;
+  rui.tick('leite');
+  rui.skew = 0;
+  await syncAll(rui, ana);
+  expect(ana.ticked()).toEqual(['leite']);
 });
 
 test('an edit that was slow to arrive does not beat the next from the same phone', async () => {

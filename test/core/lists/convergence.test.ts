@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { hasUnsynced, liveLists, nameProblem } from '@/core/lists/read';
 import { deviceListSchema, listSchema } from '@/core/lists/schema';
 import { Account, YEAR } from './account';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { hasUnsynced, nameProblem } from '@/core/lists/read';
 import { deviceListSchema, MAX_LIST_ITEMS, MAX_LISTS } from '@/core/lists/schema';
 import { Account } from './account';

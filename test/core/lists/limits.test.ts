@@ -36,6 +36,18 @@ describe('what travels', () => {
     expect((await rui.sync()).map(({ reply }) => reply.lists.length)).toEqual(batches);
     expect(rui.listNames()).toEqual(ana.listNames());
   });
+
+  test('starts with deletions, whose names other lists may need', async () => {
+    const ids = numbered('list', LISTS_PER_CALL);
+    for (const id of ids) ana.create(id, id);
+    ana.create('Festa', 'last');
+    await ana.sync();
+    for (const id of ids) ana.add(['sal'], id);
+    ana.delete('last');
+    ana.rename('Festa', 'list0');
+    await ana.sync();
+    expect(ana.lists.list0.name).toBe('Festa');
+  });
 });
 
 describe('a refused list', () => {
@@ -74,6 +86,17 @@ describe('a refused list', () => {
     expect(syncProblem(rui.lists.week)).toBeNull();
     expect(ana.names()).toEqual(expect.arrayContaining(['sal', 'mel']));
     expect(ana.items()).toHaveLength(MAX_LIST_ITEMS);
+  });
+
+  test('shows no reason if an edit made during the call has cured it', async () => {
+    ana.add(numbered('item', MAX_LIST_ITEMS - 3));
+    await ana.sync();
+    rui.add(['sal']);
+    const { reply, receive } = await rui.send();
+    rui.remove('leite');
+    receive();
+    expect(reply.refused).toEqual([{ id: 'week', reason: 'too-many-items' }]);
+    expect(syncProblem(rui.lists.week)).toBeNull();
   });
 });
 
