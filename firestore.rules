@@ -22,8 +22,26 @@ service cloud.firestore {
       }
 
       match /lists/{listId} {
-        allow read: if isOwner();
+        allow read, delete: if isOwner();
+        allow create, update: if isOwner() && isList(request.resource.data, listId);
       }
+    }
+
+    // Mirrors core/lists/stored.ts. Rules cannot loop, so syncLists checks what the arrays hold when it reads them.
+    function isList(data, listId) {
+      return data.keys().hasOnly([
+          'format', 'id', 'name', 'deleted', 'createdAt', 'updatedAt', 'revision', 'items', 'removals', 'receipts'
+        ])
+        && data.format == 1
+        && data.id == listId && listId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
+        && data.name is string && data.name.matches('.{1,40}') && data.name.trim() != ''
+        && data.deleted is bool
+        && data.createdAt is int
+        && data.updatedAt is int
+        && data.revision is int
+        && data.items is list && data.items.size() <= 500
+        && data.removals is list && data.removals.size() <= 500
+        && data.receipts is list && data.receipts.size() <= 50;
     }
   }
 }
