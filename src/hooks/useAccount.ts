@@ -1,4 +1,4 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useMutationState } from '@tanstack/react-query';
 import { hasUnsynced } from '@/core/lists/read';
 import type { Shopper } from '@/core/model';
 import { reasonOf, type Reason } from '@/core/refusal';
@@ -12,8 +12,12 @@ export function useShopper(): Shopper | null {
   return useSessionStore(({ shopper }) => shopper);
 }
 
-export function useIsGuest(): boolean {
-  return useSessionStore(({ isGuest }) => isGuest);
+/** Whom the screens are for. A shopper counts once linking has been tried, so that their first search is personal. */
+export function useVisitor(): 'shopper' | 'guest' | 'nobody' {
+  const { shopper, isGuest } = useSessionStore();
+  const isSigningIn = useIsMutating({ mutationKey: ['signIn'] }) > 0;
+  if (shopper && !isSigningIn) return 'shopper';
+  return isGuest ? 'guest' : 'nobody';
 }
 
 export function useIsLinked(): boolean {
@@ -21,14 +25,15 @@ export function useIsLinked(): boolean {
 }
 
 /** Linking to the retailer's customer. Every screen sees the same attempt, wherever it was started. */
-export function useLink(): Task & { reason: Reason } {
+export function useLink(): Task & { reason: Reason; attempt: () => Promise<unknown> } {
   const mutationKey = ['link'];
-  const { mutate } = useMutation({ mutationKey, mutationFn: linkAccount });
-  const attempt = useMutationState({ filters: { mutationKey } }).at(-1);
+  const { mutate, mutateAsync } = useMutation({ mutationKey, mutationFn: linkAccount });
+  const latest = useMutationState({ filters: { mutationKey } }).at(-1);
   return {
     run: () => mutate(),
-    busy: attempt?.status === 'pending',
-    reason: attempt?.error ? reasonOf(attempt.error) : 'not-linked',
+    attempt: () => Promise.allSettled([mutateAsync()]),
+    busy: latest?.status === 'pending',
+    reason: latest?.error ? reasonOf(latest.error) : 'not-linked',
   };
 }
 

@@ -5,7 +5,7 @@ import { t } from '../i18n';
 import { runCommand } from '../services/command';
 import { openSettings } from '../services/permissions';
 import { isQueued } from '../stores/commands';
-import { showToast } from '../stores/toast';
+import { dismissToast, showToast } from '../stores/toast';
 import type { Action, Destination } from '../types';
 import { useVoice, type Voice } from './useVoice';
 
@@ -38,6 +38,7 @@ export function useCommandBox(destination: Destination, replacing?: Section): Co
   async function run(command: Command): Promise<string | null> {
     isRunning.current = true;
     setBusy(true);
+    dismissToast();
     setNotice(null);
     const outcome = await runCommand(command, { destination, replacing, runRest });
     isRunning.current = false;

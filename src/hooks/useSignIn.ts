@@ -53,7 +53,7 @@ export function useSignIn(): SignInForm {
   const [sentTo, setSentTo] = useState<string | null>(null);
   const [secondsLeft, startCountdown] = useCountdown();
 
-  const confirmation = useMutation({ mutationFn: signIn, onSuccess: link.run });
+  const confirmation = useMutation({ mutationKey: ['signIn'], mutationFn: signIn, onSuccess: link.attempt });
   const request = useMutation({
     mutationFn: (address: string) => call('requestCode', { email: address, language }),
     onSuccess: ({ resendAfterSeconds }, address) => {

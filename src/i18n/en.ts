@@ -40,7 +40,6 @@ export const en = {
     guestKeeps: 'Your cart and lists come with you.',
     unlinked: 'Not linked to a shop account',
     link: 'Try linking again',
-    linking: 'Linking to your shop account…',
     linked: 'Linked to your shop account',
   },
   home: {

@@ -39,7 +39,6 @@ export const pt: typeof en = {
     guestKeeps: 'O carrinho e as listas vão consigo.',
     unlinked: 'Sem conta da loja associada',
     link: 'Tentar associar de novo',
-    linking: 'A associar à sua conta na loja…',
     linked: 'Associada à sua conta na loja',
   },
   home: {

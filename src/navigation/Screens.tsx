@@ -9,7 +9,7 @@ import { Results } from '../components/screens/Results';
 import { Scanner } from '../components/screens/Scanner';
 import { Settings } from '../components/screens/Settings';
 import { SignIn } from '../components/screens/SignIn';
-import { useIsGuest, useShopper } from '../hooks/useAccount';
+import { useVisitor } from '../hooks/useAccount';
 import { resumeHandoff } from '../services/handoff';
 import type { Routes } from '../types';
 import { navigationRef } from './navigator';
@@ -19,9 +19,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.background } };
 
 export function Screens(): ReactNode {
-  const shopper = useShopper();
-  const isGuest = useIsGuest();
-  const visitor = shopper?.id ?? (isGuest ? 'guest' : undefined);
+  const visitor = useVisitor();
   return (
     // A new visitor gets new screens, with nothing left in them of what the last one typed or saw.
     <NavigationContainer
@@ -32,7 +30,7 @@ export function Screens(): ReactNode {
       onReady={resumeHandoff}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {visitor && (
+        {visitor !== 'nobody' && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Results" component={Results} />
@@ -43,7 +41,7 @@ export function Screens(): ReactNode {
             <Stack.Screen name="Settings" component={Settings} />
           </>
         )}
-        {!shopper && <Stack.Screen name="SignIn" component={SignIn} />}
+        {visitor !== 'shopper' && <Stack.Screen name="SignIn" component={SignIn} />}
       </Stack.Navigator>
     </NavigationContainer>
   );

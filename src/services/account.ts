@@ -24,7 +24,11 @@ async function leave(data: 'erase' | 'keep'): Promise<void> {
   const id = shopperId();
   if (!id) return;
   switchToGuest();
-  useSessionStore.setState(({ expired }) => ({ shopper: null, expired: data === 'keep' ? [...expired, id] : expired }));
+  useSessionStore.setState(({ expired }) => ({
+    shopper: null,
+    isGuest: false,
+    expired: data === 'keep' ? [...expired, id] : expired,
+  }));
   await Promise.all([dropSignIn(), data === 'erase' && eraseOwner(id)]);
 }
 

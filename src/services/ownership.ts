@@ -41,7 +41,6 @@ export async function passToShopper(shopper: Shopper): Promise<void> {
   useProductsStore.setState(products);
   useSessionStore.setState(({ expired }) => ({
     shopper,
-    isGuest: false,
     expired: expired.filter((id) => id !== shopper.id),
   }));
 

@@ -3,12 +3,17 @@ import { reasonOf } from '@/core/refusal';
 import { t } from '../i18n';
 import type { Action, Toast } from '../types';
 
+const TOAST_MS = 7_000;
+
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 let lastId = 0;
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function showToast(kind: Toast['kind'], message: string, actions: Action[] = []): void {
   useToastStore.setState({ toast: { id: ++lastId, kind, message, actions } });
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, TOAST_MS);
 }
 
 export function showFailure(error: unknown): void {
@@ -16,5 +21,6 @@ export function showFailure(error: unknown): void {
 }
 
 export function dismissToast(): void {
+  clearTimeout(timer);
   useToastStore.setState({ toast: null });
 }

@@ -51,6 +51,6 @@ export function Purchases(): ReactNode {
 
 const styles = StyleSheet.create({
   filter: { justifyContent: 'center' },
-  text: { paddingLeft: TOUCH_TARGET },
+  text: { paddingHorizontal: TOUCH_TARGET },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
 });

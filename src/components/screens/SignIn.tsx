@@ -78,7 +78,7 @@ export function SignIn(): ReactNode {
           {wantsCode && secondsToResend <= 0 && (
             <ActionButton mode="outlined" label={t('signIn.resend')} {...form.send} />
           )}
-          <ActionButton mode="text" label={t('signIn.guest')} run={form.continueAsGuest} />
+          <ActionButton mode="text" label={t('signIn.guest')} disabled={form.confirm.busy} run={form.continueAsGuest} />
         </View>
       </ScrollView>
       <View style={{ bottom: insets.bottom }}>

@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
   bar: { gap: space.sm },
   inputs: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   field: { flex: 1 },
-  text: { paddingTop: 15, paddingBottom: space.sm, paddingLeft: space.md, paddingRight: 0, lineHeight: LINE_HEIGHT },
-  besideButton: { paddingRight: TOUCH_TARGET },
+  text: { paddingTop: 15, paddingBottom: space.sm, paddingHorizontal: space.md, lineHeight: LINE_HEIGHT },
+  besideButton: { marginRight: TOUCH_TARGET - space.md },
   submit: { position: 'absolute', right: 0, width: TOUCH_TARGET, height: HEIGHT, justifyContent: 'center' },
   square: { width: HEIGHT, height: HEIGHT, borderRadius: radius.card },
 });

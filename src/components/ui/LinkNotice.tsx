@@ -9,6 +9,5 @@ export function LinkNotice(): ReactNode {
   const shopper = useShopper();
   const link = useLink();
   if (!shopper || shopper.retailerCustomerId) return null;
-  if (link.busy) return <Notice icon="link" message={t('account.linking')} />;
   return <Notice icon="unlink" message={t(`reason.${link.reason}`)} action={{ label: t('account.link'), ...link }} />;
 }

@@ -38,9 +38,12 @@ export function ListItemRow({ item, actions, isDragged, onDrag, onOptions }: Lis
           </View>
           <Words variant="labelLarge">{`${item.quantity}×`}</Words>
         </RowControl>
-        <RowControl aria-label={t('list.reorder', { name })} onPressIn={onDrag} onPress={() => onOptions(item)}>
-          <Icon name="reorder-two" size={24} />
-        </RowControl>
+        {/* Not `onPressIn`, which a keyboard also fires: that drag would have no finger to end it. */}
+        <View onTouchStart={onDrag} onPointerDown={onDrag} style={styles.handle}>
+          <RowControl aria-label={t('list.reorder', { name })} onPress={() => onOptions(item)}>
+            <Icon name="reorder-two" size={24} />
+          </RowControl>
+        </View>
       </View>
     </SwipeToRemove>
   );
@@ -51,5 +54,6 @@ const styles = StyleSheet.create({
   dragged: { backgroundColor: palette.tint },
   tick: { flex: 1, flexDirection: 'row', gap: space.sm, padding: space.md, paddingRight: 0 },
   words: { flex: 1 },
+  handle: { flexDirection: 'row' },
   struck: { textDecorationLine: 'line-through' },
 });

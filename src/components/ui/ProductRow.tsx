@@ -42,6 +42,6 @@ export function ProductRow({ name, product, detail, problem, children }: Product
 }
 
 const styles = StyleSheet.create({
-  row: { ...cardStyle, flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
+  row: { ...cardStyle, flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
   words: { flex: 1 },
 });

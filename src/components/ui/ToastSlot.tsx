@@ -22,7 +22,14 @@ export function ToastSlot(): ReactNode {
 function ToastBar({ kind, message, actions, dismiss }: ToastBarProps): ReactNode {
   useAnnouncement(message);
   return (
-    <Snackbar visible onDismiss={dismiss} wrapperStyle={styles.slot} style={styles.bar} contentStyle={styles.content}>
+    <Snackbar
+      visible
+      duration={Infinity}
+      onDismiss={dismiss}
+      wrapperStyle={styles.slot}
+      style={styles.bar}
+      contentStyle={styles.content}
+    >
       <View style={styles.parts}>
         <View style={styles.line} role="alert">
           <Icon name={kind === 'done' ? 'checkmark-circle' : 'alert-circle'} color={palette.surface} />
