@@ -8,8 +8,8 @@ export interface Size {
   /** Of each piece, in grams or millilitres: labels give a yoghurt or an ice cream in either. */
   amount?: number;
   isLiquid?: boolean;
-  /** The count is of washes, and not of things in a pack. */
-  isDoses?: boolean;
+  /** The count is of washes or metres, and not of things in a pack. */
+  isExtent?: boolean;
 }
 
 const UNITS = [
@@ -22,10 +22,10 @@ const UNITS = [
 ].map((unit) => ({ ...unit, pattern: new RegExp(`^(?:${unit.names})$`) }));
 const MEASURES = UNITS.map(({ names }) => names).join('|');
 const LITRE = 1000;
-const DOSES = 'doses?|lavagens';
+const EXTENTS = 'doses?|lavagens|m|mts?|metros?';
 
 /** The source of a pattern for the words that make the number before them a size. */
-export const SIZE_UNIT = `(?:${MEASURES}|${DOSES})`;
+export const SIZE_UNIT = `(?:${MEASURES}|${EXTENTS})`;
 
 /** Sizes as people say them, and as a label writes them. */
 const SPOKEN_SIZES: [RegExp, string][] = [
@@ -47,7 +47,7 @@ const SIZE = new RegExp(
   [
     // A range is the weight of a baby or a dog, and no size of the product.
     `(?:${NUMBER} ?-|[<>]|(?<!\\d)\\+) ?${NUMBER} ?kg\\b`,
-    `(?:(\\d+) ?[x×] ?)?(${SUM}) ?(?:(${MEASURES})|(${DOSES}|(?<=\\d\\d)d)|un|unds?|unids?|uni|unidades?|rolos?|pack)\\b`,
+    `(?:(\\d+) ?[x×] ?)?(${SUM}) ?(?:(${MEASURES})|(${EXTENTS}|(?<=\\d\\d)d)|un|unds?|unids?|uni|unidades?|rolos?|pack)\\b`,
     String.raw`\bpack (?:de )?(\d+)\b(?! ?[x×]|[.,]\d| ?(?:${MEASURES})\b)`,
   ].join('|'),
   'g',
@@ -69,7 +69,7 @@ function inDigits(text: string): string {
 export function takeSizes(text: string): { sizes: Size[]; rest: string } {
   const sizes: Size[] = [];
   const rest = inDigits(fold(text)).replace(SIZE, (_, ...parts: (string | undefined)[]) => {
-    const [times, number, measure, doses, pack] = parts;
+    const [times, number, measure, extent, pack] = parts;
     const unit = UNITS.find(({ pattern }) => measure && pattern.test(measure));
     if (number && unit) {
       sizes.push({
@@ -77,7 +77,7 @@ export function takeSizes(text: string): { sizes: Size[]; rest: string } {
         amount: sumOf(number, unit.scale),
         isLiquid: unit.isLiquid,
       });
-    } else if (number) sizes.push({ count: Number(times ?? 1) * sumOf(number, 1), isDoses: doses !== undefined });
+    } else if (number) sizes.push({ count: Number(times ?? 1) * sumOf(number, 1), isExtent: extent !== undefined });
     else if (pack) sizes.push({ count: Number(pack) });
     return ' ';
   });
@@ -105,5 +105,5 @@ export function marksOffered(sizes: readonly Size[]): string[] {
 
 /** How many things one orderable unit holds. */
 export function piecesIn(sizes: readonly Size[]): number {
-  return sizes.find(({ count = 1, isDoses }) => count > 1 && !isDoses)?.count ?? 1;
+  return sizes.find(({ count = 1, isExtent }) => count > 1 && !isExtent)?.count ?? 1;
 }

@@ -15,7 +15,7 @@ const TIMES = '[x×*]';
 
 const DOZENS = new RegExp(`^((?:(meia|1/2)|(${NUMERAL}))? ?(?:(d[úu]zia)|dezena)s?( e meia)?(?: d[eoa]s?)?) (.+)`);
 const LEADING = new RegExp(
-  `^${TIMES}?(${NUMERAL})(?:( ?${TIMES} |${TIMES}(?=\\p{L})| vezes | ?(?:un|unid|unidades?)\\.? )| )(?:d[eoa]s? )?(.+)`,
+  `^${TIMES}?(${NUMERAL})(?:( ?${TIMES} |${TIMES}(?=\\p{L})| vezes | ?(?:un|unid|unidades?)\\.? )|(?: ou ${NUMERAL})? |(?<=\\d)(?=\\p{L}{3}))(?:d[eoa]s? )?(.+)`,
   'u',
 );
 /** A bare number at the end is no count: "fraldas 4" is a size. */
@@ -25,11 +25,9 @@ const TRAILING = new RegExp(
 const TRAILING_PACKAGING = new RegExp(`^(.+?)[ :(–—-]+(${NUMERAL}) (?!pack\\b)(${PACKAGING})\\)?$`);
 
 /** After a number, these make it a size, a strength, an age or a name: "500 g", "70 %", "6 meses", "2 em 1". */
-const MEASURED = new RegExp(
-  `^(?:%|(?:${SIZE_UNIT}|m|metros?|cm|por ?cento|meses|anos|em (?:1|um)|v[íi]rgula|e meio)(?: |$))`,
-);
-/** "6 pack" is one pack of six, where "6 packs" are six. */
-const PACK_SIZE = /^(?:[4-9]|\d\d) pack /;
+const MEASURED = new RegExp(`^(?:%|(?:${SIZE_UNIT}|cm|por ?cento|meses|anos|em (?:1|um)|v[íi]rgula|e meio)(?: |$))`);
+/** "6 pack" and "6 x 33 cl" are one pack of six. */
+const PACK_SIZE = new RegExp(`^(?:[4-9]|\\d\\d) (?:pack|${TIMES} [\\d.,]+ ?${SIZE_UNIT}) `);
 
 function takeDozens(words: string): Counted | undefined {
   const [, numeral, half, times = '1', dozen, andAHalf, text] = DOZENS.exec(words) ?? [];

@@ -12,11 +12,13 @@ const SEPARATOR = new RegExp(
     // The time and sender that a chat app puts before each copied message.
     String.raw`^\[[\d/.:, ]{8,22}\] [^:\n]{1,40}:`,
     String.raw`(?<![\p{L}\p{M}\d])[Mm][Aa][Ii][Ss](?![\p{L}\p{M}\d])`,
-    String.raw`[\n\r\v\f\u0085\u2028\u2029;•|]`,
-    // Not the comma of "1,5 l", nor the plus of "FPS 50+" and "+6 meses".
-    String.raw`(?<!\d),|,(?!\d)`,
+    String.raw`[\n\r\v\f\u0085\u2028\u2029•|]`,
+    // Not the comma of "1,5 l", nor what parts a product from its quantity in "leite; 2".
+    String.raw`(?:;|(?<!\d),|,(?!\d))(?<!^\d{1,3}.)(?! ?\d{1,3} ?$)`,
+    // Not the plus of "FPS 50+" or "+6 meses".
     String.raw`(?<!\S)\+(?!\S)|(?<!\d)\+(?=\s?\p{L})`,
-    String.raw`(?<=\p{L}{3})(?<!\b(?:${ABBREVIATIONS}))[.!?]\s(?=\p{Lu}\p{Ll})`,
+    // A recogniser ends a sentence at each pause.
+    String.raw`[.!?](?<=\p{L}{3}.)(?<!\b(?:${ABBREVIATIONS}).)\s(?=\p{Lu}\p{Ll})`,
   ].join('|'),
   'gmu',
 );

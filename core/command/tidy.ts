@@ -1,9 +1,10 @@
 /** What keyboards, notes apps and spreadsheets put in and around the words, and what it becomes. In this order. */
 const MARKS: [RegExp, string][] = [
-  // Invisible characters, and the keycap around a digit.
-  [/[\p{Cf}\p{Variation_Selector}\u20e3]/gu, ''],
-  // A spreadsheet's second column.
-  [/\t(\d+)\s*$/, ' x$1'],
+  // Invisible characters, and the emoji digits that number a list.
+  [/\p{Cf}|\d\ufe0f?\u20e3/gu, ''],
+  // A spreadsheet's column of quantities, after the product or before it.
+  [/(?:\t|;|(?<!\d),) ?(\d+)\s*$/, ' x$1'],
+  [/^\s*(\d+),(?!\d)/, '$1 '],
   [/½/g, '1/2'],
   [/[‘’`´]/g, "'"],
   // Tick boxes and a price at the end, then emoji, bullets, quotes and all else that no product's name has.

@@ -54,8 +54,9 @@ export function takeBrands(
     const found =
       candidates.find((phrase) => phrase.every((key, offset) => words[place + offset]?.key === key)) ??
       (brand.length === 1 && brand[0] === word.key ? brand : undefined);
-    // "Água das Pedras" is still water.
-    if (!found || (place === 0 && openings.has(word.key))) own.push(word);
+    // "Água das Pedras" is still water, and "Vinho do Porto Ferreira" port, though the brand has that word.
+    const isAlsoOwn = place === 0 ? openings.has(word.key) : word.link === 'de';
+    if (!found || isAlsoOwn) own.push(word);
     if (found && found !== brand) brands.push(found);
     brandEnd = place + (found?.length ?? 0);
   });

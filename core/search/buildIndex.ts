@@ -3,18 +3,19 @@ import { piecesIn, takeSizes, type Size } from '../size';
 import { learnBrands, namesBrand, takeBrands, type Brands, type Label } from './brands';
 import { ensure, groupBy, tally } from './collections';
 import type { Entry, Postings, Role, Shelf } from './entry';
-import { THINGS } from './families';
 import { impliedKeys, isSoldFresh } from './implied';
 import { readName, type Name } from './name';
 import { sensesOf } from './senses';
 import { findStrays, learnLayout, readShelf } from './shelves';
 import { buildSpeller, type Speller } from './speller';
-import { SYNONYMS } from './synonyms';
+import { LEXICON_WORDS } from './synonyms';
 import { rateOddness } from './typical';
 import { isNumber, keysOf, readWords } from './words';
 
 export interface SearchIndex {
   productCount: number;
+  /** A word that fewer products have is a rare one. */
+  fewestCommon: number;
   postings: Map<string, Postings>;
   /** The words that say what some product is. */
   heads: Set<string>;
@@ -24,6 +25,8 @@ export interface SearchIndex {
   numberedNames: Set<string>;
   speller: Speller;
 }
+
+const COMMON_SHARE = 1 / 5000;
 
 interface Reading extends Label {
   product: Product;
@@ -129,14 +132,13 @@ export function buildIndex(products: readonly Product[]): SearchIndex {
   });
   compareNamesakes(entries);
 
-  const everyday = [...SYNONYMS.keys()].flatMap((phrase) => phrase.split(' '));
-  const speller = buildSpeller([...postings.keys(), ...everyday, ...THINGS]);
   return {
     productCount: products.length,
+    fewestCommon: Math.ceil(products.length * COMMON_SHARE),
     postings,
     heads,
     brands: findBrandWords(postings),
     numberedNames: findNumberedNames(readings),
-    speller,
+    speller: buildSpeller([...postings.keys(), ...LEXICON_WORDS].map((key) => key.replace('sem ', ''))),
   };
 }

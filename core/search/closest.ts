@@ -1,5 +1,6 @@
 import type { SearchIndex } from './buildIndex';
-import { candidatesFor, fitOf, reachOf, type Fit } from './fit';
+import type { Entry } from './entry';
+import { candidatesFor, fitOf, isOfKind, reachOf, type Fit } from './fit';
 import { isWord, loosen, namesKind, type Wish } from './wishes';
 import { isDenial } from './words';
 
@@ -20,7 +21,7 @@ const UNSAID_COST = 0.03;
 const OTHER_KIND_COST = 0.1;
 
 export interface Near {
-  fit: Fit;
+  entry: Entry;
   /** Above 0, and at most 1. */
   closeness: number;
 }
@@ -33,14 +34,14 @@ function weightOf({ productCount, brands }: SearchIndex, wish: Wish): number {
 }
 
 /** Whether what a product lacks can be put down to a label that says it otherwise. */
-function isExcusable(index: SearchIndex, wishes: readonly Wish[], { missed, isBrand, isHead }: Fit): boolean {
+function isExcusable(index: SearchIndex, wishes: readonly Wish[], { missed, isBrand, opening }: Fit): boolean {
   const sizes = wishes.filter(({ sort }) => sort === 'size');
   if (isBrand && sizes.some((size) => !missed.includes(size))) return true;
 
   // "sem lactose" is a need, and "e bananas" is a second product.
   const missesVital = missed.some((wish) => isDenial(wish.key) || (wish.link === 'e' && namesKind(index, wish)));
   const wordsGranted = wishes.filter(isWord).length - missed.filter(isWord).length;
-  return (isHead || isBrand) && !missesVital && wordsGranted >= FEWEST_WORDS;
+  return (opening === 'head' || isBrand) && !missesVital && wordsGranted >= FEWEST_WORDS;
 }
 
 /** For when no product has it all, as with a name in another shop's words: those that have most of it. */
@@ -60,8 +61,8 @@ export function findClosest(index: SearchIndex, exactWishes: readonly Wish[]): N
     const fit = fitOf(entry, wishes);
     const coverage = 1 - weigh(fit.missed) / total;
     if (coverage < LEAST_COVERAGE || !isExcusable(index, wishes, fit)) continue;
-    const cost = UNSAID_COST * fit.unsaid + (fit.isHead && fit.isSense ? 0 : OTHER_KIND_COST);
-    closest.push({ fit, closeness: coverage / (1 + cost) });
+    const cost = UNSAID_COST * fit.unsaid + (isOfKind(fit) ? 0 : OTHER_KIND_COST);
+    closest.push({ entry, closeness: coverage / (1 + cost) });
   }
   return closest;
 }

@@ -20,6 +20,8 @@ export interface Shelf {
   words: ReadonlySet<string>;
   /** The words of its path that hold for each product on it. */
   implied: readonly string[];
+  /** Those that hold only for a noun of the path: not all under "Utensílios de Cozinha" is "de cozinha". */
+  complements: readonly string[];
 }
 
 /** A product, and what the index has learnt of it. */

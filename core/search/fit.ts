@@ -7,83 +7,88 @@ import type { Wish, Wording } from './wishes';
 export interface Fit {
   entry: Entry;
   /** The wishes that it does not grant. */
-  missed: readonly Wish[];
-  /** The term opens with what the product is, brand aside. */
-  isHead: boolean;
-  isDetail: boolean;
-  /** The term and the product make the same compound of that noun, or none. */
-  isSense: boolean;
+  missed: Wish[];
+  /** What the term's first word is to the product, brand aside. The product is what was asked for only if `head`. */
+  opening: Role | undefined;
+  /** The compounds of its noun that the term makes, as in `Entry.senses`. */
+  senses: number;
   isBrand: boolean;
-  /** How many of the product's details the term leaves out. */
+  /** How many of its details the term leaves out. */
   unsaid: number;
-  /** How many wishes it grants by other words than the shopper's. */
+  /** How many words it grants otherwise than as the shopper put them. */
   detours: number;
 }
 
 /** The role of the wording's first word, if the product has that wording. */
 function roleIn(entry: Entry, { all, none }: Wording): Role | undefined {
-  for (const postings of none) if (postings.has(entry)) return undefined;
   let first: Role | undefined;
   for (const postings of all) {
     const role = postings.get(entry);
+    // "Milho Pingo Doce" is no "milho doce".
     if (!role || (first === 'head' && role === 'brandPart' && all.length === 2)) return undefined;
-    first ??= role;
+    first ??= role === 'brandPart' && all.length > 1 ? 'brand' : role;
   }
+  for (const postings of none) if (postings.has(entry)) return undefined;
   return first;
 }
 
-const NOTHING: readonly Wish[] = [];
+/** The wording by which the product grants the wish: one that says what it is or names its brand, or else the first. */
+function grantOf(entry: Entry, { wordings }: Wish): { wording: Wording; role: Role } | undefined {
+  let grant;
+  for (const wording of wordings) {
+    const role = roleIn(entry, wording);
+    if (role === 'head' || role === 'brand') return { wording, role };
+    if (role) grant ??= { wording, role };
+  }
+  return grant;
+}
+
+function isDetour({ sort, link }: Wish, { isSynonym }: Wording, role: Role): boolean {
+  return isSynonym || (role === 'extra' && link !== 'com') || (role === 'implied' && sort !== 'size');
+}
 
 export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
-  const fit = {
+  const { noun, details } = entry;
+  const fit: Fit = {
     entry,
-    missed: NOTHING,
-    isHead: false,
-    isDetail: false,
-    isSense: true,
+    missed: [],
+    opening: undefined,
+    senses: 0,
     isBrand: false,
-    unsaid: entry.details.length,
+    unsaid: details.length,
     detours: 0,
   };
-  let isOpening = true;
-  let isForm = false;
-  let sensesSaid = 0;
+  let opensWithForm = false;
   let brandPart: Wish | undefined;
 
   for (const wish of wishes) {
-    let role: Role | undefined;
-    let granted: Wording | undefined;
-    for (const wording of wish.wordings) {
-      const found = roleIn(entry, wording);
-      if (found && (!role || found === 'head')) [role, granted] = [found, wording];
-      if (role === 'head') break;
-    }
-    if (!granted) {
-      fit.missed = [...fit.missed, wish];
-      isOpening &&= wish.sort !== 'word';
+    const grant = grantOf(entry, wish);
+    if (!grant) {
+      fit.missed.push(wish);
+      if (wish.sort === 'word') fit.opening ??= 'extra';
       continue;
     }
-
-    if (role === 'brand' || (role === 'brandPart' && (brandPart || granted.keys.length > 1))) fit.isBrand = true;
+    const { wording, role } = grant;
+    if (role === 'brand' || (role === 'brandPart' && brandPart)) fit.isBrand = true;
     else if (role === 'brandPart') brandPart = wish;
-    else if (isOpening && wish.sort === 'word') {
-      fit.isHead = role === 'head';
-      fit.isDetail = role === 'detail';
-      isOpening = isForm = !fit.isHead && FORM.has(wish.key);
+    else if (wish.sort === 'word' && (!fit.opening || opensWithForm)) {
+      // In "cápsulas de café", the next word opens the term for "Café em Cápsulas".
+      opensWithForm = role !== 'head' && FORM.has(wish.key);
+      fit.opening = role;
     }
-
-    const senses = sensesOf(entry.noun, granted.keys);
-    sensesSaid |= senses;
-    if (role === 'extra' && senses & ~entry.senses) fit.isSense = false;
-    for (const key of granted.keys) if (fit.unsaid > 0 && entry.details.includes(key)) fit.unsaid--;
-    if (granted.isSynonym || role === 'extra' || (role === 'implied' && wish.sort === 'word')) fit.detours++;
+    fit.senses |= sensesOf(noun, wording.keys);
+    for (const key of wording.keys) if (fit.unsaid > 0 && details.includes(key)) fit.unsaid--;
+    if (isDetour(wish, wording, role)) fit.detours++;
   }
 
-  if (brandPart && !fit.isBrand) fit.missed = [...fit.missed, brandPart];
-  if (entry.senses & ~sensesSaid) fit.isSense = false;
-  if (isForm && fit.isBrand) fit.isHead = fit.isSense = true;
+  if (brandPart && !fit.isBrand) fit.missed.push(brandPart);
+  // "cápsulas dolce gusto" are whatever that brand has in capsules.
+  if (opensWithForm && fit.isBrand) Object.assign(fit, { opening: 'head', senses: entry.senses });
   return fit;
 }
+
+/** The term opens with the product's noun, and makes the same compound of it, or none. */
+export const isOfKind = ({ opening, senses, entry }: Fit): boolean => opening === 'head' && senses === entry.senses;
 
 const rarest = ({ all }: Wording): Postings => all.reduce((a, b) => (b.size < a.size ? b : a));
 
@@ -94,9 +99,9 @@ export function reachOf({ wordings }: Wish): number {
 
 /** The products that may grant any of these wishes. */
 export function candidatesFor(wishes: readonly Wish[]): Iterable<Entry> {
-  const lists = wishes.flatMap(({ wordings }) => wordings.map(rarest));
-  if (lists.length === 1 && lists[0]) return lists[0].keys();
-  const entries = new Set<Entry>();
-  for (const list of lists) for (const entry of list.keys()) entries.add(entry);
+  const [list, ...others] = wishes.flatMap(({ wordings }) => wordings.map(rarest));
+  if (!list || others.length === 0) return list?.keys() ?? [];
+  const entries = new Set(list.keys());
+  for (const other of others) for (const entry of other.keys()) entries.add(entry);
   return entries;
 }

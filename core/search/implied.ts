@@ -6,7 +6,7 @@ import type { Name } from './name';
 import { setOf } from './words';
 
 const PRESERVING = [...setOf(PRESERVED)];
-const TINNED = [...setOf('conserva, calda, cozido, pelado, azeite, óleo')];
+const TINNED = [...setOf('conserva, calda, cozido, pelado')];
 /** In millilitres. */
 const SMALLEST_DEMIJOHN = 2500;
 
@@ -23,12 +23,14 @@ function vesselOf(name: Name, shelf: Shelf, sizes: readonly Size[]): string | un
   if (name.roles.has('lata') || name.roles.has('frasco')) return undefined;
   const volume = sizes.find(({ isLiquid }) => isLiquid)?.amount;
   if (volume) return volume >= SMALLEST_DEMIJOHN ? 'garrafao' : 'garrafa';
-  return says(name, shelf, TINNED) ? 'lata' : undefined;
+  const isKept = PERISHABLES.has(name.noun) && !isSoldFresh(name, shelf);
+  return (isKept || says(name, shelf, TINNED)) && !says(name, shelf, ['congelado']) ? 'lata' : undefined;
 }
 
 /** The keys that are true of a product without being words of its name. */
 export function impliedKeys(name: Name, shelf: Shelf, sizes: readonly Size[]): string[] {
   const keys = [...shelf.implied, ...marksOffered(sizes)];
+  if (shelf.words.has(name.noun)) keys.push(...shelf.complements);
   const vessel = vesselOf(name, shelf, sizes);
   if (vessel) keys.push(vessel);
   if (piecesIn(sizes) > 1) keys.push('pack');

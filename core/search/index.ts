@@ -2,7 +2,7 @@ import type { Term } from '../command/term';
 import type { PurchaseStat } from '../model';
 import { isOnPromotion } from '../money';
 import type { SearchIndex } from './buildIndex';
-import type { Fit } from './fit';
+import type { Entry } from './entry';
 import { habitFactor } from './habit';
 import { textRelevance } from './relevance';
 import type { Match, Section } from './section';
@@ -13,15 +13,13 @@ export { buildIndex, type SearchIndex } from './buildIndex';
 const MAX_MATCHES = 20;
 
 interface Scored {
-  fit: Fit;
+  entry: Entry;
   score: number;
+  oddness: number;
   bought: number;
 }
 
-/** Among equal scores, the product with the shopper's own words comes first, and then the more typical one. */
-function outranks(a: Scored, b: Scored | undefined): boolean {
-  return !!b && (a.score - b.score || b.fit.detours - a.fit.detours || b.fit.entry.oddness - a.fit.entry.oddness) > 0;
-}
+const outranks = (a: Scored, b: Scored | undefined): boolean => !!b && (a.score - b.score || b.oddness - a.oddness) > 0;
 
 /** Keeps the best in order, without sorting the thousands that a word like "vinho" matches. */
 function keepIfBest(best: Scored[], scored: Scored): void {
@@ -34,13 +32,18 @@ function keepIfBest(best: Scored[], scored: Scored): void {
 
 function rank(index: SearchIndex, term: Term, history: Map<string, PurchaseStat>, today: string): Match[] {
   const best: Scored[] = [];
-  for (const { fit, relevance } of textRelevance(index, term.text)) {
-    const { product } = fit.entry;
+  for (const { entry, relevance, oddness } of textRelevance(index, term.text)) {
+    const { product } = entry;
     if (term.promoOnly && !isOnPromotion(product, today)) continue;
     const stat = history.get(product.sku);
-    keepIfBest(best, { fit, score: stat ? relevance * habitFactor(stat, today) : relevance, bought: stat?.count ?? 0 });
+    keepIfBest(best, {
+      entry,
+      oddness,
+      score: stat ? relevance * habitFactor(stat, today) : relevance,
+      bought: stat?.count ?? 0,
+    });
   }
-  return best.map(({ fit: { entry }, score, bought }) => ({
+  return best.map(({ entry, score, bought }) => ({
     product: entry.product,
     score,
     bought,

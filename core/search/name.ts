@@ -1,5 +1,5 @@
 import type { Role } from './entry';
-import { familyOf, FOODS } from './families';
+import { familyOf, FOODS, PERISHABLES } from './families';
 import { CUTS, FORMS, PLAIN, PREFIXES } from './lexicon/grammar';
 import { isDenial, isNumber, setOf, type Word } from './words';
 
@@ -21,13 +21,16 @@ const mayBeNoun = (key: string): boolean => !PREFIX.has(key) && !isNumber(key) &
 function findNoun(words: readonly Word[], start: number, nouns: ReadonlySet<string>): number {
   const form = words[start]?.key ?? '';
   if (!FORM.has(form)) return start;
+  if (CUT.has(form)) {
+    // "Pá do Lixo" is a cut of nothing.
+    const place = words.findIndex(({ key }, place) => place > start && PERISHABLES.has(key) && !CUT.has(key));
+    return place < 0 || isExtra(words, place) || words[place]?.link === 'para' ? start : place;
+  }
   const place = words.findIndex(({ key }, place) => place > start && !UNTELLING.has(key) && mayBeNoun(key));
   const next = words[place];
-  // Some retailers drop the "de": "FILETES PESCADA".
+  // Some retailers drop the "de": "FLOCOS AVEIA".
   const isOf = next?.link === 'de' || (next?.link === 'none' && (nouns.has(next.key) || FOODS.has(next.key)));
-  const nounPlace = isOf ? findNoun(words, place, nouns) : start;
-  // "Pá do Lixo" is no cut of rubbish.
-  return CUT.has(form) && !FOODS.has(words[nounPlace]?.key ?? '') ? start : nounPlace;
+  return isOf ? findNoun(words, place, nouns) : start;
 }
 
 /** What follows "com" or "sabor" is an extra, and so is the rest of such a list: "com Mel e Nozes". */
@@ -53,7 +56,7 @@ export function readName(words: readonly Word[], nouns: ReadonlySet<string>, has
     else if (isExtra(words, place)) roles.set(key, 'extra');
     else if (link === 'para') roles.set(key, 'purpose');
     else roles.set(key, familyOf(key) === noun ? 'head' : 'detail');
-    if (key !== noun && !UNTELLING.has(key) && !isNumber(key)) details.push(key);
+    if (key !== noun && !UNTELLING.has(key)) details.push(key);
   });
 
   const family = familyOf(noun);

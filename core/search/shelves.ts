@@ -1,7 +1,8 @@
+import { fold } from '../text';
 import { groupBy, tally } from './collections';
 import type { Entry, Shelf } from './entry';
 import { FOODS } from './families';
-import { keysOf, setOf } from './words';
+import { keysOf, readWords, setOf } from './words';
 
 /** "Café Moído e Grão" lists what is there, and says nothing sure of any one product. */
 const ENUMERATION = /[,&]|[ -]e[ -]/i;
@@ -16,11 +17,15 @@ const FOOD_SHARE = { least: 0.45, stray: 0.1 };
 
 export function readShelf(category: string): Shelf {
   const levels = category.split(/[>›»|]|(?<!\b[scp])\//i);
-  const implied = levels.filter((level) => !ENUMERATION.test(level)).flatMap(keysOf);
+  const sure = levels
+    .filter((level) => !ENUMERATION.test(level))
+    .flatMap((level) => readWords(fold(level)))
+    .filter(({ key }) => !VAGUE.has(key));
   return {
     department: levels[0]?.trim() ?? '',
     words: new Set(levels.flatMap(keysOf)),
-    implied: implied.filter((key) => !VAGUE.has(key)),
+    implied: sure.filter(({ link }) => link !== 'de').map(({ key }) => key),
+    complements: sure.filter(({ link }) => link === 'de').map(({ key }) => key),
   };
 }
 

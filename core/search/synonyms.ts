@@ -1,6 +1,7 @@
 import { ensure } from './collections';
-import { EVERYDAY_WORDS } from './lexicon/everyday';
-import { keysOf } from './words';
+import { FOODS, THINGS } from './families';
+import { EVERYDAY_WORDS, STAND_INS } from './lexicon/everyday';
+import { keysOf, setOf } from './words';
 
 /** Words that a product must all have, and words that it must not. */
 export interface Phrase {
@@ -13,12 +14,21 @@ function readPhrase(written: string): Phrase {
   return { keys, unless: unless.flat() };
 }
 
-/** What labels may say for an everyday phrase, by that phrase's keys with spaces between them. */
-export const SYNONYMS = new Map<string, Phrase[]>();
-
-for (const line of Object.values(EVERYDAY_WORDS).flatMap((aisle) => aisle.trim().split('\n'))) {
-  const [said = [], labelled = said] = line.split('>').map((side) => side.split(/[,=]/).map(readPhrase));
-  for (const phrase of said) {
-    ensure(SYNONYMS, phrase.keys.join(' '), () => []).push(...labelled.filter((other) => other !== phrase));
+/** What labels may say for each phrase, by its keys written together: people join and split words as they please. */
+function readTable(lines: string): Map<string, Phrase[]> {
+  const table = new Map<string, Phrase[]>();
+  for (const line of lines.trim().split(/\s*\n\s*/)) {
+    const [said = [], labelled = said] = line.split('>').map((side) => side.split(/[,=]/).map(readPhrase));
+    for (const phrase of said) {
+      ensure(table, phrase.keys.join(''), () => []).push(...labelled.filter((other) => other !== phrase));
+    }
   }
+  return table;
 }
+
+const EVERYDAY_LINES = Object.values(EVERYDAY_WORDS).join('');
+export const SYNONYMS = readTable(EVERYDAY_LINES);
+export const BRAND_STAND_INS = readTable(STAND_INS);
+
+/** Words that are real whether or not a catalogue has them. */
+export const LEXICON_WORDS = new Set([...setOf(EVERYDAY_LINES + STAND_INS), ...FOODS, ...THINGS]);

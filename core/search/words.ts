@@ -17,7 +17,7 @@ const stemsOf = (folded: string): string[] => (folded.match(/[a-z]+|\d+(?:\.\d+|
 
 const LINKS = new Map<string, Link>([
   ...['de', 'do', 'da', 'dos', 'das'].map((word): [string, Link] => [word, 'de']),
-  ...['para', 'pra', 'pro'].map((word): [string, Link] => [word, 'para']),
+  ...['para', 'pra'].map((word): [string, Link] => [word, 'para']),
   ['com', 'com'],
   ['e', 'e'],
   ['and', 'e'],
@@ -34,9 +34,16 @@ const USUAL_SPELLING = new Map(
   ),
 );
 
-const SHORTHAND: Record<string, string> = { 's/': 'sem ', 'c/': 'com ', 'p/': 'para ', '0%': 'zero ', ',': '.' };
+const SHORTHAND: Record<string, string> = {
+  's/': 'sem ',
+  'c/': 'com ',
+  'p/': 'para ',
+  '0%': 'zero ',
+  '1/2': 'meio',
+  ',': '.',
+};
 /** The shorthand, a decimal comma, and the marks inside one word: "Lay's", "O.B.". */
-const SIGNS = /\b[scp]\/|(?<![\d.,])0%|(?<=\d),(?=\d)|['´’`]|(?<=\b[a-z])\.(?=[a-z]\b)/g;
+const SIGNS = /\b[scp]\/|\b1\/2\b|(?<![\d.,])0%|(?<=\d),(?=\d)|['´’`]|(?<=\b[a-z])\.(?=[a-z]\b)/g;
 
 function keysIn(folded: string): string[] {
   const stems = stemsOf(folded.replace(SIGNS, (sign) => SHORTHAND[sign] ?? ''));

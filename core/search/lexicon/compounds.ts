@@ -2,7 +2,7 @@ const PETS = 'cão|gato|gatinho|animal|pássaro|roedor';
 const BODY = 'corpo|hidratante|reafirmante|massagem|duche|banho|karité|mãos';
 const FACE = 'rosto|limpeza|desmaquilhante|micelar';
 const SUN = 'solar|bronzeador|protetor|after sun|fps';
-const BABY = 'bebé|infantil|lactente|transição|crescimento';
+const BABY = 'bebé|infantil|lactente|transição|crescimento|meses';
 const CAR = 'automóvel|auto|carro|motor';
 const DRIED = 'desidratado|liofilizado|chips|crocante|cristalizado|snack';
 const GROUND = 'pó|moído|granulado|tempero|especiaria';
@@ -19,14 +19,15 @@ const DISH = `refeição|take away|brás|gomes|espiritual|lagareiro|bolonhesa|ca
 export const COMPOUNDS: Record<string, string> = {
   // Produce
   fruta: `${DRIED}|seco|passa, ${GROUND}|ralado, calda, ${SWEETS}, ${BABY}`,
-  legume: `${DRIED}|frito|palha, ${GROUND}, vinagre|pickles|agridoce, ${DISH}`,
+  legume: `${DRIED}|frito|palha, ${GROUND}, vinagre|pickles|agridoce, semente, ${DISH}`,
   erva: `${GROUND}|seco`,
   batata: 'doce, palitos|noisette|gomos|congelado',
   alho: 'francês',
   tomate: 'pelado|triturado|pedaço|cubo|polpa|concentrado, seco',
+  manga: 'pasteleiro',
   lima: 'unhas|pés|calos|calosidades',
   feijão: `verde, ${DISH}|com chouriço`,
-  milho: 'frito|torrado|tostado, pipocas',
+  milho: 'frito|torrado|tostado|tira, floco, pipocas',
   noz: 'moscada',
   castanha: 'caju, brasil|pará|maranhão',
   amêndoa: `${SWEETS}|coberta|drageia|francês, amarga`,
@@ -60,21 +61,26 @@ export const COMPOUNDS: Record<string, string> = {
   café: 'frio|gelado|frappuccino|leite, cevada|chicória',
   caldo: 'verde',
   doce: 'leite, ovo',
-  'biscoito, bolacha, patê, snack, barra, salsicha, mousse, sopa': PETS,
+  mel: 'floco',
+  lasanha: 'folha|placa',
+  'biscoito, patê, snack, barra, salsicha, mousse, sopa': PETS,
   pastilha: 'máquina|loiça|roupa|calcário|anticalcário, sanita|wc|sanitário, prótese|dentadura, inseticida|mosquito',
 
   // Drinks
   água: `tónica, coco, colónia|perfume|perfumada, oxigenada, destilada|desmineralizada|ferro|engomar, termal|${FACE}`,
   vinho: 'porto, espumante',
-  cola: 'escolar|escritório|papelaria|bazar|bricolage|stick|batom|tubo|líquida|branca|universal|contacto',
+  cola: 'escolar|escritório|papelaria|bazar|bricolage|bricolagem|super|stick|batom|tubo|líquida|branca|universal|contacto',
 
   // Home and personal care
   'champô, escova, toalhita, brinquedo, perfume, pente, resguardo, saco, bola': PETS,
   champô: `${CAR}, tapete|carpete|alcatifa`,
-  desodorizante: 'pés|calçado, frigorífico',
+  desodorizante: 'pés|calçado, frigorífico|têxtil',
   toalhita: `desmaquilhante|micelar|rosto, íntima, incontinência, multiusos|multissuperfícies|desinfetante|wc|vidros|móveis|chão|casa,
     roupa, óculos, ${CAR}`,
-  algodão: 'doce',
+  papel: 'húmido',
+  algodão: 'doce, pratas|metais',
+  álcool: 'gel',
+  esponja: 'calçado, maquilhagem',
   fralda: 'incontinência|adulto, pano',
   guardanapo: 'pastelaria|bolo',
   vela: 'aniversário',

@@ -100,6 +100,10 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     salsão > aipo
     malagueta = chili
     salada pronta, salada embalada, salada lavada > salada
+    molho de coentros > coentros
+    molho de salsa > salsa
+    molho de grelos > grelos
+    molho de nabiças > nabiças
     ervas aromáticas, cheiros > erva
     legumes para sopa > preparado sopa, mistura sopa
     macedónia = mistura de legumes = jardineira de legumes
@@ -128,7 +132,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     perna de frango > coxa de frango, perninha de frango
     coxa de frango > perna de frango, perninha de frango, coxinha de frango
     asa = asinha
-    entrecosto = costelinha = piano
+    entrecosto = costelinha
     carne moída, picado > carne picada
     carne picada > preparado de carne picada, picado de carne
     carne para guisar > carne para estufar, jardineira
@@ -209,7 +213,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
   larder: `
     óleo de fritar, óleo de cozinha, óleo de cozinhar, óleo vegetal > óleo alimentar, óleo de girassol
     laços = lacinhos = farfalle
-    espirais = fusilli = parafusos
+    espirais = fusilli
     macarrão > macarronete, penne
     cotovelos = cotovelinhos
     talharim = tagliatelle
@@ -239,7 +243,8 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     molho branco > béchamel
     molho inglês = molho worcestershire
     shoyu > molho de soja
-    cubos de caldo, cubo knorr > caldo
+    cubos de caldo > caldo
+    cubo knorr > caldo knorr
     sal fino = sal de mesa = sal refinado
     sal de cozinha > sal grosso, sal marinho
     picles > pickles
@@ -253,11 +258,12 @@ export const EVERYDAY_WORDS: Record<string, string> = {
   breakfastAndSweets: `
     compota, geleia > doce, compota
     doce > compota
-    nutella > creme nutella, creme de barrar avelã
+    nutella > creme nutella
     chocolate para barrar, creme de chocolate > creme de barrar chocolate, creme de barrar cacau, creme de barrar avelã, creme nutella
     manteiga de amendoim = pasta de amendoim = creme de amendoim
     cereais de pequeno almoço > cereais
-    flocos de milho > corn flakes
+    flocos de milho = corn flakes
+    corn flakes > cereais de milho
     papas de aveia > flocos de aveia
     barra = barrita = barrinha
     biscoito > bolacha
@@ -267,10 +273,11 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     recheado, recheada > recheio
     palitos la reine = palitos de champanhe = biscoitos champanhe
     chocolate preto, chocolate amargo > chocolate preto, chocolate dark, chocolate noir, chocolate cacau -leite -branco -pó
+    chocolate > tablete
     barra de chocolate > tablete de chocolate
     chocolate em pó > achocolatado, cacau em pó
     pastilha elástica, chiclete, chicla, goma de mascar > pastilha
-    rebuçado > drops, caramelos
+    rebuçado > drops
     chupa chupa, pirulito > chupa
     sorvete = sorbet
     sorvete, picolé > gelado
@@ -286,6 +293,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     café sem cafeína > descafeinado
     bica > café expresso
     cápsulas > café cápsulas
+    café > cápsulas café, cápsulas expresso, cápsulas intensidade
     cevada > bebida de cevada, mistura solúvel, bebida de cereais
     chá > infusão, tisana
     infusão, tisana > infusão, tisana, chá
@@ -298,6 +306,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     água com gás = água gaseificada = água gasocarbónica
     água com bolhas, água com picos > água com gás
     água com sabor, água de sabores > água aromatizada, água limão, água frutos
+    pedras > água pedras
     tónica > água tónica
     suco > sumo, néctar
     sumo > néctar
@@ -325,6 +334,8 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     detergente da loiça, líquido da loiça, lava loiça, sabão da loiça > detergente loiça, lava loiça
     detergente da loiça à mão > detergente manual loiça
     pastilhas da loiça, pastilhas da máquina, pastilhas da máquina da loiça, cápsulas da loiça, cápsulas da máquina da loiça > pastilhas loiça, detergente máquina loiça -gel -líquido -pó
+    detergente da máquina da loiça, detergente da máquina de lavar loiça > detergente máquina loiça, pastilhas loiça
+    detergente da máquina da roupa, detergente da máquina de lavar roupa > detergente roupa -manual
     lavar loiça > loiça
     lavar roupa > roupa
     pastilhas da máquina de lavar loiça > pastilhas loiça, detergente máquina loiça -gel -líquido -pó
@@ -345,6 +356,8 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     pastilhas da sanita > bloco sanitário
     desentope canos > desentupidor
     esponja da loiça, esfregão da loiça > esfregão, esponja loiça
+    esponja > esfregão
+    esfregão > esponja esfregão
     palha de aço > esfregão aço, esfregão inox
     esfregona > mopa
     piaçaba = piassaba = escova de sanita
@@ -411,7 +424,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     boião de fruta, fruta de bebé, saqueta de fruta, fruta de beber > boião de fruta, bolsa de fruta, puré de fruta, saqueta de fruta
     chucha > chupeta
     mamadeira > biberão
-    lenços húmidos, dodots > toalhitas
+    lenços húmidos > toalhitas
     creme da fralda, creme para assaduras, pomada da fralda > creme muda fralda, pomada fralda, pasta de água`,
 
   pets: `
@@ -429,3 +442,17 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     biscoitos de gato, guloseimas de gato > snack gato
     areia de gato > absorvente gato, sílica gato, litter`,
 };
+
+/** Brands that people use for the thing itself, and what serves them in a shop that does not sell the brand. */
+export const STAND_INS = `
+  coca cola, pepsi > refrigerante cola
+  fanta, sumol > refrigerante de laranja
+  sprite > refrigerante lima limão
+  compal > néctar, sumo
+  nutella > creme de avelã
+  nesquik > achocolatado
+  chocapic > cereais de chocolate
+  cerelac > papa láctea, farinha láctea
+  philadelphia > queijo creme
+  fairy > detergente da loiça
+  dodot > fraldas, toalhitas`;

@@ -2,8 +2,8 @@
 
 /** Parts of an animal or a plant. "Filetes de Pescada" are fillets, and they are also hake. */
 export const CUTS = `
-  filete, posta, lombo, lombinho, medalhão, mimo, tranche, rodela, tira, tentáculo, argola, anel, migas, barriga, supremo,
-  coração, cabeça, ventresca, desfiado, lascas, bife, bifinho, bifana, febra, escalope, costeleta, costela, peito, perna,
+  filete, posta, lombo, lombinho, medalhão, mimo, tranche, rodela, tira, tentáculo, argola, migas, barriga, supremo,
+  cabeça, ventresca, desfiado, lascas, bife, bifinho, bifana, febra, escalope, costeleta, costela, peito, perna,
   perninha, coxa, coxinha, sobrecoxa, asa, asinha, pá, cachaço, entremeada, entrecosto, rojões, secretos, plumas,
   lagartos, bochecha, espetada, mãozinha, pernil, chispe, naco, jardineira, strogonoff, picanha, alcatra, vazia, acém,
   chambão, metade, quarto, dente`;
@@ -20,7 +20,7 @@ export const PREFIXES = 'mini, maxi, mega, super, ultra, extra, meio, meia, novo
 export const PLAIN = `
   fresco, fresca, congelado, descongelado, descongelada, refrigerado, refrigerada, uht, biológico, nacional, importado,
   importada, embalado, embalada, granel, inteiro, inteira, alimentar, clássico, clássica, original, tradicional,
-  embalagem, unidade, pack, formato, poupança, familiar, cal, calibre, aprox`;
+  embalagem, unidade, pack, formato, poupança, familiar, cal, calibre, aprox, sabor`;
 
 /** What a shopper may wish for and a label seldom says. A product without it is still offered, lower down. */
 export const PREFERENCES = `
