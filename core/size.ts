@@ -92,15 +92,17 @@ export function sizesOf({ name, size }: Product): Size[] {
 /** What a product must have to be of this size, as words: "6 x 33 cl" is `6un` and `330g`. */
 export function marksOf({ count, amount }: Size): string[] {
   const marks = count ? [`${count}un`] : [];
-  return amount ? [...marks, `${Number(amount.toFixed(1))}g`] : marks;
+  return amount ? [...marks, `${Math.round(10 * amount) / 10}g`] : marks;
 }
 
 /** The marks that a product of these sizes answers to. A pack also has its whole weight, but four cans are no litre. */
 export function marksOffered(sizes: readonly Size[]): string[] {
-  return sizes.flatMap(({ count = 0, amount = 0, isLiquid }) => [
-    ...marksOf({ count, amount }),
-    ...(isLiquid && amount < LITRE ? [] : marksOf({ amount: count * amount })),
-  ]);
+  const marks: string[] = [];
+  for (const { count = 0, amount = 0, isLiquid } of sizes) {
+    marks.push(...marksOf({ count, amount }));
+    if (!isLiquid || amount >= LITRE) marks.push(...marksOf({ amount: count * amount }));
+  }
+  return marks;
 }
 
 /** How many things one orderable unit holds. */

@@ -1,64 +1,62 @@
-import { groupBy, tally } from './collections';
+import { groupBy } from './collections';
+import type { Label } from './label';
 import type { Word } from './words';
 
-/** A product's name and its brand, as words. */
-export interface Label {
-  words: readonly Word[];
-  brand: readonly string[];
-}
+type Brand = Label['brand'];
 
 /** What the whole catalogue shows about its brands. */
 export interface Brands {
   /** The brands of several words, by their first. */
-  phrases: Map<string | undefined, (readonly string[])[]>;
-  /** How many names use each word for something else than their brand. */
+  phrases: Map<string | undefined, Brand[]>;
+  /** How many names use each word for something other than their brand. */
   ordinaryUses: Map<string, number>;
   /** The words that open a name without being its brand. */
   openings: Set<string>;
 }
 
-/** A word with no more ordinary uses than this is a name: untidy data accounts for a few. */
-const STRAY_USES = 3;
+/** A word with no more ordinary uses than this is a proper name: untidy data accounts for a few. */
+const UNTIDY_USES = 3;
 
 export function learnBrands(labels: readonly Label[]): Brands {
-  const phrases = new Set(labels.map(({ brand }) => brand).filter((brand) => brand.length > 1));
-  const ordinary = (words: readonly Word[], brand: readonly string[]): string[] =>
-    words.map(({ key }) => key).filter((key) => !brand.includes(key));
-  return {
-    phrases: groupBy(phrases, ([first]) => first),
-    ordinaryUses: tally(labels.flatMap(({ words, brand }) => ordinary(words, brand))),
-    openings: new Set(labels.flatMap(({ words, brand }) => ordinary(words.slice(0, 1), brand))),
-  };
+  const phrases = new Set<Brand>();
+  const ordinaryUses = new Map<string, number>();
+  const openings = new Set<string>();
+  for (const { words, brand } of labels) {
+    if (brand.length > 1) phrases.add(brand);
+    words.forEach(({ key }, place) => {
+      if (brand.includes(key)) return;
+      ordinaryUses.set(key, (ordinaryUses.get(key) ?? 0) + 1);
+      if (place === 0) openings.add(key);
+    });
+  }
+  return { phrases: groupBy(phrases, ([first]) => first), ordinaryUses, openings };
 }
 
 /** Whether this word of a brand names it when said alone: "pingo" does, and "doce" does not. */
-export function namesBrand({ ordinaryUses }: Brands, brand: readonly string[], key: string): boolean {
+export function namesBrand({ ordinaryUses }: Brands, brand: Brand, key: string): boolean {
   const uses = ordinaryUses.get(key) ?? 0;
-  return uses <= STRAY_USES || brand.every((other) => uses <= (ordinaryUses.get(other) ?? 0));
+  return uses <= UNTIDY_USES || brand.every((other) => uses <= (ordinaryUses.get(other) ?? 0));
 }
 
-/**
- * Parts a name into its own words and the brands in it. Those are the product's brand, and any other of several words,
- * since a shop's own label is often filed under "Talho" or "Frutaria".
- */
-export function takeBrands(
-  { phrases, openings }: Brands,
-  { words, brand }: Label,
-): { own: Word[]; brands: (readonly string[])[] } {
+/** The product's own brand, or any other of several words: a shop's own label is often filed under "Talho". */
+function brandAt({ phrases }: Brands, { words, brand }: Label, place: number): Brand | undefined {
+  const first = words[place]?.key;
+  const phrase = phrases.get(first)?.find((keys) => keys.every((key, offset) => words[place + offset]?.key === key));
+  return phrase ?? (brand.length === 1 && brand[0] === first ? brand : undefined);
+}
+
+/** Parts a name into its own words and its brands. */
+export function takeBrands(known: Brands, label: Label): { own: Word[]; brands: Brand[] } {
   const own: Word[] = [];
-  const brands = [brand];
+  const brands = [label.brand];
   let brandEnd = 0;
-  words.forEach((word, place) => {
+  label.words.forEach((word, place) => {
     if (place < brandEnd) return;
-    const candidates = phrases.get(word.key) ?? [];
-    const found =
-      candidates.find((phrase) => phrase.every((key, offset) => words[place + offset]?.key === key)) ??
-      (brand.length === 1 && brand[0] === word.key ? brand : undefined);
+    const brand = brandAt(known, label, place);
     // "Água das Pedras" is still water, and "Vinho do Porto Ferreira" port, though the brand has that word.
-    const isAlsoOwn = place === 0 ? openings.has(word.key) : word.link === 'de';
-    if (!found || isAlsoOwn) own.push(word);
-    if (found && found !== brand) brands.push(found);
-    brandEnd = place + (found?.length ?? 0);
+    if (!brand || (place === 0 ? known.openings.has(word.key) : word.link === 'de')) own.push(word);
+    if (brand && brand !== label.brand) brands.push(brand);
+    brandEnd = place + (brand?.length ?? 0);
   });
   return { own, brands };
 }

@@ -57,7 +57,7 @@ export function findClosest(index: SearchIndex, exactWishes: readonly Wish[]): N
   const telling = rarestFirst.filter((_, place) => weigh(rarestFirst.slice(place)) >= LEAST_COVERAGE * total);
 
   const closest: Near[] = [];
-  for (const entry of candidatesFor(telling)) {
+  for (const entry of candidatesFor(telling.flatMap(({ wordings }) => wordings))) {
     const fit = fitOf(entry, wishes);
     const coverage = 1 - weigh(fit.missed) / total;
     if (coverage < LEAST_COVERAGE || !isExcusable(index, wishes, fit)) continue;

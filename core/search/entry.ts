@@ -24,23 +24,26 @@ export interface Shelf {
   complements: readonly string[];
 }
 
+/** The words that make a compound of one noun, and the bit that stands for each one's sense. */
+export type Markers = Map<string, { sense: number; countsAsExtra: boolean }>;
+
 /** A product, and what the index has learnt of it. */
 export interface Entry {
   product: Product;
   shelf: Shelf;
   /** The word for what it is, or '' if its name has none. */
   noun: string;
+  roles: ReadonlyMap<string, Role>;
   /** The words of its name that set it apart from others of that noun. */
   details: readonly string[];
+  markers: Markers | undefined;
   /** Which compounds of its noun it is, one bit each. Plain milk has none. */
   senses: number;
+  /** Produce, meat or fish that is not frozen, dried or tinned. */
   isFresh: boolean;
   byWeight: boolean;
-  /** It is shelved apart from the others of its noun and is unlike them. */
+  /** It is food and the others of its noun are not, or the other way round. */
   isStray: boolean;
   /** How far it is from the plain, typical product of its noun. */
   oddness: number;
 }
-
-/** The products that have one word, and its role in each. */
-export type Postings = Map<Entry, Role>;

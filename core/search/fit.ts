@@ -1,4 +1,4 @@
-import type { Entry, Postings, Role } from './entry';
+import type { Entry, Role } from './entry';
 import { FORM } from './name';
 import { sensesOf } from './senses';
 import type { Wish, Wording } from './wishes';
@@ -20,15 +20,15 @@ export interface Fit {
 }
 
 /** The role of the wording's first word, if the product has that wording. */
-function roleIn(entry: Entry, { all, none }: Wording): Role | undefined {
+function roleIn({ roles }: Entry, { keys, unless }: Wording): Role | undefined {
   let first: Role | undefined;
-  for (const postings of all) {
-    const role = postings.get(entry);
+  for (const key of keys) {
+    const role = roles.get(key);
     // "Milho Pingo Doce" is no "milho doce".
-    if (!role || (first === 'head' && role === 'brandPart' && all.length === 2)) return undefined;
-    first ??= role === 'brandPart' && all.length > 1 ? 'brand' : role;
+    if (!role || (first === 'head' && role === 'brandPart' && keys.length === 2)) return undefined;
+    first ??= role === 'brandPart' && keys.length > 1 ? 'brand' : role;
   }
-  for (const postings of none) if (postings.has(entry)) return undefined;
+  for (const key of unless) if (roles.has(key)) return undefined;
   return first;
 }
 
@@ -48,7 +48,7 @@ function isDetour({ sort, link }: Wish, { isSynonym }: Wording, role: Role): boo
 }
 
 export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
-  const { noun, details } = entry;
+  const { markers, details } = entry;
   const fit: Fit = {
     entry,
     missed: [],
@@ -76,7 +76,7 @@ export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
       opensWithForm = role !== 'head' && FORM.has(wish.key);
       fit.opening = role;
     }
-    fit.senses |= sensesOf(noun, wording.keys);
+    fit.senses |= sensesOf(markers, wording.keys);
     for (const key of wording.keys) if (fit.unsaid > 0 && details.includes(key)) fit.unsaid--;
     if (isDetour(wish, wording, role)) fit.detours++;
   }
@@ -90,18 +90,13 @@ export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
 /** The term opens with the product's noun, and makes the same compound of it, or none. */
 export const isOfKind = ({ opening, senses, entry }: Fit): boolean => opening === 'head' && senses === entry.senses;
 
-const rarest = ({ all }: Wording): Postings => all.reduce((a, b) => (b.size < a.size ? b : a));
-
 /** At most how many products grant the wish. */
 export function reachOf({ wordings }: Wish): number {
-  return wordings.reduce((sum, wording) => sum + rarest(wording).size, 0);
+  return wordings.reduce((sum, { candidates }) => sum + candidates.length, 0);
 }
 
-/** The products that may grant any of these wishes. */
-export function candidatesFor(wishes: readonly Wish[]): Iterable<Entry> {
-  const [list, ...others] = wishes.flatMap(({ wordings }) => wordings.map(rarest));
-  if (!list || others.length === 0) return list?.keys() ?? [];
-  const entries = new Set(list.keys());
-  for (const other of others) for (const entry of other.keys()) entries.add(entry);
-  return entries;
+/** The products that may have any of these wordings. */
+export function candidatesFor([first, ...others]: readonly Wording[]): readonly Entry[] {
+  const entries = first?.candidates ?? [];
+  return others.length === 0 ? entries : [...new Set(entries.concat(...others.map(({ candidates }) => candidates)))];
 }

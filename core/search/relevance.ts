@@ -45,7 +45,7 @@ type Reading = (fit: Fit) => boolean;
 function findFits(wishes: readonly Wish[]): Fit[] {
   const narrowest = wishes.filter(isWord).reduce((a, b) => (reachOf(b) < reachOf(a) ? b : a));
   const fits: Fit[] = [];
-  for (const entry of candidatesFor([narrowest])) {
+  for (const entry of candidatesFor(narrowest.wordings)) {
     const fit = fitOf(entry, wishes);
     if (!fit.missed.some(isWord)) fits.push(fit);
   }

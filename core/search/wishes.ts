@@ -1,6 +1,6 @@
 import { marksOf, takeSizes } from '../size';
 import type { SearchIndex } from './buildIndex';
-import type { Postings } from './entry';
+import type { Entry } from './entry';
 import { PACKAGING, PREFERENCES } from './lexicon/grammar';
 import { mishearings, respell } from './respell';
 import { relatives } from './speller';
@@ -8,11 +8,10 @@ import { otherGender, stem } from './stem';
 import { BRAND_STAND_INS, SYNONYMS, type Phrase } from './synonyms';
 import { isNumber, readWords, setOf, type Word } from './words';
 
-/** One way in which a label may grant a wish: it has all of some words, and none of some others. */
-export interface Wording {
-  keys: readonly string[];
-  all: Postings[];
-  none: Postings[];
+/** One way in which a label may grant a wish. */
+export interface Wording extends Required<Phrase> {
+  /** The products that have its rarest word. */
+  candidates: readonly Entry[];
   isSynonym: boolean;
 }
 
@@ -36,14 +35,13 @@ const alone = (key: string): Phrase => ({ keys: [key] });
 
 /** Those of the phrases that some product may have: first the shopper's own, then what stands for them. */
 function wordingsOf({ postings }: SearchIndex, own: readonly Phrase[], synonyms: readonly Phrase[] = []): Wording[] {
-  return [...own, ...synonyms]
-    .filter(({ keys }) => keys.every((key) => postings.has(key)))
-    .map((phrase) => ({
-      keys: phrase.keys,
-      all: phrase.keys.flatMap((key) => postings.get(key) ?? []),
-      none: phrase.unless?.flatMap((key) => postings.get(key) ?? []) ?? [],
-      isSynonym: !own.includes(phrase),
-    }));
+  const wordings = own.concat(synonyms).map(({ keys, unless = [] }, place) => ({
+    keys,
+    unless,
+    candidates: keys.map((key) => postings.get(key) ?? []).reduce((a, b) => (b.length < a.length ? b : a)),
+    isSynonym: place >= own.length,
+  }));
+  return wordings.filter(({ candidates }) => candidates.length > 0);
 }
 
 function synonymsOf({ postings }: SearchIndex, keys: readonly string[]): Phrase[] {
@@ -116,10 +114,9 @@ export function namesKind({ heads }: SearchIndex, { wordings }: Wish): boolean {
 /** Whether an opening word such as "saco" is what is wanted, as in "saco do lixo", and not what "batatas" come in. */
 function isTheGoods(index: SearchIndex, first: Wish, next: Wish | undefined): boolean {
   if (!next || !(namesKind(index, next) || index.brands.has(next.key))) return true;
-  const bearers = WRAPPING.has(first.key) ? [...(index.postings.get(first.key)?.keys() ?? [])] : [];
-  const roles = index.postings.get(next.key);
+  const bearers = (WRAPPING.has(first.key) && index.postings.get(first.key)) || [];
   return bearers.some(
-    (entry) => entry.noun === first.key && entry.details[0] === next.key && roles?.get(entry) === 'detail',
+    ({ noun, details, roles }) => noun === first.key && details[0] === next.key && roles.get(next.key) === 'detail',
   );
 }
 

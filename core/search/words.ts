@@ -77,6 +77,8 @@ export function readWords(rest: string): Word[] {
 export const isNumber = (key: string): boolean => /^\d/.test(key);
 export const isDenial = (key: string): boolean => key.startsWith('sem ');
 
+export const withoutDenial = (key: string): string => key.replace('sem ', '');
+
 /** The keys of a brand, a category or a piece of the lexicon. */
 export function keysOf(text: string): string[] {
   return readWords(takeSizes(text).rest).map(({ key }) => key);

@@ -41,8 +41,7 @@ export const COMPOUNDS: Record<string, string> = {
 
   // Dairy and eggs
   leite: `coco, condensado, evaporado, pó, creme, fermentado, soja, aveia, amêndoa, arroz, ${BABY}, ${BODY}, ${FACE},
-    ${SUN}, ${PETS}, achocolatado|chocolate|cacau|com chocolate|com cacau, galão|café|com café,
-    morango|com morango, baunilha|com baunilha, com cereais`,
+    ${SUN}, ${PETS}, achocolatado|com chocolate|com cacau, galão|com café, com morango, com baunilha, com cereais`,
   manteiga: `amendoim, amêndoa, caju, avelã, pistácio, cacau|lábios, ${BODY}`,
   natas: 'soja|vegetal|aveia, céu',
   ovo: `moles, codorniz, ${SWEETS}|surpresa|brinquedo`,

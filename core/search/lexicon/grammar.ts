@@ -46,3 +46,6 @@ export const FILLERS = `
 export const PRESERVED = `
   congelado, conserva, lata, frasco, calda, azeite, óleo, escabeche, mercearia, despensa, tempero, especiaria,
   leguminosa, aperitivo, snack, charcutaria, refeição`;
+
+/** These say that anything else comes in a tin or a jar. */
+export const TINNED = 'conserva, calda, cozido';
