@@ -19,6 +19,11 @@ const config: ExpoConfig = {
   android: {
     package: 'pt.ditoecesto.app',
     allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: palette.amber },
   },
   web: { favicon: './assets/favicon.png', lang: 'pt-PT', themeColor: palette.primary },

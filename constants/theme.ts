@@ -6,6 +6,8 @@ export { palette };
 export const radius = { card: 12, bar: 20, sheet: 25, round: 999 };
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const TOUCH_TARGET = 44;
+/** How far the system may enlarge text that has one line in a box of fixed height. Other text grows freely. */
+export const MOST_TEXT_GROWTH = 1.3;
 export const PHONE_WIDTH = 480;
 
 export const typeface = { regular: 'NotoSans_400Regular', bold: 'NotoSans_700Bold' };

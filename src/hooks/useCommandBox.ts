@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { Section } from '@/core/search/section';
 import type { Command } from '@/core/model';
@@ -58,7 +59,9 @@ export function useCommandBox(destination: Destination, replacing?: Section): Co
   const voice = useVoice((heard) => {
     if ('problem' in heard) {
       const settings = { label: t('common.openSettings'), run: () => void openSettings() };
-      setNotice({ message: t(`voice.${heard.problem}`), action: heard.problem === 'denied' ? settings : undefined });
+      // iOS calls its recogniser unavailable when it only cannot be reached.
+      const problem = heard.problem === 'unavailable' && !onlineManager.isOnline() ? 'network' : heard.problem;
+      setNotice({ message: t(`voice.${problem}`), action: problem === 'denied' ? settings : undefined });
     } else if (isRunning.current) putBack(heard.words);
     else void run(newCommand(heard.words, 'voice'));
   });

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { Product, Purchase } from '@/core/model';
 import { isOnPromotion } from '@/core/money';
 import { reasonOf, type Reason } from '@/core/refusal';
@@ -58,7 +59,10 @@ function useHistory(name: HistoryCall): History {
 /** The purchases whose name or brand holds every word of the filter, whatever its accents and case. */
 export function usePurchases(filter: string): History {
   const { purchases, ...history } = useHistory('getPurchases');
-  const texts = purchases?.map(({ name, product }) => fold(product ? `${product.name} ${product.brand}` : name));
+  const texts = useMemo(
+    () => purchases?.map(({ name, product }) => fold(product ? `${product.name} ${product.brand}` : name)),
+    [purchases],
+  );
   const words = fold(filter).split(/\s+/);
   return {
     ...history,

@@ -14,7 +14,10 @@ export function notePermission(sensor: Sensor, status: Access): void {
 
 /** Shows the system's question, unless the shopper has answered it for good. */
 export async function askPermission(sensor: Sensor): Promise<Access> {
-  const { status } = await permissions[sensor].ask();
+  const { check, ask } = permissions[sensor];
+  const known = await check();
+  // Asking pauses an Android app even when no question shows, which would cost the first spoken word.
+  const { status } = known.status === 'granted' ? known : await ask();
   await queryClient.cancelQueries({ queryKey: ['permission', sensor] });
   notePermission(sensor, status);
   return status;

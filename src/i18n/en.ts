@@ -71,7 +71,7 @@ export const en = {
     listening: 'Listening…',
     silence: "Didn't catch that",
     denied: 'The microphone is not allowed. You can still type or scan.',
-    unavailable: 'Portuguese speech recognition is not available on this device. You can still type or scan.',
+    unavailable: 'Portuguese dictation is off or missing on this device. You can still type or scan.',
     network: "You're offline, or the speech service can't be reached. You can still type.",
     failed: 'The microphone could not be used. Try again.',
   },

@@ -70,7 +70,8 @@ export const pt: typeof en = {
     listening: 'A ouvir…',
     silence: 'Não percebi',
     denied: 'Sem permissão para o microfone. Pode escrever ou ler um código.',
-    unavailable: 'Este dispositivo não tem reconhecimento de voz em português. Pode escrever ou ler um código.',
+    unavailable:
+      'O ditado em português está desligado ou não existe neste dispositivo. Pode escrever ou ler um código.',
     network: 'Está sem ligação, ou o serviço de voz não responde. Pode escrever.',
     failed: 'Não foi possível usar o microfone. Tente de novo.',
   },

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { palette, radius, space } from '@/constants/theme';
+import { MOST_TEXT_GROWTH, palette, radius, space } from '@/constants/theme';
 import { Icon } from '../components/ui/Icon';
 import { Pill } from '../components/ui/Pill';
 import { Words } from '../components/ui/Words';
@@ -26,7 +26,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <TouchableRipple
             key={name}
-            role="tab"
+            // VoiceOver does not know the tab role.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={isCurrent}
             borderless
             onPress={() => navigation.navigate(name)}
@@ -36,7 +37,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <View style={[styles.icon, isCurrent && styles.current]}>
                 <Icon name={icon} color={isCurrent ? palette.primary : palette.surface} />
               </View>
-              <Words variant={isCurrent ? 'labelMedium' : 'bodySmall'} tone="surface" maxFontSizeMultiplier={1.3}>
+              <Words
+                variant={isCurrent ? 'labelMedium' : 'bodySmall'}
+                tone="surface"
+                maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+              >
                 {t(`tabs.${name}`)}
               </Words>
               {name === 'Cart' && count > 0 && (

@@ -21,7 +21,10 @@ export function watchConnection(onReturn: () => void): () => void {
   });
   const visibility = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') onReturn();
+    if (state !== 'active') return;
+    // iOS tells an app in the background nothing of the network.
+    void NetInfo.refresh();
+    onReturn();
   });
   return () => {
     stopNetwork();

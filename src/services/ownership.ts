@@ -4,7 +4,7 @@ import { queueCommand, useCommandsStore } from '../stores/commands';
 import { useListsStore } from '../stores/lists';
 import { useProductsStore } from '../stores/products';
 import { useResultsStore } from '../stores/results';
-import { eraseOwner } from '../stores/saved';
+import { eraseOwner, useStorageStore } from '../stores/saved';
 import { useSessionStore } from '../stores/session';
 import { dismissToast } from '../stores/toast';
 import { announceAddition } from './addition';
@@ -13,6 +13,10 @@ import { queryClient } from './connection';
 
 const GUEST = 'guest';
 const ownedStores = [useCartStore, useListsStore, useCommandsStore, useProductsStore];
+
+export async function saveWhatIsUnsaved(): Promise<void> {
+  await Promise.all([useSessionStore, ...ownedStores].map((store) => store.save()));
+}
 
 /** Reads an owner's data. The function that it returns switches to it in one step, leaving nothing of the last owner. */
 export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
@@ -44,7 +48,8 @@ export async function passToShopper(shopper: Shopper): Promise<void> {
     expired: expired.filter((id) => id !== shopper.id),
   }));
 
-  await eraseOwner(GUEST);
+  // What could not be read has not moved.
+  if (useStorageStore.getState().fault !== 'unreadable') await eraseOwner(GUEST);
   // On a full device, only now is there room for what moved.
-  await Promise.all([useSessionStore, ...ownedStores].map((store) => store.save()));
+  await saveWhatIsUnsaved();
 }

@@ -2,6 +2,7 @@ import {
   ExpoSpeechRecognitionModule as recogniser,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 const SILENCE_MS = 8_000;
 
@@ -30,6 +31,18 @@ const PROBLEMS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechProblem>> =
 
 export function canRecogniseSpeech(): boolean {
   return recogniser.isRecognitionAvailable();
+}
+
+/** On iOS the recogniser keeps the audio session, so the shopper's radio would stay silent. Returns its undoing. */
+export function releaseAudioAfterListening(): () => void {
+  const subscription = recogniser.addListener('end', () => {
+    try {
+      if (Platform.OS === 'ios') recogniser.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+    } catch {
+      // The session is busy with the next sentence, whose end will release it.
+    }
+  });
+  return () => subscription.remove();
 }
 
 /** Listens for one Portuguese sentence, telling `onWords` the words as they come. */

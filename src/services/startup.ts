@@ -6,7 +6,8 @@ import { attachBackend } from './backend';
 import { prepareBarcodeReader } from './barcodeReader';
 import { watchConnection } from './connection';
 import { syncAfterEdits, syncLists } from './listSync';
-import { loadOwner } from './ownership';
+import { loadOwner, saveWhatIsUnsaved } from './ownership';
+import { releaseAudioAfterListening } from './speech';
 
 /** Reads what the device holds. It waits for no server, so the app opens offline too. */
 export async function restoreSavedData(): Promise<void> {
@@ -17,6 +18,7 @@ export async function restoreSavedData(): Promise<void> {
 }
 
 function catchUp(): void {
+  void saveWhatIsUnsaved();
   void syncLists();
   void eraseDeletedAccounts();
 }
@@ -24,7 +26,12 @@ function catchUp(): void {
 /** Starts the work that goes on behind the screens. Returns its undoing. */
 export function startServices(firebase: FirebaseConnection): () => void {
   prepareBarcodeReader();
-  const stops = [attachBackend(firebase, (why) => void endSignIn(why)), watchConnection(catchUp), syncAfterEdits()];
+  const stops = [
+    attachBackend(firebase, (why) => void endSignIn(why)),
+    watchConnection(catchUp),
+    syncAfterEdits(),
+    releaseAudioAfterListening(),
+  ];
   catchUp();
   return () => stops.forEach((stop) => stop());
 }

@@ -1,7 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { ActionButton } from '../ui/ActionButton';
 import { Field } from '../ui/Field';
+
+/** Android opens no keyboard for a field that takes the focus before the sheet's window has it. */
+const WINDOW_OPENS_MS = 150;
 
 interface NameFormProps {
   current?: string;
@@ -14,6 +18,12 @@ export function NameForm({ current = '', onSave, onClose }: NameFormProps): Reac
   const { t } = useTranslation();
   const [name, setName] = useState(current);
   const [problem, setProblem] = useState<string | null>(null);
+  const field = useRef<TextInput>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => field.current?.focus(), WINDOW_OPENS_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const save = (): void => {
     const refusal = onSave(name);
     if (refusal) setProblem(refusal);
@@ -28,7 +38,7 @@ export function NameForm({ current = '', onSave, onClose }: NameFormProps): Reac
         onSubmitEditing={save}
         problem={problem}
         enterKeyHint="done"
-        autoFocus
+        ref={field}
       />
       <ActionButton label={t('common.save')} run={save} />
       <ActionButton mode="text" label={t('common.cancel')} run={onClose} />

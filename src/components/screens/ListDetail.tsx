@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { space } from '@/constants/theme';
+import { space, TOUCH_TARGET } from '@/constants/theme';
 import type { ListItem } from '@/core/lists/schema';
 import { useCommandBox } from '../../hooks/useCommandBox';
 import { useListDetail } from '../../hooks/useListDetail';
@@ -17,6 +17,9 @@ import { ListItemRow } from '../ui/ListItemRow';
 import { Notice } from '../ui/Notice';
 import { Page, pageScroll } from '../ui/Page';
 import { Placeholder } from '../ui/Placeholder';
+
+/** A drag starts only over the handles. Elsewhere it would win against scrolling. */
+const HANDLES = { right: 0, width: space.lg + TOUCH_TARGET };
 
 export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -51,6 +54,7 @@ export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail
         keyExtractor={({ id }) => id}
         windowSize={5}
         activationDistance={5}
+        dragHitSlop={HANDLES}
         onDragEnd={({ data, to }) => data[to] && actions.move(data[to], to)}
         ListHeaderComponent={notice ? <Notice message={notice} style={styles.row} /> : null}
         ListEmptyComponent={<Placeholder icon="list" title={t('list.empty')} />}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useScanner } from '../../hooks/useScanner';
 import type { Routes } from '../../types';
 import { ActionButton } from '../ui/ActionButton';
@@ -19,6 +20,8 @@ export function Scanner({ route }: NativeStackScreenProps<Routes, 'Scanner'>): R
   const [isBroken, setIsBroken] = useState(false);
   const isFocused = useIsFocused();
   const search = { label: t('scanner.search'), run: searchByName };
+  const problem = miss && t(miss.reason === 'not-found' ? 'scanner.notFound' : `reason.${miss.reason}`);
+  useAnnouncement(problem);
 
   if (camera === 'denied' || isBroken) {
     const settings = { label: t('common.openSettings'), run: openSettings };
@@ -38,7 +41,7 @@ export function Scanner({ route }: NativeStackScreenProps<Routes, 'Scanner'>): R
       {miss && (
         <Panel>
           <Words variant="titleMedium" role="alert">
-            {t(miss.reason === 'not-found' ? 'scanner.notFound' : `reason.${miss.reason}`)}
+            {problem}
           </Words>
           <Words tone="muted">{miss.code}</Words>
           <ActionButton {...(miss.reason === 'not-found' ? search : { label: t('common.retry'), run: miss.retry })} />

@@ -11,6 +11,7 @@ import { minutesAndSeconds } from '../../i18n/formats';
 import { ActionButton } from '../ui/ActionButton';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
+import { StorageNotice } from '../ui/StorageNotice';
 import { ToastSlot } from '../ui/ToastSlot';
 import { Words } from '../ui/Words';
 
@@ -44,6 +45,7 @@ export function SignIn(): ReactNode {
           <Words variant="headlineSmall" role="heading">
             {t('common.signIn')}
           </Words>
+          <StorageNotice />
           {form.hasExpired ? <Notice message={t('signIn.expired')} /> : <Words tone="muted">{t('signIn.intro')}</Words>}
           <Field
             label={t('signIn.email')}

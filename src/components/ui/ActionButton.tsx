@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from 'react-native-paper';
-import { palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
+import { MOST_TEXT_GROWTH, palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import type { Action } from '../../types';
 
 interface ActionButtonProps extends Action {
@@ -22,8 +22,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
       icon={busy ? spinner : undefined}
       disabled={disabled}
       onPress={() => run()}
-      // Paper keeps a label to one line, and larger text than this would be cut.
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MOST_TEXT_GROWTH}
       style={[styles.button, style]}
       contentStyle={mode === 'text' ? styles.low : styles.tall}
       labelStyle={[styles.label, busy && styles.besideSpinner]}

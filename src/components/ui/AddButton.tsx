@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { palette, radius, TOUCH_TARGET } from '@/constants/theme';
+import { MOST_TEXT_GROWTH, palette, radius, TOUCH_TARGET } from '@/constants/theme';
 import { counted } from '../../i18n/formats';
 import type { Destination } from '../../types';
 import { Icon } from './Icon';
@@ -29,7 +29,7 @@ export function AddButton({ name, step = 1, held, heldIn = 'cart', onPress }: Ad
         style={styles.button}
       >
         {step > 1 ? (
-          <Words variant="labelLarge" tone="surface" maxFontSizeMultiplier={1.3}>{`+${step}`}</Words>
+          <Words variant="labelLarge" tone="surface" maxFontSizeMultiplier={MOST_TEXT_GROWTH}>{`+${step}`}</Words>
         ) : (
           <Icon name="add" size={26} color={palette.surface} />
         )}

@@ -1,5 +1,5 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 const SHOP_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
@@ -12,16 +12,19 @@ interface BarcodeCameraProps {
 }
 
 export function BarcodeCamera({ hasTorch, onCode, onBroken }: BarcodeCameraProps): ReactNode {
-  const [isReady, setIsReady] = useState(false);
+  // A phone restarts its preview when the handler comes or goes, so it is always there and ignores early reads.
+  const isReady = useRef(false);
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       facing="back"
       enableTorch={hasTorch}
       barcodeScannerSettings={SHOP_CODES}
-      onCameraReady={() => setIsReady(true)}
+      onCameraReady={() => {
+        isReady.current = true;
+      }}
       onMountError={onBroken}
-      onBarcodeScanned={isReady ? ({ data }) => onCode(data) : undefined}
+      onBarcodeScanned={({ data }) => isReady.current && onCode(data)}
     />
   );
 }

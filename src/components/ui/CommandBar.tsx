@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
+import { MOST_TEXT_GROWTH, palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import type { CommandBox } from '../../hooks/useCommandBox';
 import { goTo } from '../../navigation/navigator';
 import { Field } from './Field';
@@ -48,6 +48,7 @@ export function CommandBar({ box, placeholder, hasMic, autoFocus }: CommandBarPr
             enterKeyHint="search"
             autoCapitalize="none"
             autoFocus={autoFocus}
+            maxFontSizeMultiplier={MOST_TEXT_GROWTH}
             style={{ height: HEIGHT + LINE_HEIGHT * (linesIn(text) - 1) }}
             contentStyle={[styles.text, text !== '' && styles.besideButton]}
           />

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '@/constants/theme';
-import { useIsOnline, useStorageFault } from '../../hooks/useDeviceState';
+import { useIsOnline, useIsTyping } from '../../hooks/useDeviceState';
 import { goBack, goTo } from '../../navigation/navigator';
 import type { Action } from '../../types';
 import type { IconName } from './Icon';
 import { IconAction } from './IconAction';
 import { Notice } from './Notice';
+import { StorageNotice } from './StorageNotice';
 import { ToastSlot } from './ToastSlot';
 import { Words } from './Words';
 
@@ -27,7 +28,7 @@ export function Page({ title, isTab, tool, top, footer, children }: PageProps): 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const storage = useStorageFault();
+  const isTyping = useIsTyping();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -54,21 +55,14 @@ export function Page({ title, isTab, tool, top, footer, children }: PageProps): 
         )}
       </View>
       {!isOnline && <Notice icon="cloud-offline" message={t('common.offline')} style={styles.notice} />}
-      {storage.fault && (
-        <Notice
-          icon="warning"
-          message={t(`storage.${storage.fault}`)}
-          action={{ label: t('common.close'), run: storage.dismiss }}
-          style={styles.notice}
-        />
-      )}
+      <StorageNotice style={styles.notice} />
       {top ? <View style={styles.top}>{top}</View> : null}
       <View style={styles.fill}>
         {children}
         <ToastSlot />
       </View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-      {!isTab && <View style={{ height: insets.bottom }} />}
+      {footer && !isTyping ? <View style={styles.footer}>{footer}</View> : null}
+      {!isTab && !isTyping && <View style={{ height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );
 }

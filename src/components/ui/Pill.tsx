@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { palette, radius, space } from '@/constants/theme';
+import { MOST_TEXT_GROWTH, palette, radius, space } from '@/constants/theme';
 import { Words } from './Words';
 
 interface PillProps {
@@ -15,7 +15,7 @@ export function Pill({ text, fill = 'amber', label, style }: PillProps): ReactNo
   const spoken = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : null;
   return (
     <View style={[styles.pill, { backgroundColor: palette[fill] }, style]} {...spoken}>
-      <Words variant="labelSmall" tone={fill === 'amber' ? 'text' : 'surface'} maxFontSizeMultiplier={1.3}>
+      <Words variant="labelSmall" tone={fill === 'amber' ? 'text' : 'surface'} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
         {text}
       </Words>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Action } from '../../types';
 import { ActionButton } from './ActionButton';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ interface PlaceholderProps {
 
 /** What a screen shows in place of its content: that it is loading, is empty or has failed, and what to do next. */
 export function Placeholder({ icon, title, detail, tone, action }: PlaceholderProps): ReactNode {
+  useAnnouncement(tone && title);
   return (
     <View style={styles.placeholder}>
       <View style={[styles.disc, { backgroundColor: palette[tone ?? 'tint'] }]}>
