@@ -15,16 +15,19 @@ export interface Label {
   shelf: Shelf;
 }
 
-/** Each brand, size and category is read once, and its products share the result. */
+/** Products share one copy of each word, brand, size and category, which saves both memory and time. */
 export function readLabels(products: readonly Product[]): Label[] {
+  const keys = new Map<string, string>();
   const brands = new Map<string, string[]>();
   const sizes = new Map<string, { sizes: Size[] }>();
   const shelves = new Map<string, Shelf>();
   return products.map((product) => {
     const name = takeSizes(product.name);
+    const words = readWords(name.rest);
+    for (const word of words) word.key = ensure(keys, word.key, String);
     return {
       product,
-      words: readWords(name.rest),
+      words,
       brand: ensure(brands, product.brand, keysOf),
       sizes: ensure(sizes, product.size, takeSizes).sizes.concat(name.sizes),
       shelf: ensure(shelves, product.category, readShelf),

@@ -1,31 +1,26 @@
 import { ensure } from './collections';
 import type { Markers, Role } from './entry';
-import { membersOf } from './families';
+import { familyOf, membersOf } from './families';
 import { COMPOUNDS } from './lexicon/compounds';
 import { otherGender } from './stem';
-import { keysOf, setOf } from './words';
+import { keysOf, wordsIn, type Word } from './words';
 
 const MARKERS = new Map<string, Markers>();
 
-function readSense(written: string): { key: string; countsAsExtra: boolean }[] {
-  return written
-    .split('|')
-    .map((word) => ({ key: keysOf(word).join(''), countsAsExtra: word.trim().startsWith('com ') }));
-}
-
-function addSense(markers: Markers, words: ReturnType<typeof readSense>): void {
+/** Gives the noun one more compound, which any of these words makes. */
+function addSense(noun: string, words: readonly Word[]): void {
+  const markers = ensure(MARKERS, noun, (): Markers => new Map());
   const sense = 2 * Math.max(0, ...[...markers.values()].map((marker) => marker.sense)) || 1;
-  for (const { key, countsAsExtra } of words) {
-    for (const form of [key, otherGender(key)]) markers.set(form, { sense, countsAsExtra });
+  for (const { key, link } of words) {
+    // "com legumes" makes a dish of other things, and not of a "legume".
+    if (key === noun || key === familyOf(noun)) continue;
+    for (const form of [key, otherGender(key)]) markers.set(form, { sense, countsAsExtra: link === 'com' });
   }
 }
 
-for (const [nouns, written] of Object.entries(COMPOUNDS)) {
-  const senses = written.split(',').map(readSense);
-  for (const noun of [...setOf(nouns)].flatMap((named) => [named, ...membersOf(named)])) {
-    const markers = ensure(MARKERS, noun, (): Markers => new Map());
-    for (const sense of senses) addSense(markers, sense);
-  }
+for (const [named, senses] of Object.entries(COMPOUNDS)) {
+  const nouns = keysOf(named).flatMap((noun) => [noun, ...membersOf(noun)]);
+  for (const words of senses.split(',').map(wordsIn)) for (const noun of nouns) addSense(noun, words);
 }
 
 export const markersOf = (noun: string): Markers | undefined => MARKERS.get(noun);

@@ -1,8 +1,7 @@
-import { fold } from '../text';
 import { groupBy, tally } from './collections';
 import type { Entry, Shelf } from './entry';
 import { FOODS } from './families';
-import { keysOf, readWords, setOf } from './words';
+import { keysOf, setOf, wordsIn } from './words';
 
 /** "Café Moído e Grão" lists what is there, and says nothing sure of any one product. */
 const ENUMERATION = /[,&]|[ -]e[ -]/i;
@@ -19,7 +18,7 @@ export function readShelf(category: string): Shelf {
   const levels = category.split(/[>›»|]|(?<!\b[scp])\//i);
   const sure = levels
     .filter((level) => !ENUMERATION.test(level))
-    .flatMap((level) => readWords(fold(level)))
+    .flatMap(wordsIn)
     .filter(({ key }) => !VAGUE.has(key));
   return {
     department: levels[0]?.trim() ?? '',

@@ -79,10 +79,9 @@ export const isDenial = (key: string): boolean => key.startsWith('sem ');
 
 export const withoutDenial = (key: string): string => key.replace('sem ', '');
 
-/** The keys of a brand, a category or a piece of the lexicon. */
-export function keysOf(text: string): string[] {
-  return readWords(takeSizes(text).rest).map(({ key }) => key);
-}
+/** The words of a brand, a category or a piece of the lexicon. */
+export const wordsIn = (text: string): Word[] => readWords(takeSizes(text).rest);
+export const keysOf = (text: string): string[] => wordsIn(text).map(({ key }) => key);
 
 /** The keys of a list of single words with commas between them. */
 export function setOf(list: string): Set<string> {
