@@ -47,6 +47,10 @@ function isDetour({ sort, link }: Wish, { isSynonym }: Wording, role: Role): boo
   return isSynonym || (role === 'extra' && link !== 'com') || (role === 'implied' && sort !== 'size');
 }
 
+/** "Costeleta do Lombo" is a chop, and so no loin. */
+const hasFormAsHead = ({ details: [first = ''], roles }: Entry): boolean =>
+  FORM.has(first) && roles.get(first) === 'head';
+
 export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
   const { markers, details } = entry;
   const fit: Fit = {
@@ -73,7 +77,7 @@ export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
     else if (role === 'brandPart') brandPart = wish;
     else if (wish.sort === 'word' && (!fit.opening || opensWithForm)) {
       // In "cápsulas de café", the next word opens the term for "Café em Cápsulas".
-      opensWithForm = role !== 'head' && FORM.has(wish.key);
+      opensWithForm = role !== 'head' && FORM.has(wish.key) && !hasFormAsHead(entry);
       fit.opening = role;
     }
     fit.senses |= sensesOf(markers, wording.keys);

@@ -2,11 +2,10 @@ import type { SearchIndex } from './buildIndex';
 import { findClosest } from './closest';
 import { tally } from './collections';
 import type { Entry } from './entry';
-import { THINGS } from './families';
-import { candidatesFor, fitOf, isOfKind, reachOf, type Fit } from './fit';
+import { candidatesFor, fitOf, reachOf, type Fit } from './fit';
+import { chooseReading, isWorthShowing } from './reading';
 import { STRONG_SCORE } from './section';
 import { isWord, namesKind, readWishes, type Wish } from './wishes';
-import { isDenial } from './words';
 
 /**
  * Relevance has a few levels and is flat within each, so that habit, and not the length of a name, orders the products
@@ -36,10 +35,6 @@ export interface Relevant {
 const DETOUR_ODDNESS = 10;
 /** Where a term finds several nouns, as a brand or a family does, this is the oddness of the rarest. */
 const RARE_NOUN_ODDNESS = 5;
-/** A word stands for a kind, as "basmati" does for rice, when this many of the products that have it are of that kind. */
-const IMPLYING_SHARE = 2 / 3;
-
-type Reading = (fit: Fit) => boolean;
 
 /** The products that have every word of the term. */
 function findFits(wishes: readonly Wish[]): Fit[] {
@@ -52,36 +47,10 @@ function findFits(wishes: readonly Wish[]): Fit[] {
   return fits;
 }
 
-const nounsOf = (fits: readonly Fit[]): Map<string, number> => tally(fits.map(({ entry }) => entry.noun));
-
-function impliedNoun({ fewestCommon }: SearchIndex, fits: readonly Fit[]): string | undefined {
-  const described = fits.filter(({ opening }) => opening === 'detail');
-  const enough = Math.max(fewestCommon, IMPLYING_SHARE * described.length);
-  return [...nounsOf(described)].find(([, count]) => count >= enough)?.[0];
-}
-
-/** The ways to be what was asked for, the surest first. The first that any product meets decides for all. */
-function* readingsOf(index: SearchIndex, lead: Wish, isAlone: boolean, fits: readonly Fit[]): Generator<Reading> {
-  yield (fit) => isOfKind(fit) && (!fit.entry.isStray || fit.unsaid < fit.entry.details.length);
-  yield isOfKind;
-  // "leite nivea" and "batatas lays" leave the compound to the brand.
-  yield ({ opening, isBrand }) => isBrand && opening === 'head';
-  if (THINGS.has(lead.key)) {
-    // "vaca que ri" is a brand, but a brand alone does not make "pato" a toilet cleaner.
-    if (!isAlone) yield ({ opening, isBrand }) => isBrand && !opening;
-    return;
-  }
-  yield ({ isBrand }) => isBrand;
-  const noun = namesKind(index, lead) ? undefined : impliedNoun(index, fits);
-  yield ({ entry }) => entry.noun === noun;
-}
-
-/** Where nothing is what was asked for, whether this product is still worth showing. */
-function isWorthShowing({ opening, isBrand, entry }: Fit, lead: Wish, isAlone: boolean): boolean {
-  if (opening === 'head') return true;
-  if (THINGS.has(lead.key)) return isBrand && !isAlone;
-  const isBrowsing = opening === 'implied' || isDenial(lead.key);
-  return !isAlone || isBrowsing || (opening === 'detail' && entry.details[0] === lead.key);
+function levelOf({ opening, missed, unsaid, detours }: Fit, isAsked: boolean, isOnlyOne: boolean): number {
+  if (!isAsked) return opening === 'head' ? RELEVANCE.namesake : RELEVANCE.mention;
+  if (missed.length > 0) return RELEVANCE.near;
+  return isOnlyOne && unsaid === 0 && detours === 0 ? RELEVANCE.named : RELEVANCE.kind;
 }
 
 /** How well each product answers a term's text, whoever asks. What the shop does not sell finds nothing. */
@@ -92,34 +61,29 @@ export function textRelevance(index: SearchIndex, text: string): Relevant[] {
   if (!lead || (next?.link === 'e' && index.heads.has(lead.key) && namesKind(index, next))) return [];
 
   const fits = findFits(wishes);
-  let isIt: Reading = () => false;
-  for (isIt of readingsOf(index, lead, !next, fits)) if (fits.some(isIt)) break;
-  const exact = fits.filter((fit) => fit.missed.length === 0 && isIt(fit));
+  const request = { lead, isOneWord: !next };
+  const isAsked = chooseReading(index, request, fits);
+  const exact = fits.filter((fit) => fit.missed.length === 0 && isAsked(fit));
 
   if (exact.length === 0) {
     const closest = findClosest(index, wishes);
-    if (closest.length > 0) {
+    if (closest.length > 0 || !fits.some((fit) => isAsked(fit) || isWorthShowing(request, fit))) {
       return closest.map(({ entry, closeness }) => ({
         entry,
         relevance: RELEVANCE.near * closeness,
         oddness: entry.oddness,
       }));
     }
-    if (!fits.some((fit) => isIt(fit) || isWorthShowing(fit, lead, !next))) return [];
   }
 
-  const isSure = exact.length === 1 && !isGuess;
-  const nouns = nounsOf(exact);
+  const nouns = tally(exact.map(({ entry }) => entry.noun));
   return fits.map((fit) => {
     const { entry, detours } = fit;
-    const rarity = 1 - (nouns.get(entry.noun) ?? 0) / (exact.length || 1);
-    const oddness = entry.oddness + DETOUR_ODDNESS * detours + RARE_NOUN_ODDNESS * rarity;
-    return { entry, relevance: levelOf(fit, isIt(fit), isSure), oddness };
+    const nounRarity = 1 - (nouns.get(entry.noun) ?? 0) / (exact.length || 1);
+    return {
+      entry,
+      relevance: levelOf(fit, isAsked(fit), exact.length === 1 && !isGuess),
+      oddness: entry.oddness + DETOUR_ODDNESS * detours + RARE_NOUN_ODDNESS * nounRarity,
+    };
   });
-}
-
-function levelOf({ opening, missed, unsaid, detours }: Fit, isIt: boolean, isSure: boolean): number {
-  if (!isIt) return opening === 'head' ? RELEVANCE.namesake : RELEVANCE.mention;
-  if (missed.length > 0) return RELEVANCE.near;
-  return isSure && unsaid === 0 && detours === 0 ? RELEVANCE.named : RELEVANCE.kind;
 }

@@ -55,7 +55,7 @@ function halvesOf({ postings }: SearchIndex, key: string): string[] | undefined 
   for (let cut = SHORTEST_HALF; cut <= key.length - SHORTEST_HALF; cut++) {
     const second = key.slice(cut);
     const first = postings.has(second) ? stem(key.slice(0, cut)) : '';
-    if (postings.has(first)) return [first, second];
+    if (first !== second && postings.has(first)) return [first, second];
   }
   return undefined;
 }

@@ -34,6 +34,8 @@ const USUAL_SPELLING = new Map(
   ),
 );
 
+const OPENS_PAIR = new Set([...USUAL_SPELLING.keys()].flatMap((spelling) => spelling.split(' ').slice(0, -1)));
+
 const SHORTHAND: Record<string, string> = {
   's/': 'sem ',
   'c/': 'com ',
@@ -49,7 +51,7 @@ function keysIn(folded: string): string[] {
   const stems = stemsOf(folded.replace(SIGNS, (sign) => SHORTHAND[sign] ?? ''));
   const keys: string[] = [];
   for (let word = stems.shift(); word; word = stems.shift()) {
-    const ofPair = stems.length > 0 ? USUAL_SPELLING.get(`${word} ${stems[0]}`) : undefined;
+    const ofPair = OPENS_PAIR.has(word) ? USUAL_SPELLING.get(`${word} ${stems[0]}`) : undefined;
     if (ofPair) stems.shift();
     keys.push(ofPair ?? USUAL_SPELLING.get(word) ?? word);
   }

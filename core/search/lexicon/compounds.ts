@@ -40,7 +40,7 @@ export const COMPOUNDS: Record<string, string> = {
   delícias: 'canela|biscoito',
 
   // Dairy and eggs
-  leite: `coco, condensado, evaporado, pó, creme, fermentado, soja, aveia, amêndoa, arroz, ${BABY}, ${BODY}, ${FACE},
+  leite: `coco, condensado, evaporado, creme, fermentado, soja, aveia, amêndoa, arroz, pó|${BABY}, ${BODY}, ${FACE},
     ${SUN}, ${PETS}, achocolatado|com chocolate|com cacau, galão|com café, com morango, com baunilha, com cereais`,
   manteiga: `amendoim, amêndoa, caju, avelã, pistácio, cacau|lábios, ${BODY}`,
   natas: 'soja|vegetal|aveia, céu',
@@ -51,6 +51,8 @@ export const COMPOUNDS: Record<string, string> = {
   massa: `folhada, quebrada, areada, filo, tenra, pizza, pimentão, alho, modelar|moldar|plasticina, ${DISH}`,
   arroz: `doce, pato|marisco|tamboril|polvo|cabidela|valenciana|chau|${DISH}, tufado`,
   farinha: `láctea|não láctea|papa|${BABY}`,
+  puré: `fruta|maçã|pera|${BABY}`,
+  tortilha: 'chips, batata',
   açúcar: 'baunilhado',
   sal: `máquina|loiça|regenerador, fruta|fruto, ${BODY}`,
   óleo: `coco, linhaça, sésamo, fígado|peixe|suplemento, essencial, ${BODY}|amêndoa, ${FACE}, ${SUN}, ${BABY}, ${CAR},
@@ -73,6 +75,9 @@ export const COMPOUNDS: Record<string, string> = {
   // Home and personal care
   'champô, escova, toalhita, brinquedo, perfume, pente, resguardo, saco, bola': PETS,
   champô: `${CAR}, tapete|carpete|alcatifa`,
+  creme: 'mãos, pés, olhos, depilatório',
+  gel: 'banho|duche',
+  ambientador: CAR,
   desodorizante: 'pés|calçado, frigorífico|têxtil',
   toalhita: `desmaquilhante|micelar|rosto, íntima, incontinência, multiusos|multissuperfícies|desinfetante|wc|vidros|móveis|chão|casa,
     roupa, óculos, ${CAR}`,

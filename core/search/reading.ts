@@ -1,0 +1,54 @@
+import type { SearchIndex } from './buildIndex';
+import { tally } from './collections';
+import { THINGS } from './families';
+import { isOfKind, type Fit } from './fit';
+import { namesKind, type Wish } from './wishes';
+import { isDenial } from './words';
+
+interface Request {
+  /** The term's first word, preferences aside. */
+  lead: Wish;
+  isOneWord: boolean;
+}
+
+/** One way to take a term: it tells which of the products that have all its words are what was asked for. */
+type Reading = (fit: Fit) => boolean;
+
+/** A word stands for a kind, as "basmati" does for rice, when this many of the products that it describes are of it. */
+const IMPLYING_SHARE = 2 / 3;
+
+const asUsualKind: Reading = (fit) => isOfKind(fit) && (!fit.entry.isStray || fit.unsaid < fit.entry.details.length);
+/** "leite nivea" and "batatas lays" leave the compound to the brand. */
+const asKindOfBrand: Reading = ({ isBrand, opening }) => isBrand && opening === 'head';
+const asBrandAlone: Reading = ({ isBrand, opening }) => isBrand && !opening;
+const asBrand: Reading = ({ isBrand }) => isBrand;
+
+function readingsFor({ lead, isOneWord }: Request): Reading[] {
+  const byKind = [asUsualKind, isOfKind, asKindOfBrand];
+  if (!THINGS.has(lead.key)) return [...byKind, asBrand];
+  // "vaca que ri" is a brand, but a shop with no duck must not take "pato" for the toilet cleaner.
+  return isOneWord ? byKind : [...byKind, asBrandAlone];
+}
+
+function impliedNoun(index: SearchIndex, { lead }: Request, fits: readonly Fit[]): string | undefined {
+  if (THINGS.has(lead.key) || namesKind(index, lead)) return undefined;
+  const nouns = fits.filter(({ opening }) => opening === 'detail').map(({ entry }) => entry.noun);
+  const enough = Math.max(index.fewestCommon, IMPLYING_SHARE * nouns.length);
+  return [...tally(nouns)].find(([, count]) => count >= enough)?.[0];
+}
+
+/** The surest reading that some product meets: as a kind, else as a brand, else as a word that implies a kind. */
+export function chooseReading(index: SearchIndex, request: Request, fits: readonly Fit[]): Reading {
+  const reading = readingsFor(request).find((holds) => fits.some(holds));
+  if (reading) return reading;
+  const noun = impliedNoun(index, request, fits);
+  return ({ entry }) => entry.noun === noun;
+}
+
+/** Where nothing is what was asked for, whether a product with all the words is still better than no answer. */
+export function isWorthShowing({ lead, isOneWord }: Request, { opening, isBrand, entry }: Fit): boolean {
+  if (opening === 'head') return true;
+  if (THINGS.has(lead.key)) return isBrand && !isOneWord;
+  const isBrowsing = opening === 'implied' || isDenial(lead.key);
+  return !isOneWord || isBrowsing || (opening === 'detail' && entry.details[0] === lead.key);
+}
