@@ -21,8 +21,9 @@ const UNITS = [
   { names: 'ml|mililitros?', scale: 1, isLiquid: true },
 ].map((unit) => ({ ...unit, pattern: new RegExp(`^(?:${unit.names})$`) }));
 const MEASURES = UNITS.map(({ names }) => names).join('|');
-const LITRE = 1000;
 const EXTENTS = 'doses?|lavagens|m|mts?|metros?';
+const PIECES = 'un|unds?|unids?|uni|unidades?|rolos?|pack';
+const LITRE = 1000;
 
 /** The source of a pattern for the words that make the number before them a size. */
 export const SIZE_UNIT = `(?:${MEASURES}|${EXTENTS})`;
@@ -37,6 +38,7 @@ const SPOKEN_SIZES: [RegExp, string][] = [
   [/\b(?:meia|1\/2) duzia\b/g, '6 un'],
   [/\b(?:1 )?duzia\b/g, '12 un'],
 ];
+/** Spares most names the patterns above. */
 const MAY_BE_SPOKEN = /litro|ilo|kg|duzia|meio|1\//;
 const SPELLED_NUMBER = new RegExp(`\\b${NUMBER_IN_WORDS}`, 'g');
 
@@ -47,7 +49,8 @@ const SIZE = new RegExp(
   [
     // A range is the weight of a baby or a dog, and no size of the product.
     `(?:${NUMBER} ?-|[<>]|(?<!\\d)\\+) ?${NUMBER} ?kg\\b`,
-    `(?:(\\d+) ?[x×] ?)?(${SUM}) ?(?:(${MEASURES})|(${EXTENTS}|(?<=\\d\\d)d)|un|unds?|unids?|uni|unidades?|rolos?|pack)\\b`,
+    // "6 x 33 cl", "40 doses" or "40d", "12 un".
+    `(?:(\\d+) ?[x×] ?)?(${SUM}) ?(?:(${MEASURES})|(${EXTENTS}|(?<=\\d\\d)d)|${PIECES})\\b`,
     String.raw`\bpack (?:de )?(\d+)\b(?! ?[x×]|[.,]\d| ?(?:${MEASURES})\b)`,
   ].join('|'),
   'g',
@@ -65,20 +68,20 @@ function inDigits(text: string): string {
   return SPOKEN_SIZES.reduce((written, [spoken, label]) => written.replace(spoken, label), digits);
 }
 
+/** From the groups of `SIZE`. */
+function toSize([times, number, measure, extent, pack]: (string | undefined)[]): Size | undefined {
+  if (!number) return pack ? { count: Number(pack) } : undefined;
+  const unit = UNITS.find(({ pattern }) => measure && pattern.test(measure));
+  if (!unit) return { count: Number(times ?? 1) * sumOf(number, 1), isExtent: extent !== undefined };
+  return { count: times ? Number(times) : undefined, amount: sumOf(number, unit.scale), isLiquid: unit.isLiquid };
+}
+
 /** Takes the sizes out of a name or a term. What is left is folded, and has its numbers in digits. */
 export function takeSizes(text: string): { sizes: Size[]; rest: string } {
   const sizes: Size[] = [];
-  const rest = inDigits(fold(text)).replace(SIZE, (_, ...parts: (string | undefined)[]) => {
-    const [times, number, measure, extent, pack] = parts;
-    const unit = UNITS.find(({ pattern }) => measure && pattern.test(measure));
-    if (number && unit) {
-      sizes.push({
-        count: times ? Number(times) : undefined,
-        amount: sumOf(number, unit.scale),
-        isLiquid: unit.isLiquid,
-      });
-    } else if (number) sizes.push({ count: Number(times ?? 1) * sumOf(number, 1), isExtent: extent !== undefined });
-    else if (pack) sizes.push({ count: Number(pack) });
+  const rest = inDigits(fold(text)).replace(SIZE, (_, ...groups: (string | undefined)[]) => {
+    const size = toSize(groups);
+    if (size) sizes.push(size);
     return ' ';
   });
   return { sizes, rest };

@@ -16,8 +16,8 @@ const OPENINGS = `olá, bom dia, boa tarde, boa noite, olha, olhe, então, agora
   ponha, pôr, mete, meta, meter, coloca, coloque, colocar, compra, compre, comprar, encomenda, encomendar, traz, traga,
   trazer, manda, arranja, procura, procure, procurar, pesquisa, pesquisar, mostra, mostre, dá, dê, falta, faltam, acabou,
   acabaram, já não há, já não tenho, já não temos, não esquecer, não te esqueças de, não te esqueças do, não te esqueças da,
-  lista de compras, lista das compras, o, a, os, as, do, dos, das, uns, umas, algum, alguma, alguns, algumas, outro, outra, um pouco de,
-  um bocado de`;
+  lista de compras, lista das compras, o, a, os, as, do, dos, das, uns, umas, algum, alguma, alguns, algumas, outro,
+  outra, um pouco de, um bocado de`;
 const CLOSINGS = 'é tudo, só isso, é só';
 const DESTINATION = `${anyOf('a, à, ao, no, na, para o, para a')} (?:meu |minha )?(?:carrinho|cesto|lista)(?: d[ea]s? compras)?`;
 

@@ -12,16 +12,22 @@ export interface Counted {
 
 const NUMERAL = `(?:\\d+|${NUMBER_IN_WORDS})`;
 const TIMES = '[x×*]';
+const OF = '(?:d[eoa]s? )?';
 
+/** "meia dúzia de", "duas dúzias de", "dúzia e meia de". */
 const DOZENS = new RegExp(`^((?:(meia|1/2)|(${NUMERAL}))? ?(?:(d[úu]zia)|dezena)s?( e meia)?(?: d[eoa]s?)?) (.+)`);
-const LEADING = new RegExp(
-  `^${TIMES}?(${NUMERAL})(?:( ?${TIMES} |${TIMES}(?=\\p{L})| vezes | ?(?:un|unid|unidades?)\\.? )|(?: ou ${NUMERAL})? |(?<=\\d)(?=\\p{L}{3}))(?:d[eoa]s? )?(.+)`,
+/** With a sign that it counts: "2x leite", "2 un. de leite". */
+const MARKED = new RegExp(
+  `^(${NUMERAL}) ?(?:${TIMES} |${TIMES}(?=\\p{L})(?<=\\d.)|vezes |(?:un|unid|unidades?)\\.? )${OF}(.+)`,
   'u',
 );
-/** A bare number at the end is no count: "fraldas 4" is a size. */
+/** With none: "2 leites", "2leites", "2 ou 3 bananas". */
+const BARE = new RegExp(`^${TIMES}?(${NUMERAL})(?:(?: ou ${NUMERAL})? |(?<=\\d)(?=\\p{L}{3}))${OF}(.+)`, 'u');
+/** "leite x2", "leite 2x", "leite (2)", "leite: 2". A bare number at the end is no count: "fraldas 4". */
 const TRAILING = new RegExp(
   `^(.*\\D)(?: ${TIMES} ?(\\d+)| \\(?(\\d+) ?${TIMES}\\)?| ?\\(${TIMES}?(\\d+)\\)|(?: [-–—=]|:) ?(\\d+))$`,
 );
+/** "atum 3 latas". */
 const TRAILING_PACKAGING = new RegExp(`^(.+?)[ :(–—-]+(${NUMERAL}) (?!pack\\b)(${PACKAGING})\\)?$`);
 
 /** After a number, these make it a size, a strength, an age or a name: "500 g", "70 %", "6 meses", "2 em 1". */
@@ -37,8 +43,9 @@ function takeDozens(words: string): Counted | undefined {
 }
 
 function takeLeading(words: string): Counted | undefined {
-  const [, numeral, times, text] = LEADING.exec(words) ?? [];
-  if (!numeral || !text || (!times && MEASURED.test(text)) || PACK_SIZE.test(words)) return undefined;
+  const marked = MARKED.exec(words);
+  const [, numeral, text] = marked ?? BARE.exec(words) ?? [];
+  if (!numeral || !text || (!marked && MEASURED.test(text)) || PACK_SIZE.test(words)) return undefined;
   return { count: valueOf(numeral), numeral, text };
 }
 

@@ -1,14 +1,14 @@
 import type { Term } from '../command/term';
 import type { PurchaseStat } from '../model';
 import { isOnPromotion } from '../money';
-import type { SearchIndex } from './buildIndex';
 import type { Entry } from './entry';
 import { habitFactor } from './habit';
-import { textRelevance } from './relevance';
+import type { SearchIndex } from './indexing/buildIndex';
+import { textRelevance } from './matching/relevance';
+import { settle } from './matching/settle';
 import type { Match, Section } from './section';
-import { settle } from './settle';
 
-export { buildIndex, type SearchIndex } from './buildIndex';
+export { buildIndex, type SearchIndex } from './indexing/buildIndex';
 
 const MAX_MATCHES = 20;
 

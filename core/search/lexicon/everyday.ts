@@ -63,7 +63,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     fresh = frescura
     soft = suave
     strong = forte
-    classic = clássico
+    classic = clássico = clássica
     intense = intenso
     double = duplo = dupla
     triple = triplo = tripla
@@ -273,7 +273,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     recheado, recheada > recheio
     palitos la reine = palitos de champanhe = biscoitos champanhe
     chocolate preto, chocolate amargo > chocolate preto, chocolate dark, chocolate noir, chocolate cacau -leite -branco -pó
-    chocolate > tablete
+    chocolate > tablete, bombons
     barra de chocolate > tablete de chocolate
     chocolate em pó > achocolatado, cacau em pó
     pastilha elástica, chiclete, chicla, goma de mascar > pastilha
@@ -405,7 +405,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     tinta do cabelo, pintar o cabelo > coloração
     gillette, lâmina de barbear > lâmina, máquina de barbear, recarga de barbear
     barba = barbear
-    espuma de barbear > gel de barbear
+    creme de barbear > espuma de barbear, gel de barbear
     cera de depilar, cera depilatória > cera depilatória, bandas de cera, bandas depilatórias
     perfume > eau de toilette, eau de parfum, água de colónia
     colónia > água de colónia, eau de cologne

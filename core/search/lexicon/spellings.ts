@@ -37,7 +37,7 @@ export const SPELLINGS: Record<string, string> = {
   // Dairy
   'meio gordo': 'meio gordo, m gordo, m g, mg, semi desnatado, semidesnatado',
   magro: 'desnatado',
-  iogurte: 'iog, iogurt, yogurt, yoghurt, iogur',
+  iogurte: 'iog, iogurt, yogurt, yoghurt, iorgute',
   queijo: 'qj, qjo, queijinho',
   manteiga: 'mant',
   mozzarella: 'mussarela, muçarela',

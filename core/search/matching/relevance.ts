@@ -1,10 +1,10 @@
-import type { SearchIndex } from './buildIndex';
+import { tally } from '../collections';
+import type { Entry } from '../entry';
+import type { SearchIndex } from '../indexing/buildIndex';
+import { STRONG_SCORE } from '../section';
 import { findClosest } from './closest';
-import { tally } from './collections';
-import type { Entry } from './entry';
 import { candidatesFor, fitOf, reachOf, type Fit } from './fit';
 import { chooseReading, isWorthShowing } from './reading';
-import { STRONG_SCORE } from './section';
 import { isWord, namesKind, readWishes, type Wish } from './wishes';
 
 /**
@@ -53,6 +53,10 @@ function levelOf({ opening, missed, unsaid, detours }: Fit, isAsked: boolean, is
   return isOnlyOne && unsaid === 0 && detours === 0 ? RELEVANCE.named : RELEVANCE.kind;
 }
 
+function graded({ entry, detours }: Fit, relevance: number, nounShare = 1): Relevant {
+  return { entry, relevance, oddness: entry.oddness + DETOUR_ODDNESS * detours + RARE_NOUN_ODDNESS * (1 - nounShare) };
+}
+
 /** How well each product answers a term's text, whoever asks. What the shop does not sell finds nothing. */
 export function textRelevance(index: SearchIndex, text: string): Relevant[] {
   const { wishes, isGuess } = readWishes(index, text);
@@ -68,22 +72,14 @@ export function textRelevance(index: SearchIndex, text: string): Relevant[] {
   if (exact.length === 0) {
     const closest = findClosest(index, wishes);
     if (closest.length > 0 || !fits.some((fit) => isAsked(fit) || isWorthShowing(request, fit))) {
-      return closest.map(({ entry, closeness }) => ({
-        entry,
-        relevance: RELEVANCE.near * closeness,
-        oddness: entry.oddness,
-      }));
+      return closest.map(({ fit, closeness }) => graded(fit, RELEVANCE.near * closeness));
     }
   }
 
   const nouns = tally(exact.map(({ entry }) => entry.noun));
+  const isOnlyOne = exact.length === 1 && !isGuess;
   return fits.map((fit) => {
-    const { entry, detours } = fit;
-    const nounRarity = 1 - (nouns.get(entry.noun) ?? 0) / (exact.length || 1);
-    return {
-      entry,
-      relevance: levelOf(fit, isAsked(fit), exact.length === 1 && !isGuess),
-      oddness: entry.oddness + DETOUR_ODDNESS * detours + RARE_NOUN_ODDNESS * nounRarity,
-    };
+    const nounShare = (nouns.get(fit.entry.noun) ?? 0) / (exact.length || 1);
+    return graded(fit, levelOf(fit, isAsked(fit), isOnlyOne), nounShare);
   });
 }

@@ -1,7 +1,7 @@
-import { ensure } from './collections';
-import type { Markers, Role } from './entry';
+import { ensure } from '../collections';
+import type { Markers, Role } from '../entry';
+import { COMPOUNDS } from '../lexicon/compounds';
 import { familyOf, membersOf } from './families';
-import { COMPOUNDS } from './lexicon/compounds';
 import { otherGender } from './stem';
 import { keysOf, wordsIn, type Word } from './words';
 

@@ -1,7 +1,7 @@
-import type { Role } from './entry';
-import { familyOf, FOODS, PERISHABLES } from './families';
-import { CUTS, FORMS, PLAIN, PREFIXES } from './lexicon/grammar';
-import { isDenial, isNumber, setOf, type Word } from './words';
+import type { Role } from '../entry';
+import { familyOf, FOODS, PERISHABLES } from '../language/families';
+import { isDenial, isNumber, setOf, type Word } from '../language/words';
+import { CUTS, FORMS, PLAIN, PREFIXES } from '../lexicon/grammar';
 
 const CUT = setOf(CUTS);
 export const FORM = new Set([...CUT, ...setOf(FORMS)]);

@@ -1,9 +1,9 @@
-import type { Product } from '../model';
-import { takeSizes, type Size } from '../size';
-import { ensure } from './collections';
-import type { Shelf } from './entry';
+import type { Product } from '../../model';
+import { takeSizes, type Size } from '../../size';
+import { ensure } from '../collections';
+import type { Shelf } from '../entry';
+import { keysOf, readWords, type Word } from '../language/words';
 import { readShelf } from './shelves';
-import { keysOf, readWords, type Word } from './words';
 
 /** What the catalogue says of a product, as words. */
 export interface Label {

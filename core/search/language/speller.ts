@@ -1,4 +1,4 @@
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import { stem } from './stem';
 
 /** The words that are known to exist. */
@@ -31,7 +31,7 @@ export function soundOf(key: string): string {
 }
 
 const ROOT_LENGTH = 5;
-const rootOf = (key: string): string => (key.includes(' ') ? key : key.slice(0, ROOT_LENGTH));
+const rootOf = (key: string): string => key.slice(0, ROOT_LENGTH);
 
 export function buildSpeller(vocabulary: Iterable<string>): Speller {
   const words = new Set(vocabulary);
@@ -52,32 +52,35 @@ const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
 /** One vowel for another, and "s" for a "ç" that has lost its cedilla. */
 const CONFUSED = /^(?:[aeiou]+|[scz]+)$/;
 
-/** Shorter words are a slip away from too many others. */
-const SHORTEST_CORRECTED = 4;
-/** A wrong or added letter must be a likely one in a word as short as this. In a long word it may be any. */
-const SHORT_WORD = 5;
-const LONG_WORD = 8;
+/** The shortest word in which each slip is looked for. A shorter one is that slip away from too many real words. */
+const SHORTEST = { missedOrSwapped: 4, nearLetter: 5, anyAdded: 6, withSound: 7, anyWrong: 8 };
 const MOST_LETTERS_APART = 2;
 
-const areKeysNear = (a: string, b = ' '): boolean =>
-  a === b || (b !== ' ' && [a + b, b + a].some((pair) => KEYBOARD.includes(pair)));
+const areKeysNear = (a: string, b = '.'): boolean => a === b || KEYBOARD.includes(a + b) || KEYBOARD.includes(b + a);
 
 /** What `typed` would be but for one slip: a letter missed, two swapped, one too many, or a wrong one. */
 function undoSlips(typed: string): string[] {
+  const { length } = typed;
   const words: string[] = [];
-  for (let place = 0; place <= typed.length; place++) {
+  for (let place = 0; place <= length && length >= SHORTEST.missedOrSwapped; place++) {
     const [before, here, after] = [typed.slice(0, place), typed.charAt(place), typed.slice(place + 1)];
     for (const letter of LETTERS) words.push(before + letter + here + after);
     words.push(before + after.charAt(0) + here + after.slice(1));
-    if (!here || typed.length < SHORT_WORD) continue;
+    if (!here || length < SHORTEST.nearLetter) continue;
 
-    const isAnyLikely = typed.length >= LONG_WORD && place > 0;
-    if (isAnyLikely || areKeysNear(here, typed[place - 1]) || areKeysNear(here, after[0])) words.push(before + after);
+    const isBesideNear = areKeysNear(here, typed[place - 1]) || areKeysNear(here, after[0]);
+    if (isBesideNear || (before && length >= SHORTEST.anyAdded)) words.push(before + after);
     for (const letter of LETTERS) {
-      if (isAnyLikely || areKeysNear(here, letter) || CONFUSED.test(here + letter)) words.push(before + letter + after);
+      const isNear = areKeysNear(here, letter) || CONFUSED.test(here + letter);
+      if (isNear || (before && length >= SHORTEST.anyWrong)) words.push(before + letter + after);
     }
   }
   return words;
+}
+
+/** Spellings by sound that folding and stemming hide from `soundOf`: "assúcar", "vaçoura", "fritaz". */
+function undoSibilants(key: string): string[] {
+  return [key.replace('ss', 'c'), key.replace(/\Bc(?=[aou])/, 'ss'), stem(key.replace(/z$/, 's'))];
 }
 
 /** "cenourinha" is "cenoura", and "cafezinho" is "café". */
@@ -86,22 +89,20 @@ function undoDiminutive(key: string): string[] {
   return root ? [root + ending, root, `${root}e`] : [];
 }
 
-/** The known words that an unknown one may stand for. The likeliest kind of fault that gives any decides. */
-export function corrections({ words, bySound }: Speller, key: string, isLikely: (word: string) => boolean): string[] {
+/** The known words that `key` may stand for and that `isLikely` accepts: those one fault away, or else two. */
+export function corrections(speller: Speller, key: string, isLikely: (word: string) => boolean): string[] {
+  const accepts = (word: string): boolean =>
+    word !== key &&
+    speller.words.has(word) &&
+    Math.abs(word.length - key.length) <= MOST_LETTERS_APART &&
+    isLikely(word);
+
+  const retyped = undoSlips(key).map((word) => (word.endsWith('s') ? stem(word) : word));
+  const guesses = [...soundAlikes(speller, key), ...undoSibilants(key), ...undoDiminutive(key), ...retyped];
+  const near = guesses.filter(accepts);
   const sound = soundOf(key);
-  const guesses = [
-    () => bySound.get(sound) ?? [],
-    () => [key.replace('ss', 'c'), stem(key.replace(/z$/, 's')), ...undoDiminutive(key)],
-    () =>
-      key.length < SHORTEST_CORRECTED ? [] : undoSlips(key).map((word) => (word.endsWith('s') ? stem(word) : word)),
-    () => (sound.length < LONG_WORD - 1 ? [] : undoSlips(sound).flatMap((near) => bySound.get(near) ?? [])),
-  ];
-  for (const guess of guesses) {
-    const found = guess().filter(
-      (word) =>
-        word !== key && words.has(word) && Math.abs(word.length - key.length) <= MOST_LETTERS_APART && isLikely(word),
-    );
-    if (found.length > 0) return [...new Set(found)];
-  }
-  return [];
+  if (near.length > 0 || sound.length < SHORTEST.withSound) return near;
+  return undoSlips(sound)
+    .flatMap((other) => speller.bySound.get(other) ?? [])
+    .filter(accepts);
 }

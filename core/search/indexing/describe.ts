@@ -1,12 +1,12 @@
-import { marksOffered, piecesIn } from '../size';
+import { marksOffered, piecesIn } from '../../size';
+import type { Entry } from '../entry';
+import { PERISHABLES } from '../language/families';
+import { markersOf, sensesOf } from '../language/senses';
+import { setOf } from '../language/words';
+import { PRESERVED, TINNED } from '../lexicon/grammar';
 import { namesBrand, takeBrands, type Brands } from './brands';
-import type { Entry } from './entry';
-import { PERISHABLES } from './families';
 import type { Label } from './label';
-import { PRESERVED, TINNED } from './lexicon/grammar';
 import { readName, type Name } from './name';
-import { markersOf, sensesOf } from './senses';
-import { setOf } from './words';
 
 const PRESERVING = [...setOf(PRESERVED)];
 const TINNING = [...setOf(TINNED)];

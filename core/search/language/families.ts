@@ -1,5 +1,5 @@
-import { FAMILIES, FRESH_FAMILIES, STAPLES } from './lexicon/families';
-import { OTHER_GOODS } from './lexicon/otherGoods';
+import { FAMILIES, FRESH_FAMILIES, STAPLES } from '../lexicon/families';
+import { OTHER_GOODS } from '../lexicon/otherGoods';
 import { keysOf, setOf } from './words';
 
 const MEMBERS = new Map(Object.entries(FAMILIES).map(([family, members]) => [keysOf(family).join(''), setOf(members)]));

@@ -1,6 +1,6 @@
-import type { Entry, Role } from './entry';
-import { FORM } from './name';
-import { sensesOf } from './senses';
+import type { Entry, Role } from '../entry';
+import { FORM } from '../indexing/name';
+import { sensesOf } from '../language/senses';
 import type { Wish, Wording } from './wishes';
 
 /** How one product answers the wishes of a term. */

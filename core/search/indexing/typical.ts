@@ -1,5 +1,5 @@
-import { ensure } from './collections';
-import type { Entry } from './entry';
+import { ensure } from '../collections';
+import type { Entry } from '../entry';
 
 /** What a product can share with the others of its noun, and how odd it is when it does not. */
 const TRAITS: { of: (entry: Entry) => readonly unknown[]; weight: number }[] = [

@@ -1,14 +1,14 @@
-import type { Product } from '../model';
+import type { Product } from '../../model';
+import { ensure, groupBy } from '../collections';
+import type { Entry } from '../entry';
+import { buildSpeller, type Speller } from '../language/speller';
+import { LEXICON_WORDS } from '../language/synonyms';
+import { isNumber, withoutDenial } from '../language/words';
 import { learnBrands } from './brands';
-import { ensure, groupBy } from './collections';
 import { describe } from './describe';
-import type { Entry } from './entry';
 import { readLabels, type Label } from './label';
 import { findStrays, learnLayout } from './shelves';
-import { buildSpeller, type Speller } from './speller';
-import { LEXICON_WORDS } from './synonyms';
 import { rateOddness } from './typical';
-import { isNumber, withoutDenial } from './words';
 
 export interface SearchIndex {
   productCount: number;

@@ -1,9 +1,9 @@
-import type { SearchIndex } from './buildIndex';
-import { tally } from './collections';
-import { THINGS } from './families';
+import { tally } from '../collections';
+import type { SearchIndex } from '../indexing/buildIndex';
+import { THINGS } from '../language/families';
+import { isDenial } from '../language/words';
 import { isOfKind, type Fit } from './fit';
 import { namesKind, type Wish } from './wishes';
-import { isDenial } from './words';
 
 interface Request {
   /** The term's first word, preferences aside. */

@@ -1,7 +1,7 @@
-import { groupBy, tally } from './collections';
-import type { Entry, Shelf } from './entry';
-import { FOODS } from './families';
-import { keysOf, setOf, wordsIn } from './words';
+import { groupBy, tally } from '../collections';
+import type { Entry, Shelf } from '../entry';
+import { FOODS } from '../language/families';
+import { keysOf, setOf, wordsIn } from '../language/words';
 
 /** "Café Moído e Grão" lists what is there, and says nothing sure of any one product. */
 const ENUMERATION = /[,&]|[ -]e[ -]/i;

@@ -1,6 +1,6 @@
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
+import type { Word } from '../language/words';
 import type { Label } from './label';
-import type { Word } from './words';
 
 type Brand = Label['brand'];
 

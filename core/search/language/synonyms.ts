@@ -1,6 +1,6 @@
-import { ensure } from './collections';
+import { ensure } from '../collections';
+import { EVERYDAY_WORDS, STAND_INS } from '../lexicon/everyday';
 import { FOODS, THINGS } from './families';
-import { EVERYDAY_WORDS, STAND_INS } from './lexicon/everyday';
 import { keysOf, setOf } from './words';
 
 /** Words that a product must all have, and words that it must not. */

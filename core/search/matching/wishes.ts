@@ -1,12 +1,12 @@
-import { marksOf, takeSizes } from '../size';
-import type { SearchIndex } from './buildIndex';
-import type { Entry } from './entry';
-import { PACKAGING, PREFERENCES } from './lexicon/grammar';
+import { marksOf, takeSizes } from '../../size';
+import type { Entry } from '../entry';
+import type { SearchIndex } from '../indexing/buildIndex';
+import { relatives } from '../language/speller';
+import { otherGender, stem } from '../language/stem';
+import { BRAND_STAND_INS, SYNONYMS, type Phrase } from '../language/synonyms';
+import { isNumber, readWords, setOf, type Word } from '../language/words';
+import { PACKAGING, PREFERENCES } from '../lexicon/grammar';
 import { mishearings, respell } from './respell';
-import { relatives } from './speller';
-import { otherGender, stem } from './stem';
-import { BRAND_STAND_INS, SYNONYMS, type Phrase } from './synonyms';
-import { isNumber, readWords, setOf, type Word } from './words';
 
 /** One way in which a label may grant a wish. */
 export interface Wording extends Required<Phrase> {
@@ -125,7 +125,7 @@ export function readWishes(index: SearchIndex, text: string): { wishes: Wish[]; 
   const { sizes, rest } = takeSizes(text);
   // "sabor a morango" asks only for "morango".
   const typed = readWords(rest).filter(({ key }, place, { length }) => key !== 'sabor' || place === length - 1);
-  const words = typed.map(({ key, link }, place) => ({ key: respell(index, key, place === 0), link }));
+  const words = respell(index, typed);
   const wishes = wishesFor(index, words);
 
   const [first] = wishes;

@@ -1,7 +1,7 @@
-import { takeSizes } from '../size';
-import { fold } from '../text';
-import { ABSENCES, FILLERS } from './lexicon/grammar';
-import { SPELLINGS } from './lexicon/spellings';
+import { takeSizes } from '../../size';
+import { fold } from '../../text';
+import { ABSENCES, FILLERS } from '../lexicon/grammar';
+import { SPELLINGS } from '../lexicon/spellings';
 import { stem } from './stem';
 
 /** How a word hangs on the one before it. */

@@ -1,8 +1,7 @@
-import type { SearchIndex } from './buildIndex';
-import type { Entry } from './entry';
+import type { SearchIndex } from '../indexing/buildIndex';
+import { isDenial } from '../language/words';
 import { candidatesFor, fitOf, isOfKind, reachOf, type Fit } from './fit';
 import { isWord, loosen, namesKind, type Wish } from './wishes';
-import { isDenial } from './words';
 
 /** One word in common is chance: "leite de burra" is not milk. */
 const FEWEST_WORDS = 2;
@@ -21,7 +20,7 @@ const UNSAID_COST = 0.03;
 const OTHER_KIND_COST = 0.1;
 
 export interface Near {
-  entry: Entry;
+  fit: Fit;
   /** Above 0, and at most 1. */
   closeness: number;
 }
@@ -62,7 +61,10 @@ export function findClosest(index: SearchIndex, exactWishes: readonly Wish[]): N
     const coverage = 1 - weigh(fit.missed) / total;
     if (coverage < LEAST_COVERAGE || !isExcusable(index, wishes, fit)) continue;
     const cost = UNSAID_COST * fit.unsaid + (isOfKind(fit) ? 0 : OTHER_KIND_COST);
-    closest.push({ entry, closeness: coverage / (1 + cost) });
+    closest.push({ fit, closeness: coverage / (1 + cost) });
   }
-  return closest;
+
+  // Where the shop does label that kind "sem lactose", a label that does not say so is no oversight.
+  const freeOf = closest.filter(({ fit }) => !fit.missed.some(({ key }) => isDenial(key)));
+  return freeOf.some(({ fit }) => isOfKind(fit)) ? freeOf : closest;
 }

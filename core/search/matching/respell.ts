@@ -1,0 +1,56 @@
+import { usesOf, type SearchIndex } from '../indexing/buildIndex';
+import { corrections, soundAlikes, soundOf } from '../language/speller';
+import { LEXICON_WORDS } from '../language/synonyms';
+import { isDenial, isNumber, withoutDenial, type Word } from '../language/words';
+
+/** Labels have slips too ("Quejo"). A rare word is taken for one when a word a slip away is this much commoner. */
+const SLIP_RATIO = 30;
+/** How much likelier a spelling by sound is than any one slip of the finger. */
+const SOUND_ODDS = 4;
+
+const soundsLike = (a: string, b: string): boolean => soundOf(a) === soundOf(b);
+
+const isRare = (index: SearchIndex, key: string): boolean => usesOf(index, key) < index.fewestCommon;
+
+/** A first word is corrected only to what people commonly ask for, as it is often a real word for what is not sold. */
+function mayOpen(index: SearchIndex, typed: string, word: string): boolean {
+  const uses = usesOf(index, typed);
+  const ratio = soundsLike(word, typed) && !index.heads.has(typed) ? 1 : SLIP_RATIO;
+  if (uses > 0) return index.heads.has(word) && usesOf(index, word) >= ratio * uses;
+  return LEXICON_WORDS.has(word) || ((index.heads.has(word) || index.brands.has(word)) && !isRare(index, word));
+}
+
+/** The word as typed if it is a real one, or else its likeliest correction. */
+function respellWord(index: SearchIndex, key: string, isFirst: boolean): string {
+  if (isDenial(key)) return `sem ${respellWord(index, withoutDenial(key), false)}`;
+  const isKnown = isFirst ? !isRare(index, key) || index.brands.has(key) : index.speller.words.has(key);
+  if (isKnown || isNumber(key) || LEXICON_WORDS.has(key)) return key;
+
+  const likely = corrections(index.speller, key, (word) => !isFirst || mayOpen(index, key, word));
+  const odds = (word: string): number => usesOf(index, word) * (soundsLike(word, key) ? SOUND_ODDS : 1);
+  return likely.sort((a, b) => odds(b) - odds(a))[0] ?? key;
+}
+
+/** The one word that two were split from, where they are not both common words: "choca pic", "nes quick". */
+function rejoin(index: SearchIndex, first: Word, second: Word | undefined): string | undefined {
+  if (second?.link !== 'none') return undefined;
+  const isBroken = [first, second].some(
+    ({ key }) => isRare(index, key) && !LEXICON_WORDS.has(key) && !index.brands.has(key),
+  );
+  const joined = first.key + second.key;
+  if (!isBroken || /\d/.test(joined)) return undefined;
+  return index.speller.words.has(joined) ? joined : soundAlikes(index.speller, joined)[0];
+}
+
+/** A term's words, mended where they were mistyped or misheard. */
+export function respell(index: SearchIndex, [word, ...others]: readonly Word[], isFirst = true): Word[] {
+  if (!word) return [];
+  const joined = rejoin(index, word, others[0]);
+  const key = joined ?? respellWord(index, word.key, isFirst);
+  return [{ key, link: word.link }, ...respell(index, others.slice(joined ? 1 : 0), false)];
+}
+
+/** What else a real word may stand for, since a recogniser writes a brand as the word that it sounds like: "dolce gosto". */
+export function mishearings(index: SearchIndex, key: string): string[] {
+  return soundAlikes(index.speller, key).filter((word) => index.brands.has(word) || isRare(index, key));
+}
