@@ -11,6 +11,7 @@ export const historyRef = (shopperId: string): DocumentReference =>
   userRef(shopperId).collection('history').doc('purchases');
 
 // Addresses are hashed because Firestore's errors, and so the logs, quote document paths.
+export const emailRef = (email: string): DocumentReference => getFirestore().doc(`emails/${sha256(email)}`);
 export const signInCodeRef = (email: string): DocumentReference => getFirestore().doc(`signInCodes/${sha256(email)}`);
 export const callerRef = (network: string, hour: number): DocumentReference =>
   getFirestore().doc(`callers/${sha256(network)}-${hour}`);

@@ -1,4 +1,4 @@
-import { signInCodeRef, userRef } from '@/functions/src/firestore';
+import { emailRef, signInCodeRef, userRef } from '@/functions/src/firestore';
 import { bought, expect, freshEmail, test } from '../support/stack';
 import { outcome } from './outcome';
 
@@ -21,7 +21,7 @@ async function expectAllRefused(stack, requests, token, reason) {
 async function expectNothingLeft(stack, { id, email }) {
   expect(await stack.call('accountExists', { id })).toEqual({ exists: false });
   expect(await userRef(id).listCollections()).toEqual([]);
-  expect((await signInCodeRef(email).get()).exists).toBe(false);
+  for (const ref of [emailRef(email), signInCodeRef(email)]) expect((await ref.get()).exists).toBe(false);
   await expect(stack.auth.getUser(id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 }
 
@@ -99,7 +99,7 @@ test.describe('deleting an account', () => {
   test('can be finished after it broke halfway', async ({ stack }) => {
     const shopper = await stack.newShopper();
     await stack.call('handoff', cart, shopper.token);
-    await userRef(shopper.id).delete();
+    await Promise.all([userRef(shopper.id).delete(), emailRef(shopper.email).delete()]);
 
     await stack.call('deleteAccount', {}, shopper.token);
     await expectNothingLeft(stack, shopper);

@@ -73,6 +73,7 @@ for (const [collection, ownerRights] of Object.entries({
   'USER/roles': [],
   'USER/lists/semana/items': [],
   users: [],
+  emails: [],
   signInCodes: [],
   callers: [],
   catalogue: [],

@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import type { Shopper } from '@/core/model';
 import type { Handler } from '../callable';
-import { usersRef } from '../firestore';
+import { emailRef, userRef, usersRef } from '../firestore';
 import { NO_HISTORY, writeHistory } from '../purchases/storedHistory';
 import { shopperIn } from './shopper';
 import { redeemCode } from './signInCodes';
@@ -11,6 +11,7 @@ function openAccount(transaction: Transaction, email: string): Shopper {
   const user = usersRef().doc();
   const fields = { email, retailerCustomerId: null, createdAt: new Date().toISOString() };
   transaction.create(user, { format: 1, ...fields });
+  transaction.set(emailRef(email), { format: 1, shopperId: user.id });
   writeHistory(transaction, user.id, NO_HISTORY);
   return { id: user.id, ...fields };
 }
@@ -19,8 +20,9 @@ export const confirmCode: Handler<'confirmCode'> = async ({ email, code }) => {
   await redeemCode(email, code);
   const shopper = await getFirestore().runTransaction(async (transaction) => {
     // Not looked up in Firebase Auth, where a client can give its own user an address that it has not proved.
-    const [user] = (await transaction.get(usersRef().where('email', '==', email).limit(1))).docs;
-    return user ? shopperIn(user) : openAccount(transaction, email);
+    const shopperId: string | undefined = (await transaction.get(emailRef(email))).get('shopperId');
+    const user = shopperId ? await transaction.get(userRef(shopperId)) : null;
+    return user?.exists ? shopperIn(user) : openAccount(transaction, email);
   });
   return { token: await getAuth().createCustomToken(shopper.id), shopper };
 };

@@ -9,6 +9,7 @@ import { readHistory } from './storedHistory';
 const FRESH_FOR_MS = 6 * HOUR_MS;
 
 export const getPurchases: ShopperHandler<'getPurchases'> = async ({ refresh }, shopperId) => {
+  // Connected first, so that a cold instance's catalogue load counts against the same deadline.
   const retailer = connectRetailer();
   const [shopper, history, products] = await Promise.all([
     readShopper(shopperId),

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import ky, { HTTPError, type Options } from 'ky';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Order } from '@/core/purchases';
 import { type Reason, Refusal } from '@/core/refusal';
 import { MINUTE_MS } from '../durations';
@@ -25,14 +25,17 @@ interface Endpoint<Reply> {
 
 const customerPath = (customerId: string): string => `customers/${encodeURIComponent(customerId)}`;
 
+function describe(error: unknown): string {
+  if (error instanceof HTTPError) return `Status ${error.response.status}`;
+  if (error instanceof z.ZodError) return z.prettifyError({ issues: error.issues.slice(0, 3) });
+  // This one's message quotes the reply, and the reply can quote the shopper's address.
+  if (error instanceof SyntaxError) return 'The reply is not JSON';
+  return String((error instanceof Error && error.cause) || error);
+}
+
 function refusalFor(error: unknown, { name, notFound }: Endpoint<unknown>): Refusal {
+  logger.warn('A request to the retailer failed', { request: name, fault: describe(error) });
   const status = error instanceof HTTPError ? error.response.status : null;
-  // Not the error's message: that can quote the reply, and the reply can quote the shopper's address.
-  logger.warn('A request to the retailer failed', {
-    request: name,
-    status,
-    kind: error instanceof Error && error.name,
-  });
   if (status === 404) return new Refusal(notFound);
   return new Refusal(status === 429 ? 'retailer-busy' : 'retailer-unavailable');
 }
@@ -61,7 +64,7 @@ export function httpRetailer({ url, apiKey, patienceMs = CATALOGUE_PATIENCE_MS }
     const asked = new Set<string | undefined>();
     let cursor: string | undefined;
     do {
-      if (asked.has(cursor)) throw refusalFor(new RangeError('The pages run in a circle'), endpoint);
+      if (asked.has(cursor)) throw refusalFor(new Error('The pages run in a circle'), endpoint);
       asked.add(cursor);
       const page = await ask(endpoint, { searchParams: { cursor } });
       yield page;
