@@ -2,7 +2,7 @@ import { MAX_QUANTITY } from '../model';
 import { unwrap, withoutPromotion } from './phrases';
 import { takeQuantity } from './quantity';
 import { splitCommand } from './split';
-import { MAX_TERMS, type Term } from './term';
+import { MAX_TERMS, numeralOf, type Term } from './term';
 import { tidy } from './tidy';
 
 /** Room for a pasted list of a hundred lines. */
@@ -31,7 +31,7 @@ function readTerm(words: string): Term | undefined {
 
   const quantity = Math.min(MAX_QUANTITY, Math.max(1, counted?.count ?? 1));
   const term = { text, quantity, promoOnly: goods !== request || text !== named };
-  return counted && counted.numeral !== String(quantity) ? { ...term, numeral: counted.numeral } : term;
+  return counted && counted.numeral !== numeralOf(term) ? { ...term, numeral: counted.numeral } : term;
 }
 
 /** Reads what was said, typed or pasted. It needs no catalogue, and never throws. */

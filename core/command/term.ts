@@ -18,9 +18,15 @@ export const termSchema = z.object({
 });
 export type Term = z.infer<typeof termSchema>;
 
+/** The term's quantity in writing, or '' where none was given. */
+export function numeralOf({ quantity, numeral }: Term): string {
+  return numeral ?? (quantity > 1 ? String(quantity) : '');
+}
+
 /** The term written back as a command that parses to the same term. */
-export function wordsOf({ text, quantity, promoOnly, numeral }: Term): string {
-  const count = numeral ?? (quantity > 1 ? String(quantity) : '');
+export function wordsOf(term: Term): string {
+  const { text, promoOnly } = term;
+  const count = numeralOf(term);
   // "2 litro de leite" would read as a size.
   const times = count && takeQuantity(`${count} ${text}`)?.text !== text ? 'x' : '';
   return [count, times, text, promoOnly ? 'em promoção' : ''].filter(Boolean).join(' ');

@@ -38,8 +38,12 @@ export function buildSpeller(vocabulary: Iterable<string>): Speller {
   return { words, bySound: groupBy(words, soundOf), byRoot: groupBy(words, rootOf) };
 }
 
+/** Beyond this, two words share a sound only because the rules are rough. */
+const MOST_LETTERS_APART = 2;
+
 export function soundAlikes({ bySound }: Speller, key: string): string[] {
-  return (bySound.get(soundOf(key)) ?? []).filter((word) => word !== key);
+  const alike = bySound.get(soundOf(key)) ?? [];
+  return alike.filter((word) => word !== key && Math.abs(word.length - key.length) <= MOST_LETTERS_APART);
 }
 
 /** The words that begin as this one does: "nutritivo" and "nutrição". */
@@ -54,7 +58,6 @@ const CONFUSED = /^(?:[aeiou]+|[scz]+)$/;
 
 /** The shortest word in which each slip is looked for. A shorter one is that slip away from too many real words. */
 const SHORTEST = { missedOrSwapped: 4, nearLetter: 5, anyAdded: 6, withSound: 7, anyWrong: 8 };
-const MOST_LETTERS_APART = 2;
 
 const areKeysNear = (a: string, b = '.'): boolean => a === b || KEYBOARD.includes(a + b) || KEYBOARD.includes(b + a);
 
@@ -91,11 +94,7 @@ function undoDiminutive(key: string): string[] {
 
 /** The known words that `key` may stand for and that `isLikely` accepts: those one fault away, or else two. */
 export function corrections(speller: Speller, key: string, isLikely: (word: string) => boolean): string[] {
-  const accepts = (word: string): boolean =>
-    word !== key &&
-    speller.words.has(word) &&
-    Math.abs(word.length - key.length) <= MOST_LETTERS_APART &&
-    isLikely(word);
+  const accepts = (word: string): boolean => word !== key && speller.words.has(word) && isLikely(word);
 
   const retyped = undoSlips(key).map((word) => (word.endsWith('s') ? stem(word) : word));
   const guesses = [...soundAlikes(speller, key), ...undoSibilants(key), ...undoDiminutive(key), ...retyped];

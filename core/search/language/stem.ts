@@ -5,7 +5,9 @@ const PLURALS: Rewrite[] = [
   [/[oa]es$/, 'ao'],
   [/(?<=..)([aeou])is$/, '$1l'],
   [/ns$/, 'm'],
-  [/(?<=[aeo]r|z|anas|[clnu]es)es$/, ''],
+  [/(?<=[aeo]r|z)es$/, ''],
+  // The singular of these ends in "s", and loses that too: "ananases", "franceses".
+  [/(?<=ana|[clu]e)ses$/, ''],
   [/s$/, ''],
 ];
 

@@ -29,7 +29,7 @@ export const COMPOUNDS: Record<string, string> = {
   feijão: `verde, ${DISH}|com chouriço`,
   milho: 'frito|torrado|tostado|tira, floco, pipocas',
   noz: 'moscada',
-  castanha: 'caju, brasil|pará|maranhão',
+  castanha: 'caju, brasil|maranhão',
   amêndoa: `${SWEETS}|coberta|drageia|francês, amarga`,
 
   // Meat and fish

@@ -26,7 +26,7 @@ export const PLAIN = `
 export const PREFERENCES = `
   fresco, fresca, fresquinho, fresquinha, maduro, madura, grande, pequeno, pequena, médio, média, normal, simples, bom,
   boa, barato, barata, económico, económica, caseiro, caseira, nacional, tenro, tenra, fininho, fininha, bem, muito,
-  pouco, meio, meia, metade, granel, avulso, lata, garrafa, garrafão, pack`;
+  pouco, meio, meia, metade, granel, avulso, lata, garrafa, garrafão, pack, grade`;
 
 /** What goods come in, or are counted by: "um pacote de leite" is milk. */
 export const PACKAGING = `

@@ -69,6 +69,7 @@ export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
     const grant = grantOf(entry, wish);
     if (!grant) {
       fit.missed.push(wish);
+      // A product that lacks the first word cannot be what the term opens with.
       if (wish.sort === 'word') fit.opening ??= 'extra';
       continue;
     }

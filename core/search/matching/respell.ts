@@ -15,9 +15,10 @@ const isRare = (index: SearchIndex, key: string): boolean => usesOf(index, key) 
 /** A first word is corrected only to what people commonly ask for, as it is often a real word for what is not sold. */
 function mayOpen(index: SearchIndex, typed: string, word: string): boolean {
   const uses = usesOf(index, typed);
-  const ratio = soundsLike(word, typed) && !index.heads.has(typed) ? 1 : SLIP_RATIO;
-  if (uses > 0) return index.heads.has(word) && usesOf(index, word) >= ratio * uses;
-  return LEXICON_WORDS.has(word) || ((index.heads.has(word) || index.brands.has(word)) && !isRare(index, word));
+  const isKind = index.heads.has(word);
+  if (uses === 0) return LEXICON_WORDS.has(word) || ((isKind || index.brands.has(word)) && !isRare(index, word));
+  const isSameWord = soundsLike(word, typed) && !index.heads.has(typed);
+  return isKind && (isSameWord || usesOf(index, word) >= SLIP_RATIO * uses);
 }
 
 /** The word as typed if it is a real one, or else its likeliest correction. */

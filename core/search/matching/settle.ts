@@ -1,4 +1,4 @@
-import { MAX_TERM_LENGTH, type Term } from '../../command/term';
+import { MAX_TERM_LENGTH, numeralOf, type Term } from '../../command/term';
 import type { SearchIndex } from '../indexing/buildIndex';
 import { keysOf } from '../language/words';
 
@@ -7,11 +7,11 @@ import { keysOf } from '../language/words';
  * a quantity, so "4 queijos" are four cheeses although a pizza is called that.
  */
 export function settle(index: SearchIndex, term: Term): Term {
-  const { quantity, promoOnly, numeral = quantity > 1 ? String(quantity) : '' } = term;
+  const numeral = numeralOf(term);
   if (!numeral) return term;
 
   const text = `${numeral} ${term.text}`;
   const [number, word = ''] = keysOf(text);
   const isName = index.numberedNames.has(`${number} ${word}`) && !index.heads.has(word);
-  return isName && text.length <= MAX_TERM_LENGTH ? { text, quantity: 1, promoOnly } : term;
+  return isName && text.length <= MAX_TERM_LENGTH ? { text, quantity: 1, promoOnly: term.promoOnly } : term;
 }

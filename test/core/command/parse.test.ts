@@ -1,0 +1,154 @@
+import fc from 'fast-check';
+import { MAX_COMMAND_LENGTH, parseCommand } from '@/core/command/parse';
+import { termSchema, wordsOf } from '@/core/command/term';
+
+/** Each term as "quantity text", with a "%" if it is for promotions only. */
+const read = (raw) =>
+  parseCommand(raw).terms.map(({ quantity, text, promoOnly }) => `${quantity} ${text}${promoOnly ? ' %' : ''}`);
+
+describe('a list', () => {
+  test.each([
+    'leite mais 2 pães',
+    '  LEITE \t MAIS   2 PÃES ',
+    'mais leite mais mais 2 pães mais',
+    'Leite, mais dois pães.',
+    'Leite. Dois pães.',
+    'leite e mais 2 pães',
+    'leite + 2 pães',
+    'leite,2 pães',
+    'leite; 2 pães',
+    'leite\r\n\r\n2 pães\r\n',
+    '- leite\n* 2 pães',
+    '• leite • 2 pães',
+    '1. leite\n2) 2 pães',
+    '11 - leite\n12 - 2 pães',
+    '1️⃣ leite\n5️⃣ 2 pães',
+    '- [ ] leite\n☑️ 2 pães',
+    '🥛 Leite\n🍞2 pães 👍🏽',
+    '"leite" mais «2 pães»',
+    '\ufeffleite\u00a0mais\u200b 2 pa\u0303es',
+    '*Lista de compras:*\nLaticínios: leite\nPadaria:\n2 pães',
+    '[07/01/27, 10:32] Ana: leite\n[07/01/27, 10:33] Ana: 2 pães',
+    'leite\t1\npães\t2',
+    'leite;1\npães;2',
+    '1;leite\n2;pães',
+    'leite 0,89 €\n2 pães €1.20',
+    'Olá, queria leite mais dois pães, por favor.',
+    'põe no carrinho o leite mais 2 pães se faz favor',
+    'acabou-se o leite, preciso de comprar 2 pães',
+  ])('%j', (raw) => expect(read(raw)).toEqual(['1 leite', '2 pães']));
+
+  test.each([
+    'maisena',
+    'bolachas de água e sal',
+    'protetor solar 50+',
+    'papa +6 meses',
+    'pizza dr. oetker',
+    'leite s/ lactose',
+    'leite (magro)',
+    'vitamina e',
+  ])('"%s" stays whole', (raw) => expect(read(raw)).toEqual([`1 ${raw}`]));
+
+  test.each(['', ' ', 'mais', '?!', 'em promoção', 'por favor', '- [ ]'])('%j has no term', (raw) => {
+    expect(parseCommand(raw)).toEqual({ intent: 'add', terms: [], rest: '', mentionsPay: false });
+  });
+
+  test('60 pasted lines fit, and come through ten at a time as they were written', () => {
+    const lines = Array.from({ length: 60 }, (_, line) => `- [ ] ${line + 1} Iogurtes Gregos Naturais em promoção`);
+    let rest = lines.join('\n');
+    expect(rest.length).toBeLessThan(MAX_COMMAND_LENGTH);
+    for (let done = 10; done <= 60; done += 10) {
+      const parsed = parseCommand(rest);
+      rest = parsed.rest;
+      expect([parsed.terms.length, parsed.terms[9].quantity, rest]).toEqual([10, done, lines.slice(done).join('\n')]);
+    }
+  });
+});
+
+describe('a quantity', () => {
+  test.each([
+    ...['2 ovos', 'dois ovos', '2x ovos', '2 × ovos', 'x2 ovos', '2ovos', '2 un. de ovos', '2 ou 3 ovos'].map((raw) => [
+      raw,
+      2,
+    ]),
+    ...['ovos x2', 'ovos 2x', 'ovos (2)', 'ovos - 2', 'ovos: 2'].map((raw) => [raw, 2]),
+    ['vinte e quatro ovos', 24],
+    ['meia dúzia de ovos', 6],
+    ['uma duzia de ovos', 12],
+    ['dúzia e meia de ovos', 18],
+    ['duas dúzias de ovos', 24],
+    ['0 ovos', 1],
+    ['150 ovos', 99],
+    ['cento e vinte ovos', 99],
+  ])('"%s" is %i', (raw, quantity) => expect(read(raw)).toEqual([`${quantity} ovos`]));
+
+  test('keeps its container', () => {
+    expect(read('3 latas de atum, atum 3 latas')).toEqual(['3 latas de atum', '3 latas de atum']);
+  });
+
+  test.each([
+    '500 g de fiambre',
+    '1,5 l de água',
+    'dois litros de leite',
+    'um quilo e meio de batatas',
+    'meio quilo de queijo',
+    '1/2 melancia',
+    '70% cacau',
+    '6 x 33 cl cerveja',
+    '6 pack de cerveja',
+    '2 em 1 champô',
+    'fraldas 4',
+  ])('"%s" has none', (raw) => expect(read(raw)).toEqual([`1 ${raw}`]));
+});
+
+test.each([
+  '2 cafés em promoção',
+  'Dois cafés em promocao.',
+  'cafés x2 em promoção',
+  'cafés em promoção x2',
+  '2 cafés (em promoção)',
+  '2 cafés que estejam com desconto, por favor',
+])('"%s" is for promotions only', (raw) => expect(read(raw)).toEqual(['2 cafés %']));
+
+describe('paying', () => {
+  test.each(['pagar', 'Pagar.', ' PAGAR! ', '“Pagar”'])('%j pays', (raw) => {
+    expect(parseCommand(raw)).toMatchObject({ intent: 'pay', terms: [] });
+  });
+
+  test.each(['quero pagar', 'não pagar', 'leite mais pagar', 'a fazer: pagar'])('"%s" only mentions it', (raw) => {
+    expect(parseCommand(raw)).toMatchObject({ intent: 'add', mentionsPay: true });
+  });
+
+  test('"apagar" does neither', () => {
+    expect(parseCommand('apagar')).toMatchObject({ intent: 'add', mentionsPay: false });
+  });
+});
+
+describe('for any input', () => {
+  test('every term is valid', () => {
+    const part = fc.constantFrom(
+      ...'mais 2 0 x dúzia de e em promoção leite kg , . : ( ) - + \n \t'.split(' '),
+      ' ',
+      ' ',
+    );
+    const raw = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: part }));
+    const parses = fc.property(raw, (raw) => {
+      const { terms } = parseCommand(raw);
+      expect(terms.map((term) => termSchema.parse(term))).toEqual(terms);
+    });
+    fc.assert(parses, { seed: 1, numRuns: 3000 });
+  });
+
+  test('a term written back parses to itself', () => {
+    const command = fc.tuple(
+      fc.constantFrom('', 'um', '1', '2', '2x', 'duas', '150', 'meia dúzia de', 'quero três'),
+      fc.constantFrom('leite', '7 up', 'litro de leite', '1,5 l de água', 'latas de atum', 'pão (fatiado)', 'fps 50+'),
+      fc.constantFrom('', 'em promoção', 'por favor'),
+    );
+    const returns = fc.property(command, (parts) => {
+      const { terms } = parseCommand(parts.join(' '));
+      expect(parseCommand(wordsOf(terms[0])).terms).toEqual(terms);
+    });
+    fc.assert(returns, { seed: 1, numRuns: 500 });
+  });
+});
