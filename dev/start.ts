@@ -1,8 +1,6 @@
 import path from 'node:path';
-import { context } from 'esbuild';
 import { z } from 'zod';
 import { productSchema } from '@/core/model';
-import { bundleOptions } from '@/scripts/bundleFunctions';
 import { run } from '@/scripts/run';
 import { DEFAULT_APP_PORT } from './addresses';
 import { readJsonLines } from './jsonLines';
@@ -45,19 +43,16 @@ run(async () => {
   console.log('Starting the emulators and building the app. The first time takes a minute or two.');
   const stack = await startStack({ appPort: options.PORT, lanAddress: options.LAN, products, keepData: true });
   const metro = startMetro(options.PORT, options.LAN);
-  const functions = await context({ ...bundleOptions(path.join(stack.folder, 'functions')), logLevel: 'warning' });
-  await functions.watch();
+  const ended = Promise.race([
+    interrupted,
+    metro.exited.then(() => Promise.reject(new Error('Expo stopped.'))),
+    stack.emulators.exited.then(() => Promise.reject(new Error(`Firebase stopped: see ${stack.emulators.logFile}`))),
+  ]);
 
   try {
-    await Promise.race([
-      interrupted,
-      metro.ready.then(() => console.log(welcome(stack))).then(() => interrupted),
-      metro.exited.then(() => Promise.reject(new Error('Expo stopped.'))),
-      stack.emulators.exited.then(() =>
-        Promise.reject(new Error(`The emulators stopped: see ${stack.emulators.logFile}`)),
-      ),
-    ]);
+    if (await Promise.race([ended, metro.ready])) console.log(welcome(stack));
+    await ended;
   } finally {
-    await Promise.all([functions.dispose(), metro.stop(), stack.stop()]);
+    await Promise.all([metro.stop(), stack.stop()]);
   }
 });

@@ -1,10 +1,11 @@
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build, type BuildOptions } from 'esbuild';
+import { build } from 'esbuild';
 import { ROOT } from './root';
 
-export function bundleOptions(folder: string): BuildOptions {
-  return {
+/** Writes a folder that the Firebase CLI can deploy or emulate: the functions in one file, and their manifest. */
+export async function bundleFunctions(folder: string): Promise<void> {
+  await build({
     absWorkingDir: ROOT,
     entryPoints: ['functions/src/index.ts'],
     outdir: folder,
@@ -14,11 +15,6 @@ export function bundleOptions(folder: string): BuildOptions {
     // The Functions runtime loads these two itself, so the bundle has to share its copies.
     external: ['firebase-admin', 'firebase-functions'],
     sourcemap: true,
-  };
-}
-
-/** Writes a folder that the Firebase CLI can deploy or emulate: the functions in one file, and their manifest. */
-export async function bundleFunctions(folder: string): Promise<void> {
-  await build(bundleOptions(folder));
+  });
   await copyFile(path.join(ROOT, 'functions/package.json'), path.join(folder, 'package.json'));
 }

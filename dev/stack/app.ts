@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { expo } from '@/scripts/expo';
@@ -11,19 +11,20 @@ const DEV_APP = path.join(ROOT, 'dev');
 
 export interface Metro {
   exited: Promise<unknown>;
-  /** Settles once the web bundle is built, so that the first visit is quick. */
-  ready: Promise<void>;
+  /** True once the web bundle is built, and false if Metro ends before it listens. */
+  ready: Promise<boolean>;
   stop(): Promise<unknown>;
 }
 
-async function buildFirstBundle(appUrl: string, exited: Promise<unknown>): Promise<void> {
+async function buildFirstBundle(appUrl: string, exited: Promise<unknown>): Promise<boolean> {
   let page: Response | undefined;
   while (!(page = await fetch(appUrl).catch(() => undefined))) {
-    if (await Promise.race([exited, sleep(200)])) return;
+    if (await Promise.race([exited, sleep(200)])) return false;
   }
   const [, bundle = ''] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
   // A bundle that fails is no reason to stop: Metro prints why, and tries again once the file is mended.
   await (await fetch(new URL(bundle, appUrl))).arrayBuffer();
+  return true;
 }
 
 /** Serves the development entry with fast refresh. Of what Metro prints, only errors are shown. */
