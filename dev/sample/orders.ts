@@ -7,17 +7,17 @@ import { daysFromNow } from './daysFromNow';
 
 const WEEKS = 32;
 
-/** Finds the shortest name that starts with the most words of a given one. In the sample, that is the product itself. */
-function nearestIn(products: Product[]): (name: string) => Product | undefined {
-  const shortestFirst = products
-    .map((product) => ({ product, text: `${fold(product.name)} ` }))
-    .sort((a, b) => a.text.length - b.text.length);
-  return (name) => {
-    for (const words = fold(name).split(' '); words.length > 0; words.pop()) {
-      const start = `${words.join(' ')} `;
-      const found = shortestFirst.find(({ text }) => text.startsWith(start));
-      if (found) return found.product;
-    }
+const wordsOf = ({ name, category }: Product): string[] => fold(`${name} ${category}`).match(/\w{3,}|\d+/g) ?? [];
+
+/** Of the products whose name starts alike, finds the one that shares most words, and then has the shortest name. */
+function nearestIn(products: Product[]): (wanted: Product) => Product | undefined {
+  const described = products.map((product) => ({ product, words: wordsOf(product) }));
+  return (wanted) => {
+    const [kind, ...details] = wordsOf(wanted);
+    return described
+      .filter(({ words }) => words[0] === kind)
+      .map(({ product, words }) => ({ product, shared: details.filter((word) => words.includes(word)).length }))
+      .sort((a, b) => b.shared - a.shared || a.product.name.length - b.product.name.length)[0]?.product;
   };
 }
 
@@ -26,11 +26,12 @@ export function habitualOrders(sample: SampleProduct[], products: Product[]): Or
   const nearest = nearestIn(products);
   const weeks = Array.from({ length: WEEKS }, () => new Set<Product>());
   for (const [place, { product, bought }] of sample.filter((entry) => entry.bought > 0).entries()) {
-    const usual = nearest(product.name);
+    const usual = nearest(product);
     if (!usual) continue;
+    // Evenly spaced, and starting in different weeks, so that the orders vary.
     const weeksApart = WEEKS / bought;
-    for (let time = 0; time < bought; time++)
-      weeks[Math.floor((place % weeksApart) + time * weeksApart) % WEEKS]?.add(usual);
+    const latest = place % Math.ceil(weeksApart);
+    for (let time = 0; time < bought; time++) weeks[latest + Math.floor(time * weeksApart)]?.add(usual);
   }
   return weeks.map((usuals, week) => orderOf([...usuals], daysFromNow(-3 - 7 * week)));
 }

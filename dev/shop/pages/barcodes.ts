@@ -24,7 +24,7 @@ export function barcodesPage(products: Product[]): Markup {
         const code = ean.map(label).find(Boolean);
         return code ? [{ name, code }] : [];
       })
-      .slice(0, most)
+      .filter((_, place, all) => place % Math.ceil(all.length / most) === 0)
       .map(({ name, code }) => card(name, kind, raw(barcodeSvg(code)))),
   );
   return layout('Barcodes', [...cards, card('Not sold here', 'EAN-13', raw(barcodeSvg(UNKNOWN_BARCODE)))]);
