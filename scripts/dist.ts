@@ -1,0 +1,6 @@
+import path from 'node:path';
+import { ROOT } from './root';
+
+/** A release is one folder here for the functions, and one for each platform. */
+export const DIST = path.join(ROOT, 'dist');
+export const PLATFORMS = ['android', 'ios', 'web'];
