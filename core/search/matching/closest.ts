@@ -5,6 +5,8 @@ import { isWord, loosen, namesKind, type Wish } from './wishes';
 
 /** One word in common is chance: "leite de burra" is not milk. */
 const FEWEST_WORDS = 2;
+/** No label says more, and weighing a longer term against most of the catalogue is slow. */
+const MOST_WISHES = 20;
 /** The share of the term's weight that a product must grant. */
 const LEAST_COVERAGE = 0.5;
 
@@ -45,7 +47,7 @@ function isExcusable(index: SearchIndex, wishes: readonly Wish[], { missed, isBr
 
 /** For when no product has it all, as with a name in another shop's words: those that have most of it. */
 export function findClosest(index: SearchIndex, exactWishes: readonly Wish[]): Near[] {
-  if (exactWishes.filter(isWord).length < FEWEST_WORDS) return [];
+  if (exactWishes.filter(isWord).length < FEWEST_WORDS || exactWishes.length > MOST_WISHES) return [];
   const wishes = exactWishes.map((wish, place) => (place > 0 ? loosen(index, wish) : wish));
   const weights = new Map(wishes.map((wish) => [wish, weightOf(index, wish)]));
   const weigh = (some: readonly Wish[]): number => some.reduce((sum, wish) => sum + (weights.get(wish) ?? 0), 0);

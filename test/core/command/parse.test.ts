@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_COMMAND_LENGTH, parseCommand } from '@/core/command/parse';
 import { termSchema, wordsOf } from '@/core/command/term';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { search } from '@/core/search';
 import { sectionSchema } from '@/core/search/section';
 import { bought, PRODUCTS, productsOf, shop, shopOf, TODAY } from './shop';
