@@ -1,11 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { Cart } from '../components/screens/Cart';
 import { Home } from '../components/screens/Home';
 import { Lists } from '../components/screens/Lists';
 import { Purchases } from '../components/screens/Purchases';
 import type { TabRoutes } from '../types';
 import { TabBar } from './TabBar';
+
+// Phones have this on already. On the web it keeps the keyboard out of the tabs that are behind.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

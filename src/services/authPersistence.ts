@@ -6,4 +6,8 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
-export const authPersistence: Persistence = getReactNativePersistence(AsyncStorage);
+export const authPersistence: Persistence = getReactNativePersistence({
+  ...AsyncStorage,
+  // Firebase rewrites its user at every start, and signs them out if it cannot. On a full phone the old copy will do.
+  setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => {}),
+});

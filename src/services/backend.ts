@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { CALL_TIMEOUT_MS, calls, type CallName, type CallReply, type CallRequest } from '@/core/calls';
 import { parseOrRefuse, reasonSchema, Refusal, type Reason } from '@/core/refusal';
 import type { FirebaseConnection } from '../firebase';
-import { shopperId } from '../stores/session';
+import { forgetLink, shopperId } from '../stores/session';
 
 export type SignInEnd = Extract<Reason, 'sign-in-required' | 'account-deleted'>;
 
@@ -73,6 +73,7 @@ export async function call<Name extends CallName>(name: Name, request: CallReque
   if (shopperId() !== caller) throw new Refusal('interrupted');
   if (!(outcome instanceof Refusal)) return outcome;
   if (outcome.reason === 'sign-in-required' || outcome.reason === 'account-deleted') onSignInEnd(outcome.reason);
+  if (outcome.reason === 'not-linked') forgetLink();
   throw outcome;
 }
 

@@ -41,8 +41,8 @@ export function answerReceipt(answer: 'clear' | 'keep'): void {
   goTo('Tabs', { screen: currentCart().lines.length > 0 ? 'Cart' : 'Home' });
 }
 
-/** Shows a hand-off that the app's closing cut short, or left without its Clear or Keep. */
+/** At start-up, shows a hand-off that still waits for its Retry, Clear or Keep. */
 export function resumeHandoff(): void {
-  const { state, receipt, failure } = currentCart();
-  if ((state === 'sent' && receipt) || failure === 'interrupted') goTo('Handoff');
+  const { state, receipt } = currentCart();
+  if ((state === 'sent' && receipt) || state === 'failed') goTo('Handoff');
 }

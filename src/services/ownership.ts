@@ -15,6 +15,7 @@ const GUEST = 'guest';
 const ownedStores = [useCartStore, useListsStore, useCommandsStore, useProductsStore];
 
 export async function saveWhatIsUnsaved(): Promise<void> {
+  if (useStorageStore.getState().fault === 'full') useStorageStore.setState({ fault: null });
   await Promise.all([useSessionStore, ...ownedStores].map((store) => store.save()));
 }
 

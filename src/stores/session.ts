@@ -18,3 +18,8 @@ export const useSessionStore = createSavedStore(
 export function shopperId(): string | undefined {
   return useSessionStore.getState().shopper?.id;
 }
+
+/** For when the retailer no longer knows the customer. The screens then offer to link again. */
+export function forgetLink(): void {
+  useSessionStore.setState(({ shopper }) => ({ shopper: shopper && { ...shopper, retailerCustomerId: null } }));
+}
