@@ -1,0 +1,123 @@
+import { bought, BREAD, BUTTER, EGGS, expect, MILK, SKIMMED, test } from './shopping';
+
+test('two shoppers and a guest say "leite" and get their own first product', async ({ anotherPhone, guest, stack }) => {
+  const mention = bought(
+    stack.shop.products.find(({ name }) => name.startsWith('Doce de Leite'))!,
+    30,
+  );
+  const usuals = [SKIMMED, 'Leite Gordo Vale Claro'];
+  for (const usual of usuals) {
+    const app = await anotherPhone();
+    await app.signIn(stack.newCustomer(bought(stack.product(usual), 12), mention).email);
+    await app.say('leite');
+    await expect(app.alert(`1 × ${usual} added`)).toBeVisible();
+    await app.tap('See others');
+    await expect(app.cards('leite').first()).toHaveText(new RegExp(`Bought 12×.*${usual}`));
+  }
+
+  await guest.say('leite');
+  await expect(guest.cards('leite').first()).toContainText('Leite Meio Gordo');
+  await guest.expectCart({});
+});
+
+test('one tap adds every usual product, and one undo takes back just those', async ({ app, stack }) => {
+  await app.signIn(stack.newCustomer(...[MILK, BUTTER, BREAD].map((name) => bought(stack.product(name), 5))).email);
+  await app.add(`3 ${MILK}`);
+  await app.type('2 leites mais manteiga mais pão mais arroz');
+  await app.tap('Add my 3 usual products');
+  await expect(app.button(/View cart/)).toHaveAccessibleName('3 products €8.23 View cart');
+
+  await app.tap('Undo');
+  await app.expectCart({ [MILK]: 3 });
+});
+
+test('"12 ovos" offers one box, and later taps add one each', async ({ app, stack }) => {
+  await app.signIn(stack.newCustomer(bought(stack.product(EGGS), 9)).email);
+  await app.type('12 ovos');
+  await app.tap(`Add ${EGGS}`);
+  await app.tap(`Add ${EGGS}`);
+  await expect(app.page.getByRole('img', { name: '2 in the cart' })).toBeVisible();
+
+  await app.tap(`One less ${EGGS}`);
+  await app.expectCart({ [EGGS]: 1 });
+});
+
+test('a term with no match suggests "mais", and trying again keeps the other sections', async ({ guest: app }) => {
+  await app.type('arroz mais leite e detergente');
+  await expect(app.text('No product found for leite e detergente')).toBeVisible();
+  await expect(app.text(/“leite mais detergente”/)).toBeVisible();
+
+  await app.tap('Try again');
+  await expect(app.box).toHaveValue('leite e detergente');
+  await app.type('leite mais detergente');
+  await expect(app.page.getByRole('region').getByRole('heading')).toHaveText(['arroz', 'leite', 'detergente']);
+});
+
+test('terms past the tenth stay in the box, and one tap searches them', async ({ guest: app }) => {
+  const pasted = 'leite manteiga ovos arroz atum sal açúcar café azeite bananas mel chá'.replaceAll(' ', '\n');
+  await app.type(pasted);
+  await app.tap('Back');
+  await expect(app.alert('Only 10 products')).toBeVisible();
+  await expect(app.box).toHaveValue('mel\nchá');
+
+  await app.type(pasted);
+  await app.tap('Search the next ones');
+  await expect(app.page.getByRole('region').getByRole('heading')).toHaveText(['mel', 'chá']);
+  await app.tap('Back');
+  await expect(app.box).toBeEmpty();
+});
+
+test('a command that cannot be run says why, and its text is kept', async ({ guest: app }) => {
+  await app.type('pagar');
+  await expect(app.text('Your cart is empty')).toBeVisible();
+  await app.type('quero pagar');
+  await expect(app.alert('say just “Pagar”')).toBeVisible();
+
+  for (const [command, answer] of [
+    ['?!', 'Name a product'],
+    ['a'.repeat(10_000), 'That is too long'],
+  ]) {
+    await app.type(command);
+    await expect(app.alert(answer)).toBeVisible();
+    await expect(app.box).toHaveValue(command);
+  }
+});
+
+test('words show as they are heard, in Portuguese, and silence says so', async ({ guest: app }) => {
+  await app.tap('Speak');
+  await expect(app.text("Didn't catch that")).toBeVisible();
+
+  await app.tap('Speak');
+  expect(await app.speech.language()).toBe('pt-PT');
+  await app.speech.begin('arroz mais atum');
+  await expect(app.text('arroz mais atum')).toBeVisible();
+  await app.tap('Stop listening');
+  await expect(app.cards('atum').first()).toBeVisible();
+});
+
+test('a denied microphone leaves typing working', async ({ guest: app }) => {
+  await app.allow('camera');
+  await app.tap('Speak');
+  await expect(app.alert('The microphone is not allowed')).toBeVisible();
+  await expect(app.button('Microphone off')).toBeVisible();
+
+  await app.add(MILK);
+  await app.expectCart({ [MILK]: 1 });
+});
+
+test('the last five commands survive a restart, run with a tap and can be cleared', async ({ guest: app }) => {
+  for (const command of ['sal', 'ovos', 'arroz', 'atum', 'leite', 'café', 'Arroz']) {
+    await app.type(command);
+    await app.tap('Back');
+  }
+  await app.restart();
+  const chips = app.page.getByRole('group', { name: 'Recent' }).getByRole('button');
+  await expect(chips).toHaveText(['Arroz', 'café', 'leite', 'atum', 'ovos']);
+  await app.tap('atum');
+  await expect(app.cards('atum').first()).toBeVisible();
+
+  await app.openSettings();
+  await app.tap('Clear search history');
+  await app.open('Home');
+  await expect(chips).toHaveCount(0);
+});

@@ -1,0 +1,69 @@
+import { BREAD, EGGS, expect, MILK, test } from './shopping';
+
+test('offline, the cart and lists work, also after a restart, and the hand-off says why not', async ({
+  app,
+  customer,
+}) => {
+  await app.createList('Semana');
+  await app.add(MILK, BREAD);
+  await app.goOffline();
+  await app.item(BREAD).click();
+  await app.restart();
+
+  await app.openList('Semana');
+  await app.tap('Add all to cart');
+  await app.open('Cart');
+  await app.tap(`One more ${MILK}`);
+  await app.tap('Send to retailer cart');
+  await expect(app.text("You're offline. Your cart is unchanged.")).toBeVisible();
+  await app.restart();
+  await app.expectCart({ [MILK]: 2 });
+  expect(customer.basket()).toEqual({});
+});
+
+test('commands typed offline wait in a queue, and each runs only on a tap', async ({ app, customer }) => {
+  await app.add(BREAD);
+  await app.goOffline();
+  await expect(app.text("You're offline")).toBeVisible();
+  await app.type(EGGS);
+  await app.type('pagar');
+  await app.restart();
+  await app.goOnline();
+  await expect(app.text("You're offline")).toBeHidden();
+
+  const queue = app.page.getByRole('group', { name: 'Waiting to be searched' });
+  await queue.getByRole('button', { name: EGGS, exact: true }).click();
+  await expect(app.alert(`${EGGS} added`)).toBeVisible();
+  expect(customer.basket()).toEqual({});
+  await queue.getByRole('button', { name: 'pagar', exact: true }).click();
+  await expect(app.text('2 accepted')).toBeVisible();
+  await app.open('Home');
+  await expect(queue).toBeHidden();
+});
+
+test('sign-in says when mail or the network is down, and a guest can still enter', async ({ app, faults }) => {
+  faults.mailDown();
+  await app.page.getByRole('textbox', { name: 'E-mail' }).fill('alguem@example.com');
+  await app.tap('Send code');
+  await expect(app.alert('We could not send the e-mail')).toBeVisible();
+
+  await app.goOffline();
+  await app.tap('Send code');
+  await expect(app.alert("You're offline")).toBeVisible();
+  await app.tap('Continue as guest');
+  await expect(app.button('Speak')).toBeVisible();
+});
+
+test('a server that hangs freezes no screen, and the words come back', async ({ guest: app }) => {
+  await app.add(MILK);
+  await app.intercept('searchProducts', () => {});
+  await app.type('arroz');
+  await expect(app.page.getByRole('progressbar', { name: 'Searching…' })).toBeVisible();
+  await app.open('Cart');
+  await app.tap(`One more ${MILK}`);
+  await app.expectCart({ [MILK]: 2 });
+
+  await app.open('Home');
+  await expect(app.alert('The server took too long')).toBeVisible({ timeout: 30_000 });
+  await expect(app.box).toHaveValue('arroz');
+});
