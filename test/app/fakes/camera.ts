@@ -1,0 +1,24 @@
+// Stands in for expo-camera.
+import { useEffect, useEffectEvent } from 'react';
+import { Permission } from './permission';
+
+export const camera = {
+  permission: new Permission(),
+  /** The props of the mounted view, and null while the camera is off. */
+  view: null,
+};
+
+export const Camera = {
+  getCameraPermissionsAsync: camera.permission.check,
+  requestCameraPermissionsAsync: camera.permission.request,
+};
+
+export function CameraView(props) {
+  useEffect(() => {
+    camera.view = props;
+    return () => void (camera.view = null);
+  });
+  const onReady = useEffectEvent(() => props.onCameraReady?.());
+  useEffect(() => void onReady(), []);
+  return null;
+}

@@ -1,0 +1,46 @@
+// What a shopper does in the app, and then sees.
+import { t } from '@/src/i18n';
+import { camera } from './fakes/camera';
+import { end, final, send } from './fakes/recogniser';
+import { SHOPPER } from './fakes/server';
+import { enter, fill, happen, openApp, tap, text } from './phone';
+
+export async function signIn() {
+  await enter(t('signIn.email'), SHOPPER.email);
+  await fill(t('signIn.code'), '123456');
+}
+
+export async function openAsGuest() {
+  await openApp();
+  await tap(t('signIn.guest'));
+}
+
+export async function openAsShopper() {
+  await openApp();
+  await signIn();
+}
+
+/** VoiceOver knows a tab as a button. */
+export const openTab = (name) => tap(t(`tabs.${name}`), /^(tab|button)$/);
+
+export const goBack = () => tap(t('common.back'));
+
+export const order = (words) => enter(t('home.field'), words);
+
+/** Taps the microphone, and has the recogniser send these events. */
+export async function speak(...events) {
+  await tap(t('voice.start'));
+  await happen(() => send(...events));
+}
+
+export const say = (words) => speak(final(words), end);
+
+export const scan = (data, type = 'ean13') => happen(() => camera.view.onBarcodeScanned({ type, data }));
+
+export async function createList(name) {
+  await openTab('Lists');
+  await tap(t('lists.create'));
+  await enter(t('lists.name'), name);
+}
+
+export const addedToast = ({ name }, quantity = 1) => text(t('added.one', { name, quantity }));
