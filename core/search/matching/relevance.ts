@@ -11,7 +11,7 @@ import { isWord, namesKind, readWishes, type Wish } from './wishes';
  * Relevance has a few levels and is flat within each, so that habit, and not the length of a name, orders the products
  * of one kind. Habit multiplies a score by 1.3 at three purchases, and by about 2 after a year of weekly ones.
  */
-export const RELEVANCE = {
+const RELEVANCE = {
   /** The term names this product and no other. */
   named: STRONG_SCORE,
   /** It is what was asked for. Three purchases, or two with one recent, make it a strong match. */

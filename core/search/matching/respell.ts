@@ -51,7 +51,7 @@ export function respell(index: SearchIndex, [word, ...others]: readonly Word[], 
   return [{ key, link: word.link }, ...respell(index, others.slice(joined ? 1 : 0), false)];
 }
 
-/** What else a real word may stand for, since a recogniser writes a brand as the word that it sounds like: "dolce gosto". */
+/** What else a real word may be, since a recogniser writes a brand as it sounds: "dolce gosto". */
 export function mishearings(index: SearchIndex, key: string): string[] {
   return soundAlikes(index.speller, key).filter((word) => index.brands.has(word) || isRare(index, key));
 }
