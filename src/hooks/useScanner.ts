@@ -6,6 +6,7 @@ import { call } from '../services/backend';
 import { addTo } from '../services/destination';
 import { showResults } from '../services/search';
 import { rememberProducts } from '../stores/products';
+import { dismissToast } from '../stores/toast';
 import type { Destination } from '../types';
 import { useLatest } from './useLatest';
 import { askPermission, usePermission } from './usePermission';
@@ -34,7 +35,12 @@ async function addScanned(ean: string, destination: Destination): Promise<'added
 export function useScanner(destination: Destination): Scanning {
   const { access, openSettings } = usePermission('camera');
   const [hasAsked, setHasAsked] = useState(false);
-  useFocusEffect(useCallback(() => void askPermission('camera').finally(() => setHasAsked(true)), []));
+  useFocusEffect(
+    useCallback(() => {
+      dismissToast();
+      void askPermission('camera').finally(() => setHasAsked(true));
+    }, []),
+  );
 
   const lookup = useMutation({ mutationFn: (code: string) => addScanned(code, destination) });
   const lastSeen = useRef(new Map<string, number>());

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useCart } from '../../hooks/useCart';
 import { useHandoff } from '../../hooks/useHandoff';
 import { goTo } from '../../navigation/navigator';
@@ -14,10 +14,15 @@ import { Page, pageScroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { Placeholder } from '../ui/Placeholder';
 
+/** Below this height the summary would crowd out the lines, so it scrolls with them and only Send stays put. */
+const SHORT_PHONE = 660;
+
 export function Cart(): ReactNode {
   const { t } = useTranslation();
   const { lines, cost, actions, saveAsList } = useCart();
   const { state, receipt, send } = useHandoff();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_PHONE;
   const [isNaming, setIsNaming] = useState(false);
   const stopNaming = (): void => setIsNaming(false);
 
@@ -27,22 +32,25 @@ export function Cart(): ReactNode {
   else if (receipt) status = <Notice message={t('cart.sent')} action={seeResult} />;
   else if (state === 'sent') status = <Notice message={t('cart.sent')} />;
 
-  const footer = lines.length > 0 && (
-    <Panel>
-      <CartSummary cost={cost} />
-      <ActionButton label={t('cart.send')} busy={state === 'sending'} run={send} />
-      <ActionButton mode="outlined" label={t('cart.saveAsList')} run={() => setIsNaming(true)} />
-    </Panel>
-  );
+  const sendButton = <ActionButton label={t('cart.send')} busy={state === 'sending'} run={send} />;
+  const summary =
+    lines.length === 0 ? null : (
+      <Panel>
+        <CartSummary cost={cost} />
+        {!isShort && sendButton}
+        <ActionButton mode="outlined" label={t('cart.saveAsList')} run={() => setIsNaming(true)} />
+      </Panel>
+    );
   const goHome = { label: t('cart.goHome'), run: () => goTo('Tabs', { screen: 'Home' }) };
 
   return (
-    <Page isTab title={t('tabs.Cart')} footer={footer}>
+    <Page isTab title={t('tabs.Cart')} footer={summary && isShort ? sendButton : summary}>
       <FlatList
         {...pageScroll}
         data={lines}
         windowSize={5}
         ListHeaderComponent={status}
+        ListFooterComponent={isShort ? summary : null}
         ListEmptyComponent={<Placeholder icon="cart" title={t('cart.empty')} action={goHome} />}
         renderItem={({ item }) => <CartRow line={item} actions={actions} />}
       />
