@@ -10,8 +10,12 @@ export function failed(cart: Cart, failure: Reason): Cart {
   return { ...cart, state: 'failed', failure };
 }
 
+const contents = (lines: Line[]): string => lines.map(({ id, quantity }) => `${quantity} ${id}`).join();
+
 export function answered(cart: Cart, receipt: Receipt): Cart {
-  return { ...cart, state: receipt.handoff.status === 'error' ? 'failed' : 'sent', receipt };
+  if (receipt.handoff.status === 'error') return { ...cart, state: 'failed', receipt };
+  const wasEditedMeanwhile = contents(cart.lines) !== contents(receipt.lines);
+  return { ...cart, state: wasEditedMeanwhile ? 'building' : 'sent', receipt };
 }
 
 /** A cart that was being sent when the app closed never got its answer. */

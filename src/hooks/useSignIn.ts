@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { CODE_DIGITS } from '@/core/calls';
 import { reasonOf, type Reason } from '@/core/refusal';
 import { goTo } from '../navigation/navigator';
@@ -7,6 +7,7 @@ import { signIn } from '../services/account';
 import { call } from '../services/backend';
 import { useSessionStore } from '../stores/session';
 import { useLink } from './useAccount';
+import { useCountdown } from './useCountdown';
 import { useLanguage } from './useLanguage';
 import type { Task } from './useTask';
 
@@ -28,21 +29,6 @@ interface SignInForm {
 function continueAsGuest(): void {
   if (useSessionStore.getState().isGuest) goTo('Tabs', { screen: 'Home' });
   else useSessionStore.setState({ isGuest: true });
-}
-
-/** Counts by the clock, since timers stand still while the shopper is in their mail app. */
-function useCountdown(): [secondsLeft: number, start: (seconds: number) => void] {
-  const [{ endsAt, secondsLeft }, setCountdown] = useState({ endsAt: 0, secondsLeft: 0 });
-  const isRunning = secondsLeft > 0;
-  useEffect(() => {
-    if (!isRunning) return;
-    const timer = setInterval(
-      () => setCountdown({ endsAt, secondsLeft: Math.round((endsAt - Date.now()) / 1000) }),
-      1000,
-    );
-    return () => clearInterval(timer);
-  }, [endsAt, isRunning]);
-  return [secondsLeft, (seconds) => setCountdown({ endsAt: Date.now() + seconds * 1000, secondsLeft: seconds })];
 }
 
 export function useSignIn(): SignInForm {

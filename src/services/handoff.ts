@@ -44,5 +44,5 @@ export function answerReceipt(answer: 'clear' | 'keep'): void {
 /** At start-up, shows a hand-off that still waits for its Retry, Clear or Keep. */
 export function resumeHandoff(): void {
   const { state, receipt } = currentCart();
-  if ((state === 'sent' && receipt) || state === 'failed') goTo('Handoff');
+  if (receipt || state === 'failed') goTo('Handoff');
 }

@@ -60,6 +60,11 @@ describe('the hand-off', () => {
     }
   });
 
+  test('a cart edited on its way does not count as sent', () => {
+    const edited = withLines(sending(cart), [line('eggs')]).cart;
+    expect(answered(edited, { lines: cart.lines, handoff: { status: 'ok' } }).state).toBe('building');
+  });
+
   test('Keep leaves the lines under the same id', () => {
     expect(kept(sent(cart, 'partial', ['milk']))).toMatchObject({ id: 'first', lines: cart.lines, receipt: null });
   });
