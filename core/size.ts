@@ -40,6 +40,8 @@ const SPOKEN_SIZES: [RegExp, string][] = [
 ];
 /** Spares most names the patterns above. */
 const MAY_BE_SPOKEN = /litro|ilo|kg|duzia|meio|1\//;
+/** What labels add to a size and nobody asks by: the drained weight of "120(84)g", and the boast of "4 rolos = 8 rolos". */
+const ASIDE = /(?<=\d) ?\([\d.,]+\)(?= ?g)|= ?\d+ ?(?:rolos|r)\b/g;
 const SPELLED_NUMBER = new RegExp(`\\b${NUMBER_IN_WORDS}`, 'g');
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
@@ -56,9 +58,9 @@ const SIZE = new RegExp(
   'g',
 );
 
-/** A point before three digits marks thousands in "1.000 ml", and decimals in "0.330 l". */
+/** A point before three digits marks thousands in "1.000 ml", and decimals in "0.330 l". "075 l" has lost its point. */
 const sumOf = (text: string, scale: number): number =>
-  (scale === 1 ? text.replace(/\.(\d{3})/, '$1') : text)
+  (scale === 1 ? text.replace(/\.(\d{3})/, '$1') : text.replace(/^0(?=\d)/, '0.'))
     .split('+')
     .reduce((sum, part) => sum + Number(part.replace(',', '.')) * scale, 0);
 
@@ -79,7 +81,7 @@ function toSize([times, number, measure, extent, pack]: (string | undefined)[]):
 /** Takes the sizes out of a name or a term. What is left is folded, and has its numbers in digits. */
 export function takeSizes(text: string): { sizes: Size[]; rest: string } {
   const sizes: Size[] = [];
-  const rest = inDigits(fold(text)).replace(SIZE, (_, ...groups: (string | undefined)[]) => {
+  const rest = inDigits(fold(text).replace(ASIDE, '')).replace(SIZE, (_, ...groups: (string | undefined)[]) => {
     const size = toSize(groups);
     if (size) sizes.push(size);
     return ' ';

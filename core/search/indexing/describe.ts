@@ -1,12 +1,13 @@
 import { marksOffered, piecesIn } from '../../size';
 import type { Entry } from '../entry';
-import { PERISHABLES } from '../language/families';
+import { familyOf, PERISHABLES, PLANTS } from '../language/families';
 import { markersOf, sensesOf } from '../language/senses';
 import { setOf } from '../language/words';
 import { PRESERVED, TINNED } from '../lexicon/grammar';
 import { namesBrand, takeBrands, type Brands } from './brands';
 import type { Label } from './label';
 import { readName, type Name } from './name';
+import { rivalsOf } from './shelves';
 
 const PRESERVING = [...setOf(PRESERVED)];
 const TINNING = [...setOf(TINNED)];
@@ -27,10 +28,23 @@ function vesselOf(name: Name, label: Label, isFresh: boolean): string | undefine
   return keeps && !says(name, label, ['congelado']) ? 'lata' : undefined;
 }
 
+/** "Búzios" are pasta only among pasta, and "Broas" no bread among biscuits. */
+function isOfFamily({ noun, roles }: Name, { shelf, neighbours }: Label, family: string): boolean {
+  return PERISHABLES.has(noun) || roles.has(family) || shelf.words.has(family) || !!neighbours?.families.has(family);
+}
+
+/** Away from the produce, even a category that lists things tells: the "Salsa" under "Especiarias e Ervas" is dried. */
+function listedMarkers({ noun }: Name, { shelf, neighbours }: Label): string[] {
+  if (!PLANTS.has(noun) || neighbours?.areProduce || shelf.words.has('legume')) return [];
+  const markers = markersOf(noun);
+  if (sensesOf(markers, shelf.implied)) return [];
+  return [...shelf.words].filter((key) => markers?.get(key)?.countsAsExtra === false);
+}
+
 /** The words that are true of a product without being in its name. */
 function impliedKeys(name: Name, label: Label, isFresh: boolean): string[] {
   const { shelf, sizes } = label;
-  const keys = shelf.implied.concat(marksOffered(sizes), shelf.words.has(name.noun) ? shelf.complements : []);
+  const keys = shelf.implied.concat(marksOffered(sizes), listedMarkers(name, label));
   const vessel = vesselOf(name, label, isFresh);
   if (vessel) keys.push(vessel);
   if (piecesIn(sizes) > 1) keys.push('pack');
@@ -47,13 +61,20 @@ export function describe(label: Label, known: Brands): Entry {
   const name = readName(own, known.openings, hasNoun);
   const { noun, details, roles } = name;
 
-  const markers = markersOf(noun);
-  // The category speaks only where the name does not: an "Óleo" under "Cabelo" is a hair oil.
-  const senses = sensesOf(markers, roles.keys(), roles) || sensesOf(markers, shelf.implied);
+  const family = familyOf(noun);
+  if (family && isOfFamily(name, label, family)) roles.set(family, 'head');
   const isFresh = PERISHABLES.has(noun) && !says(name, label, PRESERVING);
   const byWeight = isFresh && !roles.has('unidade') && !sizes.some(({ count }) => count);
 
-  for (const key of impliedKeys(name, label, isFresh)) if (!roles.has(key)) roles.set(key, 'implied');
+  const markers = markersOf(noun);
+  const implied = impliedKeys(name, label, isFresh);
+  // The category speaks only where the name does not: an "Óleo" under "Cabelo" is a hair oil.
+  const senses = sensesOf(markers, roles.keys(), roles) || sensesOf(markers, implied);
+
+  for (const key of shelf.words.has(noun) ? implied.concat(shelf.complements) : implied) {
+    // A "Vinho Tinto" may be filed under "Vinho Branco".
+    if (!roles.has(key) && !rivalsOf(key)?.some((rival) => roles.has(rival))) roles.set(key, 'implied');
+  }
   for (const brand of brands) {
     for (const key of brand) {
       if (roles.get(key) !== 'head' && namesBrand(known, brand, key)) roles.set(key, 'brand');

@@ -1,8 +1,9 @@
 import type { Product } from '../../model';
 import { takeSizes, type Size } from '../../size';
-import { ensure } from '../collections';
+import { ensure, groupBy } from '../collections';
 import type { Shelf } from '../entry';
 import { keysOf, readWords, type Word } from '../language/words';
+import { compareNeighbours, type Neighbours } from './neighbours';
 import { readShelf } from './shelves';
 
 /** What the catalogue says of a product, as words. */
@@ -13,6 +14,7 @@ export interface Label {
   brand: readonly string[];
   sizes: readonly Size[];
   shelf: Shelf;
+  neighbours?: Neighbours;
 }
 
 /** Products share one copy of each word, brand, size and category, which saves both memory and time. */
@@ -21,7 +23,7 @@ export function readLabels(products: readonly Product[]): Label[] {
   const brands = new Map<string, string[]>();
   const sizes = new Map<string, { sizes: Size[] }>();
   const shelves = new Map<string, Shelf>();
-  return products.map((product) => {
+  const labels = products.map((product): Label => {
     const name = takeSizes(product.name);
     const words = readWords(name.rest);
     for (const word of words) word.key = ensure(keys, word.key, String);
@@ -33,4 +35,6 @@ export function readLabels(products: readonly Product[]): Label[] {
       shelf: ensure(shelves, product.category, readShelf),
     };
   });
+  groupBy(labels, ({ shelf }) => shelf).forEach(compareNeighbours);
+  return labels;
 }

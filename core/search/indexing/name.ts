@@ -1,5 +1,5 @@
 import type { Role } from '../entry';
-import { familyOf, FOODS, PERISHABLES } from '../language/families';
+import { familyOf, FOODS, PERISHABLES, PLANTS } from '../language/families';
 import { isDenial, isNumber, setOf, type Word } from '../language/words';
 import { CUTS, FORMS, PLAIN, PREFIXES } from '../lexicon/grammar';
 
@@ -22,9 +22,10 @@ function findNoun(words: readonly Word[], start: number, nouns: ReadonlySet<stri
   const form = words[start]?.key ?? '';
   if (!FORM.has(form)) return start;
   if (CUT.has(form)) {
-    // "Pá do Lixo" is a cut of nothing.
+    // "Pá do Lixo" is a cut of nothing, and in "Filetes Primavera Limão" the lemon is a seasoning.
     const place = words.findIndex(({ key }, place) => place > start && PERISHABLES.has(key) && !CUT.has(key));
-    return place < 0 || isExtra(words, place) || words[place]?.link === 'para' ? start : place;
+    const isSeasoning = place > start + 1 && PLANTS.has(words[place]?.key ?? '');
+    return place < 0 || isSeasoning || isExtra(words, place) || words[place]?.link === 'para' ? start : place;
   }
   const place = words.findIndex(({ key }, place) => place > start && !UNTELLING.has(key) && mayBeNoun(key));
   const next = words[place];
@@ -55,11 +56,8 @@ export function readName(words: readonly Word[], nouns: ReadonlySet<string>, has
     if (place === start || place === nounPlace) roles.set(key, 'head');
     else if (isExtra(words, place)) roles.set(key, 'extra');
     else if (link === 'para') roles.set(key, 'purpose');
-    else roles.set(key, familyOf(key) === noun ? 'head' : 'detail');
+    else roles.set(key, familyOf(key) === noun && !PLANTS.has(key) ? 'head' : 'detail');
     if (key !== noun && !UNTELLING.has(key)) details.push(key);
   });
-
-  const family = familyOf(noun);
-  if (family) roles.set(family, 'head');
   return { noun, roles, details };
 }

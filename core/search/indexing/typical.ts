@@ -1,5 +1,6 @@
 import { ensure } from '../collections';
 import type { Entry } from '../entry';
+import { setOf } from '../language/words';
 
 /** What a product can share with the others of its noun, and how odd it is when it does not. */
 const TRAITS: { of: (entry: Entry) => readonly unknown[]; weight: number }[] = [
@@ -10,14 +11,16 @@ const TRAITS: { of: (entry: Entry) => readonly unknown[]; weight: number }[] = [
   { of: ({ product }) => [product.brand], weight: 0.25 },
 ];
 
-/** However the shop stocks them, "ananás" is the fruit before the tin, and "leite" a carton before a pack. */
+/** However the shop stocks them, "ananás" is the fruit before the tin, and "leite" a plain carton before these. */
+const SPECIAL = [...setOf('pack, mini, metade, biológico, vegan, sem lactose, sem glúten, recarga')];
+const SPECIAL_ODDNESS = 1;
 const PRESERVED_ODDNESS = 1;
-const PACK_ODDNESS = 1;
 
 /** Sets the oddness of the products of one noun. Their commonest trait costs next to nothing, and a unique one most. */
 export function rateOddness(namesakes: readonly Entry[]): void {
   for (const entry of namesakes) {
-    entry.oddness = (entry.isFresh ? 0 : PRESERVED_ODDNESS) + (entry.roles.has('pack') ? PACK_ODDNESS : 0);
+    const isSpecial = SPECIAL.some((key) => entry.roles.has(key));
+    entry.oddness = (entry.isFresh ? 0 : PRESERVED_ODDNESS) + (isSpecial ? SPECIAL_ODDNESS : 0);
   }
   for (const { of, weight } of TRAITS) {
     const bearers = new Map<unknown, Entry[]>();

@@ -11,6 +11,8 @@ export const membersOf = (family: string): Iterable<string> => MEMBERS.get(famil
 /** Produce, meat and fish. */
 export const PERISHABLES = setOf(Object.entries(FRESH_FAMILIES).flat().join());
 
+export const PLANTS = new Set(['fruta', 'legume', 'erva'].flatMap((family) => [...membersOf(family)]));
+
 export const FOODS = new Set([...MEMBERS.keys(), ...FAMILY.keys(), ...setOf(STAPLES)]);
 
 /** Words that always name a thing in itself. Whoever asks for peaches out of season does not want peach yoghurt. */

@@ -14,7 +14,8 @@ function addSense(noun: string, words: readonly Word[]): void {
   for (const { key, link } of words) {
     // "com legumes" makes a dish of other things, and not of a "legume".
     if (key === noun || key === familyOf(noun)) continue;
-    for (const form of [key, otherGender(key)]) markers.set(form, { sense, countsAsExtra: link === 'com' });
+    const forms = link === 'de' ? [key] : [key, otherGender(key)];
+    for (const form of forms) markers.set(form, { sense, countsAsExtra: link === 'com' });
   }
 }
 

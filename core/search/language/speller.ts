@@ -40,10 +40,15 @@ export function buildSpeller(vocabulary: Iterable<string>): Speller {
 
 /** Beyond this, two words share a sound only because the rules are rough. */
 const MOST_LETTERS_APART = 2;
+/** In a word this short the first vowel is stressed, and so heard as it is: "mula" is not "mola". */
+const STRESSED_VOWEL = /^(?=.{1,4}$)[^aeiou]*([aeiou])/;
 
 export function soundAlikes({ bySound }: Speller, key: string): string[] {
   const alike = bySound.get(soundOf(key)) ?? [];
-  return alike.filter((word) => word !== key && Math.abs(word.length - key.length) <= MOST_LETTERS_APART);
+  const vowel = STRESSED_VOWEL.exec(key)?.[1] ?? '';
+  return alike.filter(
+    (word) => word !== key && word.includes(vowel) && Math.abs(word.length - key.length) <= MOST_LETTERS_APART,
+  );
 }
 
 /** The words that begin as this one does: "nutritivo" and "nutrição". */
@@ -51,10 +56,18 @@ export function relatives({ byRoot }: Speller, key: string): string[] {
   return (byRoot.get(rootOf(key)) ?? []).filter((word) => word !== key);
 }
 
+/** Whether one letter more, less or other is all that parts two words. */
+export function differsByALetter(a: string, b: string): boolean {
+  let start = 0;
+  while (start < a.length && a[start] === b[start]) start++;
+  const [restOfA, restOfB] = [a.slice(start + 1), b.slice(start + 1)];
+  return restOfA === restOfB || restOfA === b.slice(start) || restOfB === a.slice(start);
+}
+
 const LETTERS = [...'abcdefghijlmnopqrstuvxz'];
 const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
-/** One vowel for another, and "s" for a "ç" that has lost its cedilla. */
-const CONFUSED = /^(?:[aeiou]+|[scz]+)$/;
+/** One vowel for another, and one hissing letter for another. */
+const CONFUSED = /^(?:[aeiou]+|[csxz]+)$/;
 
 /** The shortest word in which each slip is looked for. A shorter one is that slip away from too many real words. */
 const SHORTEST = { missedOrSwapped: 4, nearLetter: 5, anyAdded: 6, withSound: 7, anyWrong: 8 };
@@ -81,9 +94,10 @@ function undoSlips(typed: string): string[] {
   return words;
 }
 
-/** Spellings by sound that folding and stemming hide from `soundOf`: "assúcar", "vaçoura", "fritaz". */
-function undoSibilants(key: string): string[] {
-  return [key.replace('ss', 'c'), key.replace(/\Bc(?=[aou])/, 'ss'), stem(key.replace(/z$/, 's'))];
+/** Faults that folding and stemming hide: "assúcar", "vaçoura", "fritaz", "cereias". */
+function undoStemming(key: string): string[] {
+  const plurals = [key.replace(/z$/, 's'), key.replace(/i([aeo])$/, '$1is')];
+  return [key.replace('ss', 'c'), key.replace(/\Bc(?=[aou])/, 'ss'), ...plurals.map(stem)];
 }
 
 /** "cenourinha" is "cenoura", and "cafezinho" is "café". */
@@ -97,7 +111,7 @@ export function corrections(speller: Speller, key: string, isLikely: (word: stri
   const accepts = (word: string): boolean => word !== key && speller.words.has(word) && isLikely(word);
 
   const retyped = undoSlips(key).map((word) => (word.endsWith('s') ? stem(word) : word));
-  const guesses = [...soundAlikes(speller, key), ...undoSibilants(key), ...undoDiminutive(key), ...retyped];
+  const guesses = [...soundAlikes(speller, key), ...undoStemming(key), ...undoDiminutive(key), ...retyped];
   const near = guesses.filter(accepts);
   const sound = soundOf(key);
   if (near.length > 0 || sound.length < SHORTEST.withSound) return near;

@@ -18,6 +18,11 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     picante > piri piri, hot
     menta = hortelã = mentol
     conserva > lata
+    sem caroço = descaroçado = descaroçada
+    torrado = tostado
+    salgado, salgada > sal
+    aço = inox
+    seco, seca > desidratado, desidratada, folha especiaria
     grade > pack
     laminado, laminada > fatiado
     fatiado > laminado, laminada`,
@@ -73,7 +78,8 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     protect = protection = proteção
     repair = reparador = reparação
     care = cuidado
-    whitening = branqueador = branqueadora
+    whitening = branqueador = branqueadora = branqueamento
+    branqueador, branqueadora > white
     curls = caracóis
     day = dia
     night = noite`,
@@ -98,7 +104,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     champignon > cogumelo
     aipim, macaxeira > mandioca
     salsão > aipo
-    malagueta = chili
+    chili > malagueta
     salada pronta, salada embalada, salada lavada > salada
     molho de coentros > coentros
     molho de salsa > salsa
@@ -139,6 +145,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     panado = panadinho
     panados > bife panado, bifinho panado, escalope panado
     toucinho fumado, panceta > bacon
+    bacon > tiras de bacon
     chouriço = chouriça
     paio = painho = paiola
     fiambre de porco > fiambre da perna, fiambre da pá
@@ -173,9 +180,9 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     leite de amêndoa > bebida de amêndoa
     leite de arroz > bebida de arroz
     leite moça > leite condensado
-    margarina, manteiga vegetal > margarina, creme vegetal, creme para barrar vegetal
+    margarina, manteiga vegetal > margarina, creme vegetal -garrafa, creme para barrar vegetal
     creme de leite > natas
-    natas de soja, natas vegetais > natas de soja, creme culinário de soja, creme de soja
+    natas de soja, natas vegetais > natas de soja, creme culinário de soja, creme de soja garrafa
     cozinhar = culinária = culinário
     natas batidas, natas em spray > chantilly
     iogurte de beber, iogurte bebível > iogurte líquido
@@ -220,12 +227,18 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     massinha, massa para sopa, massa para canja > massa pevide, massa estrelinhas, massa letras, massa cotovelinhos
     massa chinesa, massa instantânea, miojo, ramen > noodles
     placas de lasanha, folhas de lasanha > massa lasanha
+    tortellini > massa tortellini
+    ravioli > massa ravioli
+    nhoque > massa nhoque
+    massa fresca, massa recheada > tortellini, ravioli
     base de pizza = massa de pizza
     massa para tarte > massa quebrada, massa areada
     arroz para risoto > arroz arbóreo, arroz arborio
+    farinha sem fermento > farinha de trigo -fermento
     maizena, farinha maizena > amido de milho, farinha maizena, amido maizena
     amido de milho > farinha maizena, farinha amido de milho
     fermento de padeiro = levedura de padeiro
+    essência = extrato = aroma
     polvilho > fécula de mandioca
     açúcar mascavado = açúcar mascavo = açúcar moreno = açúcar castanho
     açúcar de confeiteiro, açúcar glacê > açúcar em pó
@@ -236,7 +249,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     milho doce > milho conserva
     polpa de tomate > passata
     calda de tomate > polpa de tomate
-    extrato de tomate > concentrado de tomate
+    extrato de tomate = concentrado de tomate = tomate concentrado
     colorau = pimentão doce = paprika
     açafrão das índias = curcuma
     piri piri > molho piri piri
@@ -253,7 +266,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     pasta de atum > patê de atum
     pasta de sardinha > patê de sardinha
     puré instantâneo, batata em flocos > puré de batata
-    sopa > canja, creme de legumes, creme de cenoura, creme de marisco, creme de cogumelos, creme de abóbora, creme de espargos, creme de ervilhas, creme de galinha, creme de tomate, creme de alho francês, creme de camarão`,
+    sopa > canja, creme de legumes, creme de cenoura, creme de marisco, creme de cogumelos, creme de abóbora, creme de espargos, creme de ervilhas, creme de espinafres, creme de galinha, creme de tomate, creme de alho francês, creme de camarão`,
 
   breakfastAndSweets: `
     compota, geleia > doce, compota
@@ -268,21 +281,22 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     barra = barrita = barrinha
     biscoito > bolacha
     bolachas de água e sal, água e sal > bolachas de água e sal, bolachas cream cracker, bolachas water
-    bolachas de arroz, galetes de arroz > tortitas de arroz, galetes de arroz
-    bolachas de milho, galetes de milho > tortitas de milho, galetes de milho
+    bolachas de arroz, galetes de arroz, tortitas de arroz > tortitas de arroz, galetes de arroz
+    bolachas de milho, galetes de milho, tortitas de milho > tortitas de milho, galetes de milho
     recheado, recheada > recheio
     palitos la reine = palitos de champanhe = biscoitos champanhe
     chocolate preto, chocolate amargo > chocolate preto, chocolate dark, chocolate noir, chocolate cacau -leite -branco -pó
     chocolate > tablete, bombons
-    barra de chocolate > tablete de chocolate
+    tablete de chocolate, barra de chocolate > tablete, chocolate -snack -bombons
     chocolate em pó > achocolatado, cacau em pó
     pastilha elástica, chiclete, chicla, goma de mascar > pastilha
     rebuçado > drops
     chupa chupa, pirulito > chupa
     sorvete = sorbet
     sorvete, picolé > gelado
-    gelado > sorvete, gelato
+    gelado > sorvete, sorbet, gelato
     batatas de pacote, batatas fritas de pacote, chips > batatas fritas
+    aperitivos > snack aperitivo
     salgadinhos > aperitivo, snack, rissóis, croquetes
     bolinhos de bacalhau = pastéis de bacalhau
     xarope de ácer = maple syrup`,
@@ -293,9 +307,10 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     café sem cafeína > descafeinado
     bica > café expresso
     cápsulas > café cápsulas
+    nespresso > cápsulas nespresso, café nespresso
     café > cápsulas café, cápsulas expresso, cápsulas intensidade
-    cevada > bebida de cevada, mistura solúvel, bebida de cereais
-    chá > infusão, tisana
+    cevada > bebida de cevada, mistura solúvel, bebida de cereais -garrafa
+    chá > infusão, tisana -garrafa
     infusão, tisana > infusão, tisana, chá
     cidreira, erva cidreira > infusão cidreira, chá cidreira
     camomila > infusão camomila, chá camomila
@@ -306,7 +321,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     água com gás = água gaseificada = água gasocarbónica
     água com bolhas, água com picos > água com gás
     água com sabor, água de sabores > água aromatizada, água limão, água frutos
-    pedras > água pedras
+    pedras > água pedras, pedras salgadas
     tónica > água tónica
     suco > sumo, néctar
     sumo > néctar
@@ -320,19 +335,23 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     groselha > xarope de groselha, concentrado de groselha
     jola, bejeca, imperial > cerveja
     minis > cerveja mini
+    cerveja com álcool, cerveja normal > cerveja -sem álcool
     cerveja preta > cerveja stout
     champanhe > espumante
     espumante > vinho espumante, champanhe, prosecco, cava
     porto > vinho do porto
-    moscatel > vinho moscatel
+    moscatel > vinho moscatel -branco -tinto -rosé, aperitivo moscatel
     vinho de pacote, vinho de caixa > vinho box
     ginjinha = ginja
+    amêndoa amarga > licor de amêndoa amarga
     bagaço = bagaceira
+    vermute > martini -espumante -cocktail
+    bruto = brut
     cidra > sidra`,
 
   cleaning: `
-    detergente da loiça, líquido da loiça, lava loiça, sabão da loiça > detergente loiça, lava loiça
-    detergente da loiça à mão > detergente manual loiça
+    detergente da loiça, lava loiça, sabão da loiça > detergente loiça, lava loiça
+    líquido da loiça, detergente da loiça à mão > detergente loiça -máquina, lava loiça -máquina
     pastilhas da loiça, pastilhas da máquina, pastilhas da máquina da loiça, cápsulas da loiça, cápsulas da máquina da loiça > pastilhas loiça, detergente máquina loiça -gel -líquido -pó
     detergente da máquina da loiça, detergente da máquina de lavar loiça > detergente máquina loiça, pastilhas loiça
     detergente da máquina da roupa, detergente da máquina de lavar roupa > detergente roupa -manual
@@ -347,37 +366,39 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     secante > abrilhantador
     água sanitária, cloro > lixívia
     tira nódoas = tira manchas
-    tira gorduras = desengordurante
+    tira gorduras = desengordurante = spray desengordurante
     anticalcário = descalcificante = tira calcário
+    anticalcário > gel calcário -sanitário, pó calcário, pastilhas calcário, spray calcário
     detergente do chão, limpa chão, lava chão, produto para o chão > lava tudo, detergente chão, limpa chão
     detergente dos vidros, produto para os vidros > limpa vidros
     casa de banho = wc
     sanita > wc, sanitário
+    limpa casa de banho, detergente da casa de banho > spray casa de banho -ambientador, spray wc -ambientador, limpeza casa de banho
+    limpa sanitas, detergente da sanita > gel sanitário, abrasivo sanitário, gel wc
     pastilhas da sanita > bloco sanitário
     desentope canos > desentupidor
     esponja da loiça, esfregão da loiça > esfregão, esponja loiça
     esponja > esfregão
     esfregão > esponja esfregão
     palha de aço > esfregão aço, esfregão inox
-    esfregona > mopa
     piaçaba = piassaba = escova de sanita
     purificador do ar, cheirinho > ambientador
     mata moscas, mata mosquitos, mata insetos, mata melgas > inseticida
     mata baratas > inseticida baratas, inseticida rastejantes
     mata formigas > inseticida formigas, inseticida rastejantes
-    naftalina > anti traças
+    naftalina, anti traças > anti traças, inseticida traças, gancho traças
     graxa > creme calçado`,
 
   household: `
     papel de cozinha = rolo de cozinha
     papel absorvente, papel toalha > rolo de cozinha, papel de cozinha
-    papel de casa de banho, papel wc > papel higiénico
+    papel de casa de banho, papel wc, rolo de papel higiénico > papel higiénico
     papel de alumínio, papel de prata, folha de alumínio, prata, alumínio > papel de alumínio, folha de alumínio, rolo de alumínio
     papel aderente, papel filme, filme plástico, película transparente, celofane > película aderente
     papel de forno, papel manteiga > papel vegetal
     lenços de papel, lenços de assoar, kleenex > lenços
     guardanapos de papel > guardanapos
-    sacos de congelar, sacos para congelados > sacos de congelação
+    sacos de congelar = sacos para congelados = sacos de congelação
     tupperware, taparuere > caixa hermética, caixa de conservação, caixa para alimentos
     bateria > pilha
     pilhas palito > pilhas aaa
@@ -403,9 +424,13 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     after sun = pós solar
     batom do cieiro, bálsamo dos lábios > batom
     tinta do cabelo, pintar o cabelo > coloração
-    gillette, lâmina de barbear > lâmina, máquina de barbear, recarga de barbear
+    lâmina de barbear > lâmina -depilatória -depilação, máquina de barbear, recarga de barbear
+    gillette > lâmina gillette, máquina gillette, recarga gillette
     barba = barbear
+    oleoso, oleosa > oleosidade
+    rímel > máscara de pestanas
     creme de barbear > espuma de barbear, gel de barbear
+    bandas de cera = bandas depilatórias
     cera de depilar, cera depilatória > cera depilatória, bandas de cera, bandas depilatórias
     perfume > eau de toilette, eau de parfum, água de colónia
     colónia > água de colónia, eau de cologne
@@ -430,6 +455,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
   pets: `
     comida > ração, alimento
     ração > comida, alimento cão, alimento gato
+    ração seca, comida seca > ração -húmida, comida seca, alimento seco
     cadela > cão
     gata > gato
     cachorro > cão júnior, hot dog
@@ -455,4 +481,5 @@ export const STAND_INS = `
   cerelac > papa láctea, farinha láctea
   philadelphia > queijo creme
   fairy > detergente da loiça
+  gillette > lâmina de barbear, máquina de barbear
   dodot > fraldas, toalhitas`;

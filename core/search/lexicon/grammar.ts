@@ -3,7 +3,7 @@
 /** Parts of an animal or a plant. "Filetes de Pescada" are fillets, and they are also hake. */
 export const CUTS = `
   filete, posta, lombo, lombinho, medalhão, mimo, tranche, rodela, tira, tentáculo, argola, migas, barriga, supremo,
-  cabeça, ventresca, desfiado, lascas, bife, bifinho, bifana, febra, escalope, costeleta, costela, peito, perna,
+  cabeça, porção, ventresca, desfiado, lascas, bife, bifinho, bifana, febra, escalope, costeleta, costela, peito, perna,
   perninha, coxa, coxinha, sobrecoxa, asa, asinha, pá, cachaço, entremeada, entrecosto, rojões, secretos, plumas,
   lagartos, bochecha, espetada, mãozinha, pernil, chispe, naco, jardineira, strogonoff, picanha, alcatra, vazia, acém,
   chambão, metade, quarto, dente`;
@@ -28,6 +28,10 @@ export const PREFERENCES = `
   boa, barato, barata, económico, económica, caseiro, caseira, nacional, tenro, tenra, fininho, fininha, bem, muito,
   pouco, meio, meia, metade, granel, avulso, lata, garrafa, garrafão, pack, grade`;
 
+/** What food may be wanted for. After "para" these and any food are preferences too: "queijo para tostas". */
+export const COOKING = `
+  cozinhar, temperar, fritar, assar, cozer, grelhar, estufar, guisar, gratinar, forno, churrasco, sandes, lanche`;
+
 /** What goods come in, or are counted by: "um pacote de leite" is milk. */
 export const PACKAGING = `
   pacote, caixa, embalagem, saco, rede, cuvete, palete, frasco, pote, copo, tubo, rolo, maço, ramo, cacho, cabeça, dente,
@@ -49,3 +53,12 @@ export const PRESERVED = `
 
 /** These say that anything else comes in a tin or a jar. */
 export const TINNED = 'conserva, calda, cozido';
+
+/** Each list's words rule each other out, so a name that has one overrules a category that has another. */
+export const RIVALS = [
+  'tinto, branco, rosé',
+  'gordo, meio gordo, magro',
+  'cão, gato',
+  'manual, máquina',
+  'roupa, loiça, cabelo, calçado',
+];

@@ -20,11 +20,14 @@ const IMPLYING_SHARE = 2 / 3;
 const asUsualKind: Reading = (fit) => isOfKind(fit) && (!fit.entry.isStray || fit.unsaid < fit.entry.details.length);
 /** "leite nivea" and "batatas lays" leave the compound to the brand. */
 const asKindOfBrand: Reading = ({ isBrand, opening }) => isBrand && opening === 'head';
+/** "ervas de provence" gives a whole name, and need not add what only the category says: that they are dried. */
+const asWholeName: Reading = ({ opening, unsaid, entry }) =>
+  opening === 'head' && unsaid === 0 && entry.details.length > 0;
 const asBrandAlone: Reading = ({ isBrand, opening }) => isBrand && !opening;
 const asBrand: Reading = ({ isBrand }) => isBrand;
 
 function readingsFor({ lead, isOneWord }: Request): Reading[] {
-  const byKind = [asUsualKind, isOfKind, asKindOfBrand];
+  const byKind = [asUsualKind, asKindOfBrand, isOfKind, asWholeName];
   if (!THINGS.has(lead.key)) return [...byKind, asBrand];
   // "vaca que ri" is a brand, but a shop with no duck must not take "pato" for the toilet cleaner.
   return isOneWord ? byKind : [...byKind, asBrandAlone];

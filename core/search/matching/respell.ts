@@ -1,12 +1,17 @@
 import { usesOf, type SearchIndex } from '../indexing/buildIndex';
+import { FOODS } from '../language/families';
 import { corrections, soundAlikes, soundOf } from '../language/speller';
-import { LEXICON_WORDS } from '../language/synonyms';
+import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS } from '../language/synonyms';
 import { isDenial, isNumber, withoutDenial, type Word } from '../language/words';
 
 /** Labels have slips too ("Quejo"). A rare word is taken for one when a word a slip away is this much commoner. */
 const SLIP_RATIO = 30;
 /** How much likelier a spelling by sound is than any one slip of the finger. */
 const SOUND_ODDS = 4;
+/** Anything shorter is spelt out: "AAA" is not "AA". */
+const SHORTEST_MISHEARD = 4;
+/** Brands are so many that a shorter word is often a slip from one: "vaso" and "Vasco". */
+const SHORTEST_BRAND_SLIP = 6;
 
 const soundsLike = (a: string, b: string): boolean => soundOf(a) === soundOf(b);
 
@@ -16,8 +21,11 @@ const isRare = (index: SearchIndex, key: string): boolean => usesOf(index, key) 
 function mayOpen(index: SearchIndex, typed: string, word: string): boolean {
   const uses = usesOf(index, typed);
   const isKind = index.heads.has(word);
-  if (uses === 0) return LEXICON_WORDS.has(word) || ((isKind || index.brands.has(word)) && !isRare(index, word));
-  const isSameWord = soundsLike(word, typed) && !index.heads.has(typed);
+  const isListed =
+    FOODS.has(word) || SYNONYMS.has(word) || BRAND_STAND_INS.has(word) || (isKind && LEXICON_WORDS.has(word));
+  const isBrand = index.brands.has(word) && (typed.length >= SHORTEST_BRAND_SLIP || soundsLike(word, typed));
+  if (uses === 0) return isListed || ((isKind || isBrand) && !isRare(index, word));
+  const isSameWord = soundsLike(word, typed) && (isListed || !index.heads.has(typed));
   return isKind && (isSameWord || usesOf(index, word) >= SLIP_RATIO * uses);
 }
 
@@ -53,5 +61,6 @@ export function respell(index: SearchIndex, [word, ...others]: readonly Word[], 
 
 /** What else a real word may be, since a recogniser writes a brand as it sounds: "dolce gosto". */
 export function mishearings(index: SearchIndex, key: string): string[] {
+  if (key.length < SHORTEST_MISHEARD) return [];
   return soundAlikes(index.speller, key).filter((word) => index.brands.has(word) || isRare(index, key));
 }

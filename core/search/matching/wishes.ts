@@ -1,11 +1,12 @@
 import { marksOf, takeSizes } from '../../size';
 import type { Entry } from '../entry';
 import type { SearchIndex } from '../indexing/buildIndex';
+import { FOODS } from '../language/families';
 import { relatives } from '../language/speller';
 import { otherGender, stem } from '../language/stem';
 import { BRAND_STAND_INS, SYNONYMS, type Phrase } from '../language/synonyms';
 import { isNumber, readWords, setOf, type Word } from '../language/words';
-import { PACKAGING, PREFERENCES } from '../lexicon/grammar';
+import { COOKING, PACKAGING, PREFERENCES } from '../lexicon/grammar';
 import { mishearings, respell } from './respell';
 
 /** One way in which a label may grant a wish. */
@@ -26,6 +27,7 @@ export const isWord = ({ sort }: Wish): boolean => sort === 'word';
 
 const WRAPPING = setOf(PACKAGING);
 const PREFERRED = new Set([...setOf(PREFERENCES), ...WRAPPING]);
+const USES = new Set([...setOf(COOKING), ...FOODS]);
 /** In words that count: "pastilhas para a máquina de lavar loiça". */
 const LONGEST_PHRASE = 4;
 /** Shorter halves of a joined word are found in too many by chance. */
@@ -73,8 +75,11 @@ function wishForWord(index: SearchIndex, word: Word, isFirst: boolean): Wish {
   const halves = halvesOf(index, key);
   const own = [...[key, ...otherForms(word, isFirst)].map(alone), ...(halves ? [{ keys: halves }] : [])];
   const synonyms = [...synonymsOf(index, halves ?? [key]), ...(isFirst ? [] : mishearings(index, key).map(alone))];
-  const sort = PREFERRED.has(key) || (isNumber(key) && !isFirst) ? 'preference' : 'word';
-  return { key, link, sort, wordings: wordingsOf(index, own, synonyms) };
+  const isPreference = PREFERRED.has(key) || (isNumber(key) && !isFirst) || (link === 'para' && USES.has(key));
+  const wordings = wordingsOf(index, own, synonyms);
+  // What a brand is known for goes before the brand itself: "nutella" is the spread, and not the biscuits.
+  if (isFirst && index.brands.has(key)) wordings.reverse();
+  return { key, link, sort: isPreference ? 'preference' : 'word', wordings };
 }
 
 /** The wish that several words make together, as an everyday phrase or as one word that was split: "anti caspa". */
@@ -113,7 +118,7 @@ export function namesKind({ heads }: SearchIndex, { wordings }: Wish): boolean {
 
 /** Whether an opening word such as "saco" is what is wanted, as in "saco do lixo", and not what "batatas" come in. */
 function isTheGoods(index: SearchIndex, first: Wish, next: Wish | undefined): boolean {
-  if (!next || !(namesKind(index, next) || index.brands.has(next.key))) return true;
+  if (!next || next.link === 'para' || !(namesKind(index, next) || index.brands.has(next.key))) return true;
   const bearers = (WRAPPING.has(first.key) && index.postings.get(first.key)) || [];
   return bearers.some(
     ({ noun, details, roles }) => noun === first.key && details[0] === next.key && roles.get(next.key) === 'detail',

@@ -56,6 +56,9 @@ describe('sizes', () => {
     ['15+5 UN', ['20un']],
     ['meia dúzia', ['6un']],
     ['Tamanho 4 (9-14 kg)', []],
+    ['3x120(84)g', ['3un', '120g']],
+    ['075l', ['750g']],
+    ['6 rolos = 12 rolos', ['6un']],
   ])('"%s"', (text, marks) => expect(sizes(text).flatMap(marksOf)).toEqual(marks));
 
   test('a pack has its whole weight, but small bottles do not add up to a large one', () => {
@@ -71,7 +74,17 @@ describe('sizes', () => {
 });
 
 describe('the speller', () => {
-  const speller = buildSpeller(['manteiga', 'acucar', 'vassoura', 'sopa', 'cenoura', 'detergente']);
+  const speller = buildSpeller([
+    'manteiga',
+    'acucar',
+    'vassoura',
+    'sopa',
+    'cenoura',
+    'detergente',
+    'cereal',
+    'salsicha',
+    'mola',
+  ]);
 
   test.each([
     ['xa', 'cha'],
@@ -88,7 +101,10 @@ describe('the speller', () => {
     ['assucar', 'acucar'],
     ['vacoura', 'vassoura'],
     ['detrejente', 'detergente'],
+    ['cereia', 'cereal'],
+    ['salxixa', 'salsicha'],
     ['sofa', undefined],
+    ['mula', undefined],
   ])('"%s" is corrected to %s', (typed, word) => expect(corrections(speller, typed, () => true)[0]).toBe(word));
 });
 
