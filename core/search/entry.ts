@@ -10,7 +10,8 @@ import type { Product } from '../model';
  * - `brandPart`, an ordinary word that names the brand only with the rest of it: doce
  * - `implied`, by its category or its size: congelado
  */
-export type Role = 'head' | 'detail' | 'extra' | 'purpose' | 'brand' | 'brandPart' | 'implied';
+export const ROLES = ['head', 'detail', 'extra', 'purpose', 'brand', 'brandPart', 'implied'] as const;
+export type Role = (typeof ROLES)[number];
 
 /** One category of the retailer's. */
 export interface Shelf {

@@ -3,7 +3,7 @@ import type { PurchaseStat } from '../model';
 import { isOnPromotion } from '../money';
 import type { Entry } from './entry';
 import { habitFactor } from './habit';
-import type { SearchIndex } from './indexing/buildIndex';
+import { entryAt, type SearchIndex } from './indexing/buildIndex';
 import { textRelevance } from './matching/relevance';
 import { settle } from './matching/settle';
 import type { Match, Section } from './section';
@@ -22,26 +22,32 @@ interface Scored {
 const outranks = (a: Scored, b: Scored | undefined): boolean => !!b && (a.score - b.score || b.oddness - a.oddness) > 0;
 
 /** Keeps the best in order, without sorting the thousands that a word like "vinho" matches. */
-function keepIfBest(best: Scored[], scored: Scored): void {
+function keepIfBest(best: Scored[], scored: Scored): boolean {
   let place = best.length;
   while (place > 0 && outranks(scored, best[place - 1])) place--;
-  if (place === MAX_MATCHES) return;
+  if (place === MAX_MATCHES) return false;
   best.splice(place, 0, scored);
   if (best.length > MAX_MATCHES) best.pop();
+  return true;
 }
 
-function rank(index: SearchIndex, term: Term, history: Map<string, PurchaseStat>, today: string): Match[] {
+/** By the product's place in the index. */
+type History = Map<number | undefined, PurchaseStat>;
+
+function rank(index: SearchIndex, term: Term, history: History, today: string): Match[] {
   const best: Scored[] = [];
-  for (const { entry, relevance, oddness } of textRelevance(index, term.text)) {
-    const { product } = entry;
-    if (term.promoOnly && !isOnPromotion(product, today)) continue;
-    const stat = history.get(product.sku);
-    keepIfBest(best, {
-      entry,
-      oddness,
-      score: stat ? relevance * habitFactor(stat, today) : relevance,
-      bought: stat?.count ?? 0,
-    });
+  for (const { lot, relevance, oddness } of textRelevance(index, term.text).sort((a, b) => b.relevance - a.relevance)) {
+    // Once one of a lot is not among the best, those after it can get there only by habit.
+    let needsHabit = false;
+    for (const place of lot) {
+      const stat = history.get(place);
+      if (needsHabit && !stat) continue;
+      const entry = entryAt(index, place);
+      if (term.promoOnly && !isOnPromotion(entry.product, today)) continue;
+      const score = stat ? relevance * habitFactor(stat, today) : relevance;
+      const isKept = keepIfBest(best, { entry, score, oddness: entry.oddness + oddness, bought: stat?.count ?? 0 });
+      needsHabit ||= !isKept;
+    }
   }
   return best.map(({ entry, score, bought }) => ({
     product: entry.product,
@@ -58,8 +64,8 @@ export function search(
   purchases: readonly PurchaseStat[],
   today: string,
 ): Section[] {
-  const history = new Map<string, PurchaseStat>();
-  for (const stat of purchases) history.set(stat.sku, stat);
+  const history: History = new Map();
+  for (const stat of purchases) history.set(index.placeOfSku.get(stat.sku), stat);
   return terms.map((asked) => {
     const term = settle(index, asked);
     return { term, matches: rank(index, term, history, today) };

@@ -7,15 +7,20 @@ import { isNumber, withoutDenial } from '../language/words';
 import { learnBrands } from './brands';
 import { describe } from './describe';
 import { readLabels, type Label } from './label';
+import { hasFormAsHead } from './name';
+import { makeSorter, postingOf, type Posting, type Sorter } from './postings';
 import { findStrays, learnLayout } from './shelves';
 import { rateOddness } from './typical';
 
 export interface SearchIndex {
-  productCount: number;
+  /** The most typical first. */
+  entries: readonly Entry[];
+  placeOfSku: Map<string, number>;
   /** A word that fewer products have is a rare one. */
   fewestCommon: number;
   /** The products that have each word. */
-  postings: Map<string, Entry[]>;
+  postings: Map<string, Posting[]>;
+  sortIntoLots: Sorter;
   /** The words that say what some product is. */
   heads: Set<string>;
   /** The words that are a brand at least as often as not. */
@@ -40,18 +45,26 @@ function compareNamesakes(entries: readonly Entry[]): void {
 }
 
 function invert(entries: readonly Entry[]): Pick<SearchIndex, 'postings' | 'heads' | 'brands'> {
-  const postings = new Map<string, Entry[]>();
+  const postings = new Map<string, Posting[]>();
   const heads = new Set<string>();
   const brandUses = new Map<string, number>();
-  for (const entry of entries) {
+  for (const [place, entry] of entries.entries()) {
     entry.roles.forEach((role, key) => {
-      ensure(postings, key, () => []).push(entry);
+      ensure(postings, key, () => []).push(postingOf(entry, place, key, role));
       if (role === 'head') heads.add(key);
       if (role === 'brand') brandUses.set(key, (brandUses.get(key) ?? 0) + 1);
     });
   }
   const brands = [...brandUses].filter(([key, uses]) => 2 * uses >= (postings.get(key)?.length ?? 0));
   return { postings, heads, brands: new Set(brands.map(([key]) => key)) };
+}
+
+/** A kind is all that matching reads of a product, besides how it uses the term's own words. */
+function numberKinds(entries: readonly Entry[]): number[] {
+  const kinds = new Map<string, number>();
+  return entries.map((entry) =>
+    ensure(kinds, `${entry.noun} ${entry.senses} ${entry.isStray} ${hasFormAsHead(entry)}`, () => kinds.size + 1),
+  );
 }
 
 function findNumberedNames(labels: readonly Label[]): Set<string> {
@@ -72,16 +85,21 @@ export function buildIndex(products: readonly Product[]): SearchIndex {
   const brands = learnBrands(labels);
   const entries = labels.map((label) => describe(label, brands));
   compareNamesakes(entries);
+  entries.sort((a, b) => a.oddness - b.oddness);
 
   const inverted = invert(entries);
   return {
     ...inverted,
-    productCount: products.length,
+    entries,
+    placeOfSku: new Map(entries.map(({ product }, place) => [product.sku, place])),
+    sortIntoLots: makeSorter(numberKinds(entries)),
     fewestCommon: Math.ceil(products.length * COMMON_SHARE),
     numberedNames: findNumberedNames(labels),
     speller: buildSpeller([...inverted.postings.keys(), ...LEXICON_WORDS].map(withoutDenial)),
   };
 }
+
+export const entryAt = ({ entries }: SearchIndex, place: number = 0): Entry => entries[place] as Entry;
 
 /** How many products have the word. */
 export const usesOf = ({ postings }: SearchIndex, key: string): number => postings.get(key)?.length ?? 0;

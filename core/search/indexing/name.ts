@@ -1,4 +1,4 @@
-import type { Role } from '../entry';
+import type { Entry, Role } from '../entry';
 import { familyOf, FOODS, PERISHABLES, PLANTS } from '../language/families';
 import { isDenial, isNumber, setOf, type Word } from '../language/words';
 import { CUTS, FORMS, PLAIN, PREFIXES } from '../lexicon/grammar';
@@ -61,3 +61,7 @@ export function readName(words: readonly Word[], nouns: ReadonlySet<string>, has
   });
   return { noun, roles, details };
 }
+
+/** "Costeleta do Lombo" is a chop, and so no loin. */
+export const hasFormAsHead = ({ details: [first = ''], roles }: Pick<Entry, 'details' | 'roles'>): boolean =>
+  FORM.has(first) && roles.get(first) === 'head';

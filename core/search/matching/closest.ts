@@ -1,6 +1,6 @@
-import type { SearchIndex } from '../indexing/buildIndex';
+import { entryAt, type SearchIndex } from '../indexing/buildIndex';
 import { isDenial } from '../language/words';
-import { candidatesFor, fitOf, isOfKind, reachOf, type Fit } from './fit';
+import { fitsOf, isOfKind, reachOf, type Fit } from './fit';
 import { isWord, loosen, namesKind, type Wish } from './wishes';
 
 /** One word in common is chance: "leite de burra" is not milk. */
@@ -27,11 +27,11 @@ export interface Near {
   closeness: number;
 }
 
-function weightOf({ productCount, brands }: SearchIndex, wish: Wish): number {
+function weightOf({ entries, brands }: SearchIndex, wish: Wish): number {
   if (wish.sort === 'size') return FULL_WEIGHT;
   if (brands.has(wish.key)) return BRAND_WEIGHT;
   const reach = reachOf(wish);
-  return reach === 0 ? UNKNOWN_WEIGHT : Math.min(FULL_WEIGHT, Math.log(1 + productCount / reach));
+  return reach === 0 ? UNKNOWN_WEIGHT : Math.min(FULL_WEIGHT, Math.log(1 + entries.length / reach));
 }
 
 /** Whether what a product lacks can be put down to a label that says it otherwise. */
@@ -58,12 +58,14 @@ export function findClosest(index: SearchIndex, exactWishes: readonly Wish[]): N
   const telling = rarestFirst.filter((_, place) => weigh(rarestFirst.slice(place)) >= LEAST_COVERAGE * total);
 
   const closest: Near[] = [];
-  for (const entry of candidatesFor(telling.flatMap(({ wordings }) => wordings))) {
-    const fit = fitOf(entry, wishes);
+  for (const fit of fitsOf(index, telling, wishes)) {
     const coverage = 1 - weigh(fit.missed) / total;
     if (coverage < LEAST_COVERAGE || !isExcusable(index, wishes, fit)) continue;
-    const cost = UNSAID_COST * fit.unsaid + (isOfKind(fit) ? 0 : OTHER_KIND_COST);
-    closest.push({ fit, closeness: coverage / (1 + cost) });
+    for (const place of fit.lot) {
+      const unsaid = Math.max(0, entryAt(index, place).details.length - fit.said);
+      const cost = UNSAID_COST * unsaid + (isOfKind(fit) ? 0 : OTHER_KIND_COST);
+      closest.push({ fit: { ...fit, lot: [place] }, closeness: coverage / (1 + cost) });
+    }
   }
 
   // Where the shop does label that kind "sem lactose", a label that does not say so is no oversight.

@@ -1,10 +1,14 @@
 import type { Entry, Role } from '../entry';
-import { FORM } from '../indexing/name';
+import { entryAt, type SearchIndex } from '../indexing/buildIndex';
+import type { Lot } from '../indexing/postings';
+import { FORM, hasFormAsHead } from '../indexing/name';
 import { sensesOf } from '../language/senses';
 import type { Wish, Wording } from './wishes';
 
-/** How one product answers the wishes of a term. */
+/** How the products of one lot answer the wishes of a term. */
 export interface Fit {
+  lot: Lot;
+  /** The first of them, which stands for all. */
   entry: Entry;
   /** The wishes that it does not grant. */
   missed: Wish[];
@@ -13,8 +17,8 @@ export interface Fit {
   /** The compounds of its noun that the term makes, as in `Entry.senses`. */
   senses: number;
   isBrand: boolean;
-  /** How many of its details the term leaves out. */
-  unsaid: number;
+  /** How many of its details the term gives. */
+  said: number;
   /** How many words it grants otherwise than as the shopper put them. */
   detours: number;
 }
@@ -47,19 +51,16 @@ function isDetour({ sort, link }: Wish, { isSynonym }: Wording, role: Role): boo
   return isSynonym || (role === 'extra' && link !== 'com') || (role === 'implied' && sort !== 'size');
 }
 
-/** "Costeleta do Lombo" is a chop, and so no loin. */
-const hasFormAsHead = ({ details: [first = ''], roles }: Entry): boolean =>
-  FORM.has(first) && roles.get(first) === 'head';
-
-export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
+function fitOf(lot: Lot, entry: Entry, wishes: readonly Wish[]): Fit {
   const { markers, details } = entry;
   const fit: Fit = {
+    lot,
     entry,
     missed: [],
     opening: undefined,
     senses: 0,
     isBrand: false,
-    unsaid: details.length,
+    said: 0,
     detours: 0,
   };
   let opensWithForm = false;
@@ -82,7 +83,7 @@ export function fitOf(entry: Entry, wishes: readonly Wish[]): Fit {
       fit.opening = role;
     }
     fit.senses |= sensesOf(markers, wording.keys);
-    for (const key of wording.keys) if (fit.unsaid > 0 && details.includes(key)) fit.unsaid--;
+    for (const key of wording.keys) if (details.includes(key)) fit.said++;
     if (isDetour(wish, wording, role)) fit.detours++;
   }
 
@@ -100,8 +101,30 @@ export function reachOf({ wordings }: Wish): number {
   return wordings.reduce((sum, { candidates }) => sum + candidates.length, 0);
 }
 
-/** The products that may have any of these wordings. */
-export function candidatesFor([first, ...others]: readonly Wording[]): readonly Entry[] {
-  const entries = first?.candidates ?? [];
-  return others.length === 0 ? entries : [...new Set(entries.concat(...others.map(({ candidates }) => candidates)))];
+/** How the products that may grant any wish of `among` answer all the `wishes`. */
+export function fitsOf(index: SearchIndex, among: readonly Wish[], wishes: readonly Wish[]): Fit[] {
+  const candidates = [];
+  const words = new Set<string>();
+  for (const wish of wishes) {
+    for (const wording of wish.wordings) {
+      if (among.includes(wish)) candidates.push(wording.candidates);
+      for (const key of wording.keys.concat(wording.unless)) words.add(key);
+    }
+  }
+  const lots = index.sortIntoLots(
+    candidates,
+    [...words].map((key) => index.postings.get(key) ?? []),
+  );
+  return lots.map((lot) => fitOf(lot, entryAt(index, lot[0]), wishes));
+}
+
+/** How many products of each noun these are. */
+export function countNouns(fits: readonly Fit[]): { counts: Map<string, number>; total: number } {
+  const counts = new Map<string, number>();
+  let total = 0;
+  for (const { entry, lot } of fits) {
+    counts.set(entry.noun, (counts.get(entry.noun) ?? 0) + lot.length);
+    total += lot.length;
+  }
+  return { counts, total };
 }

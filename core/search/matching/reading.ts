@@ -1,8 +1,7 @@
-import { tally } from '../collections';
 import type { SearchIndex } from '../indexing/buildIndex';
 import { THINGS } from '../language/families';
 import { isDenial } from '../language/words';
-import { isOfKind, type Fit } from './fit';
+import { countNouns, isOfKind, type Fit } from './fit';
 import { namesKind, type Wish } from './wishes';
 
 interface Request {
@@ -17,12 +16,12 @@ type Reading = (fit: Fit) => boolean;
 /** A word stands for a kind, as "basmati" does for rice, when this many of the products that it describes are of it. */
 const IMPLYING_SHARE = 2 / 3;
 
-const asUsualKind: Reading = (fit) => isOfKind(fit) && (!fit.entry.isStray || fit.unsaid < fit.entry.details.length);
+const asUsualKind: Reading = (fit) => isOfKind(fit) && (!fit.entry.isStray || fit.said > 0);
 /** "leite nivea" and "batatas lays" leave the compound to the brand. */
 const asKindOfBrand: Reading = ({ isBrand, opening }) => isBrand && opening === 'head';
 /** "ervas de provence" gives a whole name, and need not add what only the category says: that they are dried. */
-const asWholeName: Reading = ({ opening, unsaid, entry }) =>
-  opening === 'head' && unsaid === 0 && entry.details.length > 0;
+const asWholeName: Reading = ({ opening, said, entry }) =>
+  opening === 'head' && said > 0 && said >= entry.details.length;
 const asBrandAlone: Reading = ({ isBrand, opening }) => isBrand && !opening;
 const asBrand: Reading = ({ isBrand }) => isBrand;
 
@@ -35,9 +34,9 @@ function readingsFor({ lead, isOneWord }: Request): Reading[] {
 
 function impliedNoun(index: SearchIndex, { lead }: Request, fits: readonly Fit[]): string | undefined {
   if (THINGS.has(lead.key) || namesKind(index, lead)) return undefined;
-  const nouns = fits.filter(({ opening }) => opening === 'detail').map(({ entry }) => entry.noun);
-  const enough = Math.max(index.fewestCommon, IMPLYING_SHARE * nouns.length);
-  return [...tally(nouns)].find(([, count]) => count >= enough)?.[0];
+  const nouns = countNouns(fits.filter(({ opening }) => opening === 'detail'));
+  const enough = Math.max(index.fewestCommon, IMPLYING_SHARE * nouns.total);
+  return [...nouns.counts].find(([, count]) => count >= enough)?.[0];
 }
 
 /** The surest reading that some product meets: as a kind, else as a brand, else as a word that implies a kind. */

@@ -1,9 +1,8 @@
-import { tally } from '../collections';
-import type { Entry } from '../entry';
 import type { SearchIndex } from '../indexing/buildIndex';
+import type { Lot } from '../indexing/postings';
 import { STRONG_SCORE } from '../section';
 import { findClosest } from './closest';
-import { candidatesFor, fitOf, reachOf, type Fit } from './fit';
+import { countNouns, fitsOf, reachOf, type Fit } from './fit';
 import { chooseReading, isWorthShowing } from './reading';
 import { isWord, namesKind, readWishes, type Wish } from './wishes';
 
@@ -25,9 +24,9 @@ const RELEVANCE = {
 };
 
 export interface Relevant {
-  entry: Entry;
+  lot: Lot;
   relevance: number;
-  /** Orders equal scores, the lowest first. */
+  /** With each product's own oddness, orders equal scores, the lowest first. */
   oddness: number;
 }
 
@@ -37,24 +36,19 @@ const DETOUR_ODDNESS = 10;
 const RARE_NOUN_ODDNESS = 5;
 
 /** The products that have every word of the term. */
-function findFits(wishes: readonly Wish[]): Fit[] {
+function findFits(index: SearchIndex, wishes: readonly Wish[]): Fit[] {
   const narrowest = wishes.filter(isWord).reduce((a, b) => (reachOf(b) < reachOf(a) ? b : a));
-  const fits: Fit[] = [];
-  for (const entry of candidatesFor(narrowest.wordings)) {
-    const fit = fitOf(entry, wishes);
-    if (!fit.missed.some(isWord)) fits.push(fit);
-  }
-  return fits;
+  return fitsOf(index, [narrowest], wishes).filter(({ missed }) => !missed.some(isWord));
 }
 
-function levelOf({ opening, missed, unsaid, detours }: Fit, isAsked: boolean, isOnlyOne: boolean): number {
+function levelOf({ entry, opening, missed, said, detours }: Fit, isAsked: boolean, isOnlyOne: boolean): number {
   if (!isAsked) return opening === 'head' ? RELEVANCE.namesake : RELEVANCE.mention;
   if (missed.length > 0) return RELEVANCE.near;
-  return isOnlyOne && unsaid === 0 && detours === 0 ? RELEVANCE.named : RELEVANCE.kind;
+  return isOnlyOne && said >= entry.details.length && detours === 0 ? RELEVANCE.named : RELEVANCE.kind;
 }
 
-function graded({ entry, detours }: Fit, relevance: number, nounShare = 1): Relevant {
-  return { entry, relevance, oddness: entry.oddness + DETOUR_ODDNESS * detours + RARE_NOUN_ODDNESS * (1 - nounShare) };
+function graded({ lot, detours }: Fit, relevance: number, nounShare = 1): Relevant {
+  return { lot, relevance, oddness: DETOUR_ODDNESS * detours + RARE_NOUN_ODDNESS * (1 - nounShare) };
 }
 
 /** How well each product answers a term's text, whoever asks. What the shop does not sell finds nothing. */
@@ -64,7 +58,7 @@ export function textRelevance(index: SearchIndex, text: string): Relevant[] {
   // "atum e azeite" asks for two products, and not for "Atum em Azeite".
   if (!lead || (next?.link === 'e' && index.heads.has(lead.key) && namesKind(index, next))) return [];
 
-  const fits = findFits(wishes);
+  const fits = findFits(index, wishes);
   const request = { lead, isOneWord: !next };
   const isAsked = chooseReading(index, request, fits);
   const exact = fits.filter((fit) => fit.missed.length === 0 && isAsked(fit));
@@ -76,10 +70,10 @@ export function textRelevance(index: SearchIndex, text: string): Relevant[] {
     }
   }
 
-  const nouns = tally(exact.map(({ entry }) => entry.noun));
-  const isOnlyOne = exact.length === 1 && !isGuess;
+  const nouns = countNouns(exact);
+  const isOnlyOne = nouns.total === 1 && !isGuess;
   return fits.map((fit) => {
-    const nounShare = (nouns.get(fit.entry.noun) ?? 0) / (exact.length || 1);
+    const nounShare = (nouns.counts.get(fit.entry.noun) ?? 0) / (nouns.total || 1);
     return graded(fit, levelOf(fit, isAsked(fit), isOnlyOne), nounShare);
   });
 }

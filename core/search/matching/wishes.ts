@@ -1,6 +1,6 @@
 import { marksOf, takeSizes } from '../../size';
-import type { Entry } from '../entry';
-import type { SearchIndex } from '../indexing/buildIndex';
+import { entryAt, type SearchIndex } from '../indexing/buildIndex';
+import { placeOf, type Posting } from '../indexing/postings';
 import { FOODS } from '../language/families';
 import { relatives } from '../language/speller';
 import { otherGender, stem } from '../language/stem';
@@ -12,7 +12,7 @@ import { mishearings, respell } from './respell';
 /** One way in which a label may grant a wish. */
 export interface Wording extends Required<Phrase> {
   /** The products that have its rarest word. */
-  candidates: readonly Entry[];
+  candidates: readonly Posting[];
   isSynonym: boolean;
 }
 
@@ -120,9 +120,11 @@ export function namesKind({ heads }: SearchIndex, { wordings }: Wish): boolean {
 function isTheGoods(index: SearchIndex, first: Wish, next: Wish | undefined): boolean {
   if (!next || next.link === 'para' || !(namesKind(index, next) || index.brands.has(next.key))) return true;
   const bearers = (WRAPPING.has(first.key) && index.postings.get(first.key)) || [];
-  return bearers.some(
-    ({ noun, details, roles }) => noun === first.key && details[0] === next.key && roles.get(next.key) === 'detail',
-  );
+  return bearers
+    .map((posting) => entryAt(index, placeOf(posting)))
+    .some(
+      ({ noun, details, roles }) => noun === first.key && details[0] === next.key && roles.get(next.key) === 'detail',
+    );
 }
 
 /** What a term asks for, in order and with its sizes last, and whether a word of it had to be corrected. */

@@ -5,7 +5,7 @@ import { PRODUCTS, productsOf, shopOf } from './shop';
 function rolesOf(listing, words) {
   const [product] = productsOf(listing);
   const { index } = shopOf([...PRODUCTS, product]);
-  const { roles } = [...index.postings.values()].flat().find((entry) => entry.product === product);
+  const { roles } = index.entries.find((entry) => entry.product === product);
   return Object.fromEntries(words.map((word) => [word, roles.get(keysOf(word)[0])]));
 }
 
