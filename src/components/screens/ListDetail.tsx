@@ -1,9 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
-import { space, TOUCH_TARGET } from '@/constants/theme';
 import type { ListItem } from '@/core/lists/schema';
 import { useCommandBox } from '../../hooks/useCommandBox';
 import { useListDetail } from '../../hooks/useListDetail';
@@ -15,11 +12,9 @@ import { ActionButton } from '../ui/ActionButton';
 import { CommandBar } from '../ui/CommandBar';
 import { ListItemRow } from '../ui/ListItemRow';
 import { Notice } from '../ui/Notice';
-import { Page, pageScroll } from '../ui/Page';
+import { Page } from '../ui/Page';
 import { Placeholder } from '../ui/Placeholder';
-
-/** A drag starts only over the handles. Elsewhere it would win against scrolling. */
-const HANDLES = { right: 0, width: space.lg + TOUCH_TARGET };
+import { SortableItems } from '../ui/SortableItems';
 
 export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -46,23 +41,12 @@ export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail
       top={<CommandBar box={box} placeholder={t('list.field')} hasMic />}
       footer={<ActionButton label={t('list.addAll')} disabled={items.every(({ checked }) => checked)} {...addAll} />}
     >
-      <DraggableFlatList
-        {...pageScroll}
-        contentContainerStyle={[pageScroll.contentContainerStyle, styles.rows]}
-        containerStyle={styles.list}
-        data={items}
-        keyExtractor={({ id }) => id}
-        windowSize={5}
-        activationDistance={5}
-        dragHitSlop={HANDLES}
-        onDragEnd={({ data, to }) => data[to] && actions.move(data[to], to)}
-        ListHeaderComponent={notice ? <Notice message={notice} style={styles.row} /> : null}
-        ListEmptyComponent={<Placeholder icon="list" title={t('list.empty')} />}
-        renderItem={({ item, drag, isActive }) => (
-          <View style={styles.row}>
-            <ListItemRow item={item} actions={actions} isDragged={isActive} onDrag={drag} onOptions={setEditing} />
-          </View>
-        )}
+      <SortableItems
+        items={items}
+        onMove={actions.move}
+        header={notice ? <Notice message={notice} /> : null}
+        empty={<Placeholder icon="list" title={t('list.empty')} />}
+        renderRow={(item, grip) => <ListItemRow item={item} actions={actions} {...grip} onOptions={setEditing} />}
       />
       {editing === 'list' ? (
         <ListOptions list={list} onClose={close} />
@@ -72,10 +56,3 @@ export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  // Dragging shifts rows by their measured height, so the space between them is part of each row.
-  rows: { gap: 0 },
-  row: { marginBottom: space.sm },
-});

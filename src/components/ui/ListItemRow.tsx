@@ -6,18 +6,17 @@ import type { ListItem } from '@/core/lists/schema';
 import { useListedProduct, type ItemActions } from '../../hooks/useListDetail';
 import { Icon } from './Icon';
 import { RowControl } from './RowControl';
+import type { Grip } from './sortable';
 import { SwipeToRemove } from './SwipeToRemove';
 import { Words } from './Words';
 
-interface ListItemRowProps {
+interface ListItemRowProps extends Grip {
   item: ListItem;
   actions: ItemActions;
-  isDragged: boolean;
-  onDrag: () => void;
   onOptions: (item: ListItem) => void;
 }
 
-export function ListItemRow({ item, actions, isDragged, onDrag, onOptions }: ListItemRowProps): ReactNode {
+export function ListItemRow({ item, actions, isDragged, handle, onOptions }: ListItemRowProps): ReactNode {
   const { t } = useTranslation();
   const product = useListedProduct(item);
   const name = product?.name ?? item.name;
@@ -38,8 +37,7 @@ export function ListItemRow({ item, actions, isDragged, onDrag, onOptions }: Lis
           </View>
           <Words variant="labelLarge">{`${item.quantity}×`}</Words>
         </RowControl>
-        {/* Not `onPressIn`, which a keyboard also fires: that drag would have no finger to end it. */}
-        <View onTouchStart={onDrag} onPointerDown={onDrag} style={styles.handle}>
+        <View {...handle} style={[styles.handle, handle.style]}>
           <RowControl aria-label={t('list.reorder', { name })} onPress={() => onOptions(item)}>
             <Icon name="reorder-two" size={24} />
           </RowControl>

@@ -18,10 +18,11 @@ export function RowControl({ onPress, style, ...rest }: RowControlProps): ReactN
       onPointerDown={({ nativeEvent }) => {
         start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
       }}
-      onPress={({ nativeEvent: { pageX, pageY } }) => {
-        const hasTravelled = start.current && Math.hypot(pageX - start.current.x, pageY - start.current.y) > TAP_TRAVEL;
+      onPress={({ nativeEvent: end }) => {
+        // A press of Enter comes with no native event.
+        const travel = start.current && end ? Math.hypot(end.pageX - start.current.x, end.pageY - start.current.y) : 0;
         start.current = null;
-        if (!hasTravelled) onPress();
+        if (travel <= TAP_TRAVEL) onPress();
       }}
       style={({ pressed }) => [styles.control, pressed && styles.pressed, style]}
       {...rest}
