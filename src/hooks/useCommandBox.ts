@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { Section } from '@/core/search/section';
 import type { Command } from '@/core/model';
 import { t } from '../i18n';
@@ -34,6 +34,7 @@ export function useCommandBox(destination: Destination, replacing?: Section): Co
   const [notice, setNotice] = useState<CommandBox['notice']>(null);
   const [busy, setBusy] = useState(false);
   const isRunning = useRef(false);
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && setNotice(null)), []);
   const putBack = (words: string): void => setText((typed) => [words, typed].filter(Boolean).join('\n'));
 
   async function run(command: Command): Promise<string | null> {
@@ -50,10 +51,11 @@ export function useCommandBox(destination: Destination, replacing?: Section): Co
   }
 
   /** The shopper is looking at the results and not at this box, so a refusal also gets a toast. */
-  async function runRest(rest: string): Promise<void> {
+  async function runRest(rest: string): Promise<boolean> {
     setText((typed) => typed.replace(rest, '').trim());
     const refusal = await run(newCommand(rest, 'text'));
     if (refusal) showToast('problem', refusal);
+    return refusal === null;
   }
 
   const voice = useVoice((heard) => {
@@ -63,7 +65,11 @@ export function useCommandBox(destination: Destination, replacing?: Section): Co
       const problem = heard.problem === 'unavailable' && !onlineManager.isOnline() ? 'network' : heard.problem;
       setNotice({ message: t(`voice.${problem}`), action: problem === 'denied' ? settings : undefined });
     } else if (isRunning.current) putBack(heard.words);
-    else void run(newCommand(heard.words, 'voice'));
+    else {
+      // The words put there to be tried again have now been said instead.
+      if (replacing) setText('');
+      void run(newCommand(heard.words, 'voice'));
+    }
   });
 
   return {

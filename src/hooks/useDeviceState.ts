@@ -1,7 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStorageStore, type StorageFault } from '../stores/saved';
+
+const SHORT_PHONE = 660;
+
+/** Large text makes any phone short. */
+export function useIsShortPhone(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < SHORT_PHONE;
+}
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());

@@ -38,7 +38,7 @@ async function refreshHistory(name: HistoryCall): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: ['history'], predicate: ({ queryKey }) => queryKey[1] !== name });
 }
 
-const add = (product: Product): void => addTo(CART, [{ product, quantity: 1 }], 'history');
+const add = (product: Product): void => void addTo(CART, [{ product, quantity: 1 }], 'history');
 
 function useHistory(name: HistoryCall): History {
   const { data, error, refetch } = useQuery({

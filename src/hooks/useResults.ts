@@ -2,6 +2,7 @@ import { strongLead, unitsFor } from '@/core/command/choose';
 import type { Choice, Product } from '@/core/model';
 import type { Match, Section } from '@/core/search/section';
 import { addTo, heldIn, takeOneFrom } from '../services/destination';
+import { notePicks, pickOf } from '../services/search';
 import { useCartStore } from '../stores/cart';
 import { useListsStore } from '../stores/lists';
 import { useResultsStore } from '../stores/results';
@@ -9,6 +10,7 @@ import type { Destination } from '../types';
 import { useTask, type Task } from './useTask';
 
 export interface Card extends Match {
+  section: Section;
   /** How many the destination holds. */
   held: number;
   /** What a tap on "+" adds. */
@@ -19,7 +21,7 @@ export interface Card extends Match {
 
 export interface CardActions {
   destination: Destination;
-  add: (choice: Choice) => void;
+  add: (section: Section, choice: Choice) => void;
   takeOne: (product: Product) => void;
 }
 
@@ -39,33 +41,39 @@ interface ResultsView {
 }
 
 export function useResults(destination: Destination): ResultsView {
-  const { id, sections, via, heldBefore, waiting } = useResultsStore();
+  const { id, sections, via, picks, waiting } = useResultsStore();
   const held = heldIn(destination, useCartStore().cart, useListsStore());
   const searchWaiting = useTask(async () => waiting?.search());
 
-  const wasAdded = ({ product: { sku } }: Match): boolean => (held.get(sku) ?? 0) > (heldBefore.get(sku) ?? 0);
-  const leading = sections.filter((section) => strongLead(section) && !section.matches.some(wasAdded));
+  const wasAdded = (section: Section, { product: { sku } }: Match): boolean =>
+    picks.some((pick) => pick.section === section && pick.sku === sku && (held.get(sku) ?? 0) > pick.heldBefore);
+  const isDone = (section: Section): boolean => section.matches.some((match) => wasAdded(section, match));
+  const leading = sections.flatMap((section) => {
+    const choice = strongLead(section);
+    return choice && !isDone(section) ? { ...choice, section } : [];
+  });
   const hasLeads = leading.length > 1;
+
+  function add(choices: (Choice & { section: Section })[]): void {
+    notePicks(choices.map(({ section, product }) => pickOf(destination, section, product)));
+    addTo(destination, choices, via);
+  }
 
   const shelves = sections.map((section) => ({
     section,
-    isDone: section.matches.some(wasAdded),
+    isDone: isDone(section),
     cards: section.matches.map((match, index) => ({
       ...match,
+      section,
       held: held.get(match.product.sku) ?? 0,
-      step: wasAdded(match) ? 1 : unitsFor(section.term, match.product),
-      isLead: hasLeads && index === 0 && leading.includes(section),
+      step: wasAdded(section, match) ? 1 : unitsFor(section.term, match.product),
+      isLead: hasLeads && index === 0 && leading.some((lead) => lead.section === section),
     })),
   }));
   const leads = {
     count: leading.length,
-    areUsual: leading.every(({ matches }) => matches[0]?.bought),
-    add: () =>
-      addTo(
-        destination,
-        leading.flatMap((section) => strongLead(section) ?? []),
-        via,
-      ),
+    areUsual: leading.every(({ section }) => section.matches[0]?.bought),
+    add: () => add(leading),
   };
 
   return {
@@ -75,7 +83,7 @@ export function useResults(destination: Destination): ResultsView {
     waiting: waiting ? { ...searchWaiting, message: waiting.message } : null,
     actions: {
       destination,
-      add: (choice) => addTo(destination, [choice], via),
+      add: (section, choice) => add([{ ...choice, section }]),
       takeOne: (product) => takeOneFrom(destination, product),
     },
   };

@@ -26,6 +26,8 @@ interface Scanning {
 
 async function addScanned(ean: string, destination: Destination): Promise<'added' | 'not-found'> {
   const { product } = await call('lookupBarcode', { ean });
+  // The last product's "added" would seem to be about this one.
+  dismissToast();
   if (!product) return 'not-found';
   rememberProducts([product]);
   addTo(destination, [{ product, quantity: 1 }], 'barcode');

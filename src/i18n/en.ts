@@ -94,6 +94,8 @@ export const en = {
     listFull: 'A list holds {{limit}} items. Left out: {{names}}.',
     lastLine: 'The cart is now full, with {{limit}} products.',
     andMore: '{{names}} and {{count}} more',
+    asText_one: 'Kept as text, with no product chosen.',
+    asText_other: 'Kept as text, with no products chosen.',
     others: 'See others',
   },
   results: {
@@ -107,6 +109,7 @@ export const en = {
     tryAgain: 'Try again',
     addUsuals: 'Add my {{count}} usual products',
     addLeads: 'Add the {{count}} marked products',
+    overflow: 'These are the first {{limit}}. More are waiting to be searched.',
     next: 'Search the next ones',
     viewCart: 'View cart',
     viewList: 'Back to the list',
@@ -133,6 +136,7 @@ export const en = {
     saveAsList: 'Save as list',
     savedAsList: 'Saved as “{{name}}”',
     sent: 'This cart was sent to the retailer.',
+    editedSince: 'You changed the cart after sending it. Send it again to update the retailer’s.',
     seeResult: 'See result',
   },
   handoff: {
@@ -152,6 +156,8 @@ export const en = {
     unchanged: 'Your cart is unchanged.',
     open: 'Open retailer app',
     openFailed: 'The retailer could not be opened. Your products are in its basket.',
+    remaining_one: '{{count}} product that was rejected or not sent stays in the cart.',
+    remaining_other: '{{count}} products that were rejected or not sent stay in the cart.',
     clear: 'Clear cart',
     keep: 'Keep cart',
     rejection: {

@@ -30,7 +30,7 @@ export function briefly(names: readonly string[]): string {
 
 /** The size, after the brand if the name does not already hold it. */
 export function brandAndSize({ name, brand, size }: Product): string {
-  return [!fold(name).includes(fold(brand)) && brand, size].filter(Boolean).join(' · ');
+  return [!fold(name).includes(fold(brand)) && brand, size.replace(/ /g, '\u00a0')].filter(Boolean).join(' · ');
 }
 
 export function minutesAndSeconds(seconds: number): string {

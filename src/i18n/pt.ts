@@ -94,6 +94,8 @@ export const pt: typeof en = {
     listFull: 'Uma lista leva {{limit}} artigos. Ficou de fora: {{names}}.',
     lastLine: 'O carrinho ficou cheio, com {{limit}} produtos.',
     andMore: '{{names}} e mais {{count}}',
+    asText_one: 'Ficou como texto, sem produto escolhido.',
+    asText_other: 'Ficaram como texto, sem produto escolhido.',
     others: 'Ver outros',
   },
   results: {
@@ -107,6 +109,7 @@ export const pt: typeof en = {
     tryAgain: 'Tentar de novo',
     addUsuals: 'Adicionar os {{count}} habituais',
     addLeads: 'Adicionar os {{count}} assinalados',
+    overflow: 'Estes são os primeiros {{limit}}. Há mais por pesquisar.',
     next: 'Pesquisar os seguintes',
     viewCart: 'Ver carrinho',
     viewList: 'Voltar à lista',
@@ -133,6 +136,7 @@ export const pt: typeof en = {
     saveAsList: 'Guardar como lista',
     savedAsList: 'Guardado como «{{name}}»',
     sent: 'Este carrinho foi enviado para a loja.',
+    editedSince: 'Alterou o carrinho depois de o enviar. Envie de novo para atualizar o da loja.',
     seeResult: 'Ver resultado',
   },
   handoff: {
@@ -152,6 +156,8 @@ export const pt: typeof en = {
     unchanged: 'O seu carrinho ficou como estava.',
     open: 'Abrir a app da loja',
     openFailed: 'Não foi possível abrir a loja. Os produtos já lá estão, no carrinho.',
+    remaining_one: 'Fica no carrinho {{count}} produto recusado ou por enviar.',
+    remaining_other: 'Ficam no carrinho {{count}} produtos recusados ou por enviar.',
     clear: 'Limpar carrinho',
     keep: 'Manter carrinho',
     rejection: {

@@ -1,4 +1,5 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import type { Routes } from '../types';
 
 export const navigationRef = createNavigationContainerRef<Routes>();
@@ -8,6 +9,7 @@ export function goTo<Name extends keyof Routes>(
   name: Name,
   ...[params]: undefined extends Routes[Name] ? [Routes[Name]?] : [Routes[Name]]
 ): void {
+  Keyboard.dismiss();
   navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
 }
 

@@ -15,19 +15,19 @@ export interface AdditionReport {
   added: Named[];
   capped: Named[];
   unfit: Named[];
-  /** What to say about the room that is left, if anything. */
-  roomNote?: string;
+  /** Anything more to say, such as what did not fit. */
+  note?: string;
   undo: () => void;
 }
 
 export const namesOf = (entries: readonly { name: string }[]): string => briefly(entries.map(({ name }) => name));
 
-export function announceAddition({ added, capped, roomNote, undo }: AdditionReport, offers: Action[] = []): void {
+export function announceAddition({ added, capped, note, undo }: AdditionReport, offers: Action[] = []): void {
   const [first] = added;
   const sentences = [
     first && (added.length > 1 ? t('added.many', { count: added.length }) : t('added.one', { ...first })),
     capped.length > 0 && t('added.capped', { limit: MAX_QUANTITY, names: namesOf(capped) }),
-    roomNote,
+    note,
   ];
   const message = sentences.filter(Boolean).join('\n');
   if (first) showToast('done', message, [...offers, { label: t('common.undo'), run: undo }]);

@@ -14,16 +14,18 @@ export function putLines(lines: readonly Line[], position?: number): AdditionRep
   const { cart, added, capped, unfit } = withLines(currentCart(), lines, position);
   setCart(cart);
 
-  let roomNote;
-  if (unfit.length > 0) roomNote = t('added.cartFull', { limit: MAX_CART_LINES, names: namesOf(named(unfit)) });
-  else if (hadRoom && cart.lines.length === MAX_CART_LINES) roomNote = t('added.lastLine', { limit: MAX_CART_LINES });
+  let note;
+  if (unfit.length > 0) note = t('added.cartFull', { limit: MAX_CART_LINES, names: namesOf(named(unfit)) });
+  else if (hadRoom && cart.lines.length === MAX_CART_LINES) note = t('added.lastLine', { limit: MAX_CART_LINES });
   const undo = (): void => setCart(withoutUnits(currentCart(), added));
-  return { added: named(added), capped: named(capped), unfit: named(unfit), roomNote, undo };
+  return { added: named(added), capped: named(capped), unfit: named(unfit), note, undo };
 }
 
 export function putInCart(choices: readonly Choice[], addedVia: AddedVia): AdditionReport {
   const addedAt = new Date().toISOString();
-  return putLines(choices.map((choice) => ({ ...choice, id: newId(), sku: choice.product.sku, addedVia, addedAt })));
+  return putLines(
+    choices.map(({ product, quantity }) => ({ id: newId(), sku: product.sku, product, quantity, addedVia, addedAt })),
+  );
 }
 
 export function raiseLine(line: Line): void {

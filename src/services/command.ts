@@ -9,17 +9,17 @@ import { t } from '../i18n';
 import { queueCommand, rememberCommand, unqueueCommand } from '../stores/commands';
 import type { Destination } from '../types';
 import { announceAddition } from './addition';
-import { addTo, heldIn } from './destination';
+import { addTo } from './destination';
 import { pay } from './handoff';
 import { putEntries } from './lists';
-import { replaceSection, searchFor, showResults } from './search';
+import { notePicks, pickOf, replaceSection, searchFor, showResults, stopWaiting } from './search';
 
 export interface CommandContext {
   destination: Destination;
   /** The section of the results that this command tries again. */
   replacing?: Section;
-  /** Runs the words past the tenth term, when the shopper asks for that from the results. */
-  runRest: (rest: string) => Promise<void>;
+  /** Runs the words past the tenth term, when the shopper asks for that from the results. False if refused. */
+  runRest: (rest: string) => Promise<boolean>;
 }
 
 export interface Outcome {
@@ -70,20 +70,35 @@ async function find(terms: Term[], destination: Destination): Promise<Section[]>
       name: wordsOf({ text, promoOnly, quantity: 1 }),
       quantity,
     }));
-  if (texts.length > 0) announceAddition(putEntries(destination.listId, texts));
+  if (texts.length > 0) {
+    const report = putEntries(destination.listId, texts);
+    announceAddition({ ...report, note: report.note ?? t('added.asText', { count: texts.length }) });
+  }
   return sections.filter(({ matches }) => matches.length > 0);
 }
 
-function present(sections: Section[], { source }: Command, rest: string, context: CommandContext): void {
+function present(sections: Section[], { source: via }: Command, rest: string, context: CommandContext): void {
   const { destination, replacing, runRest } = context;
-  const waiting = rest
-    ? { message: t('command.overflow', { limit: MAX_TERMS }), search: () => runRest(rest) }
-    : undefined;
-  const results = { sections, via: source, heldBefore: heldIn(destination), waiting };
-  const show = (): void => showResults(destination, results);
-
+  const [section] = sections;
   const choice = autoAdd(sections);
-  if (choice) addTo(destination, [choice], source, replacing ? [] : [{ label: t('added.others'), run: show }]);
-  if (replacing) replaceSection(replacing, sections);
-  else if (!choice && sections.length > 0) show();
+  const picks = section && choice ? [pickOf(destination, section, choice.product)] : [];
+
+  if (replacing) {
+    replaceSection(replacing, sections);
+    notePicks(picks);
+    if (choice) addTo(destination, [choice], via);
+  } else if (choice) {
+    const showOthers = (): void => {
+      showResults(destination, { sections, via, picks });
+      // The undo stays at hand, for a shopper who finds a better one.
+      announceAddition(report);
+    };
+    const report = addTo(destination, [choice], via, [{ label: t('added.others'), run: showOthers }]);
+  } else if (section) {
+    const search = async (): Promise<void> => {
+      if (await runRest(rest)) stopWaiting(waiting);
+    };
+    const waiting = { message: t('results.overflow', { limit: MAX_TERMS }), search };
+    showResults(destination, { sections, via, waiting: rest ? waiting : undefined });
+  }
 }

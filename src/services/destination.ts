@@ -8,14 +8,20 @@ import { currentCart } from '../stores/cart';
 import { editLists, useListsStore } from '../stores/lists';
 import { dismissToast } from '../stores/toast';
 import type { Action, Destination } from '../types';
-import { announceAddition } from './addition';
+import { announceAddition, type AdditionReport } from './addition';
 import { lowerLine, putInCart } from './cart';
 import { putOnList } from './lists';
 
 /** Adds, and says so in a toast that offers an undo after any other `offers`. */
-export function addTo(destination: Destination, choices: readonly Choice[], via: AddedVia, offers?: Action[]): void {
+export function addTo(
+  destination: Destination,
+  choices: readonly Choice[],
+  via: AddedVia,
+  offers?: Action[],
+): AdditionReport {
   const report = destination.kind === 'cart' ? putInCart(choices, via) : putOnList(destination.listId, choices);
   announceAddition(report, offers);
+  return report;
 }
 
 export function takeOneFrom(destination: Destination, product: Product): void {

@@ -38,7 +38,9 @@ export function pay(): void {
 
 export function answerReceipt(answer: 'clear' | 'keep'): void {
   setCart(answer === 'clear' ? cleared(currentCart(), newId()) : kept(currentCart()));
-  goTo('Tabs', { screen: currentCart().lines.length > 0 ? 'Cart' : 'Home' });
+  const count = currentCart().lines.length;
+  if (answer === 'clear' && count > 0) showToast('problem', t('handoff.remaining', { count }));
+  goTo('Tabs', { screen: count > 0 ? 'Cart' : 'Home' });
 }
 
 /** At start-up, shows a hand-off that still waits for its Retry, Clear or Keep. */

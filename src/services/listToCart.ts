@@ -2,9 +2,10 @@ import { parseCommand } from '@/core/command/parse';
 import { MAX_TERMS, type Term } from '@/core/command/term';
 import type { ListItem } from '@/core/lists/schema';
 import type { Choice } from '@/core/model';
+import { t } from '../i18n';
+import { goTo } from '../navigation/navigator';
 import { useProductsStore } from '../stores/products';
 import { showFailure } from '../stores/toast';
-import { t } from '../i18n';
 import { CART } from '../types';
 import { announceAddition } from './addition';
 import { putInCart } from './cart';
@@ -17,7 +18,7 @@ async function searchInTurns(terms: Term[]): Promise<void> {
   showResults(CART, { sections, via: 'list', waiting: later.length > 0 ? waiting : undefined });
 }
 
-/** Adds the products that are not ticked, and takes free text to Results. Returns the names of what was left out. */
+/** Adds the unticked products, and opens the cart, or Results for free text. Returns what was left out. */
 export async function addListToCart(items: readonly ListItem[]): Promise<string[]> {
   const choices: Choice[] = [];
   const terms: Term[] = [];
@@ -39,6 +40,8 @@ export async function addListToCart(items: readonly ListItem[]): Promise<string[
       showFailure(error);
       leftOut.push(...terms.map(({ text }) => text));
     });
+  } else if (leftOut.length === 0) {
+    goTo('Tabs', { screen: 'Cart' });
   }
   return leftOut;
 }

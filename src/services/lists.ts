@@ -26,10 +26,10 @@ export function putEntries(listId: string, entries: readonly Entry[]): AdditionR
   const { lists, ...report } = addEntries(useListsStore.getState(), listId, entries, Date.now());
   editLists(() => lists);
 
-  let roomNote;
-  if (!liveList(lists, listId)) roomNote = t('list.gone');
-  else if (report.unfit[0]) roomNote = t('added.listFull', { limit: MAX_LIST_ITEMS, names: namesOf(report.unfit) });
-  return { ...report, roomNote, undo: () => editLists((held, now) => undoAddition(held, listId, report.added, now)) };
+  let note;
+  if (!liveList(lists, listId)) note = t('list.gone');
+  else if (report.unfit[0]) note = t('added.listFull', { limit: MAX_LIST_ITEMS, names: namesOf(report.unfit) });
+  return { ...report, note, undo: () => editLists((held, now) => undoAddition(held, listId, report.added, now)) };
 }
 
 export function putOnList(listId: string, choices: readonly Choice[]): AdditionReport {

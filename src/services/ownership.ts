@@ -1,6 +1,6 @@
 import type { Shopper } from '@/core/model';
 import { currentCart, useCartStore } from '../stores/cart';
-import { queueCommand, useCommandsStore } from '../stores/commands';
+import { queueCommand, rememberCommand, useCommandsStore } from '../stores/commands';
 import { useListsStore } from '../stores/lists';
 import { useProductsStore } from '../stores/products';
 import { useResultsStore } from '../stores/results';
@@ -34,7 +34,7 @@ export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
 export async function passToShopper(shopper: Shopper): Promise<void> {
   const switchOwner = await loadOwner(shopper);
   const { lines } = currentCart();
-  const { queued } = useCommandsStore.getState();
+  const { queued, recent } = useCommandsStore.getState();
   const lists = useListsStore.getState();
   const products = useProductsStore.getState();
 
@@ -42,6 +42,7 @@ export async function passToShopper(shopper: Shopper): Promise<void> {
   const report = putLines(lines);
   if (report.unfit.length > 0) announceAddition(report);
   queued.forEach(queueCommand);
+  [...recent].reverse().forEach(rememberCommand);
   useListsStore.setState(lists);
   useProductsStore.setState(products);
   useSessionStore.setState(({ expired }) => ({

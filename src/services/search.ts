@@ -1,8 +1,9 @@
 import type { Term } from '@/core/command/term';
+import type { Product } from '@/core/model';
 import type { Section } from '@/core/search/section';
 import { goTo } from '../navigation/navigator';
 import { rememberProducts } from '../stores/products';
-import { useResultsStore, type Results } from '../stores/results';
+import { useResultsStore, type Picked, type Results } from '../stores/results';
 import type { Destination } from '../types';
 import { call } from './backend';
 import { heldIn } from './destination';
@@ -18,10 +19,24 @@ export function showResults(
   destination: Destination,
   results: Pick<Results, 'sections' | 'via'> & Partial<Results>,
 ): void {
-  useResultsStore.setState({ id: newId(), heldBefore: heldIn(destination), ...results }, true);
+  useResultsStore.setState({ id: newId(), picks: [], ...results }, true);
   goTo('Results', { destination });
+}
+
+/** To be called before the product is added. */
+export function pickOf(destination: Destination, section: Section, { sku }: Product): Picked {
+  return { section, sku, heldBefore: heldIn(destination).get(sku) ?? 0 };
+}
+
+export function notePicks(picked: Picked[]): void {
+  useResultsStore.setState(({ picks }) => ({ picks: [...picks, ...picked] }));
 }
 
 export function replaceSection(old: Section, found: Section[]): void {
   useResultsStore.setState(({ sections }) => ({ sections: sections.flatMap((each) => (each === old ? found : each)) }));
+}
+
+/** For waiting terms that ran without bringing new results, as when the last one was added with no tap. */
+export function stopWaiting(done: Results['waiting']): void {
+  useResultsStore.setState(({ waiting }) => ({ waiting: waiting === done ? undefined : waiting }));
 }

@@ -15,7 +15,8 @@ const without = (commands: Command[], { raw }: Command): Command[] =>
 
 export function rememberCommand(command: Command): void {
   useCommandsStore.setState(({ recent }) => ({
-    recent: [command, ...without(recent, command)].slice(0, RECENT_COMMANDS),
+    // A chip that was tapped stays where it is, ready for another tap.
+    recent: recent.includes(command) ? recent : [command, ...without(recent, command)].slice(0, RECENT_COMMANDS),
   }));
 }
 

@@ -53,3 +53,11 @@ test('"Save as list" keeps the quantities and the cart', async ({ guest: app }) 
   await app.openList('Semana');
   await app.expectItems(`${MILK}6×`, `${BREAD}1×`);
 });
+
+test('a double tap on a bin spares the line that takes its place', async ({ guest: app }) => {
+  await app.add(BUTTER, BREAD);
+  await app.open('Cart');
+  await app.button(`Remove ${BUTTER}`).dblclick();
+
+  await app.expectCart({ [BREAD]: 1 });
+});

@@ -121,3 +121,19 @@ test('the last five commands survive a restart, run with a tap and can be cleare
   await app.open('Home');
   await expect(chips).toHaveCount(0);
 });
+
+test('an eleventh term that is added with no tap stops waiting', async ({ guest: app }) => {
+  await app.type(`${'sal, '.repeat(10)}${BREAD}`);
+  await app.tap('Search the next ones');
+
+  await expect(app.alert(`${BREAD} added`)).toBeVisible();
+  await expect(app.button('Search the next ones')).toBeHidden();
+});
+
+test('a product in two sections takes the quantity of each', async ({ guest: app }) => {
+  await app.type('2 leites mais 3 leites meio gordo');
+  await app.tap(`Add 2 × ${MILK}`);
+  await app.tap(`Add 3 × ${MILK}`);
+
+  await app.expectCart({ [MILK]: 5 });
+});

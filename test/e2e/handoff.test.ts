@@ -85,6 +85,7 @@ test('rejections wait to be read, also after a restart, and Clear keeps them and
   await app.open('Home');
   await app.add(BREAD, MILK);
   await app.open('Cart');
+  await expect(app.alert('You changed the cart after sending it')).toBeVisible();
   await app.tap('See result');
   await app.tap('Clear cart');
   await app.expectCart({ [SOLD_OUT]: 1, [BREAD]: 1, [MILK]: 1 });

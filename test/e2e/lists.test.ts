@@ -91,3 +91,17 @@ test('an item that the shop dropped keeps its name, and is named as left out', a
   await expect(app.alert(`Not added: ${BREAD}`)).toBeVisible();
   await app.expectCart({ [MILK]: 1 });
 });
+
+test('a scrolled list takes a drag, and a tick from the keyboard', async ({ guest: app }) => {
+  await app.createList('Semana');
+  await app.goOffline();
+  for (const letter of 'abc') {
+    await app.type([...'0123456789'].map((digit) => `artigo ${letter}${digit}`).join('\n'));
+    await expect(app.item(`artigo ${letter}9`)).toBeAttached();
+  }
+  await app.item('artigo c9').press('Enter');
+  await app.drag(app.button('Move or remove artigo c3'), 0, 125);
+
+  await expect(app.item('artigo c9')).toBeChecked();
+  await expect(app.text(/^artigo c[2-6]/)).toHaveText([...'24536'].map((digit) => `artigo c${digit}`));
+});

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList } from 'react-native';
 import { useCart } from '../../hooks/useCart';
+import { useIsShortPhone } from '../../hooks/useDeviceState';
 import { useHandoff } from '../../hooks/useHandoff';
 import { goTo } from '../../navigation/navigator';
 import { NameForm } from '../modals/NameForm';
@@ -13,23 +14,22 @@ import { Notice } from '../ui/Notice';
 import { Page, pageScroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { Placeholder } from '../ui/Placeholder';
-
-/** Below this height the summary would crowd out the lines, so it scrolls with them and only Send stays put. */
-const SHORT_PHONE = 660;
+import { TapShield } from '../ui/TapShield';
 
 export function Cart(): ReactNode {
   const { t } = useTranslation();
   const { lines, cost, actions, saveAsList } = useCart();
   const { state, receipt, send } = useHandoff();
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < SHORT_PHONE;
+  // There the summary would crowd out the lines, so it scrolls with them and only Send stays put.
+  const isShort = useIsShortPhone();
   const [isNaming, setIsNaming] = useState(false);
   const stopNaming = (): void => setIsNaming(false);
 
   const seeResult = { label: t('cart.seeResult'), run: () => goTo('Handoff') };
   let status = null;
   if (state === 'failed') status = <Notice icon="warning" message={t('handoff.failed')} action={seeResult} />;
-  else if (receipt) status = <Notice message={t('cart.sent')} action={seeResult} />;
+  else if (receipt)
+    status = <Notice message={t(state === 'sent' ? 'cart.sent' : 'cart.editedSince')} action={seeResult} />;
   else if (state === 'sent') status = <Notice message={t('cart.sent')} />;
 
   const sendButton = <ActionButton label={t('cart.send')} busy={state === 'sending'} run={send} />;
@@ -54,6 +54,7 @@ export function Cart(): ReactNode {
         ListEmptyComponent={<Placeholder icon="cart" title={t('cart.empty')} action={goHome} />}
         renderItem={({ item }) => <CartRow line={item} actions={actions} />}
       />
+      <TapShield key={lines.length} />
       {isNaming && (
         <Sheet title={t('cart.saveAsList')} onClose={stopNaming}>
           <NameForm onSave={saveAsList} onClose={stopNaming} />

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { useCommandBox } from '../../hooks/useCommandBox';
 import { useCommandHistory } from '../../hooks/useCommandHistory';
-import { useIsTyping } from '../../hooks/useDeviceState';
+import { useIsShortPhone, useIsTyping } from '../../hooks/useDeviceState';
 import { usePromotions } from '../../hooks/useHistory';
 import { goTo } from '../../navigation/navigator';
 import { CART } from '../../types';
@@ -22,13 +22,16 @@ export function Home(): ReactNode {
   const { recent, queued, discard } = useCommandHistory();
   const count = usePromotions().purchases?.length;
   const isTyping = useIsTyping();
+  const isShort = useIsShortPhone();
 
   return (
     <Page isTab title={t('appName')}>
       <ScrollView {...pageScroll}>
-        <Words variant="headlineSmall" role="heading" centred style={styles.prompt}>
-          {t('home.prompt')}
-        </Words>
+        {!isShort && (
+          <Words variant="headlineSmall" role="heading" centred style={styles.prompt}>
+            {t('home.prompt')}
+          </Words>
+        )}
         {!isTyping && <MicButton voice={box.voice} />}
         <CommandBar box={box} placeholder={t('home.field')} />
         <LinkNotice />

@@ -32,6 +32,7 @@ export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): R
     box.setText(wordsOf(section.term));
   };
 
+  const next = waiting && <ActionButton mode="outlined" label={t('results.next')} {...waiting} />;
   const footer = (
     <>
       {leads && (
@@ -40,6 +41,7 @@ export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): R
           run={leads.add}
         />
       )}
+      {!leads && next}
       {destination.kind === 'cart' ? (
         <CartBar />
       ) : (
@@ -52,7 +54,17 @@ export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): R
     <Page
       title={t('results.title')}
       tool={asking ? undefined : { icon: 'mic', label: t('voice.start'), run: speak }}
-      top={asking && <CommandBar box={box} placeholder={t('command.field')} hasMic autoFocus={asking !== 'by-voice'} />}
+      top={
+        asking && (
+          <CommandBar
+            key={replacing?.term.text}
+            box={box}
+            placeholder={t('command.field')}
+            hasMic
+            autoFocus={asking !== 'by-voice'}
+          />
+        )
+      }
       footer={footer}
     >
       <FlatList
@@ -60,9 +72,8 @@ export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): R
         {...pageScroll}
         data={shelves}
         initialNumToRender={3}
-        ListHeaderComponent={
-          waiting && <Notice message={waiting.message} action={{ label: t('results.next'), ...waiting }} />
-        }
+        ListHeaderComponent={waiting && <Notice message={waiting.message} />}
+        ListFooterComponent={leads && next}
         renderItem={({ item }) => (
           <ResultSection
             shelf={item}

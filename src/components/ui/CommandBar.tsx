@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { MOST_TEXT_GROWTH, palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import type { CommandBox } from '../../hooks/useCommandBox';
 import { goTo } from '../../navigation/navigator';
@@ -33,6 +33,14 @@ export function CommandBar({ box, placeholder, hasMic, autoFocus }: CommandBarPr
   const isListening = voice.state === 'listening';
   const mic = MIC_FACES[voice.state];
 
+  // A browser ignores `submitBehavior`. Only its key events have `shiftKey`.
+  function submitOnEnter(event: TextInputKeyPressEvent): void {
+    const key = event.nativeEvent;
+    if (key.key !== 'Enter' || !('shiftKey' in key) || key.shiftKey) return;
+    event.preventDefault();
+    box.submit();
+  }
+
   return (
     <View style={styles.bar}>
       <View style={styles.inputs}>
@@ -44,7 +52,8 @@ export function CommandBar({ box, placeholder, hasMic, autoFocus }: CommandBarPr
             placeholder={placeholder}
             // A one-line field would run a pasted list's lines together.
             multiline
-            blurOnSubmit
+            submitBehavior="submit"
+            onKeyPress={submitOnEnter}
             enterKeyHint="search"
             autoCapitalize="none"
             autoFocus={autoFocus}

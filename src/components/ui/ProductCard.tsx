@@ -17,7 +17,7 @@ interface ProductCardProps extends Card {
   actions: CardActions;
 }
 
-export function ProductCard({ product, bought, held, step, isLead, actions }: ProductCardProps): ReactNode {
+export function ProductCard({ section, product, bought, held, step, isLead, actions }: ProductCardProps): ReactNode {
   const { t } = useTranslation();
   const cost = costOf([{ product, quantity: 1 }], useToday());
   const { name } = product;
@@ -52,7 +52,7 @@ export function ProductCard({ product, bought, held, step, isLead, actions }: Pr
           step={step}
           held={held}
           heldIn={actions.destination.kind}
-          onPress={() => actions.add({ product, quantity: step })}
+          onPress={() => actions.add(section, { product, quantity: step })}
         />
       </View>
     </View>

@@ -7,6 +7,7 @@ import { useToast } from '../../hooks/useToast';
 import type { Toast } from '../../types';
 import { ActionButton } from './ActionButton';
 import { Icon } from './Icon';
+import { TapShield } from './TapShield';
 import { Words } from './Words';
 
 interface ToastBarProps extends Toast {
@@ -45,6 +46,7 @@ function ToastBar({ kind, message, actions, dismiss }: ToastBarProps): ReactNode
             };
             return <ActionButton key={label} label={label} run={choose} mode="text" color={palette.amber} />;
           })}
+          <TapShield />
         </View>
       </View>
     </Snackbar>
