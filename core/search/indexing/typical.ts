@@ -1,6 +1,7 @@
-import { ensure } from '../collections';
+import { ensure, groupBy } from '../collections';
 import type { Entry } from '../entry';
-import { setOf } from '../language/words';
+import { keysOf, setOf } from '../language/words';
+import { ORDINARY_VARIETIES } from '../lexicon/ordinary';
 
 /** What a product can share with the others of its noun, and how odd it is when it does not. */
 const TRAITS: { of: (entry: Entry) => readonly unknown[]; weight: number }[] = [
@@ -16,11 +17,17 @@ const SPECIAL = [...setOf('pack, mini, metade, biológico, vegan, sem lactose, s
 const SPECIAL_ODDNESS = 1;
 const PRESERVED_ODDNESS = 1;
 
+const ORDINARY = groupBy(ORDINARY_VARIETIES.split(',').map(keysOf), ([noun]) => noun);
+/** Outweighs the variety's own words, which count as details. */
+const ORDINARY_RELIEF = 1.5;
+
 /** Sets the oddness of the products of one noun. Their commonest trait costs next to nothing, and a unique one most. */
 export function rateOddness(namesakes: readonly Entry[]): void {
   for (const entry of namesakes) {
     const isSpecial = SPECIAL.some((key) => entry.roles.has(key));
     entry.oddness = (entry.isFresh ? 0 : PRESERVED_ODDNESS) + (isSpecial ? SPECIAL_ODDNESS : 0);
+    const isOrdinary = ORDINARY.get(entry.noun)?.some((keys) => keys.every((key) => entry.roles.has(key)));
+    if (isOrdinary) entry.oddness -= ORDINARY_RELIEF;
   }
   for (const { of, weight } of TRAITS) {
     const bearers = new Map<unknown, Entry[]>();

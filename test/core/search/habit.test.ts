@@ -36,6 +36,11 @@ describe('the formula', () => {
     expect(shop.found('leite')[0]).toBe('Leite UHT Meio Gordo Prado');
   });
 
+  test('the ordinary variety leads, even where the shop stocks more of another', () => {
+    const sugars = productsOf('Açúcar Mascavado Cana | Cana\nAçúcar Mascavado Ilha | Ilha\nAçúcar Branco Cana | Cana');
+    expect(shopOf(sugars).found('açúcar')[0]).toBe('Açúcar Branco Cana');
+  });
+
   test('the usual product leads the best 20 of any number', () => {
     const wines = productsOf(Array.from({ length: 200 }, (_, lot) => `Vinho Lote ${lot}`).join('\n'));
     const found = shopOf(wines).found('vinho', [bought('Vinho Lote 199', 1)]);
