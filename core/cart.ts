@@ -21,8 +21,8 @@ const lineSchema = sentLineSchema.extend({
 });
 export type Line = z.infer<typeof lineSchema>;
 
-/** The retailer's answer, beside the lines as they were sent. */
-const receiptSchema = z.object({ handoff: handoffSchema, lines: z.array(lineSchema) });
+/** The retailer's answer, beside the lines as they were sent. A kept one lets the shopper still clear them later. */
+const receiptSchema = z.object({ handoff: handoffSchema, lines: z.array(lineSchema), isKept: z.boolean().optional() });
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const cartSchema = z.object({
@@ -30,7 +30,6 @@ export const cartSchema = z.object({
   id: idSchema,
   lines: z.array(lineSchema),
   state: z.enum(['building', 'sending', 'sent', 'failed']),
-  /** Stays until the shopper answers Clear or Keep. */
   receipt: receiptSchema.nullable(),
   /** Why a failed cart got no answer from the retailer. */
   failure: reasonSchema.nullable(),
@@ -56,7 +55,8 @@ export function emptyCart(id: string): Cart {
 
 function edited(cart: Cart, lines: Line[]): Cart {
   if (cart.state === 'sending') return { ...cart, lines };
-  return { ...cart, lines, state: 'building', failure: null, receipt: cart.state === 'failed' ? null : cart.receipt };
+  const isReceiptSpent = cart.state === 'failed' || (cart.receipt?.isKept && lines.length === 0);
+  return { ...cart, lines, state: 'building', failure: null, receipt: isReceiptSpent ? null : cart.receipt };
 }
 
 /** A product that is already there gains the quantity. Any other becomes a line at `position`, by default the end. */

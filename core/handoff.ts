@@ -28,7 +28,7 @@ export function acceptedLines({ handoff, lines }: Receipt): Line[] {
 }
 
 export function kept(cart: Cart): Cart {
-  return { ...cart, receipt: null };
+  return { ...cart, receipt: cart.receipt && { ...cart.receipt, isKept: true } };
 }
 
 /** What was rejected or added since stays, under a new id, so that its hand-off adds to the retailer's basket. */

@@ -30,7 +30,9 @@ export function briefly(names: readonly string[]): string {
 
 /** The size, after the brand if the name does not already hold it. */
 export function brandAndSize({ name, brand, size }: Product): string {
-  return [!fold(name).includes(fold(brand)) && brand, size.replace(/ /g, '\u00a0')].filter(Boolean).join(' · ');
+  // Catalogues give loose goods a size of "0" or "1", which would read as a count.
+  const measure = /[a-z]/i.test(size) && size.replace(/ /g, '\u00a0');
+  return [!fold(name).includes(fold(brand)) && brand, measure].filter(Boolean).join(' · ');
 }
 
 export function minutesAndSeconds(seconds: number): string {

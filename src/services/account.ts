@@ -1,8 +1,8 @@
 import type { CallRequest } from '@/core/calls';
-import { Refusal } from '@/core/refusal';
+import { t } from '../i18n';
 import { eraseOwner } from '../stores/saved';
 import { shopperId, useSessionStore } from '../stores/session';
-import { showFailure } from '../stores/toast';
+import { showToast } from '../stores/toast';
 import { call, dropSignIn, signInWithToken, type SignInEnd } from './backend';
 import { syncLists } from './listSync';
 import { loadOwner, passToShopper } from './ownership';
@@ -44,7 +44,7 @@ export async function deleteAccount(): Promise<void> {
 export async function endSignIn(why: SignInEnd): Promise<void> {
   if (why === 'account-deleted') {
     await leave('erase');
-    showFailure(new Refusal(why));
+    showToast('done', t('reason.account-deleted'));
   } else {
     await leave('keep');
     await eraseDeletedAccounts();

@@ -46,5 +46,5 @@ export function answerReceipt(answer: 'clear' | 'keep'): void {
 /** At start-up, shows a hand-off that still waits for its Retry, Clear or Keep. */
 export function resumeHandoff(): void {
   const { state, receipt } = currentCart();
-  if (receipt || state === 'failed') goTo('Handoff');
+  if ((receipt && !receipt.isKept) || state === 'failed') goTo('Handoff');
 }

@@ -65,8 +65,10 @@ describe('the hand-off', () => {
     expect(answered(edited, { lines: cart.lines, handoff: { status: 'ok' } }).state).toBe('building');
   });
 
-  test('Keep leaves the lines under the same id', () => {
-    expect(kept(sent(cart, 'partial', ['milk']))).toMatchObject({ id: 'first', lines: cart.lines, receipt: null });
+  test('Keep leaves the lines under the same id, and they can be cleared later', () => {
+    const next = kept(sent(cart, 'partial', ['milk']));
+    expect(next).toMatchObject({ id: 'first', lines: cart.lines });
+    expect(contents(cleared(next, 'second'))).toEqual(['1 bread']);
   });
 
   test('Clear leaves what was rejected or added since, under a new id', () => {

@@ -54,6 +54,8 @@ test('a cart that was being sent when the app closed offers Retry', async ({ app
 test('a kept cart, edited and sent again, carries its changes and deletions', async ({ app, expectBasket }) => {
   await pay(app, '2 accepted');
   await app.tap('Keep cart');
+  await app.restart();
+  await app.tab('Cart').click();
   await app.tap(`One less ${MILK}`);
   await app.tap(`Remove ${BUTTER}`);
   await pay(app, '1 accepted');

@@ -14,13 +14,14 @@ import { Notice } from '../ui/Notice';
 import { Page, pageScroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { Placeholder } from '../ui/Placeholder';
+import { Subtotal } from '../ui/Subtotal';
 import { TapShield } from '../ui/TapShield';
 
 export function Cart(): ReactNode {
   const { t } = useTranslation();
   const { lines, cost, actions, saveAsList } = useCart();
   const { state, receipt, send } = useHandoff();
-  // There the summary would crowd out the lines, so it scrolls with them and only Send stays put.
+  // There the summary would crowd out the lines, so it scrolls with them and only the subtotal and Send stay put.
   const isShort = useIsShortPhone();
   const [isNaming, setIsNaming] = useState(false);
   const stopNaming = (): void => setIsNaming(false);
@@ -30,13 +31,19 @@ export function Cart(): ReactNode {
   if (state === 'failed') status = <Notice icon="warning" message={t('handoff.failed')} action={seeResult} />;
   else if (receipt)
     status = <Notice message={t(state === 'sent' ? 'cart.sent' : 'cart.editedSince')} action={seeResult} />;
-  else if (state === 'sent') status = <Notice message={t('cart.sent')} />;
 
   const sendButton = <ActionButton label={t('cart.send')} busy={state === 'sending'} run={send} />;
+  const subtotal = <Subtotal cents={cost.due} />;
+  const essentials = (
+    <>
+      {subtotal}
+      {sendButton}
+    </>
+  );
   const summary =
     lines.length === 0 ? null : (
       <Panel>
-        <CartSummary cost={cost} />
+        <CartSummary cost={cost}>{!isShort && subtotal}</CartSummary>
         {!isShort && sendButton}
         <ActionButton mode="outlined" label={t('cart.saveAsList')} run={() => setIsNaming(true)} />
       </Panel>
@@ -44,7 +51,7 @@ export function Cart(): ReactNode {
   const goHome = { label: t('cart.goHome'), run: () => goTo('Tabs', { screen: 'Home' }) };
 
   return (
-    <Page isTab title={t('tabs.Cart')} footer={summary && isShort ? sendButton : summary}>
+    <Page isTab title={t('tabs.Cart')} footer={summary && isShort ? essentials : summary}>
       <FlatList
         {...pageScroll}
         data={lines}

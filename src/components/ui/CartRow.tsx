@@ -25,7 +25,7 @@ export function CartRow({ line, actions }: CartRowProps): ReactNode {
   const isLast = line.quantity === 1;
   return (
     <SwipeToRemove onRemove={() => actions.remove(line)}>
-      <ProductRow name={name} product={line.product} detail={<Price cost={cost} />}>
+      <ProductRow name={name} product={line.product} detail={<Price cost={cost} />} isCrowded>
         <View style={styles.stepper}>
           <RowControl
             aria-label={t(isLast ? 'product.remove' : 'product.takeOne', { name })}

@@ -7,9 +7,10 @@ import { Words } from './Words';
 
 interface CartSummaryProps {
   cost: Cost;
+  children: ReactNode;
 }
 
-export function CartSummary({ cost: { due, regular } }: CartSummaryProps): ReactNode {
+export function CartSummary({ cost: { due, regular }, children }: CartSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormats();
   return (
@@ -22,10 +23,7 @@ export function CartSummary({ cost: { due, regular } }: CartSummaryProps): React
           </Words>
         </View>
       )}
-      <View style={styles.line}>
-        <Words variant="titleLarge">{t('cart.subtotal')}</Words>
-        <Words variant="titleLarge">{money(due)}</Words>
-      </View>
+      {children}
       <Words variant="bodySmall" tone="muted">
         {t('cart.priceNote')}
       </Words>

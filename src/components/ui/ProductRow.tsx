@@ -15,15 +15,20 @@ interface ProductRowProps {
   detail?: ReactNode;
   /** Gets a red line of its own. */
   problem?: string;
+  /** Its control is wide, so a narrow phone leaves out the picture. */
+  isCrowded?: boolean;
   children?: ReactNode;
 }
 
-export function ProductRow({ name, product, detail, problem, children }: ProductRowProps): ReactNode {
-  const side = useWindowDimensions().width < NARROW_PHONE ? 40 : 52;
+export function ProductRow({ name, product, detail, problem, isCrowded, children }: ProductRowProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const side = isNarrow ? 40 : 52;
   const size = product ? brandAndSize(product) : '';
   return (
     <View style={styles.row}>
-      <ProductPicture url={product?.imageUrl} size={side - space.md} style={{ width: side, height: side }} />
+      {!(isNarrow && isCrowded) && (
+        <ProductPicture url={product?.imageUrl} size={side - space.md} style={{ width: side, height: side }} />
+      )}
       <View style={styles.words}>
         <Words variant="titleSmall">{name}</Words>
         <Words variant="bodySmall" tone="muted">
