@@ -14,6 +14,7 @@ import { CommandBar } from '../ui/CommandBar';
 import { Notice } from '../ui/Notice';
 import { Page, pageScroll } from '../ui/Page';
 import { ResultSection } from '../ui/ResultSection';
+import { TapShield } from '../ui/TapShield';
 
 export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): ReactNode {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): R
       ) : (
         <ActionButton mode="outlined" label={t('results.viewList')} run={() => goTo('ListDetail', destination)} />
       )}
+      <TapShield key={`${id} ${leads?.count}`} />
     </>
   );
 
