@@ -78,7 +78,7 @@ function toSize([times, number, measure, extent, pack]: (string | undefined)[]):
   return { count: times ? Number(times) : undefined, amount: sumOf(number, unit.scale), isLiquid: unit.isLiquid };
 }
 
-/** Takes the sizes out of a name or a term. What is left is folded, and has its numbers in digits. */
+/** Takes the sizes out of a name or a term. What is left is folded, with a space for each and numbers in digits. */
 export function takeSizes(text: string): { sizes: Size[]; rest: string } {
   const sizes: Size[] = [];
   const rest = inDigits(fold(text).replace(ASIDE, '')).replace(SIZE, (_, ...groups: (string | undefined)[]) => {
@@ -87,6 +87,12 @@ export function takeSizes(text: string): { sizes: Size[]; rest: string } {
     return ' ';
   });
   return { sizes, rest };
+}
+
+/** The size that comes before any other word of a term. */
+export function openingSize(text: string): Size | undefined {
+  const { sizes, rest } = takeSizes(text);
+  return rest.startsWith(' ') ? sizes[0] : undefined;
 }
 
 /** Retailers put a size in its own field, in the name or in both. */

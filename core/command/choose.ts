@@ -1,6 +1,6 @@
-import type { Choice, Product } from '../model';
+import { MAX_QUANTITY, type Choice, type Product } from '../model';
 import { STRONG_SCORE, type Match, type Section } from '../search/section';
-import { marksOf, marksOffered, piecesIn, sizesOf, takeSizes } from '../size';
+import { marksOf, marksOffered, openingSize, piecesIn, sizesOf, takeSizes } from '../size';
 import { containerOf } from './containers';
 import type { Term } from './term';
 
@@ -29,8 +29,18 @@ function isDoubtful(term: Term, { product, byWeight }: Match): boolean {
   return countedIn(product, term) > 1 || (byWeight === true && countsPieces);
 }
 
-/** What the first tap on "+" adds: the term's quantity, or the whole packs that hold just so many. */
+/** How many of the product make the amount that opens a term: "2 litros de leite", where "leite de 2 litros" is a size. */
+function unitsInAmount({ text }: Term, product: Product): number {
+  const asked = openingSize(text);
+  const size = sizesOf(product).find(({ amount }) => amount);
+  if (!asked?.amount || !size?.amount || asked.isLiquid !== size.isLiquid) return 1;
+  const units = Math.round((asked.count ?? 1) * asked.amount) / Math.round((size.count ?? 1) * size.amount);
+  return Number.isInteger(units) && units >= 1 && units <= MAX_QUANTITY ? units : 1;
+}
+
+/** What the first tap on "+" adds: the term's quantity, or the whole packs that hold just so many, or just so much. */
 export function unitsFor(term: Term, product: Product): number {
+  if (term.quantity === 1) return lacksSize(product, term) ? unitsInAmount(term, product) : 1;
   const pieces = countedIn(product, term);
   return pieces >= SMALLEST_COUNTED_PACK && term.quantity % pieces === 0 ? term.quantity / pieces : term.quantity;
 }

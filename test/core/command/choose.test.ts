@@ -52,6 +52,7 @@ describe('adding with no tap', () => {
     ['2 garrafas de cerveja', BEER],
     ['2 pacotes de leite', SIX_MILKS],
     ['12 ovos', EGGS],
+    ['dois litros de leite', MILK],
     ['6 batatas', 'Batata Nova'],
     ['20 sacos do lixo', 'Sacos do Lixo 30 L'],
     ['500 g de manteiga', 'Manteiga com Sal Prado'],
@@ -69,6 +70,15 @@ test.each([
   ['6 pacotes de leite', SIX_MILKS, 1],
   ['6 leites', MILK, 6],
   ['2 iogurtes', 'Iogurte de Pêssego Prado', 2],
+  ['dois litros de leite', MILK, 2],
+  ['Quero 2L leite.', MILK, 2],
+  ['12 litros de leite', SIX_MILKS, 2],
+  ['dois litros de leite', SIX_MILKS, 1],
+  ['meio quilo de manteiga', 'Manteiga com Sal Prado', 2],
+  ['300 g de manteiga', 'Manteiga com Sal Prado', 1],
+  ['2 kg de leite', MILK, 1],
+  ['500 litros de leite', MILK, 1],
+  ['água de 6 litros', 'Água Mineral Fonte', 1],
 ])('for "%s", the first tap on "%s" adds %i', (command, sku, units) => {
   const product = PRODUCTS.find((candidate) => candidate.sku === sku);
   expect(unitsFor(parseCommand(command).terms[0], product)).toBe(units);
