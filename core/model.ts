@@ -7,6 +7,7 @@ export const MAX_CART_LINES = 150;
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
 export const skuSchema = z.string().min(1).max(64);
 export const quantitySchema = z.int().min(1).max(MAX_QUANTITY);
+export const clampQuantity = (count: number): number => Math.min(MAX_QUANTITY, Math.max(1, count));
 /** A calendar day in Lisbon, as YYYY-MM-DD. Days compare as text. */
 export const daySchema = z.iso.date();
 export const instantSchema = z.iso.datetime();

@@ -1,4 +1,4 @@
-import { MAX_QUANTITY } from '../model';
+import { clampQuantity } from '../model';
 import { unwrap, withoutPromotion } from './phrases';
 import { takeQuantity } from './quantity';
 import { splitCommand } from './split';
@@ -29,7 +29,7 @@ function readTerm(words: string): Term | undefined {
   const text = withoutPromotion(named);
   if (!text) return undefined;
 
-  const quantity = Math.min(MAX_QUANTITY, Math.max(1, counted?.count ?? 1));
+  const quantity = clampQuantity(counted?.count ?? 1);
   const term = { text, quantity, promoOnly: goods !== request || text !== named };
   return counted && counted.numeral !== numeralOf(term) ? { ...term, numeral: counted.numeral } : term;
 }

@@ -1,3 +1,4 @@
+import { clampQuantity } from '../model';
 import { edited, type Part } from './edits';
 import { indexed, inOrder } from './merge';
 import { liveList } from './read';
@@ -42,6 +43,19 @@ export function tickItem(
   return changeItems(lists, listId, now, (items) => {
     const item = items.get(itemId);
     if (item) items.set(itemId, { ...item, checked });
+  });
+}
+
+export function recountItem(
+  lists: DeviceLists,
+  listId: string,
+  itemId: string,
+  quantity: number,
+  now: number,
+): DeviceLists {
+  return changeItems(lists, listId, now, (items) => {
+    const item = items.get(itemId);
+    if (item) items.set(itemId, { ...item, quantity: clampQuantity(quantity) });
   });
 }
 

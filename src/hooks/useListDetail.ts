@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { moveItem, removeItem, restoreItem, tickItem } from '@/core/lists/items';
+import { moveItem, recountItem, removeItem, restoreItem, tickItem } from '@/core/lists/items';
 import { liveList } from '@/core/lists/read';
 import type { DeviceList, ListItem } from '@/core/lists/schema';
 import type { Product } from '@/core/model';
@@ -13,6 +13,7 @@ import { useTask, type Task } from './useTask';
 
 export interface ItemActions {
   tick: (item: ListItem) => void;
+  recount: (item: ListItem, quantity: number) => void;
   move: (item: ListItem, index: number) => void;
   /** Moves by one place, for shoppers who cannot drag. */
   nudge: (item: ListItem, by: 1 | -1) => void;
@@ -31,6 +32,7 @@ interface ListDetail {
 function actionsFor(listId: string): ItemActions {
   return {
     tick: ({ id, checked }) => editLists((lists, now) => tickItem(lists, listId, id, !checked, now)),
+    recount: ({ id }, quantity) => editLists((lists, now) => recountItem(lists, listId, id, quantity, now)),
     move: ({ id }, index) => editLists((lists, now) => moveItem(lists, listId, id, index, now)),
     nudge: ({ id }, by) =>
       editLists((lists, now) => {

@@ -100,6 +100,8 @@ export const en = {
   },
   results: {
     title: 'Results',
+    ready: 'Your results are ready',
+    view: 'View',
     promoOnly: 'on promotion',
     more: 'See more',
     fewer: 'See fewer',
@@ -199,7 +201,8 @@ export const en = {
     field: 'Add to the list',
     empty: 'This list is empty – say, type or scan a product',
     gone: 'This list was deleted',
-    reorder: 'Move or remove {{name}}',
+    reorder: 'Move or change {{name}}',
+    quantity: 'Quantity',
     up: 'Move up',
     down: 'Move down',
     remove: 'Remove',

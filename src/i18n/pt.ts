@@ -100,6 +100,8 @@ export const pt: typeof en = {
   },
   results: {
     title: 'Resultados',
+    ready: 'Os resultados chegaram',
+    view: 'Ver',
     promoOnly: 'em promoção',
     more: 'Ver mais',
     fewer: 'Ver menos',
@@ -199,7 +201,8 @@ export const pt: typeof en = {
     field: 'Adicionar à lista',
     empty: 'Esta lista está vazia – diga, escreva ou leia um produto',
     gone: 'Esta lista foi apagada',
-    reorder: 'Mover ou remover {{name}}',
+    reorder: 'Mover ou alterar {{name}}',
+    quantity: 'Quantidade',
     up: 'Mover para cima',
     down: 'Mover para baixo',
     remove: 'Remover',

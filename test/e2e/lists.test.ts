@@ -48,20 +48,32 @@ test('items move and go by gesture and by button', async ({ guest: app }) => {
   await app.createList('Semana');
   await app.add(MILK, BUTTER, BREAD);
 
-  await app.tap(`Move or remove ${BREAD}`);
+  await app.tap(`Move or change ${BREAD}`);
   await app.confirm('Move up');
   await app.confirm('Done');
   await app.expectItems(MILK, BREAD, BUTTER);
-  await app.drag(app.button(`Move or remove ${MILK}`), 0, 130);
+  await app.drag(app.button(`Move or change ${MILK}`), 0, 130);
   await app.expectItems(BREAD, BUTTER, MILK);
 
   await app.drag(app.item(BUTTER), -140, 0);
   await app.expectItems(BREAD, MILK);
   await app.tap('Undo');
   await expect(app.item(BUTTER)).not.toBeChecked();
-  await app.tap(`Move or remove ${BREAD}`);
+  await app.tap(`Move or change ${BREAD}`);
   await app.confirm('Remove');
   await app.expectItems(BUTTER, MILK);
+});
+
+test('an item is recounted from its options, and its last unit removes it', async ({ guest: app }) => {
+  await app.createList('Semana');
+  await app.add(`3 ${MILK}`, BREAD);
+
+  await app.tap(`Move or change ${MILK}`);
+  for (const step of ['less', 'less', 'more']) await app.confirm(`One ${step} ${MILK}`);
+  await app.confirm('Done');
+  await app.tap(`Move or change ${BREAD}`);
+  await app.confirm(`Remove ${BREAD}`);
+  await app.expectItems(`${MILK}2×`);
 });
 
 test('"Add all to cart" takes free text to Results, ten at a time', async ({ guest: app }) => {
@@ -101,7 +113,7 @@ test('a scrolled list takes a drag, and a tick from the keyboard', async ({ gues
   }
   await app.item('artigo c0').evaluate((row) => row.scrollIntoView());
   await app.item('artigo c9').press('Enter');
-  await app.drag(app.button('Move or remove artigo c3'), 0, 125);
+  await app.drag(app.button('Move or change artigo c3'), 0, 125);
 
   await expect(app.item('artigo c9')).toBeChecked();
   await expect(app.text(/^artigo c[2-6]/)).toHaveText([...'24536'].map((digit) => `artigo c${digit}`));

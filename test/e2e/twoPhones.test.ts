@@ -26,7 +26,7 @@ const test = base.extend<{ phones: [App, App] }>({
 });
 
 async function choose(phone: App, name: string, option: 'Move up' | 'Remove') {
-  await phone.tap(`Move or remove ${name}`);
+  await phone.tap(`Move or change ${name}`);
   await phone.confirm(option);
   if (option === 'Move up') await phone.confirm('Done');
 }
@@ -51,7 +51,7 @@ test('ticks made offline on both phones survive', async ({ phones: [a, b] }) => 
 });
 
 test('a reorder does not snap back', async ({ phones: [a, b] }) => {
-  await a.drag(a.button(`Move or remove ${MILK}`), 0, 130);
+  await a.drag(a.button(`Move or change ${MILK}`), 0, 130);
   await a.expectItems(BUTTER, BREAD, MILK);
   await b.item(MILK).click();
   await sync(a, b, a);

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/theme';
 import type { ListItem } from '@/core/lists/schema';
 import type { ItemActions } from '../../hooks/useListDetail';
 import { ActionButton } from '../ui/ActionButton';
+import { Stepper } from '../ui/Stepper';
+import { Words } from '../ui/Words';
 import { Sheet } from './Sheet';
 
 interface ItemOptionsProps {
@@ -12,15 +15,25 @@ interface ItemOptionsProps {
   onClose: () => void;
 }
 
-/** What dragging and swiping do, as buttons. */
+/** An item's quantity, and what dragging and swiping do, as buttons. */
 export function ItemOptions({ item, actions, onClose }: ItemOptionsProps): ReactNode {
   const { t } = useTranslation();
+  const { name, quantity } = item;
   const remove = (): void => {
     onClose();
     actions.remove(item);
   };
   return (
-    <Sheet title={item.name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
+      <View style={styles.quantity}>
+        <Words>{t('list.quantity')}</Words>
+        <Stepper
+          name={name}
+          quantity={quantity}
+          onLower={quantity > 1 ? () => actions.recount(item, quantity - 1) : remove}
+          onRaise={() => actions.recount(item, quantity + 1)}
+        />
+      </View>
       <ActionButton mode="outlined" label={t('list.up')} run={() => actions.nudge(item, -1)} />
       <ActionButton mode="outlined" label={t('list.down')} run={() => actions.nudge(item, 1)} />
       <ActionButton mode="outlined" color={palette.danger} label={t('list.remove')} run={remove} />
@@ -28,3 +41,7 @@ export function ItemOptions({ item, actions, onClose }: ItemOptionsProps): React
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  quantity: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -33,6 +33,7 @@ export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail
   }
 
   const { name, items } = list;
+  const opened = editing === 'list' ? undefined : items.find(({ id }) => id === editing?.id);
   const notice = leftOut.length > 0 ? t('list.leftOut', { names: leftOut.join(', ') }) : syncWarning(list);
   return (
     <Page
@@ -48,11 +49,8 @@ export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail
         empty={<Placeholder icon="list" title={t('list.empty')} />}
         renderRow={(item, grip) => <ListItemRow item={item} actions={actions} {...grip} onOptions={setEditing} />}
       />
-      {editing === 'list' ? (
-        <ListOptions list={list} onClose={close} />
-      ) : (
-        editing && <ItemOptions item={editing} actions={actions} onClose={close} />
-      )}
+      {editing === 'list' && <ListOptions list={list} onClose={close} />}
+      {opened && <ItemOptions item={opened} actions={actions} onClose={close} />}
     </Page>
   );
 }

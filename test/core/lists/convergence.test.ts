@@ -14,6 +14,7 @@ const actions = {
   add: (phone, { item, number, listId }) => phone.add([text(item, number + 1)], listId),
   addAndUndo: (phone, { item, listId }) => phone.undo(phone.add([item], listId), listId),
   tick: (phone, { item, number, listId }) => phone.tick(item, number > 0, listId),
+  recount: (phone, { item, number, listId }) => phone.recount(item, number, listId),
   move: (phone, { item, number, listId }) => phone.move(item, number, listId),
   remove: (phone, { item, listId }) => phone.remove(item, listId),
   setClock: (phone, { skew }) => (phone.skew = skew),
@@ -69,7 +70,7 @@ test('any edits on three phones, synced in any order and any number of times, en
 });
 
 test('whatever the clocks, the order of syncs and the replies lost, the last edit to each item stands', async () => {
-  const steps = fc.array(fc.tuple(fc.constantFrom('add', 'tick', 'remove', 'move', 'send', 'sync'), step), {
+  const steps = fc.array(fc.tuple(fc.constantFrom('add', 'tick', 'recount', 'remove', 'move', 'send', 'sync'), step), {
     maxLength: 40,
     size: 'max',
   });

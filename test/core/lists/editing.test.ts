@@ -165,3 +165,14 @@ test('edits and syncs keep the very objects that they do not change', async () =
   expect(phone.lists).toBe(lists);
   expect(hasUnsynced(lists)).toBe(false);
 });
+
+test.each([
+  [2, 2],
+  [0, 1],
+  [100, 99],
+])('an item recounted to %i has %i, and keeps its tick', (asked, quantity) => {
+  phone.add([text('leite', 6)]);
+  phone.tick('leite');
+  phone.recount('leite', asked);
+  expect(phone.item('leite')).toMatchObject({ quantity, checked: true });
+});

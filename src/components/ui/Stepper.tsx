@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { palette, radius } from '@/constants/theme';
+import { Icon } from './Icon';
+import { RowControl } from './RowControl';
+import { Words } from './Words';
+
+interface StepperProps {
+  name: string;
+  quantity: number;
+  /** At the last unit, the button offers to remove it. */
+  onLower: () => void;
+  onRaise: () => void;
+}
+
+export function Stepper({ name, quantity, onLower, onRaise }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const isLast = quantity === 1;
+  return (
+    <View style={styles.stepper}>
+      <RowControl aria-label={t(isLast ? 'product.remove' : 'product.takeOne', { name })} onPress={onLower}>
+        <Icon name={isLast ? 'trash' : 'remove'} size={18} color={palette.deep} />
+      </RowControl>
+      <Words variant="labelLarge" aria-live="polite">
+        {quantity}
+      </Words>
+      <RowControl aria-label={t('product.oneMore', { name })} onPress={onRaise}>
+        <Icon name="add" size={20} color={palette.deep} />
+      </RowControl>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.round, backgroundColor: palette.tint },
+});
