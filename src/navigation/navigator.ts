@@ -13,6 +13,11 @@ export function goTo<Name extends keyof Routes>(
   navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
 }
 
+/** Changes whenever another screen comes to the front. */
+export function screenInFront(): string | undefined {
+  return navigationRef.getCurrentRoute()?.key;
+}
+
 export function goBack(): void {
   navigationRef.goBack();
 }

@@ -6,6 +6,7 @@ import { reasonOf } from '@/core/refusal';
 import type { Section } from '@/core/search/section';
 import type { Command } from '@/core/model';
 import { t } from '../i18n';
+import { screenInFront } from '../navigation/navigator';
 import { queueCommand, rememberCommand, unqueueCommand } from '../stores/commands';
 import type { Destination } from '../types';
 import { announceAddition } from './addition';
@@ -46,7 +47,7 @@ export async function runCommand(command: Command, context: CommandContext): Pro
 
   try {
     if (intent === 'pay') pay();
-    else present(await find(terms, context.destination), command, rest, context);
+    else await shopFor(terms, command, rest, context);
   } catch (error) {
     return (intent === 'pay' ? answer : refuse)(t(`reason.${reasonOf(error)}`));
   }
@@ -77,8 +78,11 @@ async function find(terms: Term[], destination: Destination): Promise<Section[]>
   return sections.filter(({ matches }) => matches.length > 0);
 }
 
-function present(sections: Section[], { source: via }: Command, rest: string, context: CommandContext): void {
+/** Searches, and then adds the one strong match or shows the results. */
+async function shopFor(terms: Term[], { source: via }: Command, rest: string, context: CommandContext): Promise<void> {
   const { destination, replacing, runRest } = context;
+  const askedFrom = screenInFront();
+  const sections = await find(terms, destination);
   const [section] = sections;
   const choice = autoAdd(sections);
   const picks = section && choice ? [pickOf(destination, section, choice.product)] : [];
@@ -99,6 +103,6 @@ function present(sections: Section[], { source: via }: Command, rest: string, co
       if (await runRest(rest)) stopWaiting(waiting);
     };
     const waiting = { message: t('results.overflow', { limit: MAX_TERMS }), search };
-    showResults(destination, { sections, via, waiting: rest ? waiting : undefined });
+    showResults(destination, { sections, via, waiting: rest ? waiting : undefined }, askedFrom);
   }
 }

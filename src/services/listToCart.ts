@@ -3,7 +3,7 @@ import { MAX_TERMS, type Term } from '@/core/command/term';
 import type { ListItem } from '@/core/lists/schema';
 import type { Choice } from '@/core/model';
 import { t } from '../i18n';
-import { goTo } from '../navigation/navigator';
+import { goTo, screenInFront } from '../navigation/navigator';
 import { useProductsStore } from '../stores/products';
 import { showFailure } from '../stores/toast';
 import { CART } from '../types';
@@ -14,8 +14,9 @@ import { searchFor, showResults } from './search';
 async function searchInTurns(terms: Term[]): Promise<void> {
   const later = terms.slice(MAX_TERMS);
   const waiting = { message: t('list.waiting', { count: later.length }), search: () => searchInTurns(later) };
+  const askedFrom = screenInFront();
   const sections = await searchFor(terms.slice(0, MAX_TERMS));
-  showResults(CART, { sections, via: 'list', waiting: later.length > 0 ? waiting : undefined });
+  showResults(CART, { sections, via: 'list', waiting: later.length > 0 ? waiting : undefined }, askedFrom);
 }
 
 /** Adds the unticked products, and opens the cart, or Results for free text. Returns what was left out. */

@@ -1,9 +1,11 @@
 import type { Term } from '@/core/command/term';
 import type { Product } from '@/core/model';
 import type { Section } from '@/core/search/section';
-import { goTo } from '../navigation/navigator';
+import { t } from '../i18n';
+import { goTo, screenInFront } from '../navigation/navigator';
 import { rememberProducts } from '../stores/products';
 import { useResultsStore, type Picked, type Results } from '../stores/results';
+import { showToast } from '../stores/toast';
 import type { Destination } from '../types';
 import { call } from './backend';
 import { heldIn } from './destination';
@@ -15,12 +17,18 @@ export async function searchFor(terms: Term[]): Promise<Section[]> {
   return sections;
 }
 
+/** A shopper who left the screen `askedFrom` while the search ran is offered the results, and not taken to them. */
 export function showResults(
   destination: Destination,
   results: Pick<Results, 'sections' | 'via'> & Partial<Results>,
+  askedFrom: string | undefined = screenInFront(),
 ): void {
-  useResultsStore.setState({ id: newId(), picks: [], ...results }, true);
-  goTo('Results', { destination });
+  const run = (): void => {
+    useResultsStore.setState({ id: newId(), picks: [], ...results }, true);
+    goTo('Results', { destination });
+  };
+  if (askedFrom === screenInFront()) run();
+  else showToast('done', t('results.ready'), [{ label: t('results.view'), run }]);
 }
 
 /** To be called before the product is added. */

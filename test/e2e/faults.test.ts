@@ -67,3 +67,17 @@ test('a server that hangs freezes no screen, and the words come back', async ({ 
   await expect(app.alert('The server took too long')).toBeVisible({ timeout: 30_000 });
   await expect(app.box).toHaveValue('arroz');
 });
+
+test('results that come after the shopper has moved on wait for a tap', async ({ guest: app }) => {
+  await app.intercept('searchProducts', async (route) => {
+    await app.open('Lists');
+    await expect(app.button('New list')).toBeVisible();
+    await route.continue();
+  });
+  await app.type('arroz');
+
+  await expect(app.alert('Your results are ready')).toBeVisible();
+  await expect(app.button('New list')).toBeVisible();
+  await app.tap('View');
+  await expect(app.cards('arroz').first()).toBeVisible();
+});
