@@ -1,6 +1,7 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { palette } from '@/constants/theme';
 import { Handoff } from '../components/screens/Handoff';
 import { ListDetail } from '../components/screens/ListDetail';
@@ -17,6 +18,13 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.background } };
+/** A browser's Back button works as Android's does. The address stays the same, since no screen opens from a link. */
+const browserHistory: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => location.pathname,
+  getStateFromPath: () => undefined,
+};
 
 export function Screens(): ReactNode {
   const visitor = useVisitor();
@@ -26,6 +34,7 @@ export function Screens(): ReactNode {
       key={visitor}
       ref={navigationRef}
       theme={theme}
+      linking={browserHistory}
       documentTitle={{ enabled: false }}
       onReady={resumeHandoff}
     >

@@ -137,3 +137,11 @@ test('a product in two sections takes the quantity of each', async ({ guest: app
 
   await app.expectCart({ [MILK]: 5 });
 });
+
+test("a browser's Back leaves the results, and not the app", async ({ guest: app }) => {
+  await app.type('arroz');
+  await expect(app.cards('arroz').first()).toBeVisible();
+  await app.page.goBack();
+  await expect(app.tab('Home')).toBeVisible();
+  await expect(app.cards('arroz')).toHaveCount(0);
+});
