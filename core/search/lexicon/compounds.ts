@@ -71,6 +71,7 @@ export const COMPOUNDS: Record<string, string> = {
   caldo: 'verde',
   doce: 'leite, ovo',
   mel: 'floco',
+  goma: 'xantana|guar|tapioca',
   lasanha: 'folha|placa',
   'biscoito, patê, snack, barra, salsicha, mousse, sopa': PETS,
   pastilha:

@@ -230,6 +230,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     tortellini > massa tortellini
     ravioli > massa ravioli
     nhoque > massa nhoque
+    noodles > massa noodles
     massa fresca, massa recheada > tortellini, ravioli
     base de pizza = massa de pizza
     massa para tarte > massa quebrada, massa areada
@@ -445,7 +446,8 @@ export const EVERYDAY_WORDS: Record<string, string> = {
 
   baby: `
     leite de bebé, leite de fórmula, leite adaptado, fórmula > leite lactentes, leite de transição, leite de crescimento, leite infantil
-    papa, papa de bebé > papa, farinha láctea, farinha não láctea
+    papa > farinha láctea, farinha não láctea
+    papa de bebé > papa -aveia, papa infantil, farinha láctea, farinha não láctea
     boião de fruta, fruta de bebé, saqueta de fruta, fruta de beber > boião de fruta, bolsa de fruta, puré de fruta, saqueta de fruta
     chucha > chupeta
     mamadeira > biberão

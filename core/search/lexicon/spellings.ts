@@ -114,6 +114,7 @@ export const SPELLINGS: Record<string, string> = {
   rosto: 'facial, cara',
   cabelo: 'capilar',
   lábios: 'labial',
+  batom: 'baton',
   dentário: 'dental, dentária',
   húmido: 'úmido, húmida, úmida',
   toalhita: 'toalhete, toalhinha',
