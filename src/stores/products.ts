@@ -11,7 +11,8 @@ export const useProductsStore = createSavedStore('products', z.record(skuSchema,
 
 /** Brings the cart and the lists up to date with a look-up, and lets go of products that no list holds. */
 export function rememberProducts(products: readonly Product[], droppedSkus: readonly string[] = []): void {
-  setCart(withProducts(currentCart(), products));
+  const cart = currentCart();
+  setCart(replaceEqualDeep(cart, withProducts(cart, products)));
 
   const known = new Map(Object.entries(useProductsStore.getState()));
   for (const sku of droppedSkus) known.set(sku, null);

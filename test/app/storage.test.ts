@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { t } from '@/src/i18n';
+import { currentCart } from '@/src/stores/cart';
 import { disk } from './fakes/disk';
 import { BUTTER, MILK, server } from './fakes/server';
 import { system } from './fakes/system';
@@ -54,6 +55,13 @@ describe('with milk in the cart', () => {
   beforeEach(async () => {
     await openAsGuest();
     await order('leite');
+  });
+
+  test('a search that finds it unchanged leaves the very same cart, so there is nothing to write', async () => {
+    const cart = currentCart();
+    await order('leite mais manteiga');
+    expect(heading(t('results.title'))).toBeOnTheScreen();
+    expect(currentCart()).toBe(cart);
   });
 
   test('a full disk says so, and the change is saved once the shopper has made room', async () => {
