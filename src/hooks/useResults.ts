@@ -1,4 +1,4 @@
-import { strongLead, unitsFor } from '@/core/command/choose';
+import { strongLead } from '@/core/command/choose';
 import type { Choice, Product } from '@/core/model';
 import type { Match, Section } from '@/core/search/section';
 import { addTo, heldIn, takeOneFrom } from '../services/destination';
@@ -13,8 +13,8 @@ export interface Card extends Match {
   section: Section;
   /** How many the destination holds. */
   held: number;
-  /** What a tap on "+" adds. */
-  step: number;
+  /** Whether it was added from its section already. */
+  wasAdded: boolean;
   /** Whether the one button for all the sections adds this card. */
   isLead: boolean;
 }
@@ -66,7 +66,7 @@ export function useResults(destination: Destination): ResultsView {
       ...match,
       section,
       held: held.get(match.product.sku) ?? 0,
-      step: wasAdded(section, match) ? 1 : unitsFor(section.term, match.product),
+      wasAdded: wasAdded(section, match),
       isLead: hasLeads && index === 0 && leading.some((lead) => lead.section === section),
     })),
   }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cardStyle, palette, space } from '@/constants/theme';
+import { unitsFor } from '@/core/command/choose';
 import { costOf, percentOff } from '@/core/money';
 import type { Card, CardActions } from '../../hooks/useResults';
 import { useToday } from '../../hooks/useToday';
@@ -17,9 +18,11 @@ interface ProductCardProps extends Card {
   actions: CardActions;
 }
 
-export function ProductCard({ section, product, bought, held, step, isLead, actions }: ProductCardProps): ReactNode {
+export function ProductCard(props: ProductCardProps): ReactNode {
+  const { section, product, bought, held, wasAdded, isLead, actions } = props;
   const { t } = useTranslation();
   const cost = costOf([{ product, quantity: 1 }], useToday());
+  const step = wasAdded ? 1 : unitsFor(section.term, product);
   const { name } = product;
   return (
     <View role="listitem" style={[styles.card, isLead && styles.lead]}>
