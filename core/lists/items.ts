@@ -33,29 +33,17 @@ export function changeItems(
   return { ...lists, [listId]: edited(list, { items: inOrder(after.values()) }, parts, now) };
 }
 
-export function tickItem(
+/** Ticks, unticks or recounts an item. */
+export function amendItem(
   lists: DeviceLists,
   listId: string,
   itemId: string,
-  checked: boolean,
+  changes: Partial<Pick<ListItem, 'checked' | 'quantity'>>,
   now: number,
 ): DeviceLists {
   return changeItems(lists, listId, now, (items) => {
     const item = items.get(itemId);
-    if (item) items.set(itemId, { ...item, checked });
-  });
-}
-
-export function recountItem(
-  lists: DeviceLists,
-  listId: string,
-  itemId: string,
-  quantity: number,
-  now: number,
-): DeviceLists {
-  return changeItems(lists, listId, now, (items) => {
-    const item = items.get(itemId);
-    if (item) items.set(itemId, { ...item, quantity: clampQuantity(quantity) });
+    if (item) items.set(itemId, { ...item, ...changes, quantity: clampQuantity(changes.quantity ?? item.quantity) });
   });
 }
 

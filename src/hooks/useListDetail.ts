@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
-import { moveItem, recountItem, removeItem, restoreItem, tickItem } from '@/core/lists/items';
+import { amendItem, moveItem, removeItem, restoreItem } from '@/core/lists/items';
 import { liveList } from '@/core/lists/read';
 import type { DeviceList, ListItem } from '@/core/lists/schema';
 import type { Product } from '@/core/model';
-import { t } from '../i18n';
 import { syncLists } from '../services/listSync';
 import { addListToCart } from '../services/listToCart';
 import { editLists, useListsStore } from '../stores/lists';
 import { useProductsStore } from '../stores/products';
-import { showToast } from '../stores/toast';
+import { showRemoval } from '../stores/toast';
 import { useTask, type Task } from './useTask';
 
 export interface ItemActions {
@@ -31,8 +30,8 @@ interface ListDetail {
 
 function actionsFor(listId: string): ItemActions {
   return {
-    tick: ({ id, checked }) => editLists((lists, now) => tickItem(lists, listId, id, !checked, now)),
-    recount: ({ id }, quantity) => editLists((lists, now) => recountItem(lists, listId, id, quantity, now)),
+    tick: ({ id, checked }) => editLists((lists, now) => amendItem(lists, listId, id, { checked: !checked }, now)),
+    recount: ({ id }, quantity) => editLists((lists, now) => amendItem(lists, listId, id, { quantity }, now)),
     move: ({ id }, index) => editLists((lists, now) => moveItem(lists, listId, id, index, now)),
     nudge: ({ id }, by) =>
       editLists((lists, now) => {
@@ -41,8 +40,7 @@ function actionsFor(listId: string): ItemActions {
       }),
     remove: (item) => {
       editLists((lists, now) => removeItem(lists, listId, item.id, now));
-      const restore = (): void => editLists((lists, now) => restoreItem(lists, listId, item, now));
-      showToast('done', t('product.removed', { name: item.name }), [{ label: t('common.undo'), run: restore }]);
+      showRemoval(item.name, () => editLists((lists, now) => restoreItem(lists, listId, item, now)));
     },
   };
 }

@@ -2,7 +2,7 @@ import { withLines, withoutUnits, type Line } from '@/core/cart';
 import { MAX_CART_LINES, MAX_QUANTITY, type AddedVia, type Choice } from '@/core/model';
 import { t } from '../i18n';
 import { currentCart, setCart } from '../stores/cart';
-import { showToast } from '../stores/toast';
+import { showRemoval, showToast } from '../stores/toast';
 import { announceAddition, namesOf, type AdditionReport } from './addition';
 import { newId } from './ids';
 
@@ -49,5 +49,5 @@ export function deleteLine({ id }: Line): void {
     const report = putLines([line], position);
     if (report.unfit.length > 0) announceAddition(report);
   };
-  showToast('done', t('product.removed', { name: line.product.name }), [{ label: t('common.undo'), run: restore }]);
+  showRemoval(line.product.name, restore);
 }

@@ -20,6 +20,10 @@ export function showFailure(error: unknown): void {
   showToast('problem', t(`reason.${reasonOf(error)}`));
 }
 
+export function showRemoval(name: string, undo: () => void): void {
+  showToast('done', t('product.removed', { name }), [{ label: t('common.undo'), run: undo }]);
+}
+
 export function dismissToast(): void {
   clearTimeout(timer);
   useToastStore.setState({ toast: null });

@@ -1,5 +1,5 @@
 import { addEntries, undoAddition } from '@/core/lists/add';
-import { moveItem, recountItem, removeItem, restoreItem, tickItem } from '@/core/lists/items';
+import { amendItem, moveItem, removeItem, restoreItem } from '@/core/lists/items';
 import { createList, deleteList, renameList } from '@/core/lists/manage';
 import { itemIdOf } from '@/core/lists/names';
 import { liveList, liveLists } from '@/core/lists/read';
@@ -25,8 +25,8 @@ export class Phone {
   create = (name, listId = 'week') => this.edit(createList, listId, name);
   rename = (name, listId = 'week') => this.edit(renameList, listId, name);
   delete = (listId = 'week') => this.edit(deleteList, listId);
-  tick = (name, checked = true, listId = 'week') => this.edit(tickItem, listId, idOf(name), checked);
-  recount = (name, quantity, listId = 'week') => this.edit(recountItem, listId, idOf(name), quantity);
+  tick = (name, checked = true, listId = 'week') => this.edit(amendItem, listId, idOf(name), { checked });
+  recount = (name, quantity, listId = 'week') => this.edit(amendItem, listId, idOf(name), { quantity });
   move = (name, index, listId = 'week') => this.edit(moveItem, listId, idOf(name), index);
   remove = (name, listId = 'week') => this.edit(removeItem, listId, idOf(name));
   restore = (item, listId = 'week') => this.edit(restoreItem, listId, item);
