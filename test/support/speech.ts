@@ -20,8 +20,6 @@ export async function scriptSpeech(page: Page) {
       await begin(sentence);
       await (await listening()).evaluate((it) => it.stop());
     },
-    /** Ends with one of the Web Speech API's errors, such as `no-speech`, `network` or `not-allowed`. */
-    fail: async (error: string) => (await listening()).evaluate((it, code) => it.fail(code), error),
     language: async () => (await listening()).evaluate((it) => it.lang),
   };
 }
