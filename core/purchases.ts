@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { lisbonDay } from './day';
 import { type Purchase, type PurchaseStat, skuSchema } from './model';
+import { compareText } from './text';
 
 export const orderSchema = z.object({
   id: z.string().min(1),
@@ -11,8 +12,6 @@ export type Order = z.infer<typeof orderSchema>;
 
 /** A stat with the name on the product's last order, for when the shop no longer sells it. */
 export type NamedStat = Omit<Purchase, 'product'>;
-
-const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 function mostBoughtFirst(a: PurchaseStat, b: PurchaseStat): number {
   return b.count - a.count || compareText(b.lastPurchased, a.lastPurchased) || compareText(a.sku, b.sku);

@@ -5,3 +5,8 @@ export function fold(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 }
+
+/** Not `localeCompare`: every phone and the server must agree. */
+export function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}

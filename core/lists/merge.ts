@@ -1,12 +1,10 @@
+import { compareText } from '../text';
 import type { Edit, List, ListItem } from './schema';
 
-/** Not `localeCompare`: every phone and the server must agree. */
-export function byId(first: { id: string }, second: { id: string }): number {
-  return Number(first.id > second.id) - Number(first.id < second.id);
-}
-
 export function inOrder(items: Iterable<ListItem>): ListItem[] {
-  return Array.from(items).sort((first, second) => first.position - second.position || byId(first, second));
+  return Array.from(items).sort(
+    (first, second) => first.position - second.position || compareText(first.id, second.id),
+  );
 }
 
 /** Null finds nothing, so the `itemId` of any edit can be looked up. */

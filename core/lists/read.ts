@@ -1,4 +1,4 @@
-import { byId } from './merge';
+import { compareText } from '../text';
 import { cut, isNameTaken, tidy } from './names';
 import {
   type DeviceList,
@@ -20,7 +20,7 @@ export function isDeleted(list: DeviceList): boolean {
 export function liveLists(lists: DeviceLists): DeviceList[] {
   return Object.values(lists)
     .filter((list) => !isDeleted(list))
-    .sort((first, second) => first.createdAt - second.createdAt || byId(first, second));
+    .sort((first, second) => first.createdAt - second.createdAt || compareText(first.id, second.id));
 }
 
 export function liveList(lists: DeviceLists, listId: string): DeviceList | undefined {

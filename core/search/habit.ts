@@ -1,8 +1,8 @@
+import { DAY_MS } from '../durations';
 import type { PurchaseStat } from '../model';
 
 const RECENT_DAYS = 30;
 const RECENT_FACTOR = 1.1;
-const DAY_MS = 86_400_000;
 
 /** What a shopper's purchases of a product multiply its text relevance by. */
 export function habitFactor({ count, lastPurchased }: PurchaseStat, today: string): number {

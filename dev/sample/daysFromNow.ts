@@ -1,3 +1,3 @@
-import { DAY_MS } from '@/functions/src/durations';
+import { DAY_MS } from '@/core/durations';
 
 export const daysFromNow = (days: number): Date => new Date(Date.now() + days * DAY_MS);

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { MINUTE_MS } from '@/core/durations';
 import type { Product, Purchase } from '@/core/model';
 import { isOnPromotion } from '@/core/money';
 import { reasonOf, type Reason } from '@/core/refusal';
@@ -13,7 +14,7 @@ import { useIsLinked } from './useAccount';
 import { useTask, type Task } from './useTask';
 import { useToday } from './useToday';
 
-const FRESH_MS = 5 * 60_000;
+const FRESH_MS = 5 * MINUTE_MS;
 
 type HistoryCall = 'getPurchases' | 'getPromotions';
 

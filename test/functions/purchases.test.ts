@@ -1,8 +1,8 @@
 import { calls } from '@/core/calls';
 import { lisbonDay } from '@/core/day';
+import { HOUR_MS } from '@/core/durations';
 import { daysFromNow } from '@/dev/sample/daysFromNow';
 import { orderOf } from '@/dev/shop/shop';
-import { HOUR_MS } from '@/functions/src/durations';
 import { historyRef } from '@/functions/src/firestore';
 import { bought, expect, test } from '../support/stack';
 import { outcome } from './outcome';

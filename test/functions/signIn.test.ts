@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@/functions/src/durations';
+import { HOUR_MS, MINUTE_MS } from '@/core/durations';
 import { callerRef, signInCodeRef } from '@/functions/src/firestore';
 import { test as base, expect, freshEmail } from '../support/stack';
 import { outcome } from './outcome';

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import ipaddr from 'ipaddr.js';
+import { HOUR_MS } from '@/core/durations';
 import { Refusal } from '@/core/refusal';
-import { HOUR_MS } from '../durations';
 import { callerRef } from '../firestore';
 
 /** High, because a mobile carrier puts thousands of phones behind one address. */

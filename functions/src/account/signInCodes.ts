@@ -1,8 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { CODE_DIGITS } from '@/core/calls';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/durations';
 import { type Reason, Refusal } from '@/core/refusal';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { signInCodeRef } from '../firestore';
 import { sha256 } from '../sha256';
 

@@ -1,8 +1,8 @@
+import { DAY_MS } from '@/core/durations';
 import type { Handoff, SentLine } from '@/core/model';
 import { customerIdOf, readShopper, whileShopperExists } from '../account/shopper';
 import type { ShopperHandler } from '../callable';
 import { connectRetailer } from '../connections';
-import { DAY_MS } from '../durations';
 import { handoffsRef } from '../firestore';
 import type { CartReply } from '../retailer/contract';
 

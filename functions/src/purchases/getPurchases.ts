@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@/core/durations';
 import { customerIdOf, readShopper } from '../account/shopper';
 import type { ShopperHandler } from '../callable';
 import { currentProductsBySku } from '../catalogue/currentCatalogue';
 import { connectRetailer } from '../connections';
-import { HOUR_MS } from '../durations';
 import { fetchHistory } from './fetchHistory';
 import { readHistory } from './storedHistory';
 

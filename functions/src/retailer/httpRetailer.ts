@@ -1,9 +1,9 @@
 import * as logger from 'firebase-functions/logger';
 import ky, { HTTPError, type Options } from 'ky';
 import { z } from 'zod';
+import { MINUTE_MS } from '@/core/durations';
 import type { Order } from '@/core/purchases';
 import { type Reason, Refusal } from '@/core/refusal';
-import { MINUTE_MS } from '../durations';
 import { cartReplySchema, customerSchema, orderPageSchema, productPageSchema, type Retailer } from './contract';
 
 export const CATALOGUE_PATIENCE_MS = 8 * MINUTE_MS;
