@@ -35,17 +35,19 @@ function shopWith(phone: Phone, stack: TestStack) {
     await box.press('Enter');
   }
 
-  async function askForCode(email: string) {
-    await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  /** react-native-web blurs a one-line field on a timer after Enter. Left pending, that would swallow the next Enter. */
+  async function submit(field: Locator, words: string) {
+    await field.fill(words);
     await page.keyboard.press('Enter');
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  }
+
+  async function askForCode(email: string) {
+    await submit(page.getByRole('textbox', { name: 'E-mail' }), email);
     await expect(button(/^Confirm/)).toBeVisible();
   }
 
-  async function nameList(name: string) {
-    await sheet.getByRole('textbox').fill(name);
-    await page.keyboard.press('Enter');
-  }
-
+  const nameList = (name: string) => submit(sheet.getByRole('textbox'), name);
   const enterCode = (code: string) => page.getByRole('textbox', { name: /6/ }).fill(code);
   const openSettings = () => open('Home').then(() => button('Settings').click());
 
