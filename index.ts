@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
-import { missingSettings } from './constants/settings';
-import { App } from './src/App';
-import { MissingSettings } from './src/components/screens/MissingSettings';
-import { connectFirebase } from './src/firebase';
+import { missingSettings } from '@/constants/settings';
+import { App } from '@/src/App';
+import { MissingSettings } from '@/src/components/screens/MissingSettings';
+import { connectFirebase } from '@/src/firebase';
 
 const settings: Record<string, string | undefined> = Constants.expoConfig?.extra ?? {};
 const missing = missingSettings(settings);

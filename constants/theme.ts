@@ -1,5 +1,5 @@
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import palette from './palette.json';
+import palette from '@/constants/palette.json';
 
 export { palette };
 

@@ -1,4 +1,4 @@
-import type { Product } from './model';
+import type { Product } from '@/core/model';
 
 /** Products by GTIN-14. */
 export type BarcodeIndex = ReadonlyMap<string, Product>;

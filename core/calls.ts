@@ -1,17 +1,10 @@
 import { z } from 'zod';
-import { MAX_TERMS, termSchema } from './command/term';
-import { syncReplySchema, syncRequestSchema } from './lists/schema';
-import {
-  handoffSchema,
-  idSchema,
-  languageSchema,
-  MAX_CART_LINES,
-  productSchema,
-  purchaseSchema,
-  sentLineSchema,
-  shopperSchema,
-} from './model';
-import { sectionSchema } from './search/section';
+import { MAX_TERMS, termSchema } from '@/core/command/term';
+import { handoffRequestSchema, handoffSchema } from '@/core/handoff/schema';
+import { syncReplySchema, syncRequestSchema } from '@/core/lists/schema';
+import { idSchema, languageSchema, productSchema, shopperSchema } from '@/core/model';
+import { purchaseSchema } from '@/core/purchases';
+import { sectionSchema } from '@/core/search/section';
 
 export const REGION = 'europe-west1';
 export const CALL_TIMEOUT_MS = 15_000;
@@ -53,17 +46,7 @@ export const calls = {
   },
   getPurchases: historyCall,
   getPromotions: historyCall,
-  handoff: {
-    request: z.object({
-      cartId: idSchema,
-      cartSnapshot: z
-        .array(sentLineSchema)
-        .min(1, 'cart-empty')
-        .max(MAX_CART_LINES, 'cart-too-large')
-        .refine((lines) => new Set(lines.map(({ sku }) => sku)).size === lines.length),
-    }),
-    reply: handoffSchema,
-  },
+  handoff: { request: handoffRequestSchema, reply: handoffSchema },
   syncLists: { request: syncRequestSchema, reply: syncReplySchema },
 };
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { handoffSchema } from '@/core/handoff/schema';
 import {
   addedViaSchema,
-  handoffSchema,
   idSchema,
   instantSchema,
   MAX_CART_LINES,
@@ -9,8 +9,8 @@ import {
   productSchema,
   sentLineSchema,
   type Product,
-} from './model';
-import { reasonSchema } from './refusal';
+} from '@/core/model';
+import { reasonSchema } from '@/core/refusal';
 
 /** A line carries its product as last looked up, so the cart shows and adds up with no connection. */
 const lineSchema = sentLineSchema.extend({

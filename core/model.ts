@@ -38,14 +38,6 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
-/** `count` is the number of orders that held the product. */
-export const purchaseStatSchema = z.object({ sku: skuSchema, count: z.int().min(1), lastPurchased: daySchema });
-export type PurchaseStat = z.infer<typeof purchaseStatSchema>;
-
-/** `product` is null once the shop no longer sells it, and `name` is then the one on its last order. */
-export const purchaseSchema = purchaseStatSchema.extend({ name: z.string(), product: productSchema.nullable() });
-export type Purchase = z.infer<typeof purchaseSchema>;
-
 /** The words are kept and not their terms, so that a later release reads them with its own rules. */
 export const commandSchema = z.object({ raw: z.string(), source: z.enum(['voice', 'text']), createdAt: instantSchema });
 export type Command = z.infer<typeof commandSchema>;
@@ -61,22 +53,3 @@ export interface Choice {
 
 export const sentLineSchema = z.object({ sku: skuSchema, quantity: quantitySchema });
 export type SentLine = z.infer<typeof sentLineSchema>;
-
-export const rejectionSchema = z.object({
-  sku: skuSchema,
-  reason: z.enum(['out-of-stock', 'not-sold', 'quantity-limit', 'other']).catch('other'),
-});
-export type Rejection = z.infer<typeof rejectionSchema>;
-
-/** Every line of `cartSnapshot` is either accepted or rejected. `error` means that none was accepted. */
-export const handoffSchema = z.object({
-  id: idSchema,
-  cartSnapshot: z.array(sentLineSchema),
-  accepted: z.array(skuSchema),
-  rejected: z.array(rejectionSchema),
-  status: z.enum(['ok', 'partial', 'error']),
-  createdAt: instantSchema,
-  appUrl: z.url(),
-  webUrl: z.url({ protocol: /^https?$/ }),
-});
-export type Handoff = z.infer<typeof handoffSchema>;

@@ -1,4 +1,4 @@
-import type { Choice, Product } from './model';
+import type { Choice, Product } from '@/core/model';
 
 /** Whole cents: what something costs today, and what it costs without its promotion. */
 export interface Cost {

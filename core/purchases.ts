@@ -1,7 +1,15 @@
 import { z } from 'zod';
-import { lisbonDay } from './day';
-import { type Purchase, type PurchaseStat, skuSchema } from './model';
-import { compareText } from './text';
+import { lisbonDay } from '@/core/day';
+import { daySchema, productSchema, skuSchema } from '@/core/model';
+import { compareText } from '@/core/text';
+
+/** `count` is the number of orders that held the product. */
+export const purchaseStatSchema = z.object({ sku: skuSchema, count: z.int().min(1), lastPurchased: daySchema });
+export type PurchaseStat = z.infer<typeof purchaseStatSchema>;
+
+/** `product` is null once the shop no longer sells it, and `name` is then the one on its last order. */
+export const purchaseSchema = purchaseStatSchema.extend({ name: z.string(), product: productSchema.nullable() });
+export type Purchase = z.infer<typeof purchaseSchema>;
 
 export const orderSchema = z.object({
   id: z.string().min(1),

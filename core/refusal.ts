@@ -46,6 +46,22 @@ export function reasonOf(error: unknown): Reason {
   return error instanceof Refusal ? error.reason : 'unexpected';
 }
 
+const TRANSIENT: ReadonlySet<Reason> = new Set([
+  'mail-unavailable',
+  'retailer-unavailable',
+  'retailer-busy',
+  'catalogue-unavailable',
+  'offline',
+  'unreachable',
+  'timeout',
+  'interrupted',
+]);
+
+/** Whether the same call may well succeed later. */
+export function isTransient(reason: Reason): boolean {
+  return TRANSIENT.has(reason);
+}
+
 /** Parses `input`, or refuses with the reason that the failed check gives as its message. */
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const parsed = schema.safeParse(input);

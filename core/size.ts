@@ -1,6 +1,6 @@
-import { NUMBER_IN_WORDS, valueOf } from './command/numbers';
-import type { Product } from './model';
-import { fold } from './text';
+import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
+import type { Product } from '@/core/model';
+import { fold } from '@/core/text';
 
 /** "6 x 33 cl" has both parts, "1,5 l" only an amount and "12 un" only a count. */
 export interface Size {

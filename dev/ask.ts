@@ -1,12 +1,13 @@
 // Answers a file of commands with the parser, the search and the automatic-add rule that the app uses.
 // docs/ranking.md has the formats.
-import { z } from 'zod';
 import { autoAdd } from '@/core/command/choose';
 import { parseCommand } from '@/core/command/parse';
 import { lisbonDay } from '@/core/day';
-import { daySchema, productSchema, purchaseStatSchema } from '@/core/model';
+import { daySchema, productSchema } from '@/core/model';
+import { purchaseStatSchema } from '@/core/purchases';
 import { buildIndex, search, type SearchIndex } from '@/core/search';
-import { readJsonLines } from './jsonLines';
+import { z } from 'zod';
+import { readJsonLines } from '@/dev/jsonLines';
 
 const requestSchema = z.object({
   input: z.string(),

@@ -1,5 +1,5 @@
-import { raw, toSVG } from 'bwip-js/node';
 import { checkDigit } from '@/core/barcode';
+import { raw, toSVG } from 'bwip-js/node';
 
 export const withCheckDigit = (digits: string): string => `${digits}${checkDigit(digits)}`;
 

@@ -1,12 +1,12 @@
+import { App } from '@/src/App';
+import { connectFirebase } from '@/src/firebase';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
-import { App } from '@/src/App';
-import { connectFirebase } from '@/src/firebase';
-import { portsFrom, PROJECT_ID } from './addresses';
+import { portsFrom, PROJECT_ID } from '@/dev/addresses';
 
 // The emulators run beside whatever served this bundle.
 const { hostname, port } = new URL(Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`);

@@ -1,12 +1,12 @@
 import path from 'node:path';
-import { z } from 'zod';
 import { productSchema } from '@/core/model';
 import { run } from '@/scripts/run';
-import { DEFAULT_APP_PORT } from './addresses';
-import { readJsonLines } from './jsonLines';
-import { LOGINS } from './sample/logins';
-import { startStack, type Stack } from './stack';
-import { startMetro } from './stack/app';
+import { z } from 'zod';
+import { DEFAULT_APP_PORT } from '@/dev/addresses';
+import { readJsonLines } from '@/dev/jsonLines';
+import { LOGINS } from '@/dev/sample/logins';
+import { startStack, type Stack } from '@/dev/stack';
+import { startMetro } from '@/dev/stack/app';
 
 const optionsSchema = z.object({
   PORT: z.coerce.number('Expected a port number').int().min(1024).max(65_500).default(DEFAULT_APP_PORT),

@@ -2,11 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { missingSettings } from '@/constants/settings';
-import { bundleFunctions } from './bundleFunctions';
-import { DIST, PLATFORMS } from './dist';
-import { expo } from './expo';
-import { ROOT } from './root';
-import { run } from './run';
+import { bundleFunctions } from '@/scripts/bundleFunctions';
+import { DIST, PLATFORMS } from '@/scripts/dist';
+import { expo } from '@/scripts/expo';
+import { ROOT } from '@/scripts/root';
+import { run } from '@/scripts/run';
 
 /** Hermes has no compiler for Linux on Arm. */
 const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];

@@ -1,7 +1,7 @@
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { ROOT } from './root';
+import { ROOT } from '@/scripts/root';
 
 /** Writes a folder that the Firebase CLI can deploy or emulate: the functions in one file, and their manifest. */
 export async function bundleFunctions(folder: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DIST, PLATFORMS } from './dist';
-import { run } from './run';
+import { DIST, PLATFORMS } from '@/scripts/dist';
+import { run } from '@/scripts/run';
 
 /** The files that went into the bundles in `folder`, from the checkout's root, as their source maps list them. */
 async function sourcesIn(folder: string): Promise<string[]> {

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { ROOT } from './root';
+import { ROOT } from '@/scripts/root';
 
 /** A release is one folder here for the functions, and one for each platform. */
 export const DIST = path.join(ROOT, 'dist');

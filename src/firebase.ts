@@ -2,7 +2,7 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { REGION } from '@/core/calls';
-import { authPersistence } from './services/authPersistence';
+import { authPersistence } from '@/src/services/authPersistence';
 
 export interface FirebaseConnection {
   auth: Auth;

@@ -1,8 +1,8 @@
-import { MAX_QUANTITY, type Choice, type Product } from '../model';
-import { STRONG_SCORE, type Match, type Section } from '../search/section';
-import { marksOf, marksOffered, openingSize, piecesIn, sizesOf, takeSizes } from '../size';
-import { containerOf } from './containers';
-import type { Term } from './term';
+import { containerOf } from '@/core/command/containers';
+import type { Term } from '@/core/command/term';
+import { MAX_QUANTITY, type Choice, type Product } from '@/core/model';
+import { STRONG_SCORE, type Match, type Section } from '@/core/search/section';
+import { marksOf, marksOffered, openingSize, piecesIn, sizesOf, takeSizes } from '@/core/size';
 
 /** "2 queijos frescos" may well mean two packs of two, but "12 ovos" never means twelve boxes. */
 const SMALLEST_COUNTED_PACK = 4;
@@ -22,7 +22,7 @@ function lacksSize(product: Product, { text }: Term): boolean {
 }
 
 /** "2 cervejas" must not add two crates, nor "6 maçãs" six bags. */
-function isDoubtful(term: Term, { product, byWeight }: Match): boolean {
+export function isDoubtful(term: Term, { product, byWeight }: Pick<Match, 'product' | 'byWeight'>): boolean {
   if (lacksSize(product, term)) return true;
   if (term.quantity === 1) return false;
   const countsPieces = (containerOf(term.text) ?? 'piece') === 'piece';
@@ -47,13 +47,16 @@ export function unitsFor(term: Term, product: Product): number {
 
 /** The section's first card, if it is a strong match and there is no doubt about the amount. */
 export function strongLead({ term, matches: [first] }: Section): Choice | null {
-  if (!first || first.score < STRONG_SCORE || isDoubtful(term, first)) return null;
+  if (!first || first.score < STRONG_SCORE || first.isAmountInDoubt) return null;
   return { product: first.product, quantity: term.quantity };
+}
+
+export function usualChoice({ matches, usual }: Section): Choice | null {
+  const match = matches.find(({ product }) => product.sku === usual);
+  return match ? { product: match.product, quantity: match.units } : null;
 }
 
 /** What a command adds with no tap: the one strong match of its one term. */
 export function autoAdd([section, ...others]: readonly Section[]): Choice | null {
-  if (!section || others.length > 0) return null;
-  const runnerUp = section.matches[1];
-  return runnerUp && runnerUp.score >= STRONG_SCORE ? null : strongLead(section);
+  return section && others.length === 0 ? usualChoice(section) : null;
 }

@@ -1,9 +1,9 @@
-import { clampQuantity } from '../model';
-import { unwrap, withoutPromotion } from './phrases';
-import { takeQuantity } from './quantity';
-import { splitCommand } from './split';
-import { MAX_TERMS, numeralOf, type Term } from './term';
-import { tidy } from './tidy';
+import { unwrap, withoutPromotion } from '@/core/command/phrases';
+import { takeQuantity } from '@/core/command/quantity';
+import { splitCommand } from '@/core/command/split';
+import { MAX_TERMS, numeralOf, type Term } from '@/core/command/term';
+import { tidy } from '@/core/command/tidy';
+import { clampQuantity } from '@/core/model';
 
 /** Room for a pasted list of a hundred lines. */
 export const MAX_COMMAND_LENGTH = 4000;

@@ -1,5 +1,5 @@
-import { fold } from '../text';
-import { trimPunctuation } from './tidy';
+import { trimPunctuation } from '@/core/command/tidy';
+import { fold } from '@/core/text';
 
 /** The source of a pattern for any of these phrases, with or without their accents, the longest first. */
 function anyOf(phrases: string): string {

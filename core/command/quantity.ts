@@ -1,6 +1,6 @@
-import { SIZE_UNIT } from '../size';
-import { PACKAGING } from './containers';
-import { NUMBER_IN_WORDS, valueOf } from './numbers';
+import { PACKAGING } from '@/core/command/containers';
+import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
+import { SIZE_UNIT } from '@/core/size';
 
 export interface Counted {
   count: number;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { quantitySchema } from '../model';
-import { takeQuantity } from './quantity';
+import { takeQuantity } from '@/core/command/quantity';
+import { quantitySchema, skuSchema } from '@/core/model';
 
 export const MAX_TERMS = 10;
 export const MAX_TERM_LENGTH = 200;
@@ -15,6 +15,8 @@ export const termSchema = z.object({
   promoOnly: z.boolean().default(false),
   /** The quantity as written, where not as its digits. Only the catalogue can tell that "duas quintas" is a name. */
   numeral: wordsSchema.optional(),
+  /** Asks for the products most like this one, without it. `text` is then its name. */
+  replaces: skuSchema.optional(),
 });
 export type Term = z.infer<typeof termSchema>;
 

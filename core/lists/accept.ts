@@ -1,7 +1,7 @@
-import { type Part, partKey } from './edits';
-import { indexed, merge } from './merge';
-import { type Copy, type Edit, MAX_REMOVALS } from './schema';
-import { MAX_RECEIPTS, type StoredList } from './stored';
+import { type Part, partKey } from '@/core/lists/edits';
+import { indexed, merge } from '@/core/lists/merge';
+import { type Copy, type Edit, MAX_REMOVALS } from '@/core/lists/schema';
+import { MAX_RECEIPTS, type StoredList } from '@/core/lists/stored';
 
 /** One moment, by the phone's clock and by the server's. */
 export interface Clocks {

@@ -1,8 +1,8 @@
-import { MAX_QUANTITY } from '../model';
-import { changeItems, POSITION_GAP } from './items';
-import { cut, itemIdOf, tidy } from './names';
-import { liveList } from './read';
-import { type DeviceLists, type ListItem, MAX_ITEM_NAME, MAX_LIST_ITEMS } from './schema';
+import { changeItems, POSITION_GAP } from '@/core/lists/items';
+import { cut, itemIdOf, tidy } from '@/core/lists/names';
+import { liveList } from '@/core/lists/read';
+import { type DeviceLists, type ListItem, MAX_ITEM_NAME, MAX_LIST_ITEMS } from '@/core/lists/schema';
+import { MAX_QUANTITY } from '@/core/model';
 
 /** A product with its name, or free text with a null `sku`. */
 export type Entry = Pick<ListItem, 'sku' | 'name' | 'quantity'>;

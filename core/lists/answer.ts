@@ -1,9 +1,9 @@
-import { acceptCopy } from './accept';
-import { indexed } from './merge';
-import { freeName } from './names';
-import { isOverfull } from './read';
-import { listSchema, LISTS_PER_CALL, MAX_LISTS, type SyncReply, type SyncRequest } from './schema';
-import type { ListHead, StoredList } from './stored';
+import { acceptCopy } from '@/core/lists/accept';
+import { indexed } from '@/core/lists/merge';
+import { freeName } from '@/core/lists/names';
+import { isOverfull } from '@/core/lists/read';
+import { listSchema, LISTS_PER_CALL, MAX_LISTS, type SyncReply, type SyncRequest } from '@/core/lists/schema';
+import type { ListHead, StoredList } from '@/core/lists/stored';
 
 /** One shopper's lists on the server. */
 export interface ListStore {

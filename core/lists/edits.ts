@@ -1,5 +1,5 @@
-import { indexed } from './merge';
-import { type DeviceList, type Edit, type List, type ListItem, MAX_REMOVALS } from './schema';
+import { indexed } from '@/core/lists/merge';
+import { type DeviceList, type Edit, type List, type ListItem, MAX_REMOVALS } from '@/core/lists/schema';
 
 /** What one edit changes. */
 export type Part = Pick<Edit, 'kind' | 'itemId'>;

@@ -1,8 +1,8 @@
-import { clampQuantity } from '../model';
-import { edited, type Part } from './edits';
-import { indexed, inOrder } from './merge';
-import { liveList } from './read';
-import { type DeviceLists, type ListItem, MAX_LIST_ITEMS } from './schema';
+import { edited, type Part } from '@/core/lists/edits';
+import { indexed, inOrder } from '@/core/lists/merge';
+import { liveList } from '@/core/lists/read';
+import { type DeviceLists, type ListItem, MAX_LIST_ITEMS } from '@/core/lists/schema';
+import { clampQuantity } from '@/core/model';
 
 /** Leaves room between neighbours, so that a move nearly always changes one item alone. */
 export const POSITION_GAP = 2 ** 20;

@@ -1,7 +1,7 @@
-import { edited } from './edits';
-import { tidy } from './names';
-import { liveList, liveLists, nameProblem } from './read';
-import { type DeviceList, type DeviceLists, MAX_LISTS } from './schema';
+import { edited } from '@/core/lists/edits';
+import { tidy } from '@/core/lists/names';
+import { liveList, liveLists, nameProblem } from '@/core/lists/read';
+import { type DeviceList, type DeviceLists, MAX_LISTS } from '@/core/lists/schema';
 
 function named(lists: DeviceLists, list: DeviceList, name: string, now: number): DeviceLists {
   const problem = nameProblem(name, lists, list.id);

@@ -1,5 +1,5 @@
-import { compareText } from '../text';
-import type { Edit, List, ListItem } from './schema';
+import type { Edit, List, ListItem } from '@/core/lists/schema';
+import { compareText } from '@/core/text';
 
 export function inOrder(items: Iterable<ListItem>): ListItem[] {
   return Array.from(items).sort(

@@ -1,5 +1,5 @@
-import { fold } from '../text';
-import { type ListItem, MAX_ITEM_ID, MAX_LIST_NAME } from './schema';
+import { type ListItem, MAX_ITEM_ID, MAX_LIST_NAME } from '@/core/lists/schema';
+import { fold } from '@/core/text';
 
 /** Typed or pasted text as it is kept: one Unicode form, single spaces, none at the ends. */
 export function tidy(text: string): string {

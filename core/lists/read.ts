@@ -1,5 +1,4 @@
-import { compareText } from '../text';
-import { cut, isNameTaken, tidy } from './names';
+import { cut, isNameTaken, tidy } from '@/core/lists/names';
 import {
   type DeviceList,
   type DeviceLists,
@@ -7,7 +6,8 @@ import {
   type ListRefusal,
   MAX_LIST_ITEMS,
   MAX_LIST_NAME,
-} from './schema';
+} from '@/core/lists/schema';
+import { compareText } from '@/core/text';
 
 export type NameProblem = 'empty' | 'too-long' | 'taken';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MAX_TERM_LENGTH } from '../command/term';
-import { idSchema, productSchema, quantitySchema, skuSchema } from '../model';
+import { MAX_TERM_LENGTH } from '@/core/command/term';
+import { idSchema, productSchema, quantitySchema, skuSchema } from '@/core/model';
 
 export const MAX_LISTS = 100;
 export const MAX_LIST_ITEMS = 500;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '../model';
-import { listItemSchema, listSchema, MAX_LIST_ITEMS, MAX_REMOVALS, timeSchema } from './schema';
+import { listItemSchema, listSchema, MAX_LIST_ITEMS, MAX_REMOVALS, timeSchema } from '@/core/lists/schema';
+import { idSchema } from '@/core/model';
 
 /** How many phones' last calls a list remembers. */
 export const MAX_RECEIPTS = 50;

@@ -1,6 +1,6 @@
-import { bounded } from './edits';
-import { indexed, merge } from './merge';
-import { isDeleted, isOverfull, liveList, skusOf, syncProblem } from './read';
+import { bounded } from '@/core/lists/edits';
+import { indexed, merge } from '@/core/lists/merge';
+import { isDeleted, isOverfull, liveList, skusOf, syncProblem } from '@/core/lists/read';
 import {
   type DeviceList,
   type DeviceLists,
@@ -11,7 +11,7 @@ import {
   MAX_LIST_ITEMS,
   type SyncReply,
   type SyncRequest,
-} from './schema';
+} from '@/core/lists/schema';
 
 /** Deletions free the room and the names that other lists need. Refused lists take any places left. */
 function turnOf(list: DeviceList): number {

@@ -1,4 +1,4 @@
-import type { Product } from '../model';
+import type { Product } from '@/core/model';
 
 /**
  * What a word is to a product. In "Filetes de Pescada Panados com Limão para Forno Pingo Doce", under "Congelados":

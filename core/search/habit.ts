@@ -1,5 +1,5 @@
-import { DAY_MS } from '../durations';
-import type { PurchaseStat } from '../model';
+import { DAY_MS } from '@/core/durations';
+import type { PurchaseStat } from '@/core/purchases';
 
 const RECENT_DAYS = 30;
 const RECENT_FACTOR = 1.1;

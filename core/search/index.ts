@@ -1,14 +1,15 @@
-import type { Term } from '../command/term';
-import type { PurchaseStat } from '../model';
-import { isOnPromotion } from '../money';
-import type { Entry } from './entry';
-import { habitFactor } from './habit';
-import { entryAt, type SearchIndex } from './indexing/buildIndex';
-import { textRelevance } from './matching/relevance';
-import { settle } from './matching/settle';
-import type { Match, Section } from './section';
+import { isDoubtful, unitsFor } from '@/core/command/choose';
+import type { Term } from '@/core/command/term';
+import { isOnPromotion } from '@/core/money';
+import type { PurchaseStat } from '@/core/purchases';
+import type { Entry } from '@/core/search/entry';
+import { habitFactor } from '@/core/search/habit';
+import { entryAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { textRelevance } from '@/core/search/matching/relevance';
+import { settle } from '@/core/search/matching/settle';
+import { STRONG_SCORE, type Match, type Section } from '@/core/search/section';
 
-export { buildIndex, type SearchIndex } from './indexing/buildIndex';
+export { buildIndex, type SearchIndex } from '@/core/search/indexing/buildIndex';
 
 const MAX_MATCHES = 20;
 
@@ -53,7 +54,8 @@ function rank(index: SearchIndex, term: Term, history: History, today: string): 
     product: entry.product,
     score,
     bought,
-    byWeight: entry.byWeight,
+    units: unitsFor(term, entry.product),
+    isAmountInDoubt: isDoubtful(term, entry),
   }));
 }
 
@@ -66,8 +68,10 @@ export function search(
 ): Section[] {
   const history: History = new Map();
   for (const stat of purchases) history.set(index.placeOfSku.get(stat.sku), stat);
-  return terms.map((asked) => {
+  return terms.map((asked, termIndex) => {
     const term = settle(index, asked);
-    return { term, matches: rank(index, term, history, today) };
+    const matches = rank(index, term, history, today);
+    const [first, second] = matches.filter(({ score }) => score >= STRONG_SCORE);
+    return { termIndex, term, matches, usual: first && !second && !first.isAmountInDoubt ? first.product.sku : null };
   });
 }

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { lisbonDay } from '@/core/day';
 import { productSchema, type Product } from '@/core/model';
-import { withCheckDigit } from '../barcodes';
-import { daysFromNow } from './daysFromNow';
+import { withCheckDigit } from '@/dev/barcodes';
+import { daysFromNow } from '@/dev/sample/daysFromNow';
 
 export interface SampleProduct {
   product: Product;

@@ -1,8 +1,8 @@
 import type { Product } from '@/core/model';
-import { addCustomer, type Shop } from '../shop/shop';
-import { readSampleCatalogue } from './catalogue';
-import { LOGINS } from './logins';
-import { habitualOrders } from './orders';
+import { readSampleCatalogue } from '@/dev/sample/catalogue';
+import { LOGINS } from '@/dev/sample/logins';
+import { habitualOrders } from '@/dev/sample/orders';
+import { addCustomer, type Shop } from '@/dev/shop/shop';
 
 /** A shop with the test logins as its customers, which sells `products` or else the sample catalogue. */
 export function sampleShop(shopUrl: string, products?: Product[]): Shop {

@@ -1,9 +1,9 @@
 import type { Product } from '@/core/model';
 import type { Order } from '@/core/purchases';
 import { fold } from '@/core/text';
-import { orderOf } from '../shop/shop';
-import type { SampleProduct } from './catalogue';
-import { daysFromNow } from './daysFromNow';
+import type { SampleProduct } from '@/dev/sample/catalogue';
+import { daysFromNow } from '@/dev/sample/daysFromNow';
+import { orderOf } from '@/dev/shop/shop';
 
 const WEEKS = 32;
 

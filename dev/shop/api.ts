@@ -1,7 +1,3 @@
-import { Hono, type HonoRequest } from 'hono';
-import { bearerAuth } from 'hono/bearer-auth';
-import { HTTPException } from 'hono/http-exception';
-import { z } from 'zod';
 import {
   cartRequestSchema,
   lookupRequestSchema,
@@ -9,7 +5,11 @@ import {
   type OrderPage,
   type ProductPage,
 } from '@/functions/src/retailer/contract';
-import { replaceCart, type Customer, type Shop } from './shop';
+import { Hono, type HonoRequest } from 'hono';
+import { bearerAuth } from 'hono/bearer-auth';
+import { HTTPException } from 'hono/http-exception';
+import { z } from 'zod';
+import { replaceCart, type Customer, type Shop } from '@/dev/shop/shop';
 
 export const API_KEY = 'stand-in-key';
 

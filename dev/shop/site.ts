@@ -1,12 +1,12 @@
 import { icons } from '@iconify-json/fluent-emoji-flat';
 import { Hono, type MiddlewareHandler } from 'hono';
-import type { Mail } from '../stack/inbox';
-import { customerWith, retailerApi } from './api';
-import { barcodesPage } from './pages/barcodes';
-import { basketPage } from './pages/basket';
-import { frontPage } from './pages/front';
-import { inboxPage } from './pages/inbox';
-import { checkOut, type Shop } from './shop';
+import { customerWith, retailerApi } from '@/dev/shop/api';
+import { barcodesPage } from '@/dev/shop/pages/barcodes';
+import { basketPage } from '@/dev/shop/pages/basket';
+import { frontPage } from '@/dev/shop/pages/front';
+import { inboxPage } from '@/dev/shop/pages/inbox';
+import { checkOut, type Shop } from '@/dev/shop/shop';
+import type { Mail } from '@/dev/stack/inbox';
 
 /** The stand-in retailer: its API for the functions, its pictures for the app, and its pages for the developer. */
 export function shopSite(shop: Shop, shopUrl: string, mails: Mail[], apiMiddleware?: MiddlewareHandler): Hono {

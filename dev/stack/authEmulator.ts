@@ -1,5 +1,5 @@
 import type { Auth } from 'firebase-admin/auth';
-import { LOOPBACK, PROJECT_ID, type Ports } from '../addresses';
+import { LOOPBACK, PROJECT_ID, type Ports } from '@/dev/addresses';
 
 async function post(ports: Ports, method: string, body: object): Promise<Response> {
   const response = await fetch(`http://${LOOPBACK}:${ports.auth}/identitytoolkit.googleapis.com/v1/${method}`, {

@@ -1,10 +1,10 @@
-import type { z } from 'zod';
 import { calls, REGION, type CallName, type CallReply } from '@/core/calls';
 import { reasonOf, reasonSchema, Refusal } from '@/core/refusal';
-import { LOOPBACK, PROJECT_ID, type Ports } from '../addresses';
-import { UNKNOWN_BARCODE } from '../barcodes';
-import { idTokenFor } from './authEmulator';
-import type { Inbox } from './inbox';
+import type { z } from 'zod';
+import { LOOPBACK, PROJECT_ID, type Ports } from '@/dev/addresses';
+import { UNKNOWN_BARCODE } from '@/dev/barcodes';
+import { idTokenFor } from '@/dev/stack/authEmulator';
+import type { Inbox } from '@/dev/stack/inbox';
 
 export interface Client {
   /** Calls a function as a guest, or with a shopper's ID token. A refused call throws a `Refusal`. */

@@ -3,7 +3,7 @@ import path from 'node:path';
 import release from '@/firebase.json';
 import { bundleFunctions } from '@/scripts/bundleFunctions';
 import { ROOT } from '@/scripts/root';
-import { LOOPBACK, type Ports } from '../addresses';
+import { LOOPBACK, type Ports } from '@/dev/addresses';
 
 export interface EmulatorProject {
   folder: string;

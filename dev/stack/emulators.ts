@@ -6,8 +6,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { stripVTControlCharacters } from 'node:util';
-import { PROJECT_ID } from '../addresses';
-import { offlineEnv, writeEmulatorProject, type EmulatorProject } from './emulatorProject';
+import { PROJECT_ID } from '@/dev/addresses';
+import { offlineEnv, writeEmulatorProject, type EmulatorProject } from '@/dev/stack/emulatorProject';
 
 const READY = 'emulators-are-ready';
 

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
+import { CODE_DIGITS } from '@/core/calls';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
-import { CODE_DIGITS } from '@/core/calls';
-import { LOOPBACK } from '../addresses';
+import { LOOPBACK } from '@/dev/addresses';
 
 export interface Mail {
   to: string;

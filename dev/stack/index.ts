@@ -1,26 +1,26 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getAuth, type Auth } from 'firebase-admin/auth';
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
-import type { MiddlewareHandler } from 'hono';
 import type { Product } from '@/core/model';
 import { copyCatalogue } from '@/functions/src/catalogue/copyCatalogue';
 import { httpRetailer } from '@/functions/src/retailer/httpRetailer';
 import { ROOT } from '@/scripts/root';
-import { LOOPBACK, portsFrom, PROJECT_ID, type Ports } from '../addresses';
-import { sampleShop } from '../sample';
-import { API_KEY } from '../shop/api';
-import type { Shop } from '../shop/shop';
-import { shopSite } from '../shop/site';
-import { restoreSignIns } from './authEmulator';
-import { connectClient, warmUp, type Client } from './client';
-import { offlineEnv } from './emulatorProject';
-import { startEmulators, type Emulators } from './emulators';
-import { startInbox, type Inbox, type MailMiddleware } from './inbox';
-import { freeAppPort, requireFreePorts } from './ports';
-import { requireEmulatorTools } from './prerequisites';
-import { serve } from './serve';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { MiddlewareHandler } from 'hono';
+import { LOOPBACK, portsFrom, PROJECT_ID, type Ports } from '@/dev/addresses';
+import { sampleShop } from '@/dev/sample';
+import { API_KEY } from '@/dev/shop/api';
+import type { Shop } from '@/dev/shop/shop';
+import { shopSite } from '@/dev/shop/site';
+import { restoreSignIns } from '@/dev/stack/authEmulator';
+import { connectClient, warmUp, type Client } from '@/dev/stack/client';
+import { offlineEnv } from '@/dev/stack/emulatorProject';
+import { startEmulators, type Emulators } from '@/dev/stack/emulators';
+import { startInbox, type Inbox, type MailMiddleware } from '@/dev/stack/inbox';
+import { freeAppPort, requireFreePorts } from '@/dev/stack/ports';
+import { requireEmulatorTools } from '@/dev/stack/prerequisites';
+import { serve } from '@/dev/stack/serve';
 
 export interface StackOptions {
   /** Every other port follows from it. A free one by default. */
@@ -45,7 +45,7 @@ export interface Stack extends Client {
   db: Firestore;
   auth: Auth;
   /** Does what the scheduled function does, since the emulator fires no schedule. */
-  refreshCatalogue(patienceMs?: number): Promise<number>;
+  refreshCatalogue(timeoutMs?: number): Promise<number>;
   stop(): Promise<void>;
 }
 
@@ -85,8 +85,8 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     stops.push(() => db.terminate().then(() => deleteApp(admin)));
 
     const client = connectClient(ports, inbox);
-    const refreshCatalogue: Stack['refreshCatalogue'] = (patienceMs) =>
-      copyCatalogue(db, httpRetailer({ ...retailer, patienceMs }));
+    const refreshCatalogue: Stack['refreshCatalogue'] = (timeoutMs) =>
+      copyCatalogue(db, httpRetailer({ ...retailer, timeoutMs }));
     await Promise.all([refreshCatalogue(), restoreSignIns(ports, auth)]);
     await warmUp(client).catch((cause) => {
       throw new Error(`The functions do not answer:\n${emulators.log()}`, { cause });

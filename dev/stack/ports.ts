@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { createServer } from 'node:net';
-import { LOOPBACK, portsFrom } from '../addresses';
+import { LOOPBACK, portsFrom } from '@/dev/addresses';
 
 function isFree(port: number): Promise<boolean> {
   return new Promise((resolve) => {

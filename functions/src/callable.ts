@@ -1,5 +1,6 @@
+import { type CallName, type CallReply, type CallRequest, calls } from '@/core/calls';
+import { parseOrRefuse, type Reason, reasonOf, Refusal } from '@/core/refusal';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
-import * as logger from 'firebase-functions/logger';
 import {
   type CallableFunction,
   type CallableOptions,
@@ -8,8 +9,7 @@ import {
   HttpsError,
   onCall,
 } from 'firebase-functions/https';
-import { type CallName, type CallReply, type CallRequest, calls } from '@/core/calls';
-import { parseOrRefuse, type Reason, reasonOf, Refusal } from '@/core/refusal';
+import * as logger from 'firebase-functions/logger';
 
 export interface Caller {
   /** Undefined for a guest. The token is signed and in date, but only `signedIn` checks that it was not revoked. */

@@ -1,16 +1,16 @@
-import type { Mailer } from './mail/mailer';
-import { smtpMailer } from './mail/smtpMailer';
-import type { Retailer } from './retailer/contract';
-import { httpRetailer } from './retailer/httpRetailer';
-import { mailFrom, retailerApiKey, retailerUrl, smtpUrl } from './settings';
+import type { Mailer } from '@/functions/src/mail/mailer';
+import { smtpMailer } from '@/functions/src/mail/smtpMailer';
+import type { Retailer } from '@/functions/src/retailer/contract';
+import { httpRetailer } from '@/functions/src/retailer/httpRetailer';
+import { mailFrom, retailerApiKey, retailerUrl, smtpUrl } from '@/functions/src/settings';
 
 /** Leaves room in the app's 15 s for a cold start and a slow phone, so that the shopper hears the real reason. */
-const SHOPPER_PATIENCE_MS = 8_000;
+const SHOPPER_TIMEOUT_MS = 8_000;
 
-export function connectRetailer(patienceMs = SHOPPER_PATIENCE_MS): Retailer {
-  return httpRetailer({ url: retailerUrl.value(), apiKey: retailerApiKey.value(), patienceMs });
+export function connectRetailer(timeoutMs = SHOPPER_TIMEOUT_MS): Retailer {
+  return httpRetailer({ url: retailerUrl.value(), apiKey: retailerApiKey.value(), timeoutMs });
 }
 
 export function connectMailer(): Mailer {
-  return smtpMailer({ url: smtpUrl.value(), from: mailFrom.value(), patienceMs: SHOPPER_PATIENCE_MS });
+  return smtpMailer({ url: smtpUrl.value(), from: mailFrom.value(), timeoutMs: SHOPPER_TIMEOUT_MS });
 }

@@ -1,5 +1,5 @@
 import { type CollectionReference, type DocumentReference, getFirestore } from 'firebase-admin/firestore';
-import { sha256 } from './sha256';
+import { sha256 } from '@/functions/src/sha256';
 
 export const usersRef = (): CollectionReference => getFirestore().collection('users');
 export const userRef = (shopperId: string): DocumentReference => usersRef().doc(shopperId);

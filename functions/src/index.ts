@@ -1,24 +1,24 @@
+import { REGION } from '@/core/calls';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { REGION } from '@/core/calls';
-import { accountExists as onAccountExists } from './account/accountExists';
-import { confirmCode as onConfirmCode } from './account/confirmCode';
-import { deleteAccount as onDeleteAccount } from './account/deleteAccount';
-import { linkCustomer as onLinkCustomer } from './account/linkCustomer';
-import { requestCode as onRequestCode } from './account/requestCode';
-import { callable, signedIn } from './callable';
-import { copyCatalogue } from './catalogue/copyCatalogue';
-import { lookupBarcode as onLookupBarcode } from './catalogue/lookupBarcode';
-import { searchProducts as onSearchProducts } from './catalogue/searchProducts';
-import { connectRetailer } from './connections';
-import { handoff as onHandoff } from './handoff/handoff';
-import { syncLists as onSyncLists } from './lists/syncLists';
-import { getPromotions as onGetPromotions } from './purchases/getPromotions';
-import { getPurchases as onGetPurchases } from './purchases/getPurchases';
-import { CATALOGUE_PATIENCE_MS } from './retailer/httpRetailer';
-import { retailerApiKey, smtpUrl } from './settings';
+import { accountExists as onAccountExists } from '@/functions/src/account/accountExists';
+import { confirmCode as onConfirmCode } from '@/functions/src/account/confirmCode';
+import { deleteAccount as onDeleteAccount } from '@/functions/src/account/deleteAccount';
+import { linkCustomer as onLinkCustomer } from '@/functions/src/account/linkCustomer';
+import { requestCode as onRequestCode } from '@/functions/src/account/requestCode';
+import { callable, signedIn } from '@/functions/src/callable';
+import { copyCatalogue } from '@/functions/src/catalogue/copyCatalogue';
+import { lookupBarcode as onLookupBarcode } from '@/functions/src/catalogue/lookupBarcode';
+import { searchProducts as onSearchProducts } from '@/functions/src/catalogue/searchProducts';
+import { connectRetailer } from '@/functions/src/connections';
+import { handoff as onHandoff } from '@/functions/src/handoff/handoff';
+import { syncLists as onSyncLists } from '@/functions/src/lists/syncLists';
+import { getPromotions as onGetPromotions } from '@/functions/src/purchases/getPromotions';
+import { getPurchases as onGetPurchases } from '@/functions/src/purchases/getPurchases';
+import { CATALOGUE_TIMEOUT_MS } from '@/functions/src/retailer/httpRetailer';
+import { retailerApiKey, smtpUrl } from '@/functions/src/settings';
 
 initializeApp();
 setGlobalOptions({ region: REGION, memory: '512MiB', cpu: 1, timeoutSeconds: 30, concurrency: 40, maxInstances: 10 });
@@ -45,6 +45,6 @@ export const syncLists = callable('syncLists', signedIn(onSyncLists), holdsCatal
 export const refreshCatalogue = onSchedule(
   { schedule: '5 * * * *', timeoutSeconds: 540, concurrency: 1, maxInstances: 1, ...holdsCatalogue, ...callsRetailer },
   async () => {
-    await copyCatalogue(getFirestore(), connectRetailer(CATALOGUE_PATIENCE_MS));
+    await copyCatalogue(getFirestore(), connectRetailer(CATALOGUE_TIMEOUT_MS));
   },
 );

@@ -1,12 +1,13 @@
 import { useIsMutating, useMutation, useMutationState } from '@tanstack/react-query';
 import { hasUnsynced } from '@/core/lists/read';
 import type { Shopper } from '@/core/model';
-import { reasonOf, type Reason } from '@/core/refusal';
-import { deleteAccount, linkAccount, signOut } from '../services/account';
-import { useCartStore } from '../stores/cart';
-import { useListsStore } from '../stores/lists';
-import { useSessionStore } from '../stores/session';
-import { useTask, type Task } from './useTask';
+import { type Reason } from '@/core/refusal';
+import { useTask, type Task } from '@/src/hooks/useTask';
+import { diagnose } from '@/src/logger';
+import { deleteAccount, linkAccount, signOut } from '@/src/services/account';
+import { useCartStore } from '@/src/stores/cart';
+import { useListsStore } from '@/src/stores/lists';
+import { useSessionStore } from '@/src/stores/session';
 
 export function useShopper(): Shopper | null {
   return useSessionStore(({ shopper }) => shopper);
@@ -33,7 +34,7 @@ export function useLink(): Task & { reason: Reason; attempt: () => Promise<unkno
     run: () => mutate(),
     attempt: () => Promise.allSettled([mutateAsync()]),
     busy: latest?.status === 'pending',
-    reason: latest?.error ? reasonOf(latest.error) : 'not-linked',
+    reason: latest?.error ? diagnose(latest.error) : 'not-linked',
   };
 }
 

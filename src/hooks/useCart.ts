@@ -1,12 +1,12 @@
 import type { Line } from '@/core/cart';
 import { costOf, type Cost } from '@/core/money';
-import { t } from '../i18n';
-import { deleteLine, lowerLine, raiseLine } from '../services/cart';
-import { newId } from '../services/ids';
-import { nameList, putOnList } from '../services/lists';
-import { currentCart, useCartStore } from '../stores/cart';
-import { showToast } from '../stores/toast';
-import { useToday } from './useToday';
+import { useToday } from '@/src/hooks/useToday';
+import { t } from '@/src/i18n';
+import { deleteLine, lowerLine, raiseLine } from '@/src/services/cart';
+import { newId } from '@/src/services/ids';
+import { nameList, putOnList } from '@/src/services/lists';
+import { currentCart, useCartStore } from '@/src/stores/cart';
+import { showToast } from '@/src/stores/toast';
 
 export type LineActions = Record<'raise' | 'lower' | 'remove', (line: Line) => void>;
 

@@ -1,14 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import type { Section } from '@/core/search/section';
 import type { Command } from '@/core/model';
-import { t } from '../i18n';
-import { runCommand } from '../services/command';
-import { openSettings } from '../services/permissions';
-import { isQueued } from '../stores/commands';
-import { dismissToast, showToast } from '../stores/toast';
-import type { Action, Destination } from '../types';
-import { useVoice, type Voice } from './useVoice';
+import type { Section } from '@/core/search/section';
+import { useVoice, type Voice } from '@/src/hooks/useVoice';
+import { t } from '@/src/i18n';
+import { runCommand } from '@/src/services/command';
+import { openSettings } from '@/src/services/permissions';
+import { isQueued } from '@/src/stores/commands';
+import { dismissToast, showToast } from '@/src/stores/toast';
+import type { Action, Destination } from '@/src/types';
 
 export interface CommandBox {
   destination: Destination;

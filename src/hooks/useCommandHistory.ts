@@ -1,7 +1,7 @@
 import type { Command } from '@/core/model';
-import { t } from '../i18n';
-import { forgetRecentCommands, unqueueCommand, useCommandsStore } from '../stores/commands';
-import { showToast } from '../stores/toast';
+import { t } from '@/src/i18n';
+import { forgetRecentCommands, unqueueCommand, useCommandsStore } from '@/src/stores/commands';
+import { showToast } from '@/src/stores/toast';
 
 interface CommandHistory {
   recent: Command[];

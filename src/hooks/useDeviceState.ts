@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { useStorageStore, type StorageFault } from '../stores/saved';
+import { useStorageStore, type StorageFault } from '@/src/stores/saved';
 
 const SHORT_PHONE = 660;
 

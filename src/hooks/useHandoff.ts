@@ -1,7 +1,7 @@
 import type { Cart } from '@/core/cart';
-import type { Handoff } from '@/core/model';
-import { answerReceipt, pay, visitRetailer } from '../services/handoff';
-import { useCartStore } from '../stores/cart';
+import type { Handoff } from '@/core/handoff/schema';
+import { answerReceipt, pay, visitRetailer } from '@/src/services/handoff';
+import { useCartStore } from '@/src/stores/cart';
 
 interface HandoffView extends Pick<Cart, 'state' | 'receipt' | 'failure'> {
   send: () => void;

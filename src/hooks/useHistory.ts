@@ -1,18 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { MINUTE_MS } from '@/core/durations';
-import type { Product, Purchase } from '@/core/model';
+import type { Product } from '@/core/model';
 import { isOnPromotion } from '@/core/money';
-import { reasonOf, type Reason } from '@/core/refusal';
+import type { Purchase } from '@/core/purchases';
+import { type Reason } from '@/core/refusal';
 import { fold } from '@/core/text';
-import { call } from '../services/backend';
-import { queryClient } from '../services/connection';
-import { addTo } from '../services/destination';
-import { rememberProducts } from '../stores/products';
-import { CART } from '../types';
-import { useIsLinked } from './useAccount';
-import { useTask, type Task } from './useTask';
-import { useToday } from './useToday';
+import { useIsLinked } from '@/src/hooks/useAccount';
+import { useTask, type Task } from '@/src/hooks/useTask';
+import { useToday } from '@/src/hooks/useToday';
+import { diagnose } from '@/src/logger';
+import { call } from '@/src/services/backend';
+import { queryClient } from '@/src/services/connection';
+import { addTo } from '@/src/services/destination';
+import { rememberProducts } from '@/src/stores/products';
+import { CART } from '@/src/types';
 
 const FRESH_MS = 5 * MINUTE_MS;
 
@@ -50,7 +52,7 @@ function useHistory(name: HistoryCall): History {
   });
   return {
     purchases: data,
-    failure: error && reasonOf(error),
+    failure: error && diagnose(error),
     retry: () => void refetch(),
     refresh: useTask(() => refreshHistory(name)),
     add,

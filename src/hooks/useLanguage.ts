@@ -1,7 +1,7 @@
 import type { Language } from '@/core/model';
-import { deviceLanguage, i18n } from '../i18n';
-import { formats, type Formats } from '../i18n/formats';
-import { useSessionStore } from '../stores/session';
+import { deviceLanguage, i18n } from '@/src/i18n';
+import { formats, type Formats } from '@/src/i18n/formats';
+import { useSessionStore } from '@/src/stores/session';
 
 export function useLanguage(): Language {
   return useSessionStore(({ language }) => language ?? deviceLanguage);
@@ -11,7 +11,11 @@ export function useFormats(): Formats {
   return formats[useLanguage()];
 }
 
-export function chooseLanguage(language: Language): void {
+function choose(language: Language): void {
   useSessionStore.setState({ language });
   void i18n.changeLanguage(language);
+}
+
+export function useLanguageSetting(): [language: Language, choose: (language: Language) => void] {
+  return [useLanguage(), choose];
 }

@@ -3,12 +3,12 @@ import { amendItem, moveItem, removeItem, restoreItem } from '@/core/lists/items
 import { liveList } from '@/core/lists/read';
 import type { DeviceList, ListItem } from '@/core/lists/schema';
 import type { Product } from '@/core/model';
-import { syncLists } from '../services/listSync';
-import { addListToCart } from '../services/listToCart';
-import { editLists, useListsStore } from '../stores/lists';
-import { useProductsStore } from '../stores/products';
-import { showRemoval } from '../stores/toast';
-import { useTask, type Task } from './useTask';
+import { useTask, type Task } from '@/src/hooks/useTask';
+import { syncLists } from '@/src/services/listSync';
+import { addListToCart } from '@/src/services/listToCart';
+import { editLists, useListsStore } from '@/src/stores/lists';
+import { useProductsStore } from '@/src/stores/products';
+import { showRemoval } from '@/src/stores/toast';
 
 export interface ItemActions {
   tick: (item: ListItem) => void;

@@ -1,14 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { deleteList } from '@/core/lists/manage';
 import { liveLists, syncProblem } from '@/core/lists/read';
 import type { DeviceList } from '@/core/lists/schema';
-import { t } from '../i18n';
-import { goTo } from '../navigation/navigator';
-import { newId } from '../services/ids';
-import { describeListProblem, nameList } from '../services/lists';
-import { editLists, useListsStore } from '../stores/lists';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { syncLists } from '../services/listSync';
+import { t } from '@/src/i18n';
+import { goTo } from '@/src/navigation/navigator';
+import { newId } from '@/src/services/ids';
+import { describeListProblem, nameList } from '@/src/services/lists';
+import { syncLists } from '@/src/services/listSync';
+import { editLists, useListsStore } from '@/src/stores/lists';
 
 /** Those that take a name return why not, if they cannot. */
 export const listActions = {

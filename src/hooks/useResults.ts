@@ -1,13 +1,13 @@
 import { strongLead } from '@/core/command/choose';
 import type { Choice, Product } from '@/core/model';
 import type { Match, Section } from '@/core/search/section';
-import { addTo, heldIn, takeOneFrom } from '../services/destination';
-import { notePicks, pickOf } from '../services/search';
-import { useCartStore } from '../stores/cart';
-import { useListsStore } from '../stores/lists';
-import { useResultsStore } from '../stores/results';
-import type { Destination } from '../types';
-import { useTask, type Task } from './useTask';
+import { useTask, type Task } from '@/src/hooks/useTask';
+import { addTo, heldIn, takeOneFrom } from '@/src/services/destination';
+import { notePicks, pickOf } from '@/src/services/search';
+import { useCartStore } from '@/src/stores/cart';
+import { useListsStore } from '@/src/stores/lists';
+import { useResultsStore } from '@/src/stores/results';
+import type { Destination } from '@/src/types';
 
 export interface Card extends Match {
   section: Section;

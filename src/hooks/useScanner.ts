@@ -1,15 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
-import { reasonOf, type Reason } from '@/core/refusal';
-import { call } from '../services/backend';
-import { addTo } from '../services/destination';
-import { showResults } from '../services/search';
-import { rememberProducts } from '../stores/products';
-import { dismissToast } from '../stores/toast';
-import type { Destination } from '../types';
-import { useLatest } from './useLatest';
-import { askPermission, usePermission } from './usePermission';
+import { type Reason } from '@/core/refusal';
+import { useLatest } from '@/src/hooks/useLatest';
+import { usePermission } from '@/src/hooks/usePermission';
+import { diagnose } from '@/src/logger';
+import { askPermission } from '@/src/services/access';
+import { call } from '@/src/services/backend';
+import { addTo } from '@/src/services/destination';
+import { showResults } from '@/src/services/search';
+import { rememberProducts } from '@/src/stores/products';
+import { dismissToast } from '@/src/stores/toast';
+import type { Destination } from '@/src/types';
 
 /** A camera reports a code many times a second. It counts again only after this long out of view. */
 const OUT_OF_VIEW_MS = 2_500;
@@ -54,7 +56,7 @@ export function useScanner(destination: Destination): Scanning {
   });
 
   const code = lookup.variables;
-  const reason = lookup.error ? reasonOf(lookup.error) : lookup.data;
+  const reason = lookup.error ? diagnose(lookup.error) : lookup.data;
   const withoutCamera = hasAsked ? 'denied' : 'asking';
   return {
     camera: access === 'granted' ? 'allowed' : withoutCamera,

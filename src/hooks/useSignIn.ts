@@ -1,15 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { CODE_DIGITS } from '@/core/calls';
-import { reasonOf, type Reason } from '@/core/refusal';
-import { goTo } from '../navigation/navigator';
-import { signIn } from '../services/account';
-import { call } from '../services/backend';
-import { useSessionStore } from '../stores/session';
-import { useLink } from './useAccount';
-import { useCountdown } from './useCountdown';
-import { useLanguage } from './useLanguage';
-import type { Task } from './useTask';
+import { type Reason } from '@/core/refusal';
+import { useLink } from '@/src/hooks/useAccount';
+import { useCountdown } from '@/src/hooks/useCountdown';
+import { useLanguage } from '@/src/hooks/useLanguage';
+import type { Task } from '@/src/hooks/useTask';
+import { diagnose } from '@/src/logger';
+import { goTo } from '@/src/navigation/navigator';
+import { signIn } from '@/src/services/account';
+import { call } from '@/src/services/backend';
+import { useSessionStore } from '@/src/stores/session';
 
 interface SignInForm {
   email: string;
@@ -64,8 +65,8 @@ export function useSignIn(): SignInForm {
     hasExpired: useSessionStore(({ expired, isGuest }) => expired.length > 0 && !isGuest),
     wantsCode: sentTo === email || code !== '',
     secondsToResend: sentTo === email ? secondsLeft : 0,
-    emailProblem: request.error && request.variables === email ? reasonOf(request.error) : null,
-    codeProblem: confirmation.error && reasonOf(confirmation.error),
+    emailProblem: request.error && request.variables === email ? diagnose(request.error) : null,
+    codeProblem: confirmation.error && diagnose(confirmation.error),
     send: { run: () => (isBusy ? undefined : request.mutate(email)), busy: request.isPending },
     confirm: { run: () => confirm(code), busy: confirmation.isPending },
     continueAsGuest,

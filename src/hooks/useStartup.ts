@@ -1,10 +1,10 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { NotoSans_700Bold } from '@expo-google-fonts/noto-sans/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
-import type { FirebaseConnection } from '../firebase';
-import { restoreSavedData, startServices } from '../services/startup';
+import type { FirebaseConnection } from '@/src/firebase';
+import { restoreSavedData, startServices } from '@/src/services/startup';
 
 /** Whether the first screen can be shown. */
 export function useStartup(firebase: FirebaseConnection): boolean {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { showFailure } from '../stores/toast';
+import { showFailure } from '@/src/stores/toast';
 
 export interface Task {
   run: () => void;

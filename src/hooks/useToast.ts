@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { dismissToast, useToastStore } from '../stores/toast';
-import type { Toast } from '../types';
+import { dismissToast, useToastStore } from '@/src/stores/toast';
+import type { Toast } from '@/src/types';
 
 /** The current toast, for the screen that is in front. */
 export function useToast(): { toast: Toast | null; dismiss: () => void } {

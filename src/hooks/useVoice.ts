@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { canRecogniseSpeech, listen, type Heard, type Listening } from '../services/speech';
-import { dismissToast } from '../stores/toast';
-import { useLatest } from './useLatest';
-import { askPermission, notePermission, usePermission } from './usePermission';
+import { useLatest } from '@/src/hooks/useLatest';
+import { usePermission } from '@/src/hooks/usePermission';
+import { askPermission, notePermission } from '@/src/services/access';
+import { canRecogniseSpeech, listen, type Heard, type Listening } from '@/src/services/speech';
+import { dismissToast } from '@/src/stores/toast';
 
 export interface Voice {
   state: 'ready' | 'listening' | 'denied';

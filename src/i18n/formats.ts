@@ -1,6 +1,6 @@
 import type { Language, Product } from '@/core/model';
 import { fold } from '@/core/text';
-import { t } from '.';
+import { t } from '@/src/i18n';
 
 const NAMES_IN_A_TOAST = 3;
 

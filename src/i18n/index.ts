@@ -4,8 +4,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Language } from '@/core/model';
-import { en } from './en';
-import { pt } from './pt';
+import { en, pt } from '@/src/i18n/wording';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

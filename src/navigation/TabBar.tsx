@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { MOST_TEXT_GROWTH, palette, radius, space } from '@/constants/theme';
-import { Icon } from '../components/ui/Icon';
-import { Pill } from '../components/ui/Pill';
-import { Words } from '../components/ui/Words';
-import { useLineCount } from '../hooks/useCart';
+import { Icon } from '@/src/components/ui/Icon';
+import { Pill } from '@/src/components/ui/Pill';
+import { Text } from '@/src/components/ui/Text';
+import { useLineCount } from '@/src/hooks/useCart';
 
 const FACES = [
   { name: 'Home', icon: 'home' },
@@ -37,13 +37,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <View style={[styles.icon, isCurrent && styles.current]}>
                 <Icon name={icon} color={isCurrent ? palette.primary : palette.surface} />
               </View>
-              <Words
+              <Text
                 variant={isCurrent ? 'labelMedium' : 'bodySmall'}
                 tone="surface"
                 maxFontSizeMultiplier={MOST_TEXT_GROWTH}
               >
                 {t(`tabs.${name}`)}
-              </Words>
+              </Text>
               {name === 'Cart' && count > 0 && (
                 <Pill text={count} label={t('cart.count', { count })} style={styles.count} />
               )}

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { Cart } from '../components/screens/Cart';
-import { Home } from '../components/screens/Home';
-import { Lists } from '../components/screens/Lists';
-import { Purchases } from '../components/screens/Purchases';
-import type { TabRoutes } from '../types';
-import { TabBar } from './TabBar';
+import { Cart } from '@/src/components/screens/Cart';
+import { Home } from '@/src/components/screens/Home';
+import { Lists } from '@/src/components/screens/Lists';
+import { Purchases } from '@/src/components/screens/Purchases';
+import { TabBar } from '@/src/navigation/TabBar';
+import type { TabRoutes } from '@/src/types';
 
 // Phones have this on already. On the web it keeps the keyboard out of the tabs that are behind.
 enableScreens();

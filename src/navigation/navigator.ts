@@ -1,6 +1,6 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import type { Routes } from '../types';
+import type { Routes } from '@/src/types';
 
 export const navigationRef = createNavigationContainerRef<Routes>();
 

@@ -1,11 +1,11 @@
 import type { CallRequest } from '@/core/calls';
-import { t } from '../i18n';
-import { eraseOwner } from '../stores/saved';
-import { shopperId, useSessionStore } from '../stores/session';
-import { showToast } from '../stores/toast';
-import { call, dropSignIn, signInWithToken, type SignInEnd } from './backend';
-import { syncLists } from './listSync';
-import { loadOwner, passToShopper } from './ownership';
+import { t } from '@/src/i18n';
+import { call, dropSignIn, signInWithToken, type SignInEnd } from '@/src/services/backend';
+import { syncLists } from '@/src/services/listSync';
+import { loadOwner, passToShopper } from '@/src/services/ownership';
+import { eraseOwner } from '@/src/stores/saved';
+import { shopperId, useSessionStore } from '@/src/stores/session';
+import { showToast } from '@/src/stores/toast';
 
 export async function signIn(request: CallRequest<'confirmCode'>): Promise<void> {
   const { token, shopper } = await call('confirmCode', request);

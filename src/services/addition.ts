@@ -1,9 +1,9 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { MAX_QUANTITY } from '@/core/model';
-import { t } from '../i18n';
-import { briefly } from '../i18n/formats';
-import { showToast } from '../stores/toast';
-import type { Action } from '../types';
+import { t } from '@/src/i18n';
+import { briefly } from '@/src/i18n/formats';
+import { showToast } from '@/src/stores/toast';
+import type { Action } from '@/src/types';
 
 interface Named {
   name: string;

@@ -5,8 +5,8 @@ import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { CALL_TIMEOUT_MS, calls, type CallName, type CallReply, type CallRequest } from '@/core/calls';
 import { parseOrRefuse, reasonSchema, Refusal, type Reason } from '@/core/refusal';
-import type { FirebaseConnection } from '../firebase';
-import { forgetLink, shopperId } from '../stores/session';
+import type { FirebaseConnection } from '@/src/firebase';
+import { forgetLink, shopperId } from '@/src/stores/session';
 
 export type SignInEnd = Extract<Reason, 'sign-in-required' | 'account-deleted'>;
 

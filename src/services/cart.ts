@@ -1,10 +1,10 @@
 import { withLines, withoutUnits, type Line } from '@/core/cart';
 import { MAX_CART_LINES, MAX_QUANTITY, type AddedVia, type Choice } from '@/core/model';
-import { t } from '../i18n';
-import { currentCart, setCart } from '../stores/cart';
-import { showRemoval, showToast } from '../stores/toast';
-import { announceAddition, namesOf, type AdditionReport } from './addition';
-import { newId } from './ids';
+import { t } from '@/src/i18n';
+import { announceAddition, namesOf, type AdditionReport } from '@/src/services/addition';
+import { newId } from '@/src/services/ids';
+import { currentCart, setCart } from '@/src/stores/cart';
+import { showRemoval, showToast } from '@/src/stores/toast';
 
 const named = (lines: Line[]): AdditionReport['added'] =>
   lines.map(({ product, quantity }) => ({ name: product.name, quantity }));

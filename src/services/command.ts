@@ -2,18 +2,18 @@ import { onlineManager } from '@tanstack/react-query';
 import { autoAdd } from '@/core/command/choose';
 import { MAX_COMMAND_LENGTH, parseCommand } from '@/core/command/parse';
 import { MAX_TERMS, wordsOf, type Term } from '@/core/command/term';
-import { reasonOf } from '@/core/refusal';
-import type { Section } from '@/core/search/section';
 import type { Command } from '@/core/model';
-import { t } from '../i18n';
-import { screenInFront } from '../navigation/navigator';
-import { queueCommand, rememberCommand, unqueueCommand } from '../stores/commands';
-import type { Destination } from '../types';
-import { announceAddition } from './addition';
-import { addTo } from './destination';
-import { pay } from './handoff';
-import { putEntries } from './lists';
-import { notePicks, pickOf, replaceSection, searchFor, showResults, stopWaiting } from './search';
+import type { Section } from '@/core/search/section';
+import { t } from '@/src/i18n';
+import { diagnose } from '@/src/logger';
+import { screenInFront } from '@/src/navigation/navigator';
+import { announceAddition } from '@/src/services/addition';
+import { addTo } from '@/src/services/destination';
+import { pay } from '@/src/services/handoff';
+import { putEntries } from '@/src/services/lists';
+import { notePicks, pickOf, replaceSection, searchFor, showResults, stopWaiting } from '@/src/services/search';
+import { queueCommand, rememberCommand, unqueueCommand } from '@/src/stores/commands';
+import type { Destination } from '@/src/types';
 
 export interface CommandContext {
   destination: Destination;
@@ -49,7 +49,7 @@ export async function runCommand(command: Command, context: CommandContext): Pro
     if (intent === 'pay') pay();
     else await shopFor(terms, command, rest, context);
   } catch (error) {
-    return (intent === 'pay' ? answer : refuse)(t(`reason.${reasonOf(error)}`));
+    return (intent === 'pay' ? answer : refuse)(t(`reason.${diagnose(error)}`));
   }
   unqueueCommand(command);
   rememberCommand(command);
@@ -61,8 +61,8 @@ async function find(terms: Term[], destination: Destination): Promise<Section[]>
   if (destination.kind === 'cart') return searchFor(terms);
 
   const sections = await searchFor(terms).catch((error: unknown) => {
-    if (!['offline', 'unreachable', 'timeout', 'catalogue-unavailable'].includes(reasonOf(error))) throw error;
-    return terms.map((term) => ({ term, matches: [] }));
+    if (!['offline', 'unreachable', 'timeout', 'catalogue-unavailable'].includes(diagnose(error))) throw error;
+    return terms.map((term, termIndex) => ({ termIndex, term, matches: [], usual: null }));
   });
   const texts = sections
     .filter(({ matches }) => matches.length === 0)

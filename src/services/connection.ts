@@ -10,7 +10,10 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Follows the network and the app's visibility, and calls `onReturn` when either comes back. Returns its undoing. */
+/**
+ * Follows the network and the app's visibility, and calls `onReturn` when either comes back.
+ * Returns a function that unsubscribes.
+ */
 export function watchConnection(onReturn: () => void): () => void {
   // By default NetInfo also asks a third party whether the internet can be reached.
   NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -4,13 +4,13 @@ import { itemIdOf } from '@/core/lists/names';
 import { liveList } from '@/core/lists/read';
 import type { DeviceLists } from '@/core/lists/schema';
 import type { AddedVia, Choice, Product } from '@/core/model';
-import { currentCart } from '../stores/cart';
-import { editLists, useListsStore } from '../stores/lists';
-import { dismissToast } from '../stores/toast';
-import type { Action, Destination } from '../types';
-import { announceAddition, type AdditionReport } from './addition';
-import { lowerLine, putInCart } from './cart';
-import { putOnList } from './lists';
+import { announceAddition, type AdditionReport } from '@/src/services/addition';
+import { lowerLine, putInCart } from '@/src/services/cart';
+import { putOnList } from '@/src/services/lists';
+import { currentCart } from '@/src/stores/cart';
+import { editLists, useListsStore } from '@/src/stores/lists';
+import { dismissToast } from '@/src/stores/toast';
+import type { Action, Destination } from '@/src/types';
 
 /** Adds, and says so in a toast that offers an undo after any other `offers`. */
 export function addTo(

@@ -1,14 +1,15 @@
-import { answered, cleared, failed, kept, sending } from '@/core/handoff';
-import type { Handoff } from '@/core/model';
-import { reasonOf, Refusal } from '@/core/refusal';
-import { t } from '../i18n';
-import { goTo } from '../navigation/navigator';
-import { currentCart, setCart } from '../stores/cart';
-import { useSessionStore } from '../stores/session';
-import { dismissToast, showToast } from '../stores/toast';
-import { call } from './backend';
-import { newId } from './ids';
-import { openRetailer } from './retailer';
+import type { Handoff } from '@/core/handoff/schema';
+import { answered, cleared, failed, kept, sending } from '@/core/handoff/states';
+import { Refusal } from '@/core/refusal';
+import { t } from '@/src/i18n';
+import { diagnose } from '@/src/logger';
+import { goTo } from '@/src/navigation/navigator';
+import { call } from '@/src/services/backend';
+import { newId } from '@/src/services/ids';
+import { openRetailer } from '@/src/services/retailer';
+import { currentCart, setCart } from '@/src/stores/cart';
+import { useSessionStore } from '@/src/stores/session';
+import { dismissToast, showToast } from '@/src/stores/toast';
 
 export function visitRetailer(handoff: Handoff): void {
   openRetailer(handoff).catch(() => showToast('problem', t('handoff.openFailed')));
@@ -22,7 +23,7 @@ async function sendCart(): Promise<void> {
     setCart(answered(currentCart(), { handoff, lines }));
     if (handoff.status === 'ok') visitRetailer(handoff);
   } catch (error) {
-    if (currentCart().id === id) setCart(failed(currentCart(), reasonOf(error)));
+    if (currentCart().id === id) setCart(failed(currentCart(), diagnose(error)));
   }
 }
 

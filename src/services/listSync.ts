@@ -1,9 +1,11 @@
 import { hasUnsynced } from '@/core/lists/read';
 import { applyReply, needsAnotherCall, syncRequest } from '@/core/lists/sync';
-import { editLists, useListsStore } from '../stores/lists';
-import { rememberProducts } from '../stores/products';
-import { shopperId } from '../stores/session';
-import { call } from './backend';
+import { isTransient } from '@/core/refusal';
+import { diagnose } from '@/src/logger';
+import { call } from '@/src/services/backend';
+import { editLists, useListsStore } from '@/src/stores/lists';
+import { rememberProducts } from '@/src/stores/products';
+import { shopperId } from '@/src/stores/session';
 
 /** Long enough for a run of ticks to travel together. */
 const AFTER_EDIT_MS = 400;
@@ -17,6 +19,11 @@ let listToPrice: string | undefined;
 function syncIn(milliseconds: number): void {
   clearTimeout(timer);
   timer = setTimeout(() => void syncLists(), milliseconds);
+}
+
+/** Any other failure would only happen again. It waits for the next edit, or the next return to the app. */
+function retryIfTransient(error: unknown): void {
+  if (isTransient(diagnose(error))) syncIn(AFTER_FAILURE_MS);
 }
 
 async function syncOnce(): Promise<void> {
@@ -36,11 +43,11 @@ export async function syncLists(openedListId?: string): Promise<void> {
   if (isRunning) return;
   isRunning = true;
   // A failed sync loses nothing: the edits stay on the device for the next one.
-  while (isWanted && shopperId()) await syncOnce().catch(() => syncIn(AFTER_FAILURE_MS));
+  while (isWanted && shopperId()) await syncOnce().catch(retryIfTransient);
   isRunning = false;
 }
 
-/** Returns its undoing. */
+/** Syncs shortly after each edit. Returns a function that unsubscribes. */
 export function syncAfterEdits(): () => void {
   const unsubscribe = useListsStore.subscribe((lists) => {
     if (hasUnsynced(lists)) syncIn(AFTER_EDIT_MS);

@@ -2,14 +2,14 @@ import { parseCommand } from '@/core/command/parse';
 import { MAX_TERMS, type Term } from '@/core/command/term';
 import type { ListItem } from '@/core/lists/schema';
 import type { Choice } from '@/core/model';
-import { t } from '../i18n';
-import { goTo, screenInFront } from '../navigation/navigator';
-import { useProductsStore } from '../stores/products';
-import { showFailure } from '../stores/toast';
-import { CART } from '../types';
-import { announceAddition } from './addition';
-import { putInCart } from './cart';
-import { searchFor, showResults } from './search';
+import { t } from '@/src/i18n';
+import { goTo, screenInFront } from '@/src/navigation/navigator';
+import { announceAddition } from '@/src/services/addition';
+import { putInCart } from '@/src/services/cart';
+import { searchFor, showResults } from '@/src/services/search';
+import { useProductsStore } from '@/src/stores/products';
+import { showFailure } from '@/src/stores/toast';
+import { CART } from '@/src/types';
 
 async function searchInTurns(terms: Term[]): Promise<void> {
   const later = terms.slice(MAX_TERMS);

@@ -3,10 +3,10 @@ import { createList, renameList } from '@/core/lists/manage';
 import { liveList, liveLists, nameProblem, type NameProblem } from '@/core/lists/read';
 import { MAX_LIST_ITEMS, MAX_LIST_NAME, MAX_LISTS, type ListRefusal } from '@/core/lists/schema';
 import type { Choice } from '@/core/model';
-import { t } from '../i18n';
-import { editLists, useListsStore } from '../stores/lists';
-import { rememberProducts } from '../stores/products';
-import { namesOf, type AdditionReport } from './addition';
+import { t } from '@/src/i18n';
+import { namesOf, type AdditionReport } from '@/src/services/addition';
+import { editLists, useListsStore } from '@/src/stores/lists';
+import { rememberProducts } from '@/src/stores/products';
 
 export function describeListProblem(problem: NameProblem | ListRefusal): string {
   return t(`lists.problem.${problem}`, { name: MAX_LIST_NAME, lists: MAX_LISTS, items: MAX_LIST_ITEMS });

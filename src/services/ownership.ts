@@ -1,15 +1,15 @@
 import type { Shopper } from '@/core/model';
-import { currentCart, useCartStore } from '../stores/cart';
-import { queueCommand, rememberCommand, useCommandsStore } from '../stores/commands';
-import { useListsStore } from '../stores/lists';
-import { useProductsStore } from '../stores/products';
-import { useResultsStore } from '../stores/results';
-import { eraseOwner, useStorageStore } from '../stores/saved';
-import { useSessionStore } from '../stores/session';
-import { dismissToast } from '../stores/toast';
-import { announceAddition } from './addition';
-import { putLines } from './cart';
-import { queryClient } from './connection';
+import { announceAddition } from '@/src/services/addition';
+import { putLines } from '@/src/services/cart';
+import { queryClient } from '@/src/services/connection';
+import { currentCart, useCartStore } from '@/src/stores/cart';
+import { queueCommand, rememberCommand, useCommandsStore } from '@/src/stores/commands';
+import { useListsStore } from '@/src/stores/lists';
+import { useProductsStore } from '@/src/stores/products';
+import { useResultsStore } from '@/src/stores/results';
+import { eraseOwner, useStorageStore } from '@/src/stores/saved';
+import { useSessionStore } from '@/src/stores/session';
+import { dismissToast } from '@/src/stores/toast';
 
 const GUEST = 'guest';
 const ownedStores = [useCartStore, useListsStore, useCommandsStore, useProductsStore];

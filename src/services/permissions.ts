@@ -1,6 +1,6 @@
 import { Camera } from 'expo-camera';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import type { Permissions } from '../types';
+import type { Permissions } from '@/src/types';
 
 export { openSettings } from 'expo-linking';
 

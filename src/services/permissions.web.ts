@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
-import { t } from '../i18n';
-import { showToast } from '../stores/toast';
-import type { Permissions } from '../types';
+import { t } from '@/src/i18n';
+import { showToast } from '@/src/stores/toast';
+import type { Permissions } from '@/src/types';
 
 /** A page cannot open the browser's settings, so it says where they are. */
 export async function openSettings(): Promise<void> {

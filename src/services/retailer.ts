@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
-import type { Handoff } from '@/core/model';
+import type { Handoff } from '@/core/handoff/schema';
 
 /** `canOpenURL` denies any scheme that the build did not declare, so the link is tried instead. */
 export async function openRetailer({ appUrl, webUrl }: Handoff): Promise<void> {

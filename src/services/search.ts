@@ -1,15 +1,15 @@
 import type { Term } from '@/core/command/term';
 import type { Product } from '@/core/model';
 import type { Section } from '@/core/search/section';
-import { t } from '../i18n';
-import { goTo, screenInFront } from '../navigation/navigator';
-import { rememberProducts } from '../stores/products';
-import { useResultsStore, type Picked, type Results } from '../stores/results';
-import { showToast } from '../stores/toast';
-import type { Destination } from '../types';
-import { call } from './backend';
-import { heldIn } from './destination';
-import { newId } from './ids';
+import { t } from '@/src/i18n';
+import { goTo, screenInFront } from '@/src/navigation/navigator';
+import { call } from '@/src/services/backend';
+import { heldIn } from '@/src/services/destination';
+import { newId } from '@/src/services/ids';
+import { rememberProducts } from '@/src/stores/products';
+import { useResultsStore, type Picked, type Results } from '@/src/stores/results';
+import { showToast } from '@/src/stores/toast';
+import type { Destination } from '@/src/types';
 
 export async function searchFor(terms: Term[]): Promise<Section[]> {
   const { sections } = await call('searchProducts', { terms });

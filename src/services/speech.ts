@@ -33,7 +33,10 @@ export function canRecogniseSpeech(): boolean {
   return recogniser.isRecognitionAvailable();
 }
 
-/** On iOS the recogniser keeps the audio session, so the shopper's radio would stay silent. Returns its undoing. */
+/**
+ * On iOS the recogniser keeps the audio session, so the shopper's radio would stay silent.
+ * Returns a function that unsubscribes.
+ */
 export function releaseAudioAfterListening(): () => void {
   const subscription = recogniser.addListener('end', () => {
     try {

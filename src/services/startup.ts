@@ -1,13 +1,13 @@
-import type { FirebaseConnection } from '../firebase';
-import { deviceLanguage, i18n } from '../i18n';
-import { useSessionStore } from '../stores/session';
-import { endSignIn, eraseDeletedAccounts } from './account';
-import { attachBackend } from './backend';
-import { prepareBarcodeReader } from './barcodeReader';
-import { watchConnection } from './connection';
-import { syncAfterEdits, syncLists } from './listSync';
-import { loadOwner, saveWhatIsUnsaved } from './ownership';
-import { releaseAudioAfterListening } from './speech';
+import type { FirebaseConnection } from '@/src/firebase';
+import { deviceLanguage, i18n } from '@/src/i18n';
+import { endSignIn, eraseDeletedAccounts } from '@/src/services/account';
+import { attachBackend } from '@/src/services/backend';
+import { prepareBarcodeReader } from '@/src/services/barcodeReader';
+import { watchConnection } from '@/src/services/connection';
+import { syncAfterEdits, syncLists } from '@/src/services/listSync';
+import { loadOwner, saveWhatIsUnsaved } from '@/src/services/ownership';
+import { releaseAudioAfterListening } from '@/src/services/speech';
+import { useSessionStore } from '@/src/stores/session';
 
 /** Reads what the device holds. It waits for no server, so the app opens offline too. */
 export async function restoreSavedData(): Promise<void> {
@@ -23,7 +23,7 @@ function catchUp(): void {
   void eraseDeletedAccounts();
 }
 
-/** Starts the work that goes on behind the screens. Returns its undoing. */
+/** Starts the work that goes on behind the screens. Returns a function that stops it. */
 export function startServices(firebase: FirebaseConnection): () => void {
   prepareBarcodeReader();
   const stops = [

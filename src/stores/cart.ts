@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { cartSchema, emptyCart, type Cart } from '@/core/cart';
-import { reopened } from '@/core/handoff';
-import { newId } from '../services/ids';
-import { createSavedStore } from './saved';
+import { reopened } from '@/core/handoff/states';
+import { newId } from '@/src/services/ids';
+import { createSavedStore } from '@/src/stores/saved';
 
 export const useCartStore = createSavedStore(
   'cart',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { commandSchema, type Command } from '@/core/model';
 import { fold } from '@/core/text';
-import { createSavedStore } from './saved';
+import { createSavedStore } from '@/src/stores/saved';
 
 const RECENT_COMMANDS = 5;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { deviceListSchema, type DeviceLists } from '@/core/lists/schema';
 import { idSchema } from '@/core/model';
-import { createSavedStore } from './saved';
+import { createSavedStore } from '@/src/stores/saved';
 
 export const useListsStore = createSavedStore('lists', z.record(idSchema, deviceListSchema));
 

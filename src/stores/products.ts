@@ -2,9 +2,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import { withProducts } from '@/core/cart';
 import { productSchema, skuSchema, type Product } from '@/core/model';
-import { currentCart, setCart } from './cart';
-import { useListsStore } from './lists';
-import { createSavedStore } from './saved';
+import { currentCart, setCart } from '@/src/stores/cart';
+import { useListsStore } from '@/src/stores/lists';
+import { createSavedStore } from '@/src/stores/saved';
 
 /** The products on the shopper's lists, by sku, as last looked up. Null is one that the shop no longer sells. */
 export const useProductsStore = createSavedStore('products', z.record(skuSchema, productSchema.nullable()));

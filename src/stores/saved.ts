@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-const FORMAT = 1;
-const envelopeSchema = z.object({ format: z.literal(FORMAT), data: z.unknown() });
+const envelopeSchema = z.object({ format: z.int().min(1), data: z.unknown() });
+
+/** Turns one field's stored value into the store's next format. It throws on a value that it cannot read. */
+export type Migration = (data: unknown, field: string) => unknown;
 
 export type StorageFault = 'full' | 'damaged' | 'unreadable';
 
@@ -24,14 +26,25 @@ export async function eraseOwner(owner: string): Promise<void> {
   await AsyncStorage.multiRemove(await keysUnder(`${owner}/`));
 }
 
-/** An entry that cannot be opened is set aside, where later writes leave it alone, and the others open. */
-async function readState<State extends object>(owner: string, name: string, schema: z.ZodType<State>): Promise<State> {
+function migrated(text: string, field: string, migrations: readonly Migration[]): unknown {
+  const { format, data } = envelopeSchema.parse(JSON.parse(text));
+  if (format > migrations.length + 1) throw new Error(`Format ${format} is a later release's.`);
+  return migrations.slice(format - 1).reduce((value, migrate) => migrate(value, field), data);
+}
+
+/** A value that cannot be opened is set aside, where later writes leave it alone, and the others open. */
+async function readState<State extends object>(
+  owner: string,
+  name: string,
+  schema: z.ZodType<State>,
+  migrations: readonly Migration[],
+): Promise<State> {
   const prefix = `${owner}/${name}/`;
   const state = schema.parse({});
   for (const [key, text] of await AsyncStorage.multiGet(await keysUnder(prefix))) {
     const field = key.slice(prefix.length) as keyof State & string;
     try {
-      state[field] = schema.parse({ [field]: envelopeSchema.parse(JSON.parse(text ?? '')).data })[field];
+      state[field] = schema.parse({ [field]: migrated(text ?? '', field, migrations) })[field];
     } catch {
       useStorageStore.setState({ fault: 'damaged' });
       await AsyncStorage.setItem(`${owner}/damaged/${name}/${field}`, text ?? '');
@@ -44,10 +57,12 @@ async function readState<State extends object>(owner: string, name: string, sche
 /**
  * A store that is kept on the device, each field under a key of its own: `owner/name/field`. So a tick rewrites one
  * list and not all of them, and no value nears the 2 MB that Android can read back. `schema` must accept `{}`.
+ * `migrations[0]` leads from format 1 to format 2, and so on.
  */
 export function createSavedStore<State extends Record<string, unknown>>(
   name: string,
   schema: z.ZodType<State>,
+  migrations: readonly Migration[] = [],
 ): SavedStore<State> {
   const store = create<State>(() => schema.parse({}));
   const unsaved = new Set<string>();
@@ -62,7 +77,7 @@ export function createSavedStore<State extends Record<string, unknown>>(
           const key = `${openOwner}/${name}/${field}`;
           const data = store.getState()[field];
           if (data === undefined) return AsyncStorage.removeItem(key);
-          return AsyncStorage.setItem(key, JSON.stringify({ format: FORMAT, data }));
+          return AsyncStorage.setItem(key, JSON.stringify({ format: migrations.length + 1, data }));
         }),
       );
     } catch {
@@ -72,7 +87,9 @@ export function createSavedStore<State extends Record<string, unknown>>(
   }
 
   async function load(owner: string): Promise<() => void> {
-    const state = await readState(owner, name, schema).catch(() => useStorageStore.setState({ fault: 'unreadable' }));
+    const state = await readState(owner, name, schema, migrations).catch(() =>
+      useStorageStore.setState({ fault: 'unreadable' }),
+    );
     return () => {
       openOwner = null;
       unsaved.clear();

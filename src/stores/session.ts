@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, languageSchema, shopperSchema } from '@/core/model';
-import { createSavedStore } from './saved';
+import { createSavedStore } from '@/src/stores/saved';
 
 /** The one store that belongs to the device. Each of the others belongs to a shopper, or to the guest. */
 export const useSessionStore = createSavedStore(

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { reasonOf } from '@/core/refusal';
-import { t } from '../i18n';
-import type { Action, Toast } from '../types';
+import { t } from '@/src/i18n';
+import { diagnose } from '@/src/logger';
+import type { Action, Toast } from '@/src/types';
 
 const TOAST_MS = 7_000;
 
@@ -17,7 +17,7 @@ export function showToast(kind: Toast['kind'], message: string, actions: Action[
 }
 
 export function showFailure(error: unknown): void {
-  showToast('problem', t(`reason.${reasonOf(error)}`));
+  showToast('problem', t(`reason.${diagnose(error)}`));
 }
 
 export function showRemoval(name: string, undo: () => void): void {

@@ -7,7 +7,7 @@ import { App } from '@/src/App';
 import { connectFirebase } from '@/src/firebase';
 import { queryClient } from '@/src/services/connection';
 import { useStorageStore } from '@/src/stores/saved';
-import { system } from './fakes/system';
+import { system } from '@/test/app/fakes/system';
 
 export const WINDOW = { x: 0, y: 0, width: 390, height: 844 };
 

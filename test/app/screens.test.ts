@@ -1,9 +1,9 @@
 import { isHiddenFromAccessibility } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { t } from '@/src/i18n';
-import { BUTTER, MILK, SHOPPER } from './fakes/server';
-import { heading, nativeViews, openApp, setInsets, tap, text } from './phone';
-import { createList, goBack, openTab, order, signIn } from './shopper';
+import { BUTTER, MILK, SHOPPER } from '@/test/app/fakes/server';
+import { heading, nativeViews, openApp, setInsets, tap, text } from '@/test/app/phone';
+import { createList, goBack, openTab, order, signIn } from '@/test/app/shopper';
 
 /** Jest lays nothing out. Insets far larger than any style show how many views in front leave room for each. */
 const INSET = 1000;

@@ -1,10 +1,10 @@
 import { Linking, Platform } from 'react-native';
 import { t } from '@/src/i18n';
-import { camera } from './fakes/camera';
-import { end, final, microphone, recogniser, send } from './fakes/recogniser';
-import { BUTTER, MILK, server } from './fakes/server';
-import { announcements, happen, heading, inAnotherApp, on, tap, text, wait } from './phone';
-import { addedToast, goBack, openAsGuest, order, say, scan } from './shopper';
+import { camera } from '@/test/app/fakes/camera';
+import { end, final, microphone, recogniser, send } from '@/test/app/fakes/recogniser';
+import { BUTTER, MILK, server } from '@/test/app/fakes/server';
+import { announcements, happen, heading, inAnotherApp, on, tap, text, wait } from '@/test/app/phone';
+import { addedToast, goBack, openAsGuest, order, say, scan } from '@/test/app/shopper';
 
 const openScanner = () => tap(t('scanner.title'));
 const answer = ({ permission }, status) => happen(() => permission.answer(status));

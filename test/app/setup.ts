@@ -1,10 +1,10 @@
 import { format } from 'node:util';
-import { camera } from './fakes/camera';
-import { disk } from './fakes/disk';
-import { microphone } from './fakes/recogniser';
-import { server } from './fakes/server';
-import { system } from './fakes/system';
-import { closeApp } from './phone';
+import { camera } from '@/test/app/fakes/camera';
+import { disk } from '@/test/app/fakes/disk';
+import { microphone } from '@/test/app/fakes/recogniser';
+import { server } from '@/test/app/fakes/server';
+import { system } from '@/test/app/fakes/system';
+import { closeApp } from '@/test/app/phone';
 
 // Time passes only when a test says so. The limit is for Babel, which compiles React Native during the first test.
 jest.useFakeTimers();

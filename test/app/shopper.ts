@@ -1,9 +1,9 @@
 // What a shopper does in the app, and then sees.
 import { t } from '@/src/i18n';
-import { camera } from './fakes/camera';
-import { end, final, send } from './fakes/recogniser';
-import { SHOPPER } from './fakes/server';
-import { enter, fill, happen, openApp, tap, text } from './phone';
+import { camera } from '@/test/app/fakes/camera';
+import { end, final, send } from '@/test/app/fakes/recogniser';
+import { SHOPPER } from '@/test/app/fakes/server';
+import { enter, fill, happen, openApp, tap, text } from '@/test/app/phone';
 
 export async function signIn() {
   await enter(t('signIn.email'), SHOPPER.email);

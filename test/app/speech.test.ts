@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 import { t } from '@/src/i18n';
-import { end, error, final, nomatch, partial, recogniser, send } from './fakes/recogniser';
-import { MILK, server } from './fakes/server';
-import { system } from './fakes/system';
-import { announcements, button, happen, on, tap, text, wait } from './phone';
-import { addedToast, openAsGuest, openTab, say, speak } from './shopper';
+import { end, error, final, nomatch, partial, recogniser, send } from '@/test/app/fakes/recogniser';
+import { MILK, server } from '@/test/app/fakes/server';
+import { system } from '@/test/app/fakes/system';
+import { announcements, button, happen, on, tap, text, wait } from '@/test/app/phone';
+import { addedToast, openAsGuest, openTab, say, speak } from '@/test/app/shopper';
 
 const SENTENCES = Platform.select({
   ios: {

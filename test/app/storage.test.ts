@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { t } from '@/src/i18n';
 import { currentCart } from '@/src/stores/cart';
-import { disk } from './fakes/disk';
-import { BUTTER, MILK, server } from './fakes/server';
-import { system } from './fakes/system';
-import format1 from './format1.json';
-import { button, happen, heading, inAnotherApp, openApp, restartApp, tap, text } from './phone';
-import { createList, goBack, openAsGuest, openAsShopper, openTab, order } from './shopper';
+import { disk } from '@/test/app/fakes/disk';
+import { BUTTER, MILK, server } from '@/test/app/fakes/server';
+import { system } from '@/test/app/fakes/system';
+import format1 from '@/test/app/format1.json';
+import { button, happen, heading, inAnotherApp, openApp, restartApp, tap, text } from '@/test/app/phone';
+import { createList, goBack, openAsGuest, openAsShopper, openTab, order } from '@/test/app/shopper';
 
 async function expectCart(...products) {
   await openTab('Cart');

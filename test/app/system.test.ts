@@ -2,8 +2,8 @@ import { fireEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native';
 import { t } from '@/src/i18n';
-import { BASKET, MILK, server } from './fakes/server';
-import { system } from './fakes/system';
+import { BASKET, MILK, server } from '@/test/app/fakes/server';
+import { system } from '@/test/app/fakes/system';
 import {
   announcements,
   button,
@@ -18,8 +18,8 @@ import {
   text,
   wait,
   WINDOW,
-} from './phone';
-import { addedToast, createList, openAsGuest, openAsShopper, openTab, order } from './shopper';
+} from '@/test/app/phone';
+import { addedToast, createList, openAsGuest, openAsShopper, openTab, order } from '@/test/app/shopper';
 
 describe('the keyboard', () => {
   const HEIGHT = 300;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { emptyCart, withLines, withoutUnits, withProducts } from '@/core/cart';
-import { answered, cleared, failed, kept, reopened, sending } from '@/core/handoff';
+import { answered, cleared, failed, kept, reopened, sending } from '@/core/handoff/states';
 
 let lastId = 0;
 const line = (sku, quantity = 1) => ({ id: `line${++lastId}`, sku, quantity, product: { sku, price: 1 } });

@@ -1,4 +1,4 @@
-import { bought, BREAD, BUTTER, COFFEE_ON_PROMOTION, expect, MILK, test } from './shopping';
+import { bought, BREAD, BUTTER, COFFEE_ON_PROMOTION, expect, MILK, test } from '@/test/e2e/shopping';
 
 test('acceptance 1: a typed command with "mais" shows a section for each term', async ({ app, customer: _ }) => {
   await app.type('leite mais manteiga');

@@ -1,5 +1,5 @@
 import { addCustomer } from '@/dev/shop/shop';
-import { bought, BREAD, BUTTER, expect, freshEmail, MILK, test, type App } from './shopping';
+import { bought, BREAD, BUTTER, expect, freshEmail, MILK, test, type App } from '@/test/e2e/shopping';
 
 test('a bad address and a wrong code say so, and a pasted code signs in for good', async ({ app, stack }) => {
   const { email } = stack.newCustomer();

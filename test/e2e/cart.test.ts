@@ -1,4 +1,4 @@
-import { BREAD, BUTTER, COFFEE_ON_PROMOTION, expect, MILK, test } from './shopping';
+import { BREAD, BUTTER, COFFEE_ON_PROMOTION, expect, MILK, test } from '@/test/e2e/shopping';
 
 test('the cart adds up, in the formats of the chosen language, and survives a restart', async ({ guest: app }) => {
   await app.add(`2 ${MILK}`, COFFEE_ON_PROMOTION);

@@ -1,4 +1,4 @@
-import { bought, BREAD, BUTTER, EGGS, expect, MILK, SKIMMED, test } from './shopping';
+import { bought, BREAD, BUTTER, EGGS, expect, MILK, SKIMMED, test } from '@/test/e2e/shopping';
 
 test('two shoppers and a guest say "leite" and get their own first product', async ({ anotherPhone, guest, stack }) => {
   const mention = bought(

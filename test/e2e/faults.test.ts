@@ -1,4 +1,4 @@
-import { BREAD, EGGS, expect, MILK, test } from './shopping';
+import { BREAD, EGGS, expect, MILK, test } from '@/test/e2e/shopping';
 
 test('offline, the cart and lists work, also after a restart, and the hand-off says why not', async ({
   app,

@@ -1,4 +1,4 @@
-import { BREAD, BUTTER, expect, MILK, SOLD_OUT, test as base, type App } from './shopping';
+import { BREAD, BUTTER, expect, MILK, SOLD_OUT, test as base, type App } from '@/test/e2e/shopping';
 
 const test = base.extend<{ expectBasket: (quantities: Record<string, number>) => Promise<void> }>({
   async expectBasket({ app, customer, stack }, provide) {

@@ -1,4 +1,4 @@
-import { BREAD, BUTTER, expect, MILK, test } from './shopping';
+import { BREAD, BUTTER, expect, MILK, test } from '@/test/e2e/shopping';
 
 test('a name is required, short and unique, and a deletion is confirmed', async ({ guest: app }) => {
   await app.createList('Semana');

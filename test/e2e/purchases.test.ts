@@ -1,4 +1,4 @@
-import { bought, BREAD, expect, MILK, test } from './shopping';
+import { bought, BREAD, expect, MILK, test } from '@/test/e2e/shopping';
 
 test('the filter is blind to accents and case, and a dropped product cannot be added', async ({ app, stack }) => {
   const dropped = { sku: 'gone', name: 'Pão de Ló Antigo' };

@@ -1,4 +1,4 @@
-import { BUTTER, expect, MILK, test } from './shopping';
+import { BUTTER, expect, MILK, test } from '@/test/e2e/shopping';
 
 /** Longer than the scanner remembers a code that left its view. */
 const A_WHILE_MS = 4_000;

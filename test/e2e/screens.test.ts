@@ -1,7 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { en } from '@/src/i18n/en';
-import { pt } from '@/src/i18n/pt';
-import { bought, COFFEE_ON_PROMOTION, expect, MILK, SOLD_OUT, test } from './shopping';
+import { en, pt } from '@/src/i18n/wording';
+import { bought, COFFEE_ON_PROMOTION, expect, MILK, SOLD_OUT, test } from '@/test/e2e/shopping';
 
 /** Runs in the page: text that is clipped by its own box, or that runs off the side. Chips shorten on purpose. */
 function cutOffText() {

@@ -1,9 +1,9 @@
 import type { Locator, Route } from '@playwright/test';
-import { test as base, expect } from '../support/browser';
-import type { Phone } from '../support/phone';
-import type { TestStack } from '../support/stack';
+import { test as base, expect } from '@/test/support/browser';
+import type { Phone } from '@/test/support/phone';
+import type { TestStack } from '@/test/support/stack';
 
-export { bought, expect, freshEmail } from '../support/browser';
+export { bought, expect, freshEmail } from '@/test/support/browser';
 
 export const MILK = 'Leite Meio Gordo Vale Claro';
 export const SKIMMED = 'Leite Magro Vale Claro';

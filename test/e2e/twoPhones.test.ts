@@ -1,4 +1,4 @@
-import { BREAD, BUTTER, expect, MILK, test as base, type App } from './shopping';
+import { BREAD, BUTTER, expect, MILK, test as base, type App } from '@/test/e2e/shopping';
 
 /** Reconnects, and waits until the phone has sent its edits and holds the server's lists. */
 async function sync(...phones: App[]) {

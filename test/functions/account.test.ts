@@ -1,6 +1,6 @@
 import { emailRef, signInCodeRef, userRef } from '@/functions/src/firestore';
-import { bought, expect, freshEmail, test } from '../support/stack';
-import { outcome } from './outcome';
+import { outcome } from '@/test/functions/outcome';
+import { bought, expect, freshEmail, test } from '@/test/support/stack';
 
 const cart = { cartId: 'cart', cartSnapshot: [{ sku: 'any', quantity: 1 }] };
 const SHOPPER_CALLS = {

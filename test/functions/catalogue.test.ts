@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { currentProductsBySku } from '@/functions/src/catalogue/currentCatalogue';
 import { readPointer, readProducts } from '@/functions/src/catalogue/storedCatalogue';
-import { expect, test } from '../support/stack';
-import { outcome } from './outcome';
+import { outcome } from '@/test/functions/outcome';
+import { expect, test } from '@/test/support/stack';
 
 const scan = async (stack, { ean }) => (await stack.call('lookupBarcode', { ean: ean[0] })).product;
 const onePage =

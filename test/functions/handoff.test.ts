@@ -1,7 +1,7 @@
-import { handoffSchema } from '@/core/model';
+import { handoffSchema } from '@/core/handoff/schema';
 import { handoffsRef } from '@/functions/src/firestore';
-import { test as base, bought, expect } from '../support/stack';
-import { outcome } from './outcome';
+import { outcome } from '@/test/functions/outcome';
+import { test as base, bought, expect } from '@/test/support/stack';
 
 const test = base.extend({
   milk: ({ stack }, provide) => provide(stack.product('Leite Magro Vale Claro').sku),

@@ -2,8 +2,8 @@ import { hasUnsynced, syncProblem } from '@/core/lists/read';
 import { LISTS_PER_CALL, MAX_LIST_ITEMS, MAX_LISTS, syncReplySchema } from '@/core/lists/schema';
 import { syncRequest } from '@/core/lists/sync';
 import { listsRef, userRef } from '@/functions/src/firestore';
-import { numbered, Phone, syncAll } from '../core/lists/phone';
-import { expect, freshEmail, test as base } from '../support/stack';
+import { numbered, Phone, syncAll } from '@/test/core/lists/phone';
+import { expect, freshEmail, test as base } from '@/test/support/stack';
 
 const test = base.extend({
   async shopper({ stack }, provide) {

@@ -4,16 +4,16 @@ import { expect, test } from '@playwright/test';
 import { SMTPServer } from 'smtp-server';
 import { LOOPBACK } from '@/dev/addresses';
 import { smtpMailer } from '@/functions/src/mail/smtpMailer';
-import { outcome } from './outcome';
+import { outcome } from '@/test/functions/outcome';
 
-for (const { fault, onRcptTo, patienceMs, logged } of [
+for (const { fault, onRcptTo, timeoutMs, logged } of [
   {
     fault: 'refuses the recipient by name',
     onRcptTo: ({ address }, _, done) => done(new Error(`No mailbox ${address}`)),
-    patienceMs: 10_000,
+    timeoutMs: 10_000,
     logged: /"responseCode":550/,
   },
-  { fault: 'stops answering', onRcptTo: () => {}, patienceMs: 300, logged: /TimeoutError|ETIMEDOUT/ },
+  { fault: 'stops answering', onRcptTo: () => {}, timeoutMs: 300, logged: /TimeoutError|ETIMEDOUT/ },
 ]) {
   test(`a mail server that ${fault} is logged without the address or the code`, async () => {
     const server = new SMTPServer({
@@ -24,7 +24,7 @@ for (const { fault, onRcptTo, patienceMs, logged } of [
     });
     await once(server.listen(0, LOOPBACK), 'listening');
     const url = `smtp://${LOOPBACK}:${server.server.address().port}`;
-    const mailer = smtpMailer({ url, from: 'codigos@example.com', patienceMs });
+    const mailer = smtpMailer({ url, from: 'codigos@example.com', timeoutMs });
 
     let log = '';
     const stderr = mock.method(process.stderr, 'write', (text) => (log += text));

@@ -4,8 +4,8 @@ import { HOUR_MS } from '@/core/durations';
 import { daysFromNow } from '@/dev/sample/daysFromNow';
 import { orderOf } from '@/dev/shop/shop';
 import { historyRef } from '@/functions/src/firestore';
-import { bought, expect, test } from '../support/stack';
-import { outcome } from './outcome';
+import { outcome } from '@/test/functions/outcome';
+import { bought, expect, test } from '@/test/support/stack';
 
 const purchasesOf = async (stack, { token }, refresh = false) =>
   calls.getPurchases.reply.parse(await stack.call('getPurchases', { refresh }, token)).purchases;

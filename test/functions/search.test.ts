@@ -1,6 +1,6 @@
 import { calls } from '@/core/calls';
-import { bought, expect, test } from '../support/stack';
-import { outcome } from './outcome';
+import { outcome } from '@/test/functions/outcome';
+import { bought, expect, test } from '@/test/support/stack';
 
 const matchesFor = async (stack, text, token) =>
   (await stack.call('searchProducts', { terms: [{ text }] }, token)).sections[0].matches;

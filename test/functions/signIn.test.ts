@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@/core/durations';
 import { callerRef, signInCodeRef } from '@/functions/src/firestore';
-import { test as base, expect, freshEmail } from '../support/stack';
-import { outcome } from './outcome';
+import { outcome } from '@/test/functions/outcome';
+import { test as base, expect, freshEmail } from '@/test/support/stack';
 
 const test = base.extend({
   /** Someone at the sign-in screen, with an address of their own. */

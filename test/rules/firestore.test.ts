@@ -4,7 +4,7 @@ import { setLogLevel } from 'firebase/firestore';
 import { MAX_LIST_ITEMS, MAX_LIST_NAME, MAX_REMOVALS } from '@/core/lists/schema';
 import { MAX_RECEIPTS, storedListSchema } from '@/core/lists/stored';
 import { LOOPBACK, PROJECT_ID } from '@/dev/addresses';
-import { test as base, expect } from '../support/stack';
+import { test as base, expect } from '@/test/support/stack';
 
 // The client logs each denial, and denials are what these tests are after.
 setLogLevel('silent');

@@ -3,12 +3,12 @@ import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
 import { LOOPBACK } from '@/dev/addresses';
 import { serveWebApp } from '@/dev/stack/app';
 import { findChromium } from '@/dev/stack/prerequisites';
-import { fakeCamera } from './camera';
-import { openPhone, type Phone } from './phone';
-import { test as base } from './stack';
-import { webExportFolder } from './webExport';
+import { fakeCamera } from '@/test/support/camera';
+import { openPhone, type Phone } from '@/test/support/phone';
+import { test as base } from '@/test/support/stack';
+import { webExportFolder } from '@/test/support/webExport';
 
-export { bought, expect, freshEmail } from './stack';
+export { bought, expect, freshEmail } from '@/test/support/stack';
 
 interface Phones {
   phone: Phone;

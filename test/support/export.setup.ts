@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
 import { exportWebApp } from '@/dev/stack/app';
-import { webExportFolder } from './webExport';
+import { webExportFolder } from '@/test/support/webExport';
 
 test('export the app for the web', () => exportWebApp(webExportFolder()));

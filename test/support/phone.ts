@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { scriptSpeech } from './speech';
+import { scriptSpeech } from '@/test/support/speech';
 
 /** A page that loaded while offline came from no address, and Chromium lets it call loopback only with this. */
 const LOOPBACK_ACCESS = 'local-network-access';

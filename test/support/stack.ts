@@ -2,11 +2,11 @@ import { test as base } from '@playwright/test';
 import type { Product } from '@/core/model';
 import type { Order } from '@/core/purchases';
 import { startStack, type Stack } from '@/dev/stack';
-import { newCustomer, newShopper } from './customers';
-import { Faults } from './faults';
+import { newCustomer, newShopper } from '@/test/support/customers';
+import { Faults } from '@/test/support/faults';
 
 export { expect } from '@playwright/test';
-export { bought, freshEmail } from './customers';
+export { bought, freshEmail } from '@/test/support/customers';
 
 function forOneTest(stack: Stack) {
   const logStart = stack.emulators.log().length;

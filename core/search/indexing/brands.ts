@@ -1,6 +1,6 @@
-import { groupBy } from '../collections';
-import type { Word } from '../language/words';
-import type { Label } from './label';
+import { groupBy } from '@/core/search/collections';
+import type { Label } from '@/core/search/indexing/label';
+import type { Word } from '@/core/search/language/words';
 
 type Brand = Label['brand'];
 

@@ -1,16 +1,16 @@
-import type { Product } from '../../model';
-import { ensure, groupBy } from '../collections';
-import type { Entry } from '../entry';
-import { buildSpeller, type Speller } from '../language/speller';
-import { LEXICON_WORDS } from '../language/synonyms';
-import { isNumber, withoutDenial } from '../language/words';
-import { learnBrands } from './brands';
-import { describe } from './describe';
-import { readLabels, type Label } from './label';
-import { hasFormAsHead } from './name';
-import { makeSorter, postingOf, type Posting, type Sorter } from './postings';
-import { findStrays, learnLayout } from './shelves';
-import { rateOddness } from './typical';
+import type { Product } from '@/core/model';
+import { ensure, groupBy } from '@/core/search/collections';
+import type { Entry } from '@/core/search/entry';
+import { learnBrands } from '@/core/search/indexing/brands';
+import { describe } from '@/core/search/indexing/describe';
+import { readLabels, type Label } from '@/core/search/indexing/label';
+import { hasFormAsHead } from '@/core/search/indexing/name';
+import { makeSorter, postingOf, type Posting, type Sorter } from '@/core/search/indexing/postings';
+import { findStrays, learnLayout } from '@/core/search/indexing/shelves';
+import { rateOddness } from '@/core/search/indexing/typical';
+import { buildSpeller, type Speller } from '@/core/search/language/speller';
+import { LEXICON_WORDS } from '@/core/search/language/synonyms';
+import { isNumber, withoutDenial } from '@/core/search/language/words';
 
 export interface SearchIndex {
   /** The most typical first. */

@@ -1,13 +1,13 @@
-import { marksOffered, piecesIn } from '../../size';
-import type { Entry } from '../entry';
-import { familyOf, PERISHABLES, PLANTS } from '../language/families';
-import { markersOf, sensesOf } from '../language/senses';
-import { setOf } from '../language/words';
-import { PRESERVED, TINNED } from '../lexicon/grammar';
-import { namesBrand, takeBrands, type Brands } from './brands';
-import type { Label } from './label';
-import { readName, type Name } from './name';
-import { rivalsOf } from './shelves';
+import type { Entry } from '@/core/search/entry';
+import { namesBrand, takeBrands, type Brands } from '@/core/search/indexing/brands';
+import type { Label } from '@/core/search/indexing/label';
+import { readName, type Name } from '@/core/search/indexing/name';
+import { rivalsOf } from '@/core/search/indexing/shelves';
+import { familyOf, PERISHABLES, PLANTS } from '@/core/search/language/families';
+import { markersOf, sensesOf } from '@/core/search/language/senses';
+import { setOf } from '@/core/search/language/words';
+import { PRESERVED, TINNED } from '@/core/search/lexicon/grammar';
+import { marksOffered, piecesIn } from '@/core/size';
 
 const PRESERVING = [...setOf(PRESERVED)];
 const TINNING = [...setOf(TINNED)];

@@ -1,10 +1,10 @@
-import type { Product } from '../../model';
-import { takeSizes, type Size } from '../../size';
-import { ensure, groupBy } from '../collections';
-import type { Shelf } from '../entry';
-import { keysOf, readWords, type Word } from '../language/words';
-import { compareNeighbours, type Neighbours } from './neighbours';
-import { readShelf } from './shelves';
+import type { Product } from '@/core/model';
+import { ensure, groupBy } from '@/core/search/collections';
+import type { Shelf } from '@/core/search/entry';
+import { compareNeighbours, type Neighbours } from '@/core/search/indexing/neighbours';
+import { readShelf } from '@/core/search/indexing/shelves';
+import { keysOf, readWords, type Word } from '@/core/search/language/words';
+import { takeSizes, type Size } from '@/core/size';
 
 /** What the catalogue says of a product, as words. */
 export interface Label {

@@ -1,7 +1,7 @@
-import type { Entry, Role } from '../entry';
-import { familyOf, FOODS, PERISHABLES, PLANTS } from '../language/families';
-import { isDenial, isNumber, setOf, type Word } from '../language/words';
-import { CUTS, FORMS, PLAIN, PREFIXES } from '../lexicon/grammar';
+import type { Entry, Role } from '@/core/search/entry';
+import { familyOf, FOODS, PERISHABLES, PLANTS } from '@/core/search/language/families';
+import { isDenial, isNumber, setOf, type Word } from '@/core/search/language/words';
+import { CUTS, FORMS, PLAIN, PREFIXES } from '@/core/search/lexicon/grammar';
 
 const CUT = setOf(CUTS);
 export const FORM = new Set([...CUT, ...setOf(FORMS)]);

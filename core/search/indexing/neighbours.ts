@@ -1,8 +1,8 @@
-import { tally } from '../collections';
-import { familyOf, PLANTS } from '../language/families';
-import { differsByALetter } from '../language/speller';
-import { LEXICON_WORDS } from '../language/synonyms';
-import type { Label } from './label';
+import { tally } from '@/core/search/collections';
+import type { Label } from '@/core/search/indexing/label';
+import { familyOf, PLANTS } from '@/core/search/language/families';
+import { differsByALetter } from '@/core/search/language/speller';
+import { LEXICON_WORDS } from '@/core/search/language/synonyms';
 
 /** What the products of one shelf are, going by the words that open their names. */
 export interface Neighbours {

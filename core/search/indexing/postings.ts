@@ -1,5 +1,5 @@
-import { ensure, groupBy } from '../collections';
-import { ROLES, type Entry, type Role } from '../entry';
+import { ensure, groupBy } from '@/core/search/collections';
+import { ROLES, type Entry, type Role } from '@/core/search/entry';
 
 /** That a product has a word: the product's place in the index, and how it uses the word, packed into one integer. */
 export type Posting = number;

@@ -1,8 +1,8 @@
-import { groupBy, tally } from '../collections';
-import type { Entry, Shelf } from '../entry';
-import { familyOf, FOODS } from '../language/families';
-import { keysOf, setOf, wordsIn } from '../language/words';
-import { RIVALS } from '../lexicon/grammar';
+import { groupBy, tally } from '@/core/search/collections';
+import type { Entry, Shelf } from '@/core/search/entry';
+import { familyOf, FOODS } from '@/core/search/language/families';
+import { keysOf, setOf, wordsIn } from '@/core/search/language/words';
+import { RIVALS } from '@/core/search/lexicon/grammar';
 
 /** "Café Moído e Grão" lists what is there, and says nothing sure of any one product. */
 const ENUMERATION = /[,&]|[ -]e[ -]/i;

@@ -1,7 +1,7 @@
-import { ensure, groupBy } from '../collections';
-import type { Entry } from '../entry';
-import { keysOf, setOf } from '../language/words';
-import { ORDINARY_VARIETIES } from '../lexicon/ordinary';
+import { ensure, groupBy } from '@/core/search/collections';
+import type { Entry } from '@/core/search/entry';
+import { keysOf, setOf } from '@/core/search/language/words';
+import { ORDINARY_VARIETIES } from '@/core/search/lexicon/ordinary';
 
 /** What a product can share with the others of its noun, and how odd it is when it does not. */
 const TRAITS: { of: (entry: Entry) => readonly unknown[]; weight: number }[] = [

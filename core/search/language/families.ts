@@ -1,6 +1,6 @@
-import { FAMILIES, FRESH_FAMILIES, STAPLES } from '../lexicon/families';
-import { OTHER_GOODS } from '../lexicon/otherGoods';
-import { keysOf, setOf } from './words';
+import { keysOf, setOf } from '@/core/search/language/words';
+import { FAMILIES, FRESH_FAMILIES, STAPLES } from '@/core/search/lexicon/families';
+import { OTHER_GOODS } from '@/core/search/lexicon/otherGoods';
 
 const MEMBERS = new Map(Object.entries(FAMILIES).map(([family, members]) => [keysOf(family).join(''), setOf(members)]));
 const FAMILY = new Map([...MEMBERS].flatMap(([family, members]) => [...members].map((key) => [key, family] as const)));

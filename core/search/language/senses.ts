@@ -1,9 +1,9 @@
-import { ensure } from '../collections';
-import type { Markers, Role } from '../entry';
-import { COMPOUNDS } from '../lexicon/compounds';
-import { familyOf, membersOf } from './families';
-import { otherGender } from './stem';
-import { keysOf, wordsIn, type Word } from './words';
+import { ensure } from '@/core/search/collections';
+import type { Markers, Role } from '@/core/search/entry';
+import { familyOf, membersOf } from '@/core/search/language/families';
+import { otherGender } from '@/core/search/language/stem';
+import { keysOf, wordsIn, type Word } from '@/core/search/language/words';
+import { COMPOUNDS } from '@/core/search/lexicon/compounds';
 
 const MARKERS = new Map<string, Markers>();
 

@@ -1,5 +1,5 @@
-import { groupBy } from '../collections';
-import { stem } from './stem';
+import { groupBy } from '@/core/search/collections';
+import { stem } from '@/core/search/language/stem';
 
 /** The words that are known to exist. */
 export interface Speller {

@@ -1,7 +1,7 @@
-import { ensure } from '../collections';
-import { EVERYDAY_WORDS, STAND_INS } from '../lexicon/everyday';
-import { FOODS, THINGS } from './families';
-import { keysOf, setOf } from './words';
+import { ensure } from '@/core/search/collections';
+import { FOODS, THINGS } from '@/core/search/language/families';
+import { keysOf, setOf } from '@/core/search/language/words';
+import { EVERYDAY_WORDS, STAND_INS } from '@/core/search/lexicon/everyday';
 
 /** Words that a product must all have, and words that it must not. */
 export interface Phrase {

@@ -1,8 +1,8 @@
-import { takeSizes } from '../../size';
-import { fold } from '../../text';
-import { ABSENCES, FILLERS } from '../lexicon/grammar';
-import { SPELLINGS } from '../lexicon/spellings';
-import { stem } from './stem';
+import { stem } from '@/core/search/language/stem';
+import { ABSENCES, FILLERS } from '@/core/search/lexicon/grammar';
+import { SPELLINGS } from '@/core/search/lexicon/spellings';
+import { takeSizes } from '@/core/size';
+import { fold } from '@/core/text';
 
 /** How a word hangs on the one before it. */
 export type Link = 'none' | 'de' | 'com' | 'para' | 'e';

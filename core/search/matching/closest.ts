@@ -1,7 +1,7 @@
-import { entryAt, type SearchIndex } from '../indexing/buildIndex';
-import { isDenial } from '../language/words';
-import { fitsOf, isOfKind, reachOf, type Fit } from './fit';
-import { isWord, loosen, namesKind, type Wish } from './wishes';
+import { entryAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { isDenial } from '@/core/search/language/words';
+import { fitsOf, isOfKind, reachOf, type Fit } from '@/core/search/matching/fit';
+import { isWord, loosen, namesKind, type Wish } from '@/core/search/matching/wishes';
 
 /** One word in common is chance: "leite de burra" is not milk. */
 const FEWEST_WORDS = 2;

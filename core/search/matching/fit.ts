@@ -1,9 +1,9 @@
-import type { Entry, Role } from '../entry';
-import { entryAt, type SearchIndex } from '../indexing/buildIndex';
-import type { Lot } from '../indexing/postings';
-import { FORM, hasFormAsHead } from '../indexing/name';
-import { sensesOf } from '../language/senses';
-import type { Wish, Wording } from './wishes';
+import type { Entry, Role } from '@/core/search/entry';
+import { entryAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { FORM, hasFormAsHead } from '@/core/search/indexing/name';
+import type { Lot } from '@/core/search/indexing/postings';
+import { sensesOf } from '@/core/search/language/senses';
+import type { Wish, Wording } from '@/core/search/matching/wishes';
 
 /** How the products of one lot answer the wishes of a term. */
 export interface Fit {

@@ -1,8 +1,8 @@
-import type { SearchIndex } from '../indexing/buildIndex';
-import { THINGS } from '../language/families';
-import { isDenial } from '../language/words';
-import { countNouns, isOfKind, type Fit } from './fit';
-import { namesKind, type Wish } from './wishes';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import { THINGS } from '@/core/search/language/families';
+import { isDenial } from '@/core/search/language/words';
+import { countNouns, isOfKind, type Fit } from '@/core/search/matching/fit';
+import { namesKind, type Wish } from '@/core/search/matching/wishes';
 
 interface Request {
   /** The term's first word, preferences aside. */

@@ -1,10 +1,10 @@
-import type { SearchIndex } from '../indexing/buildIndex';
-import type { Lot } from '../indexing/postings';
-import { STRONG_SCORE } from '../section';
-import { findClosest } from './closest';
-import { countNouns, fitsOf, reachOf, type Fit } from './fit';
-import { chooseReading, isWorthShowing } from './reading';
-import { isWord, namesKind, readWishes, type Wish } from './wishes';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import type { Lot } from '@/core/search/indexing/postings';
+import { findClosest } from '@/core/search/matching/closest';
+import { countNouns, fitsOf, reachOf, type Fit } from '@/core/search/matching/fit';
+import { chooseReading, isWorthShowing } from '@/core/search/matching/reading';
+import { isWord, namesKind, readWishes, type Wish } from '@/core/search/matching/wishes';
+import { STRONG_SCORE } from '@/core/search/section';
 
 /**
  * Relevance has a few levels and is flat within each, so that habit, and not the length of a name, orders the products

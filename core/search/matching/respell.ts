@@ -1,8 +1,8 @@
-import { usesOf, type SearchIndex } from '../indexing/buildIndex';
-import { FOODS } from '../language/families';
-import { corrections, soundAlikes, soundOf } from '../language/speller';
-import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS } from '../language/synonyms';
-import { isDenial, isNumber, withoutDenial, type Word } from '../language/words';
+import { usesOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { FOODS } from '@/core/search/language/families';
+import { corrections, soundAlikes, soundOf } from '@/core/search/language/speller';
+import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS } from '@/core/search/language/synonyms';
+import { isDenial, isNumber, withoutDenial, type Word } from '@/core/search/language/words';
 
 /** Labels have slips too ("Quejo"). A rare word is taken for one when a word a slip away is this much commoner. */
 const SLIP_RATIO = 30;

@@ -1,6 +1,6 @@
-import { MAX_TERM_LENGTH, numeralOf, type Term } from '../../command/term';
-import type { SearchIndex } from '../indexing/buildIndex';
-import { keysOf } from '../language/words';
+import { MAX_TERM_LENGTH, numeralOf, type Term } from '@/core/command/term';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import { keysOf } from '@/core/search/language/words';
 
 /**
  * Gives a leading number back to the name that it is part of: "7 up", "duas quintas". Before a kind of product it stays

@@ -1,13 +1,13 @@
-import { marksOf, takeSizes } from '../../size';
-import { entryAt, type SearchIndex } from '../indexing/buildIndex';
-import { placeOf, type Posting } from '../indexing/postings';
-import { FOODS } from '../language/families';
-import { relatives } from '../language/speller';
-import { otherGender, stem } from '../language/stem';
-import { BRAND_STAND_INS, SYNONYMS, type Phrase } from '../language/synonyms';
-import { isNumber, readWords, setOf, type Word } from '../language/words';
-import { COOKING, PACKAGING, PREFERENCES } from '../lexicon/grammar';
-import { mishearings, respell } from './respell';
+import { entryAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { placeOf, type Posting } from '@/core/search/indexing/postings';
+import { FOODS } from '@/core/search/language/families';
+import { relatives } from '@/core/search/language/speller';
+import { otherGender, stem } from '@/core/search/language/stem';
+import { BRAND_STAND_INS, SYNONYMS, type Phrase } from '@/core/search/language/synonyms';
+import { isNumber, readWords, setOf, type Word } from '@/core/search/language/words';
+import { COOKING, PACKAGING, PREFERENCES } from '@/core/search/lexicon/grammar';
+import { mishearings, respell } from '@/core/search/matching/respell';
+import { marksOf, takeSizes } from '@/core/size';
 
 /** One way in which a label may grant a wish. */
 export interface Wording extends Required<Phrase> {

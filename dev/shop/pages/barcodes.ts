@@ -1,7 +1,7 @@
-import { raw } from 'hono/html';
 import type { Product } from '@/core/model';
-import { barcodeSvg, UNKNOWN_BARCODE, withCheckDigit } from '../../barcodes';
-import { card, layout, type Markup } from './layout';
+import { raw } from 'hono/html';
+import { barcodeSvg, UNKNOWN_BARCODE, withCheckDigit } from '@/dev/barcodes';
+import { card, layout, type Markup } from '@/dev/shop/pages/layout';
 
 const isValid = (code: string): boolean => withCheckDigit(code.slice(0, -1)) === code;
 

@@ -1,9 +1,9 @@
-import { html } from 'hono/html';
 import { lisbonDay } from '@/core/day';
 import type { Choice } from '@/core/model';
 import { costOf } from '@/core/money';
-import { basketOf, type Customer } from '../shop';
-import { card, layout, type Markup } from './layout';
+import { html } from 'hono/html';
+import { card, layout, type Markup } from '@/dev/shop/pages/layout';
+import { basketOf, type Customer } from '@/dev/shop/shop';
 
 const euros = new Intl.NumberFormat('pt-PT', { style: 'currency', currency: 'EUR' });
 const priceOf = (lines: Choice[]): string => euros.format(costOf(lines, lisbonDay()).due / 100);

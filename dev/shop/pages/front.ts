@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
-import { LOGINS } from '../../sample/logins';
-import type { Shop } from '../shop';
-import { card, layout, type Markup } from './layout';
+import { LOGINS } from '@/dev/sample/logins';
+import { card, layout, type Markup } from '@/dev/shop/pages/layout';
+import type { Shop } from '@/dev/shop/shop';
 
 export function frontPage({ products }: Shop): Markup {
   const logins = Object.values(LOGINS).map(({ email, about }) => html`<p>${email}<small>${about}</small></p>`);

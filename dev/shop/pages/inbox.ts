@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
-import type { Mail } from '../../stack/inbox';
-import { card, layout, type Markup } from './layout';
+import { card, layout, type Markup } from '@/dev/shop/pages/layout';
+import type { Mail } from '@/dev/stack/inbox';
 
 export function inboxPage(mails: Mail[]): Markup {
   const cards = mails.map(({ to, subject, text, receivedAt }) =>

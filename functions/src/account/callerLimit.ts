@@ -1,8 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
-import ipaddr from 'ipaddr.js';
 import { HOUR_MS } from '@/core/durations';
 import { Refusal } from '@/core/refusal';
-import { callerRef } from '../firestore';
+import { FieldValue } from 'firebase-admin/firestore';
+import ipaddr from 'ipaddr.js';
+import { callerRef } from '@/functions/src/firestore';
 
 /** High, because a mobile carrier puts thousands of phones behind one address. */
 const MAX_REQUESTS_AN_HOUR = 1_000;

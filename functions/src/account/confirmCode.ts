@@ -1,11 +1,11 @@
+import type { Shopper } from '@/core/model';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
-import type { Shopper } from '@/core/model';
-import type { Handler } from '../callable';
-import { emailRef, userRef, usersRef } from '../firestore';
-import { NO_HISTORY, writeHistory } from '../purchases/storedHistory';
-import { shopperIn } from './shopper';
-import { redeemCode } from './signInCodes';
+import { shopperIn } from '@/functions/src/account/shopper';
+import { redeemCode } from '@/functions/src/account/signInCodes';
+import type { Handler } from '@/functions/src/callable';
+import { emailRef, userRef, usersRef } from '@/functions/src/firestore';
+import { NO_HISTORY, writeHistory } from '@/functions/src/purchases/storedHistory';
 
 function openAccount(transaction: Transaction, email: string): Shopper {
   const user = usersRef().doc();

@@ -1,7 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import type { ShopperHandler } from '../callable';
-import { emailRef, historyRef, signInCodeRef, userRef } from '../firestore';
+import type { ShopperHandler } from '@/functions/src/callable';
+import { emailRef, historyRef, signInCodeRef, userRef } from '@/functions/src/firestore';
 
 /** The user document goes first, which stops all writes. The sign-in goes last, so a broken deletion can be retried. */
 export const deleteAccount: ShopperHandler<'deleteAccount'> = async (_, shopperId) => {

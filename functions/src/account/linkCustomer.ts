@@ -1,9 +1,9 @@
-import type { ShopperHandler } from '../callable';
-import { connectRetailer } from '../connections';
-import { userRef } from '../firestore';
-import { fetchHistory } from '../purchases/fetchHistory';
-import { NO_HISTORY, writeHistory } from '../purchases/storedHistory';
-import { readShopper, whileShopperExists } from './shopper';
+import { readShopper, whileShopperExists } from '@/functions/src/account/shopper';
+import type { ShopperHandler } from '@/functions/src/callable';
+import { connectRetailer } from '@/functions/src/connections';
+import { userRef } from '@/functions/src/firestore';
+import { fetchHistory } from '@/functions/src/purchases/fetchHistory';
+import { NO_HISTORY, writeHistory } from '@/functions/src/purchases/storedHistory';
 
 export const linkCustomer: ShopperHandler<'linkCustomer'> = async (_, shopperId) => {
   const retailer = connectRetailer();

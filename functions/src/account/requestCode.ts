@@ -1,8 +1,8 @@
-import type { Handler } from '../callable';
-import { connectMailer } from '../connections';
-import { codeMail } from '../mail/codeMail';
-import { limitCaller } from './callerLimit';
-import { CODE_MINUTES, issueCode, RESEND_AFTER_MS } from './signInCodes';
+import { limitCaller } from '@/functions/src/account/callerLimit';
+import { CODE_MINUTES, issueCode, RESEND_AFTER_MS } from '@/functions/src/account/signInCodes';
+import type { Handler } from '@/functions/src/callable';
+import { connectMailer } from '@/functions/src/connections';
+import { codeMail } from '@/functions/src/mail/codeMail';
 
 /** Answers alike whether or not the address has an account. */
 export const requestCode: Handler<'requestCode'> = async ({ email, language }, { ipAddress }) => {

@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { CODE_DIGITS } from '@/core/calls';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/durations';
 import { type Reason, Refusal } from '@/core/refusal';
-import { signInCodeRef } from '../firestore';
-import { sha256 } from '../sha256';
+import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { signInCodeRef } from '@/functions/src/firestore';
+import { sha256 } from '@/functions/src/sha256';
 
 export const CODE_MINUTES = 10;
 export const RESEND_AFTER_MS = 30_000;

@@ -1,9 +1,9 @@
+import { type Product, productSchema } from '@/core/model';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-import { type Product, productSchema } from '@/core/model';
-import type { Retailer } from '../retailer/contract';
-import { storeProducts } from './storedCatalogue';
+import { storeProducts } from '@/functions/src/catalogue/storedCatalogue';
+import type { Retailer } from '@/functions/src/retailer/contract';
 
 /** Above this share, the fault is in the feed and not in a few products. */
 const MAX_SKIPPED_SHARE = 0.05;

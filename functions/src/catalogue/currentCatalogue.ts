@@ -1,8 +1,8 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import { indexBarcodes } from '@/core/barcode';
 import type { Product } from '@/core/model';
 import { buildIndex } from '@/core/search';
-import { readPointer, readProducts } from './storedCatalogue';
+import { getFirestore } from 'firebase-admin/firestore';
+import { readPointer, readProducts } from '@/functions/src/catalogue/storedCatalogue';
 
 /**
  * Keeps one view of the catalogue in this instance's memory, built on first use and again when the products change.

@@ -1,7 +1,7 @@
 import { findByBarcode } from '@/core/barcode';
-import { readShopper } from '../account/shopper';
-import type { Handler } from '../callable';
-import { currentBarcodes } from './currentCatalogue';
+import { readShopper } from '@/functions/src/account/shopper';
+import type { Handler } from '@/functions/src/callable';
+import { currentBarcodes } from '@/functions/src/catalogue/currentCatalogue';
 
 export const lookupBarcode: Handler<'lookupBarcode'> = async ({ ean }, { auth }) => {
   // The shopper is read only so that a phone learns that its account was deleted from another.

@@ -1,8 +1,8 @@
 import { lisbonDay } from '@/core/day';
 import { search } from '@/core/search';
-import type { Handler } from '../callable';
-import { readStats } from '../purchases/storedHistory';
-import { currentSearchIndex } from './currentCatalogue';
+import type { Handler } from '@/functions/src/callable';
+import { currentSearchIndex } from '@/functions/src/catalogue/currentCatalogue';
+import { readStats } from '@/functions/src/purchases/storedHistory';
 
 /** Writes nothing and must be quick, so it does not ask Firebase Auth whether the token was revoked. */
 export const searchProducts: Handler<'searchProducts'> = async ({ terms }, { auth }) => {

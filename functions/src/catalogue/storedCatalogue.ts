@@ -1,8 +1,8 @@
-import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Product } from '@/core/model';
 import { Refusal } from '@/core/refusal';
-import { pack, unpack } from '../packed';
-import { sha256 } from '../sha256';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { pack, unpack } from '@/functions/src/packed';
+import { sha256 } from '@/functions/src/sha256';
 
 /** Under Firestore's 1 MiB a document. */
 const CHUNK_BYTES = 900_000;

@@ -1,10 +1,11 @@
 import { DAY_MS } from '@/core/durations';
-import type { Handoff, SentLine } from '@/core/model';
-import { customerIdOf, readShopper, whileShopperExists } from '../account/shopper';
-import type { ShopperHandler } from '../callable';
-import { connectRetailer } from '../connections';
-import { handoffsRef } from '../firestore';
-import type { CartReply } from '../retailer/contract';
+import type { Handoff } from '@/core/handoff/schema';
+import type { SentLine } from '@/core/model';
+import { customerIdOf, readShopper, whileShopperExists } from '@/functions/src/account/shopper';
+import type { ShopperHandler } from '@/functions/src/callable';
+import { connectRetailer } from '@/functions/src/connections';
+import { handoffsRef } from '@/functions/src/firestore';
+import type { CartReply } from '@/functions/src/retailer/contract';
 
 const KEPT_FOR_MS = 90 * DAY_MS;
 

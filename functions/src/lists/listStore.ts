@@ -1,8 +1,8 @@
+import type { ListStore } from '@/core/lists/answer';
+import { listHeadSchema, storedListSchema } from '@/core/lists/stored';
 import type { CollectionReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
-import type { ListStore } from '@/core/lists/answer';
-import { listHeadSchema, storedListSchema } from '@/core/lists/stored';
 
 export async function openListStore(transaction: Transaction, lists: CollectionReference): Promise<ListStore> {
   const live = await transaction.get(lists.where('deleted', '==', false).select('name', 'revision'));

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import * as logger from 'firebase-functions/logger';
 import { answerSync } from '@/core/lists/answer';
 import { skusOf } from '@/core/lists/read';
 import type { SyncReply } from '@/core/lists/schema';
-import { whileShopperExists } from '../account/shopper';
-import type { ShopperHandler } from '../callable';
-import { currentProductsBySku } from '../catalogue/currentCatalogue';
-import { listsRef } from '../firestore';
-import { openListStore } from './listStore';
+import * as logger from 'firebase-functions/logger';
+import { whileShopperExists } from '@/functions/src/account/shopper';
+import type { ShopperHandler } from '@/functions/src/callable';
+import { currentProductsBySku } from '@/functions/src/catalogue/currentCatalogue';
+import { listsRef } from '@/functions/src/firestore';
+import { openListStore } from '@/functions/src/lists/listStore';
 
 export const syncLists: ShopperHandler<'syncLists'> = async (request, shopperId) => {
   // Read before any waiting, since it stands for the same moment as the phone's `sentAt`.

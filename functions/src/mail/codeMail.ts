@@ -1,5 +1,5 @@
 import type { Language } from '@/core/model';
-import type { Mail } from './mailer';
+import type { Mail } from '@/functions/src/mail/mailer';
 
 /** The code leads the subject, where a phone's notification shows it. */
 export const codeMail: Record<Language, (code: string, minutes: number) => Omit<Mail, 'to'>> = {

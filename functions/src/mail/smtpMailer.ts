@@ -1,23 +1,23 @@
+import { Refusal } from '@/core/refusal';
 import * as logger from 'firebase-functions/logger';
 import { createTransport, type NodemailerError } from 'nodemailer';
 import pTimeout from 'p-timeout';
-import { Refusal } from '@/core/refusal';
-import type { Mailer } from './mailer';
+import type { Mailer } from '@/functions/src/mail/mailer';
 
 interface SmtpAccess {
   url: string;
   from: string;
   /** For the whole exchange. Nodemailer's own timeouts are for each step. */
-  patienceMs: number;
+  timeoutMs: number;
 }
 
-export function smtpMailer({ url, from, patienceMs }: SmtpAccess): Mailer {
-  const transport = createTransport({ url, connectionTimeout: patienceMs, socketTimeout: patienceMs }, { from });
+export function smtpMailer({ url, from, timeoutMs }: SmtpAccess): Mailer {
+  const transport = createTransport({ url, connectionTimeout: timeoutMs, socketTimeout: timeoutMs }, { from });
 
   return {
     async send(mail) {
       try {
-        await pTimeout(transport.sendMail(mail), { milliseconds: patienceMs });
+        await pTimeout(transport.sendMail(mail), { milliseconds: timeoutMs });
       } catch (error) {
         // Not the message or the server's response: both quote the recipient.
         const { name, code, command, responseCode } = error as NodemailerError;

@@ -1,8 +1,8 @@
 import { type NamedStat, tallyOrders } from '@/core/purchases';
 import { reasonOf } from '@/core/refusal';
-import { whileShopperExists } from '../account/shopper';
-import type { Retailer } from '../retailer/contract';
-import { writeHistory } from './storedHistory';
+import { whileShopperExists } from '@/functions/src/account/shopper';
+import { writeHistory } from '@/functions/src/purchases/storedHistory';
+import type { Retailer } from '@/functions/src/retailer/contract';
 
 /** Copies the shopper's stats from the retailer. If that cannot answer, gives `fallback`, or refuses without one. */
 export async function fetchHistory(

@@ -1,7 +1,7 @@
 import { lisbonDay } from '@/core/day';
 import { isOnPromotion } from '@/core/money';
-import type { ShopperHandler } from '../callable';
-import { getPurchases } from './getPurchases';
+import type { ShopperHandler } from '@/functions/src/callable';
+import { getPurchases } from '@/functions/src/purchases/getPurchases';
 
 export const getPromotions: ShopperHandler<'getPromotions'> = async (request, shopperId) => {
   const { purchases } = await getPurchases(request, shopperId);

@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@/core/durations';
-import { customerIdOf, readShopper } from '../account/shopper';
-import type { ShopperHandler } from '../callable';
-import { currentProductsBySku } from '../catalogue/currentCatalogue';
-import { connectRetailer } from '../connections';
-import { fetchHistory } from './fetchHistory';
-import { readHistory } from './storedHistory';
+import { customerIdOf, readShopper } from '@/functions/src/account/shopper';
+import type { ShopperHandler } from '@/functions/src/callable';
+import { currentProductsBySku } from '@/functions/src/catalogue/currentCatalogue';
+import { connectRetailer } from '@/functions/src/connections';
+import { fetchHistory } from '@/functions/src/purchases/fetchHistory';
+import { readHistory } from '@/functions/src/purchases/storedHistory';
 
 const FRESH_FOR_MS = 6 * HOUR_MS;
 

@@ -1,9 +1,8 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import type { PurchaseStat } from '@/core/model';
-import type { NamedStat } from '@/core/purchases';
+import type { PurchaseStat, NamedStat } from '@/core/purchases';
 import { Refusal } from '@/core/refusal';
-import { historyRef } from '../firestore';
-import { pack, unpack } from '../packed';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { historyRef } from '@/functions/src/firestore';
+import { pack, unpack } from '@/functions/src/packed';
 
 /** Keeps the document well under 1 MiB. Those left out are the least bought. */
 const MAX_PURCHASES = 10_000;

@@ -1,6 +1,7 @@
-import { z } from 'zod';
-import { handoffSchema, type SentLine, sentLineSchema } from '@/core/model';
+import { handoffSchema } from '@/core/handoff/schema';
+import { type SentLine, sentLineSchema } from '@/core/model';
 import { type Order, orderSchema } from '@/core/purchases';
+import { z } from 'zod';
 
 // docs/retailer.openapi.yaml describes the same messages for the retailer's engineers.
 

@@ -1,18 +1,24 @@
-import * as logger from 'firebase-functions/logger';
-import ky, { HTTPError, type Options } from 'ky';
-import { z } from 'zod';
 import { MINUTE_MS } from '@/core/durations';
 import type { Order } from '@/core/purchases';
 import { type Reason, Refusal } from '@/core/refusal';
-import { cartReplySchema, customerSchema, orderPageSchema, productPageSchema, type Retailer } from './contract';
+import * as logger from 'firebase-functions/logger';
+import ky, { HTTPError, type Options } from 'ky';
+import { z } from 'zod';
+import {
+  cartReplySchema,
+  customerSchema,
+  orderPageSchema,
+  productPageSchema,
+  type Retailer,
+} from '@/functions/src/retailer/contract';
 
-export const CATALOGUE_PATIENCE_MS = 8 * MINUTE_MS;
+export const CATALOGUE_TIMEOUT_MS = 8 * MINUTE_MS;
 
 interface RetailerAccess {
   url: string;
   apiKey: string;
   /** The time from now within which every request must be answered, with its retries and its further pages. */
-  patienceMs?: number;
+  timeoutMs?: number;
 }
 
 interface Endpoint<Reply> {
@@ -41,15 +47,15 @@ function refusalFor(error: unknown, { name, notFound }: Endpoint<unknown>): Refu
 }
 
 /** A connection for one job: a shopper's call, or one copy of the catalogue. */
-export function httpRetailer({ url, apiKey, patienceMs = CATALOGUE_PATIENCE_MS }: RetailerAccess): Retailer {
-  const signal = AbortSignal.timeout(patienceMs);
+export function httpRetailer({ url, apiKey, timeoutMs = CATALOGUE_TIMEOUT_MS }: RetailerAccess): Retailer {
+  const signal = AbortSignal.timeout(timeoutMs);
   const api = ky.create({
     prefixUrl: url,
     headers: { Authorization: `Bearer ${apiKey}` },
     signal,
     timeout: 30_000,
     // All three are safe to repeat: the POST only looks up, and the PUT replaces.
-    retry: { limit: 2, methods: ['get', 'post', 'put'], maxRetryAfter: patienceMs / 4, retryOnTimeout: true },
+    retry: { limit: 2, methods: ['get', 'post', 'put'], maxRetryAfter: timeoutMs / 4, retryOnTimeout: true },
   });
 
   async function ask<Reply>(endpoint: Endpoint<Reply>, options: Options): Promise<Reply> {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { palette } from '@/constants/theme';
-import { ActionButton } from '../ui/ActionButton';
-import { Words } from '../ui/Words';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Text } from '@/src/components/ui/Text';
 
 interface ConfirmationProps {
   warning: string;
@@ -19,7 +19,7 @@ export function Confirmation({ warning, label, onConfirm, onClose }: Confirmatio
   };
   return (
     <>
-      <Words tone="muted">{warning}</Words>
+      <Text tone="muted">{warning}</Text>
       <ActionButton color={palette.danger} label={label} run={confirm} />
       <ActionButton mode="text" label={t('common.cancel')} run={onClose} />
     </>

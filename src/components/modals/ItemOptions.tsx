@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/theme';
 import type { ListItem } from '@/core/lists/schema';
-import type { ItemActions } from '../../hooks/useListDetail';
-import { ActionButton } from '../ui/ActionButton';
-import { Stepper } from '../ui/Stepper';
-import { Words } from '../ui/Words';
-import { Sheet } from './Sheet';
+import { Sheet } from '@/src/components/modals/Sheet';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Stepper } from '@/src/components/ui/Stepper';
+import { Text } from '@/src/components/ui/Text';
+import type { ItemActions } from '@/src/hooks/useListDetail';
 
 interface ItemOptionsProps {
   item: ListItem;
@@ -26,7 +26,7 @@ export function ItemOptions({ item, actions, onClose }: ItemOptionsProps): React
   return (
     <Sheet title={name} onClose={onClose}>
       <View style={styles.quantity}>
-        <Words>{t('list.quantity')}</Words>
+        <Text>{t('list.quantity')}</Text>
         <Stepper
           name={name}
           quantity={quantity}

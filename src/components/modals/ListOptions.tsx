@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { palette } from '@/constants/theme';
 import type { List } from '@/core/lists/schema';
-import { listActions } from '../../hooks/useLists';
-import { ActionButton } from '../ui/ActionButton';
-import { Confirmation } from './Confirmation';
-import { NameForm } from './NameForm';
-import { Sheet } from './Sheet';
+import { Confirmation } from '@/src/components/modals/Confirmation';
+import { NameForm } from '@/src/components/modals/NameForm';
+import { Sheet } from '@/src/components/modals/Sheet';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { listActions } from '@/src/hooks/useLists';
 
 interface ListOptionsProps {
   list: List;

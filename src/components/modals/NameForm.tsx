@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { ActionButton } from '../ui/ActionButton';
-import { Field } from '../ui/Field';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Field } from '@/src/components/ui/Field';
 
 /** Android opens no keyboard for a field that takes the focus before the sheet's window has it. */
 const WINDOW_OPENS_MS = 150;

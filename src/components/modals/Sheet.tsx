@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal as Window, ScrollView, StyleSheet, View } f
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, PHONE_WIDTH, radius, space } from '@/constants/theme';
-import { Words } from '../ui/Words';
+import { Text } from '@/src/components/ui/Text';
 
 interface SheetProps {
   title: string;
@@ -28,9 +28,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             contentContainerStyle={[styles.sheet, { paddingBottom: bottom }]}
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Words variant="titleLarge" role="heading">
+              <Text variant="titleLarge" role="heading">
                 {title}
-              </Words>
+              </Text>
               {children}
             </ScrollView>
           </Modal>

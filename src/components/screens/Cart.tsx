@@ -1,21 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useCart } from '../../hooks/useCart';
-import { useIsShortPhone } from '../../hooks/useDeviceState';
-import { useHandoff } from '../../hooks/useHandoff';
-import { goTo } from '../../navigation/navigator';
-import { NameForm } from '../modals/NameForm';
-import { Sheet } from '../modals/Sheet';
-import { ActionButton } from '../ui/ActionButton';
-import { CartRow } from '../ui/CartRow';
-import { CartSummary } from '../ui/CartSummary';
-import { Notice } from '../ui/Notice';
-import { Page, pageScroll } from '../ui/Page';
-import { Panel } from '../ui/Panel';
-import { Placeholder } from '../ui/Placeholder';
-import { Subtotal } from '../ui/Subtotal';
-import { TapShield } from '../ui/TapShield';
+import { CartRow } from '@/src/components/cart/CartRow';
+import { CartSummary } from '@/src/components/cart/CartSummary';
+import { Subtotal } from '@/src/components/cart/Subtotal';
+import { NameForm } from '@/src/components/modals/NameForm';
+import { Sheet } from '@/src/components/modals/Sheet';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Notice } from '@/src/components/ui/Notice';
+import { Page, pageScroll } from '@/src/components/ui/Page';
+import { Panel } from '@/src/components/ui/Panel';
+import { Placeholder } from '@/src/components/ui/Placeholder';
+import { TapShield } from '@/src/components/ui/TapShield';
+import { useCart } from '@/src/hooks/useCart';
+import { useIsShortPhone } from '@/src/hooks/useDeviceState';
+import { useHandoff } from '@/src/hooks/useHandoff';
+import { goTo } from '@/src/navigation/navigator';
 
 export function Cart(): ReactNode {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { useHandoff } from '../../hooks/useHandoff';
-import { AccountGate } from '../ui/AccountGate';
-import { ActionButton } from '../ui/ActionButton';
-import { Page } from '../ui/Page';
-import { Placeholder } from '../ui/Placeholder';
-import { ReceiptLines } from '../ui/ReceiptLines';
+import { AccountGate } from '@/src/components/account/AccountGate';
+import { ReceiptLines } from '@/src/components/handoff/ReceiptLines';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Page } from '@/src/components/ui/Page';
+import { Placeholder } from '@/src/components/ui/Placeholder';
+import { useHandoff } from '@/src/hooks/useHandoff';
 
 export function Handoff(): ReactNode {
   const { t } = useTranslation();

@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
-import { useCommandBox } from '../../hooks/useCommandBox';
-import { useCommandHistory } from '../../hooks/useCommandHistory';
-import { useIsShortPhone, useIsTyping } from '../../hooks/useDeviceState';
-import { usePromotions } from '../../hooks/useHistory';
-import { goTo } from '../../navigation/navigator';
-import { CART } from '../../types';
-import { CommandBar } from '../ui/CommandBar';
-import { CommandChips } from '../ui/CommandChips';
-import { LinkCard } from '../ui/LinkCard';
-import { LinkNotice } from '../ui/LinkNotice';
-import { MicButton } from '../ui/MicButton';
-import { Page, pageScroll } from '../ui/Page';
-import { Words } from '../ui/Words';
+import { UnlinkedNotice } from '@/src/components/account/UnlinkedNotice';
+import { CommandBar } from '@/src/components/command/CommandBar';
+import { CommandChips } from '@/src/components/command/CommandChips';
+import { MicButton } from '@/src/components/listening/MicButton';
+import { NavigationCard } from '@/src/components/ui/NavigationCard';
+import { Page, pageScroll } from '@/src/components/ui/Page';
+import { Text } from '@/src/components/ui/Text';
+import { useCommandBox } from '@/src/hooks/useCommandBox';
+import { useCommandHistory } from '@/src/hooks/useCommandHistory';
+import { useIsShortPhone, useIsTyping } from '@/src/hooks/useDeviceState';
+import { usePromotions } from '@/src/hooks/useHistory';
+import { goTo } from '@/src/navigation/navigator';
+import { CART } from '@/src/types';
 
 export function Home(): ReactNode {
   const { t } = useTranslation();
@@ -28,16 +28,16 @@ export function Home(): ReactNode {
     <Page isTab title={t('appName')}>
       <ScrollView {...pageScroll}>
         {!isShort && (
-          <Words variant="headlineSmall" role="heading" centred style={styles.prompt}>
+          <Text variant="headlineSmall" role="heading" centred style={styles.prompt}>
             {t('home.prompt')}
-          </Words>
+          </Text>
         )}
         {!isTyping && <MicButton voice={box.voice} />}
         <CommandBar box={box} placeholder={t('home.field')} />
-        <LinkNotice />
+        <UnlinkedNotice />
         <CommandChips title={t('home.queued')} commands={queued} onRun={box.run} onDiscard={discard} />
         <CommandChips title={t('home.recent')} commands={recent} onRun={box.run} />
-        <LinkCard
+        <NavigationCard
           icon="pricetags"
           fill="amber"
           title={t('promotions.title')}

@@ -2,16 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import type { List } from '@/core/lists/schema';
-import { listActions, syncWarning, useLists } from '../../hooks/useLists';
-import { goTo } from '../../navigation/navigator';
-import { ListOptions } from '../modals/ListOptions';
-import { NameForm } from '../modals/NameForm';
-import { Sheet } from '../modals/Sheet';
-import { ActionButton } from '../ui/ActionButton';
-import { IconAction } from '../ui/IconAction';
-import { LinkCard } from '../ui/LinkCard';
-import { Page, pageScroll } from '../ui/Page';
-import { Placeholder } from '../ui/Placeholder';
+import { ListOptions } from '@/src/components/modals/ListOptions';
+import { NameForm } from '@/src/components/modals/NameForm';
+import { Sheet } from '@/src/components/modals/Sheet';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { IconAction } from '@/src/components/ui/IconAction';
+import { NavigationCard } from '@/src/components/ui/NavigationCard';
+import { Page, pageScroll } from '@/src/components/ui/Page';
+import { Placeholder } from '@/src/components/ui/Placeholder';
+import { listActions, syncWarning, useLists } from '@/src/hooks/useLists';
+import { goTo } from '@/src/navigation/navigator';
 
 export function Lists(): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function Lists(): ReactNode {
         data={lists}
         ListEmptyComponent={<Placeholder icon="list" title={t('lists.empty')} detail={t('lists.emptyHint')} />}
         renderItem={({ item: list }) => (
-          <LinkCard
+          <NavigationCard
             icon={syncWarning(list) ? 'warning' : 'list'}
             fill="tint"
             title={list.name}
@@ -42,7 +42,7 @@ export function Lists(): ReactNode {
               label={t('lists.options', { name: list.name })}
               onPress={() => setEditing(list)}
             />
-          </LinkCard>
+          </NavigationCard>
         )}
       />
       {editing === 'new' ? (

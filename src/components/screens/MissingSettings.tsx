@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { t } from '../../i18n';
+import { t } from '@/src/i18n';
 
 interface MissingSettingsProps {
   names: string[];

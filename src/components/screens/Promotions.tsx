@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePromotions } from '../../hooks/useHistory';
-import { AccountGate } from '../ui/AccountGate';
-import { Page } from '../ui/Page';
-import { Placeholder } from '../ui/Placeholder';
-import { PurchaseList } from '../ui/PurchaseList';
+import { AccountGate } from '@/src/components/account/AccountGate';
+import { PurchaseList } from '@/src/components/purchases/PurchaseList';
+import { Page } from '@/src/components/ui/Page';
+import { Placeholder } from '@/src/components/ui/Placeholder';
+import { usePromotions } from '@/src/hooks/useHistory';
 
 export function Promotions(): ReactNode {
   const { t } = useTranslation();

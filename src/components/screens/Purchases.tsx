@@ -2,13 +2,13 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
-import { usePurchases } from '../../hooks/useHistory';
-import { AccountGate } from '../ui/AccountGate';
-import { Field } from '../ui/Field';
-import { Icon } from '../ui/Icon';
-import { Page } from '../ui/Page';
-import { Placeholder } from '../ui/Placeholder';
-import { PurchaseList } from '../ui/PurchaseList';
+import { AccountGate } from '@/src/components/account/AccountGate';
+import { PurchaseList } from '@/src/components/purchases/PurchaseList';
+import { Field } from '@/src/components/ui/Field';
+import { Icon } from '@/src/components/ui/Icon';
+import { Page } from '@/src/components/ui/Page';
+import { Placeholder } from '@/src/components/ui/Placeholder';
+import { usePurchases } from '@/src/hooks/useHistory';
 
 export function Purchases(): ReactNode {
   const { t } = useTranslation();

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { wordsOf } from '@/core/command/term';
 import type { Section } from '@/core/search/section';
-import { useCommandBox } from '../../hooks/useCommandBox';
-import { useResults } from '../../hooks/useResults';
-import { goTo } from '../../navigation/navigator';
-import type { Routes } from '../../types';
-import { ActionButton } from '../ui/ActionButton';
-import { CartBar } from '../ui/CartBar';
-import { CommandBar } from '../ui/CommandBar';
-import { Notice } from '../ui/Notice';
-import { Page, pageScroll } from '../ui/Page';
-import { ResultSection } from '../ui/ResultSection';
-import { TapShield } from '../ui/TapShield';
+import { CartBar } from '@/src/components/cart/CartBar';
+import { CommandBar } from '@/src/components/command/CommandBar';
+import { ResultSection } from '@/src/components/requests/ResultSection';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Notice } from '@/src/components/ui/Notice';
+import { Page, pageScroll } from '@/src/components/ui/Page';
+import { TapShield } from '@/src/components/ui/TapShield';
+import { useCommandBox } from '@/src/hooks/useCommandBox';
+import { useResults } from '@/src/hooks/useResults';
+import { goTo } from '@/src/navigation/navigator';
+import type { Routes } from '@/src/types';
 
 export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): ReactNode {
   const { t } = useTranslation();

@@ -2,16 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useScanner } from '../../hooks/useScanner';
-import type { Routes } from '../../types';
-import { ActionButton } from '../ui/ActionButton';
-import { CartBar } from '../ui/CartBar';
-import { Page } from '../ui/Page';
-import { Panel } from '../ui/Panel';
-import { Placeholder } from '../ui/Placeholder';
-import { Viewfinder } from '../ui/Viewfinder';
-import { Words } from '../ui/Words';
+import { CartBar } from '@/src/components/cart/CartBar';
+import { Viewfinder } from '@/src/components/scanner/Viewfinder';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Page } from '@/src/components/ui/Page';
+import { Panel } from '@/src/components/ui/Panel';
+import { Placeholder } from '@/src/components/ui/Placeholder';
+import { Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useScanner } from '@/src/hooks/useScanner';
+import type { Routes } from '@/src/types';
 
 export function Scanner({ route }: NativeStackScreenProps<Routes, 'Scanner'>): ReactNode {
   const { t } = useTranslation();
@@ -40,10 +40,10 @@ export function Scanner({ route }: NativeStackScreenProps<Routes, 'Scanner'>): R
     <Viewfinder isOn={camera === 'allowed' && isFocused} busy={busy} onCode={onCode} onBroken={() => setIsBroken(true)}>
       {miss && (
         <Panel>
-          <Words variant="titleMedium" role="alert">
+          <Text variant="titleMedium" role="alert">
             {problem}
-          </Words>
-          <Words tone="muted">{miss.code}</Words>
+          </Text>
+          <Text tone="muted">{miss.code}</Text>
           <ActionButton {...(miss.reason === 'not-found' ? search : { label: t('common.retry'), run: miss.retry })} />
         </Panel>
       )}

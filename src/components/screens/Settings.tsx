@@ -4,20 +4,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
 import { languageSchema } from '@/core/model';
-import { useCommandHistory } from '../../hooks/useCommandHistory';
-import { chooseLanguage, useLanguage } from '../../hooks/useLanguage';
-import { AccountPanel } from '../ui/AccountPanel';
-import { ActionButton } from '../ui/ActionButton';
-import { Caption } from '../ui/Caption';
-import { Icon } from '../ui/Icon';
-import { Page, pageScroll } from '../ui/Page';
-import { Panel } from '../ui/Panel';
-import { PermissionRow } from '../ui/PermissionRow';
-import { Words } from '../ui/Words';
+import { AccountPanel } from '@/src/components/account/AccountPanel';
+import { PermissionRow } from '@/src/components/settings/PermissionRow';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Caption } from '@/src/components/ui/Caption';
+import { Icon } from '@/src/components/ui/Icon';
+import { Page, pageScroll } from '@/src/components/ui/Page';
+import { Panel } from '@/src/components/ui/Panel';
+import { Text } from '@/src/components/ui/Text';
+import { useCommandHistory } from '@/src/hooks/useCommandHistory';
+import { useLanguageSetting } from '@/src/hooks/useLanguage';
 
 export function Settings(): ReactNode {
   const { t } = useTranslation();
-  const current = useLanguage();
+  const [current, chooseLanguage] = useLanguageSetting();
   const { recent, clearRecent } = useCommandHistory();
   return (
     <Page title={t('settings.title')}>
@@ -37,14 +37,14 @@ export function Settings(): ReactNode {
               >
                 <View style={styles.language}>
                   <Icon name={language === current ? 'radio-button-on' : 'radio-button-off'} color={palette.primary} />
-                  <Words>{t('languageName', { lng: language })}</Words>
+                  <Text>{t('languageName', { lng: language })}</Text>
                 </View>
               </TouchableRipple>
             ))}
           </View>
-          <Words variant="bodySmall" tone="muted">
+          <Text variant="bodySmall" tone="muted">
             {t('settings.languageNote')}
-          </Words>
+          </Text>
         </Panel>
 
         <Caption>{t('settings.permissions')}</Caption>

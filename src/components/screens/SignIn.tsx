@@ -5,15 +5,15 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type TextInput } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '@/assets/logo.png';
 import { palette, radius, space, typeface } from '@/constants/theme';
-import { useIsTyping } from '../../hooks/useDeviceState';
-import { useSignIn } from '../../hooks/useSignIn';
-import { minutesAndSeconds } from '../../i18n/formats';
-import { ActionButton } from '../ui/ActionButton';
-import { Field } from '../ui/Field';
-import { Notice } from '../ui/Notice';
-import { StorageNotice } from '../ui/StorageNotice';
-import { ToastSlot } from '../ui/ToastSlot';
-import { Words } from '../ui/Words';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Field } from '@/src/components/ui/Field';
+import { Notice } from '@/src/components/ui/Notice';
+import { StorageNotice } from '@/src/components/ui/StorageNotice';
+import { Text } from '@/src/components/ui/Text';
+import { ToastSlot } from '@/src/components/ui/ToastSlot';
+import { useIsTyping } from '@/src/hooks/useDeviceState';
+import { useSignIn } from '@/src/hooks/useSignIn';
+import { minutesAndSeconds } from '@/src/i18n/formats';
 
 export function SignIn(): ReactNode {
   const { t } = useTranslation();
@@ -33,20 +33,20 @@ export function SignIn(): ReactNode {
         {!isTyping && (
           <View style={styles.brand}>
             <Image source={logo} accessibilityLabel={t('appName')} style={styles.logo} />
-            <Words variant="displaySmall" tone="surface" centred>
+            <Text variant="displaySmall" tone="surface" centred>
               {t('appName')}
-            </Words>
-            <Words tone="mutedOnPrimary" centred>
+            </Text>
+            <Text tone="mutedOnPrimary" centred>
               {t('signIn.motto')}
-            </Words>
+            </Text>
           </View>
         )}
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.xl }]}>
-          <Words variant="headlineSmall" role="heading">
+          <Text variant="headlineSmall" role="heading">
             {t('common.signIn')}
-          </Words>
+          </Text>
           <StorageNotice />
-          {form.hasExpired ? <Notice message={t('signIn.expired')} /> : <Words tone="muted">{t('signIn.intro')}</Words>}
+          {form.hasExpired ? <Notice message={t('signIn.expired')} /> : <Text tone="muted">{t('signIn.intro')}</Text>}
           <Field
             label={t('signIn.email')}
             value={form.email}
@@ -71,9 +71,9 @@ export function SignIn(): ReactNode {
             contentStyle={styles.code}
           />
           {secondsToResend > 0 && (
-            <Words variant="bodySmall" tone="muted">
+            <Text variant="bodySmall" tone="muted">
               {t('signIn.sent', { wait: minutesAndSeconds(secondsToResend) })}
-            </Words>
+            </Text>
           )}
           {!wantsCode && <ActionButton label={t('signIn.send')} {...form.send} />}
           {wantsCode && <ActionButton label={t('signIn.confirm')} {...form.confirm} />}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from 'react-native-paper';
 import { MOST_TEXT_GROWTH, palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
-import type { Action } from '../../types';
+import type { Action } from '@/src/types';
 
 interface ActionButtonProps extends Action {
   mode?: 'contained' | 'outlined' | 'text';

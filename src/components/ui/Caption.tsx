@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Words } from './Words';
+import { Text } from '@/src/components/ui/Text';
 
 interface CaptionProps {
   children: string;
@@ -8,8 +8,8 @@ interface CaptionProps {
 /** The small heading above a group. */
 export function Caption({ children }: CaptionProps): ReactNode {
   return (
-    <Words variant="labelMedium" tone="muted" role="heading">
+    <Text variant="labelMedium" tone="muted" role="heading">
       {children}
-    </Words>
+    </Text>
   );
 }

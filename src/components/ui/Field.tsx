@@ -2,8 +2,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { palette, radius, space } from '@/constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Words } from './Words';
+import { Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 interface FieldProps extends ComponentProps<typeof TextInput> {
   label?: string;
@@ -23,9 +23,9 @@ export function Field({ problem, style, ...input }: FieldProps): ReactNode {
         {...input}
       />
       {problem ? (
-        <Words variant="bodySmall" tone="danger" role="alert">
+        <Text variant="bodySmall" tone="danger" role="alert">
           {problem}
-        </Words>
+        </Text>
       ) : null}
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { palette, radius, TOUCH_TARGET } from '@/constants/theme';
-import type { IconName } from './Icon';
+import type { IconName } from '@/src/components/ui/Icon';
 
 interface IconActionProps {
   icon: IconName;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Action } from '../../types';
-import { ActionButton } from './ActionButton';
-import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Icon, type IconName } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import type { Action } from '@/src/types';
 
 interface NoticeProps {
   message: string;
@@ -22,7 +22,7 @@ export function Notice({ message, icon = 'information-circle', action, isQuiet, 
     <View style={[styles.notice, style]}>
       <View style={styles.line} role={isQuiet ? undefined : 'alert'}>
         <Icon name={icon} size={20} />
-        <Words style={styles.message}>{message}</Words>
+        <Text style={styles.message}>{message}</Text>
       </View>
       {action && <ActionButton {...action} mode="text" color={palette.deep} style={styles.action} />}
     </View>

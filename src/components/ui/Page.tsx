@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '@/constants/theme';
-import { useIsOnline, useIsTyping } from '../../hooks/useDeviceState';
-import { goBack, goTo } from '../../navigation/navigator';
-import type { Action } from '../../types';
-import type { IconName } from './Icon';
-import { IconAction } from './IconAction';
-import { Notice } from './Notice';
-import { StorageNotice } from './StorageNotice';
-import { ToastSlot } from './ToastSlot';
-import { Words } from './Words';
+import type { IconName } from '@/src/components/ui/Icon';
+import { IconAction } from '@/src/components/ui/IconAction';
+import { Notice } from '@/src/components/ui/Notice';
+import { StorageNotice } from '@/src/components/ui/StorageNotice';
+import { Text } from '@/src/components/ui/Text';
+import { ToastSlot } from '@/src/components/ui/ToastSlot';
+import { useIsOnline, useIsTyping } from '@/src/hooks/useDeviceState';
+import { goBack, goTo } from '@/src/navigation/navigator';
+import type { Action } from '@/src/types';
 
 interface PageProps {
   title: string;
@@ -34,9 +34,9 @@ export function Page({ title, isTab, tool, top, footer, children }: PageProps): 
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={[styles.header, { paddingTop: insets.top + space.md }]}>
         {!isTab && <IconAction icon="arrow-back" label={t('common.back')} color={palette.surface} onPress={goBack} />}
-        <Words variant="titleLarge" tone="surface" role="heading" style={[styles.fill, isTab && styles.tabTitle]}>
+        <Text variant="titleLarge" tone="surface" role="heading" style={[styles.fill, isTab && styles.tabTitle]}>
           {title}
-        </Words>
+        </Text>
         {tool && (
           <IconAction
             icon={tool.busy ? 'hourglass' : tool.icon}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MOST_TEXT_GROWTH, palette, radius, space } from '@/constants/theme';
-import { Words } from './Words';
+import { Text } from '@/src/components/ui/Text';
 
 interface PillProps {
   text: string | number;
@@ -15,9 +15,9 @@ export function Pill({ text, fill = 'amber', label, style }: PillProps): ReactNo
   const spoken = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : null;
   return (
     <View style={[styles.pill, { backgroundColor: palette[fill] }, style]} {...spoken}>
-      <Words variant="labelSmall" tone={fill === 'amber' ? 'text' : 'surface'} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
+      <Text variant="labelSmall" tone={fill === 'amber' ? 'text' : 'surface'} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
         {text}
-      </Words>
+      </Text>
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Action } from '../../types';
-import { ActionButton } from './ActionButton';
-import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Icon, type IconName } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import type { Action } from '@/src/types';
 
 interface PlaceholderProps {
   icon: IconName | 'progress';
@@ -27,13 +27,13 @@ export function Placeholder({ icon, title, detail, tone, action }: PlaceholderPr
           <Icon name={icon} size={38} color={tone ? palette.surface : palette.primary} />
         )}
       </View>
-      <Words variant="titleLarge" role="heading" aria-live="polite" centred>
+      <Text variant="titleLarge" role="heading" aria-live="polite" centred>
         {title}
-      </Words>
+      </Text>
       {detail ? (
-        <Words tone="muted" centred>
+        <Text tone="muted" centred>
           {detail}
-        </Words>
+        </Text>
       ) : null}
       {action && <ActionButton {...action} style={styles.action} />}
     </View>

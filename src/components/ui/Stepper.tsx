@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius } from '@/constants/theme';
-import { Icon } from './Icon';
-import { RowControl } from './RowControl';
-import { Words } from './Words';
+import { Icon } from '@/src/components/ui/Icon';
+import { RowControl } from '@/src/components/ui/RowControl';
+import { Text } from '@/src/components/ui/Text';
 
 interface StepperProps {
   name: string;
@@ -22,9 +22,9 @@ export function Stepper({ name, quantity, onLower, onRaise }: StepperProps): Rea
       <RowControl aria-label={t(isLast ? 'product.remove' : 'product.takeOne', { name })} onPress={onLower}>
         <Icon name={isLast ? 'trash' : 'remove'} size={18} color={palette.deep} />
       </RowControl>
-      <Words variant="labelLarge" aria-live="polite">
+      <Text variant="labelLarge" aria-live="polite">
         {quantity}
-      </Words>
+      </Text>
       <RowControl aria-label={t('product.oneMore', { name })} onPress={onRaise}>
         <Icon name="add" size={20} color={palette.deep} />
       </RowControl>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useStorageFault } from '../../hooks/useDeviceState';
-import { Notice } from './Notice';
+import { Notice } from '@/src/components/ui/Notice';
+import { useStorageFault } from '@/src/hooks/useDeviceState';
 
 interface StorageNoticeProps {
   style?: StyleProp<ViewStyle>;

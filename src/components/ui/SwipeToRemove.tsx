@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { palette, radius, space } from '@/constants/theme';
-import { Icon } from './Icon';
+import { Icon } from '@/src/components/ui/Icon';
 
 const SWIPE_DISTANCE = 80;
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { palette, radius, space } from '@/constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useToast } from '../../hooks/useToast';
-import type { Toast } from '../../types';
-import { ActionButton } from './ActionButton';
-import { Icon } from './Icon';
-import { TapShield } from './TapShield';
-import { Words } from './Words';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Icon } from '@/src/components/ui/Icon';
+import { TapShield } from '@/src/components/ui/TapShield';
+import { Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useToast } from '@/src/hooks/useToast';
+import type { Toast } from '@/src/types';
 
 interface ToastBarProps extends Toast {
   dismiss: () => void;
@@ -34,9 +34,9 @@ function ToastBar({ kind, message, actions, dismiss }: ToastBarProps): ReactNode
       <View style={styles.parts}>
         <View style={styles.line} role="alert">
           <Icon name={kind === 'done' ? 'checkmark-circle' : 'alert-circle'} color={palette.surface} />
-          <Words tone="surface" style={styles.message}>
+          <Text tone="surface" style={styles.message}>
             {message}
-          </Words>
+          </Text>
         </View>
         <View style={styles.actions}>
           {actions.map(({ label, run }) => {

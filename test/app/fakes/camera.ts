@@ -1,6 +1,6 @@
 // Stands in for expo-camera.
 import { useEffect, useEffectEvent } from 'react';
-import { Permission } from './permission';
+import { Permission } from '@/test/app/fakes/permission';
 
 export const camera = {
   permission: new Permission(),

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { system } from './system';
+import { system } from '@/test/app/fakes/system';
 
 /** iOS asks once and Android twice. After that a request is denied with no dialog. */
 export class Permission {

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { Permission } from './permission';
+import { Permission } from '@/test/app/fakes/permission';
 
 const events = new EventEmitter();
 

@@ -1,7 +1,7 @@
 import { findByBarcode, indexBarcodes } from '@/core/barcode';
 import { fold } from '@/core/text';
-import { Account } from '../../core/lists/account';
-import { system } from './system';
+import { system } from '@/test/app/fakes/system';
+import { Account } from '@/test/core/lists/account';
 
 const PLAIN = { brand: 'Serra', size: '1 un', price: 2, promoPrice: null, promoEnds: null, imageUrl: '', category: '' };
 
@@ -29,9 +29,15 @@ const FUNCTIONS = {
   linkCustomer: () => SHOPPER,
   accountExists: () => ({ exists: true }),
   searchProducts: ({ terms }) => ({
-    sections: terms.map((term) => {
+    sections: terms.map((term, termIndex) => {
       const found = PRODUCTS.filter(({ name }) => fold(name).startsWith(fold(term.text)));
-      return { term, matches: found.map((product) => ({ product, score: 1, bought: 0 })) };
+      const match = { score: 1, bought: 0, units: term.quantity, isAmountInDoubt: false };
+      return {
+        termIndex,
+        term,
+        matches: found.map((product) => ({ product, ...match })),
+        usual: found[0]?.sku ?? null,
+      };
     }),
   }),
   lookupBarcode: ({ ean }) => ({ product: findByBarcode(indexBarcodes(PRODUCTS), ean) }),

@@ -1,6 +1,6 @@
 import { autoAdd, strongLead, unitsFor } from '@/core/command/choose';
 import { parseCommand } from '@/core/command/parse';
-import { bought, PRODUCTS, shop, TODAY } from '../search/shop';
+import { bought, PRODUCTS, shop, TODAY } from '@/test/core/search/shop';
 
 const MILK = 'Leite UHT Meio Gordo Prado';
 const SIX_MILKS = 'Leite UHT Meio Gordo Serra Doce';

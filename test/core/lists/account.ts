@@ -1,7 +1,7 @@
 import { answerSync } from '@/core/lists/answer';
 import { syncReplySchema, syncRequestSchema } from '@/core/lists/schema';
 import { storedListSchema } from '@/core/lists/stored';
-import { Phone, syncAll } from './phone';
+import { Phone, syncAll } from '@/test/core/lists/phone';
 
 export const YEAR = 365 * 24 * 3_600_000;
 

@@ -1,5 +1,5 @@
-import { sharedList, YEAR } from './account';
-import { syncAll } from './phone';
+import { sharedList, YEAR } from '@/test/core/lists/account';
+import { syncAll } from '@/test/core/lists/phone';
 
 let account, ana, rui;
 

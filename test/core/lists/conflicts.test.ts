@@ -1,5 +1,5 @@
-import { Account, sharedList } from './account';
-import { syncAll, text } from './phone';
+import { Account, sharedList } from '@/test/core/lists/account';
+import { syncAll, text } from '@/test/core/lists/phone';
 
 let ana, rui;
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { hasUnsynced, liveLists, nameProblem } from '@/core/lists/read';
 import { deviceListSchema, listSchema } from '@/core/lists/schema';
-import { Account, YEAR } from './account';
-import { syncAll, text } from './phone';
+import { Account, YEAR } from '@/test/core/lists/account';
+import { syncAll, text } from '@/test/core/lists/phone';
 
 const skews = fc.constantFrom(0, 5000, -5000, YEAR, -YEAR);
 

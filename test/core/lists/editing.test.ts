@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { hasUnsynced, nameProblem } from '@/core/lists/read';
 import { deviceListSchema, MAX_LIST_ITEMS, MAX_LISTS } from '@/core/lists/schema';
-import { Account } from './account';
-import { numbered, text } from './phone';
+import { Account } from '@/test/core/lists/account';
+import { numbered, text } from '@/test/core/lists/phone';
 
 const milk = (quantity) => ({ sku: '100', name: 'Leite Meio Gordo', quantity });
 let phone;

@@ -9,8 +9,8 @@ import {
   MAX_REMOVALS,
 } from '@/core/lists/schema';
 import { MAX_RECEIPTS, storedListSchema } from '@/core/lists/stored';
-import { sharedList } from './account';
-import { numbered, syncAll } from './phone';
+import { sharedList } from '@/test/core/lists/account';
+import { numbered, syncAll } from '@/test/core/lists/phone';
 
 const idsOf = (lists) => lists.map(({ id }) => id);
 let account, ana, rui;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { search } from '@/core/search';
 import { sectionSchema } from '@/core/search/section';
-import { bought, PRODUCTS, productsOf, shop, shopOf, TODAY } from './shop';
+import { bought, PRODUCTS, productsOf, shop, shopOf, TODAY } from '@/test/core/search/shop';
 
 const SKIMMED = 'Leite UHT Magro Prado';
 const scoreOf = (purchases) => shop.matches('leite', purchases).find(({ product }) => product.sku === SKIMMED).score;

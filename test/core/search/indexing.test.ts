@@ -1,5 +1,5 @@
 import { keysOf } from '@/core/search/language/words';
-import { PRODUCTS, productsOf, shopOf } from './shop';
+import { PRODUCTS, productsOf, shopOf } from '@/test/core/search/shop';
 
 /** The role of each of these words in one more product of the shop. */
 function rolesOf(listing, words) {

@@ -1,4 +1,4 @@
-import { bought, productsOf, shop, shopOf } from './shop';
+import { bought, productsOf, shop, shopOf } from '@/test/core/search/shop';
 
 const USUAL = 'Leite UHT Meio Gordo Prado';
 const LACTOSE_FREE = 'Leite UHT Meio Gordo sem Lactose Prado';

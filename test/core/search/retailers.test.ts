@@ -1,4 +1,4 @@
-import { productsOf, shopOf } from './shop';
+import { productsOf, shopOf } from '@/test/core/search/shop';
 
 const shopFrom = (listing) => shopOf(productsOf(listing));
 const several = (name, count) => Array.from({ length: count }, (_, lot) => `${name} Lote ${lot}`).join('\n');

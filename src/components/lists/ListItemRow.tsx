@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { cardStyle, palette, space } from '@/constants/theme';
+import type { ListItem } from '@/core/lists/schema';
+import type { Grip } from '@/src/components/lists/sortable';
+import { Icon } from '@/src/components/ui/Icon';
+import { RowControl } from '@/src/components/ui/RowControl';
+import { SwipeToRemove } from '@/src/components/ui/SwipeToRemove';
+import { Text } from '@/src/components/ui/Text';
+import { useListedProduct, type ItemActions } from '@/src/hooks/useListDetail';
+
+interface ListItemRowProps extends Grip {
+  item: ListItem;
+  actions: ItemActions;
+  onOptions: (item: ListItem) => void;
+}
+
+export function ListItemRow({ item, actions, isDragged, handle, onOptions }: ListItemRowProps): ReactNode {
+  const { t } = useTranslation();
+  const product = useListedProduct(item);
+  const name = product?.name ?? item.name;
+  return (
+    <SwipeToRemove onRemove={() => actions.remove(item)}>
+      <View style={[styles.row, isDragged && styles.dragged]}>
+        <RowControl role="checkbox" aria-checked={item.checked} onPress={() => actions.tick(item)} style={styles.tick}>
+          <Icon name={item.checked ? 'checkbox' : 'square-outline'} size={28} color={palette.primary} />
+          <View style={styles.words}>
+            <Text tone={item.checked ? 'muted' : 'text'} style={item.checked && styles.struck}>
+              {name}
+            </Text>
+            {product === null && (
+              <Text variant="bodySmall" tone="danger">
+                {t('product.dropped')}
+              </Text>
+            )}
+          </View>
+          <Text variant="labelLarge">{`${item.quantity}×`}</Text>
+        </RowControl>
+        <View {...handle} style={[styles.handle, handle.style]}>
+          <RowControl aria-label={t('list.reorder', { name })} onPress={() => onOptions(item)}>
+            <Icon name="reorder-two" size={24} />
+          </RowControl>
+        </View>
+      </View>
+    </SwipeToRemove>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...cardStyle, flexDirection: 'row' },
+  dragged: { backgroundColor: palette.tint },
+  tick: { flex: 1, flexDirection: 'row', gap: space.sm, padding: space.md, paddingRight: 0 },
+  words: { flex: 1 },
+  handle: { flexDirection: 'row' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, radius, space } from '@/constants/theme';
+import { BarcodeCamera } from '@/src/components/scanner/BarcodeCamera';
+import { IconAction } from '@/src/components/ui/IconAction';
+import { Text } from '@/src/components/ui/Text';
+import { ToastSlot } from '@/src/components/ui/ToastSlot';
+import { goBack } from '@/src/navigation/navigator';
+
+interface ViewfinderProps {
+  /** The camera is mounted afresh each time, since a mounted one goes on reading behind other screens. */
+  isOn: boolean;
+  busy: boolean;
+  onCode: (code: string) => void;
+  onBroken: () => void;
+  children: ReactNode;
+}
+
+export function Viewfinder({ isOn, busy, onCode, onBroken, children }: ViewfinderProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [hasTorch, setHasTorch] = useState(false);
+  return (
+    <View style={styles.screen}>
+      {isOn && <BarcodeCamera hasTorch={hasTorch} onCode={onCode} onBroken={onBroken} />}
+      <View style={[styles.header, { paddingTop: insets.top + space.md }]}>
+        <IconAction icon="close" label={t('common.close')} color={palette.surface} onPress={goBack} />
+        <Text variant="labelLarge" tone="surface" role="heading" centred style={styles.title}>
+          {t('scanner.title')}
+        </Text>
+        <IconAction
+          icon="flashlight"
+          label={t('scanner.torch')}
+          color={hasTorch ? palette.amber : palette.surface}
+          onPress={() => setHasTorch(!hasTorch)}
+        />
+      </View>
+      <View style={styles.middle}>
+        <View style={styles.frame}>
+          {busy && <ActivityIndicator size="large" color={palette.amber} aria-label={t('command.searching')} />}
+        </View>
+        <Text tone="surface" centred style={styles.aim}>
+          {t('scanner.aim')}
+        </Text>
+        <ToastSlot />
+      </View>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.camera },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, backgroundColor: palette.scrim },
+  title: { flex: 1 },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, paddingVertical: space.lg },
+  frame: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    width: '75%',
+    height: 170,
+    borderWidth: 3,
+    borderColor: palette.amber,
+    borderRadius: radius.bar,
+  },
+  aim: { padding: space.sm, borderRadius: radius.card, backgroundColor: palette.scrim },
+  footer: { gap: space.sm, paddingHorizontal: space.lg },
+});

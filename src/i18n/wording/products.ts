@@ -1,0 +1,51 @@
+export const en = {
+  product: {
+    bought: 'Bought {{times}}×',
+    add: 'Add {{name}}',
+    takeOne: 'One less {{name}}',
+    oneMore: 'One more {{name}}',
+    remove: 'Remove {{name}}',
+    removed: '{{name}} removed',
+    held: { cart: '{{quantity}} in the cart', list: '{{quantity}} on the list' },
+    until: 'until {{day}}',
+    dropped: 'No longer sold',
+  },
+  added: {
+    one: '{{quantity}} × {{name}} added',
+    many: '{{count}} products added',
+    capped: 'The most is {{limit}} units: {{names}}.',
+    cartFull: 'The cart holds {{limit}} products. Left out: {{names}}.',
+    listFull: 'A list holds {{limit}} items. Left out: {{names}}.',
+    lastLine: 'The cart is now full, with {{limit}} products.',
+    andMore: '{{names}} and {{count}} more',
+    asText_one: 'Kept as text, with no product chosen.',
+    asText_other: 'Kept as text, with no products chosen.',
+    others: 'See others',
+  },
+};
+
+export const pt: typeof en = {
+  product: {
+    bought: 'Comprou {{times}}×',
+    add: 'Adicionar {{name}}',
+    takeOne: 'Menos um {{name}}',
+    oneMore: 'Mais um {{name}}',
+    remove: 'Remover {{name}}',
+    removed: 'Removeu {{name}}',
+    held: { cart: '{{quantity}} no carrinho', list: '{{quantity}} na lista' },
+    until: 'até {{day}}',
+    dropped: 'Já não está à venda',
+  },
+  added: {
+    one: 'Adicionou {{quantity}} × {{name}}',
+    many: 'Adicionou {{count}} produtos',
+    capped: 'O máximo é {{limit}} unidades: {{names}}.',
+    cartFull: 'O carrinho leva {{limit}} produtos. Ficou de fora: {{names}}.',
+    listFull: 'Uma lista leva {{limit}} artigos. Ficou de fora: {{names}}.',
+    lastLine: 'O carrinho ficou cheio, com {{limit}} produtos.',
+    andMore: '{{names}} e mais {{count}}',
+    asText_one: 'Ficou como texto, sem produto escolhido.',
+    asText_other: 'Ficaram como texto, sem produto escolhido.',
+    others: 'Ver outros',
+  },
+};

@@ -1,0 +1,26 @@
+import { accountPresenters } from '@/src/presenter/account';
+import { cartPresenters } from '@/src/presenter/cart';
+import { announceChange } from '@/src/presenter/change';
+import { commandPresenters } from '@/src/presenter/command';
+import { handoffPresenters } from '@/src/presenter/handoff';
+import { listeningPresenters } from '@/src/presenter/listening';
+import { listsPresenters } from '@/src/presenter/lists';
+
+/** How each kind of outcome is shown. */
+const presenters = {
+  changed: announceChange,
+  ...accountPresenters,
+  ...cartPresenters,
+  ...commandPresenters,
+  ...handoffPresenters,
+  ...listeningPresenters,
+  ...listsPresenters,
+};
+
+/** What a service did, as a union that `kind` discriminates. */
+export type Outcome = Parameters<(typeof presenters)[keyof typeof presenters]>[0];
+
+/** The one place where what the services did becomes toasts and navigation. */
+export function present(outcome: Outcome | null): void {
+  if (outcome) (presenters[outcome.kind] as (outcome: Outcome) => void)(outcome);
+}
