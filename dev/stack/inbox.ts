@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
-import { CODE_DIGITS } from '@/core/calls';
+import { CODE_DIGITS } from '@/core/account';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { LOOPBACK } from '@/dev/addresses';

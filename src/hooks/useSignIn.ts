@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { CODE_DIGITS } from '@/core/calls';
+import { CODE_DIGITS } from '@/core/account';
 import { type Reason } from '@/core/refusal';
 import { useLink } from '@/src/hooks/useAccount';
 import { useCountdown } from '@/src/hooks/useCountdown';

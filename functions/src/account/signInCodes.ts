@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { CODE_DIGITS } from '@/core/calls';
+import { CODE_DIGITS } from '@/core/account';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/durations';
 import { type Reason, Refusal } from '@/core/refusal';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
