@@ -51,12 +51,4 @@ export function strongLead({ term, matches: [first] }: Section): Choice | null {
   return { product: first.product, quantity: term.quantity };
 }
 
-export function usualChoice({ matches, usual }: Section): Choice | null {
-  const match = matches.find(({ product }) => product.sku === usual);
-  return match ? { product: match.product, quantity: match.units } : null;
-}
-
-/** What a command adds with no tap: the one strong match of its one term. */
-export function autoAdd([section, ...others]: readonly Section[]): Choice | null {
-  return section && others.length === 0 ? usualChoice(section) : null;
-}
+export { autoAdd, usualChoice } from '@/core/search/choice';
