@@ -1,4 +1,4 @@
-import { edited } from '@/core/lists/edits';
+import { edited, type Part } from '@/core/lists/edits';
 import { tidy } from '@/core/lists/names';
 import { liveList, liveLists, nameProblem } from '@/core/lists/read';
 import { type DeviceList, type DeviceLists, MAX_LISTS } from '@/core/lists/schema';
@@ -38,4 +38,14 @@ export function deleteList(lists: DeviceLists, listId: string, now: number): Dev
   if (!list) return lists;
   const deleted = edited({ ...list, edits: [] }, { items: [] }, [{ kind: 'deletion', itemId: null }], now);
   return { ...lists, [listId]: deleted };
+}
+
+/** `lists` with another owner's among them, each as if it had just been written. */
+export function adoptLists(lists: DeviceLists, others: DeviceLists, now: number): DeviceLists {
+  const adopted = liveLists(others).map((list) => {
+    const parts: Part[] = [{ kind: 'name', itemId: null }];
+    for (const { id } of list.items) parts.push({ kind: 'item', itemId: id });
+    return [list.id, edited({ ...list, revision: 0, items: [], edits: [] }, { items: list.items }, parts, now)];
+  });
+  return { ...lists, ...Object.fromEntries(adopted) };
 }

@@ -47,6 +47,11 @@ export async function syncLists(openedListId?: string): Promise<void> {
   isRunning = false;
 }
 
+/** Fetches other phones' edits to a list, and its products. It never fails: the phone's copy then stands. */
+export async function refreshList(listId: string): Promise<void> {
+  await syncLists(listId);
+}
+
 /** Syncs shortly after each edit. Returns a function that unsubscribes. */
 export function syncAfterEdits(): () => void {
   const unsubscribe = useListsStore.subscribe((lists) => {

@@ -9,6 +9,11 @@ import { createSavedStore } from '@/src/stores/saved';
 /** The products on the shopper's lists, by sku, as last looked up. Null is one that the shop no longer sells. */
 export const useProductsStore = createSavedStore('products', z.record(skuSchema, productSchema.nullable()));
 
+/** Null if the shop no longer sells it, and undefined if it has not been looked up. */
+export function listedProduct(sku: string): Product | null | undefined {
+  return useProductsStore.getState()[sku];
+}
+
 /** Brings the cart and the lists up to date with a look-up, and lets go of products that no list holds. */
 export function rememberProducts(products: readonly Product[], droppedSkus: readonly string[] = []): void {
   const cart = currentCart();
