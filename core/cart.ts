@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { handoffSchema } from '@/core/handoff/schema';
+import { handoffSchema, rejectionSchema, type Rejection } from '@/core/handoff/schema';
 import {
   addedViaSchema,
   idSchema,
@@ -9,6 +9,7 @@ import {
   productSchema,
   sentLineSchema,
   type Product,
+  type SentLine,
 } from '@/core/model';
 import { reasonSchema } from '@/core/refusal';
 
@@ -33,6 +34,8 @@ export const cartSchema = z.object({
   receipt: receiptSchema.nullable(),
   /** Why a failed cart got no answer from the retailer. */
   failure: reasonSchema.nullable(),
+  /** These outlast their lines, so that a sold-out product is not added again unasked. */
+  rejections: z.array(rejectionSchema).default([]),
 });
 export type Cart = z.infer<typeof cartSchema>;
 
@@ -50,7 +53,16 @@ export interface Addition {
 }
 
 export function emptyCart(id: string): Cart {
-  return { id, lines: [], state: 'building', receipt: null, failure: null };
+  return { id, lines: [], state: 'building', receipt: null, failure: null, rejections: [] };
+}
+
+/** Why the retailer last rejected a product, if it did since the cart was last cleared. */
+export function rejectionOf(cart: Cart, sku: string): Rejection['reason'] | undefined {
+  return cart.rejections.find((rejection) => rejection.sku === sku)?.reason;
+}
+
+export function unitsOf(lines: readonly SentLine[], sku: string): number {
+  return lines.find((line) => line.sku === sku)?.quantity ?? 0;
 }
 
 function edited(cart: Cart, lines: Line[]): Cart {

@@ -1,4 +1,4 @@
-import { emptyCart, withoutUnits, type Cart, type Line, type Receipt } from '@/core/cart';
+import { emptyCart, unitsOf, withoutUnits, type Cart, type Line, type Receipt } from '@/core/cart';
 import type { Reason } from '@/core/refusal';
 
 /** An earlier receipt goes: whatever comes of this hand-off, it may no longer describe the retailer's basket. */
@@ -13,9 +13,11 @@ export function failed(cart: Cart, failure: Reason): Cart {
 const contents = (lines: Line[]): string => lines.map(({ id, quantity }) => `${quantity} ${id}`).join();
 
 export function answered(cart: Cart, receipt: Receipt): Cart {
-  if (receipt.handoff.status === 'error') return { ...cart, state: 'failed', receipt };
+  const earlier = cart.rejections.filter(({ sku }) => unitsOf(receipt.lines, sku) === 0);
+  const rejections = [...earlier, ...receipt.handoff.rejected];
+  if (receipt.handoff.status === 'error') return { ...cart, state: 'failed', receipt, rejections };
   const wasEditedMeanwhile = contents(cart.lines) !== contents(receipt.lines);
-  return { ...cart, state: wasEditedMeanwhile ? 'building' : 'sent', receipt };
+  return { ...cart, state: wasEditedMeanwhile ? 'building' : 'sent', receipt, rejections };
 }
 
 /** A cart that was being sent when the app closed never got its answer. */

@@ -1,5 +1,6 @@
 import type { Cart } from '@/core/cart';
 import type { Handoff } from '@/core/handoff/schema';
+import { present } from '@/src/presenter';
 import { answerReceipt, pay, visitRetailer } from '@/src/services/handoff';
 import { useCartStore } from '@/src/stores/cart';
 
@@ -11,5 +12,5 @@ interface HandoffView extends Pick<Cart, 'state' | 'receipt' | 'failure'> {
 
 export function useHandoff(): HandoffView {
   const { state, receipt, failure } = useCartStore().cart;
-  return { state, receipt, failure, send: pay, visitRetailer, answerReceipt };
+  return { state, receipt, failure, send: () => present(pay()), visitRetailer, answerReceipt };
 }

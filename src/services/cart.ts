@@ -1,7 +1,8 @@
-import { withLines, withoutUnits, type Line } from '@/core/cart';
+import { unitsOf, withLines, withoutUnits, type Line } from '@/core/cart';
 import { MAX_CART_LINES, MAX_QUANTITY, type AddedVia, type Choice } from '@/core/model';
 import { t } from '@/src/i18n';
 import { announceAddition, namesOf, type AdditionReport } from '@/src/services/addition';
+import type { Change, Changed } from '@/src/services/change';
 import { newId } from '@/src/services/ids';
 import { currentCart, setCart } from '@/src/stores/cart';
 import { showRemoval, showToast } from '@/src/stores/toast';
@@ -26,6 +27,44 @@ export function putInCart(choices: readonly Choice[], addedVia: AddedVia): Addit
   return putLines(
     choices.map(({ product, quantity }) => ({ id: newId(), sku: product.sku, product, quantity, addedVia, addedAt })),
   );
+}
+
+export function changeCart({ add = [], take = [] }: Change, addedVia: AddedVia): Changed {
+  const before = currentCart();
+  const addedAt = new Date().toISOString();
+  const incoming = add.map((choice) => ({ ...choice, id: newId(), sku: choice.product.sku, addedVia, addedAt }));
+  const taken = before.lines
+    .map((line) => ({ ...line, quantity: Math.min(line.quantity, unitsOf(take, line.sku)) }))
+    .filter(({ quantity }) => quantity > 0);
+  const gap = before.lines.findIndex(({ sku, quantity }) => unitsOf(taken, sku) === quantity);
+  const rest = taken.length > 0 ? withoutUnits(before, taken) : before;
+  const { cart, added, capped, unfit } = withLines(rest, incoming, gap < 0 ? undefined : gap);
+  setCart(cart);
+
+  const undo = (): void => {
+    const { lines } = currentCart();
+    const stillThere = added.map(({ id, sku, quantity }) => ({
+      id,
+      quantity: Math.max(0, Math.min(quantity, unitsOf(lines, sku) - unitsOf(before.lines, sku))),
+    }));
+    setCart(withoutUnits(currentCart(), stillThere));
+    for (const line of taken)
+      putLines(
+        [line],
+        before.lines.findIndex(({ id }) => id === line.id),
+      );
+  };
+  const isJustFull = before.lines.length < MAX_CART_LINES && cart.lines.length === MAX_CART_LINES;
+  const limit = unfit.length > 0 ? 'cart-full' : isJustFull ? 'cart-just-full' : undefined;
+  return {
+    kind: 'changed',
+    added: named(added),
+    taken: named(taken),
+    capped: named(capped),
+    unfit: named(unfit),
+    limit,
+    undo,
+  };
 }
 
 export function raiseLine(line: Line): void {

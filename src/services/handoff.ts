@@ -1,6 +1,5 @@
 import type { Handoff } from '@/core/handoff/schema';
 import { answered, cleared, failed, kept, sending } from '@/core/handoff/states';
-import { Refusal } from '@/core/refusal';
 import { t } from '@/src/i18n';
 import { diagnose } from '@/src/logger';
 import { goTo } from '@/src/navigation/navigator';
@@ -9,32 +8,32 @@ import { newId } from '@/src/services/ids';
 import { openRetailer } from '@/src/services/retailer';
 import { currentCart, setCart } from '@/src/stores/cart';
 import { useSessionStore } from '@/src/stores/session';
-import { dismissToast, showToast } from '@/src/stores/toast';
+import { showToast } from '@/src/stores/toast';
 
 export function visitRetailer(handoff: Handoff): void {
   openRetailer(handoff).catch(() => showToast('problem', t('handoff.openFailed')));
 }
 
-async function sendCart(): Promise<void> {
+async function sendCart(hasOpenSections: boolean): Promise<void> {
   const { id, lines } = currentCart();
   setCart(sending(currentCart()));
   try {
     const handoff = await call('handoff', { cartId: id, cartSnapshot: lines });
     setCart(answered(currentCart(), { handoff, lines }));
-    if (handoff.status === 'ok') visitRetailer(handoff);
+    if (handoff.status === 'ok' && !hasOpenSections) visitRetailer(handoff);
   } catch (error) {
     if (currentCart().id === id) setCart(failed(currentCart(), diagnose(error)));
   }
 }
 
-/** Opens the hand-off, and sends the cart if the shopper may. If not, that screen says what is missing. */
-export function pay(): void {
+export type PayOutcome = { kind: 'cart-empty' } | { kind: 'handoff-begun' };
+
+/** Sends the cart if the shopper may. If not, the hand-off's screen says what is missing. */
+export function pay({ hasOpenSections = false } = {}): PayOutcome {
   const { lines, state } = currentCart();
-  if (lines.length === 0) throw new Refusal('cart-empty');
-  // An "Undo" left on screen would now change a cart that the retailer already has.
-  dismissToast();
-  if (state !== 'sending' && useSessionStore.getState().shopper?.retailerCustomerId) void sendCart();
-  goTo('Handoff');
+  if (lines.length === 0) return { kind: 'cart-empty' };
+  if (state !== 'sending' && useSessionStore.getState().shopper?.retailerCustomerId) void sendCart(hasOpenSections);
+  return { kind: 'handoff-begun' };
 }
 
 export function answerReceipt(answer: 'clear' | 'keep'): void {

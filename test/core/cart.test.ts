@@ -6,7 +6,8 @@ let lastId = 0;
 const line = (sku, quantity = 1) => ({ id: `line${++lastId}`, sku, quantity, product: { sku, price: 1 } });
 const cartOf = (...lines) => withLines(emptyCart('first'), lines).cart;
 const contents = (cart) => cart.lines.map(({ sku, quantity }) => `${quantity} ${sku}`);
-const sent = (cart, status, accepted) => answered(sending(cart), { lines: cart.lines, handoff: { status, accepted } });
+const sent = (cart, status, accepted) =>
+  answered(sending(cart), { lines: cart.lines, handoff: { status, accepted, rejected: [] } });
 
 describe('adding', () => {
   test('a product that is there gains the quantity', () => {
@@ -62,7 +63,7 @@ describe('the hand-off', () => {
 
   test('a cart edited on its way does not count as sent', () => {
     const edited = withLines(sending(cart), [line('eggs')]).cart;
-    expect(answered(edited, { lines: cart.lines, handoff: { status: 'ok' } }).state).toBe('building');
+    expect(answered(edited, { lines: cart.lines, handoff: { status: 'ok', rejected: [] } }).state).toBe('building');
   });
 
   test('Keep leaves the lines under the same id, and they can be cleared later', () => {

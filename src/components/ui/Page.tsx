@@ -17,6 +17,8 @@ interface PageProps {
   title: string;
   /** A tab has the gear in place of a back button, and its tab bar keeps it clear of the home bar. */
   isTab?: boolean;
+  /** A few words at the header's end, such as a count. */
+  status?: string;
   tool?: Action & { icon: IconName };
   /** Stays above the content while that scrolls. */
   top?: ReactNode;
@@ -24,7 +26,7 @@ interface PageProps {
   children: ReactNode;
 }
 
-export function Page({ title, isTab, tool, top, footer, children }: PageProps): ReactNode {
+export function Page({ title, isTab, status, tool, top, footer, children }: PageProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -37,6 +39,11 @@ export function Page({ title, isTab, tool, top, footer, children }: PageProps): 
         <Text variant="titleLarge" tone="surface" role="heading" style={[styles.fill, isTab && styles.tabTitle]}>
           {title}
         </Text>
+        {status ? (
+          <Text tone="surface" style={styles.status}>
+            {status}
+          </Text>
+        ) : null}
         {tool && (
           <IconAction
             icon={tool.busy ? 'hourglass' : tool.icon}
@@ -85,6 +92,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.bar,
   },
   tabTitle: { marginLeft: space.md },
+  status: { marginHorizontal: space.sm },
   notice: { marginHorizontal: space.lg, marginTop: space.sm },
   top: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
