@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutPromotion } from '@/core/command/phrases';
 import { takeQuantity } from '@/core/command/quantity';
 import { quantitySchema, skuSchema } from '@/core/model';
 
@@ -32,4 +33,11 @@ export function wordsOf(term: Term): string {
   // "2 litro de leite" would read as a size.
   const times = count && takeQuantity(`${count} ${text}`)?.text !== text ? 'x' : '';
   return [count, times, text, promoOnly ? 'em promoção' : ''].filter(Boolean).join(' ');
+}
+
+/** The term for a list's free text, which has its quantity apart. So a number in the text stays there: "7 up". */
+export function termOfText(text: string, quantity: number): Term {
+  const words = text.toLowerCase().slice(0, MAX_TERM_LENGTH);
+  const goods = withoutPromotion(words) || words;
+  return { text: goods, quantity, promoOnly: goods !== words };
 }

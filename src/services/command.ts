@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { autoAdd } from '@/core/command/choose';
-import { MAX_COMMAND_LENGTH, parseCommand } from '@/core/command/parse';
+import { MAX_COMMAND_LENGTH, parseCommand, termsOf } from '@/core/command/parse';
 import { MAX_TERMS, wordsOf, type Term } from '@/core/command/term';
 import type { Command } from '@/core/model';
 import type { Section } from '@/core/search/section';
@@ -35,11 +35,14 @@ export async function runCommand(command: Command, context: CommandContext): Pro
   const answer = (notice: string | null, leftover = ''): Outcome => ({ leftover, notice });
   if (command.raw.length > MAX_COMMAND_LENGTH) return refuse(t('command.tooLong', { limit: MAX_COMMAND_LENGTH }));
 
-  const { intent, terms, rest, mentionsPay } = parseCommand(command.raw);
+  const { intent } = parseCommand(command.raw);
+  const asked = termsOf(command.raw);
+  const terms = asked.slice(0, MAX_TERMS);
+  const rest = asked.slice(MAX_TERMS).map(wordsOf).join(' mais ');
   const toCart = context.destination.kind === 'cart';
   const payHint = t(toCart ? 'command.payHint' : 'command.payInList');
-  if (intent === 'pay' ? !toCart : mentionsPay && terms.length <= 1) return answer(payHint);
-  if (intent === 'add' && terms.length === 0) return refuse(t('command.noProduct'));
+  if (intent === 'pay' ? !toCart : intent === 'pay-hint') return answer(payHint);
+  if (intent !== 'pay' && terms.length === 0) return refuse(t('command.noProduct'));
   if (toCart && !onlineManager.isOnline()) {
     queueCommand(command);
     return answer(t('command.queued'));

@@ -1,5 +1,4 @@
-import { parseCommand } from '@/core/command/parse';
-import { MAX_TERMS, type Term } from '@/core/command/term';
+import { MAX_TERMS, termOfText, type Term } from '@/core/command/term';
 import type { ListItem } from '@/core/lists/schema';
 import type { Choice } from '@/core/model';
 import { t } from '@/src/i18n';
@@ -28,7 +27,7 @@ export async function addListToCart(items: readonly ListItem[]): Promise<string[
     const product = sku === null ? undefined : useProductsStore.getState()[sku];
     if (product) choices.push({ product, quantity });
     else if (product === null) leftOut.push(name);
-    else terms.push(...parseCommand(quantity > 1 ? `${quantity} ${name}` : name).terms);
+    else terms.push(termOfText(name, quantity));
   }
 
   if (choices.length > 0) {

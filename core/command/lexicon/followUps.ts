@@ -1,0 +1,64 @@
+/** The words of the follow-ups. Each list has commas between its entries, and accents make no difference. */
+
+/** Alone they undo, and with a product they remove it. */
+export const CANCELLING = `
+  anula, anule, anular, cancela, cancele, cancelar, esquece, esqueça, esquecer, desfaz, desfaça, desfazer, deixa estar,
+  deixe estar, deixa lá, deixa para lá, deixa pra lá`;
+
+export const REMOVING = `
+  tira, tire, tirar, tiras-me, retira, retire, retirar, remove, remova, remover, apaga, apague, apagar, elimina, elimine,
+  eliminar, risca, risque, riscar, exclui, exclua, excluir, dispenso, desisto`;
+
+/** After such a verb and with no article, these make a product's name: "tira nódoas". */
+export const STAINS = `
+  nódoa, nódoas, mancha, manchas, gordura, gorduras, odor, odores, cheiros, calcário, pelos, borboto, borbotos, verniz,
+  cápsulas, ferrugem, bolor, humidade, gosto`;
+
+export const MISTAKES = `
+  enganei-me, me enganei, engano, foi engano, errado, está errado, volta atrás, volte atrás, voltar atrás,
+  volta para trás, afinal não, afinal não quero, afinal já não quero, afinal não é preciso, não era isso, não é isso,
+  não era esse, não é esse, não era essa, não é essa, não era isto, não era este, não é este, esse não, essa não`;
+
+/** What stands for the product that was last added. */
+export const PRONOUNS = `
+  isso, isto, esse, essa, esses, essas, este, esta, estes, estas, disso, disto, desse, dessa, desses, dessas, deste,
+  desta, destes, destas, deles, delas, igual, iguais, o último, a última, esse último, essa última, este último,
+  o anterior, o que eu disse, o que disse`;
+
+export const ORDINALS = ['primeir', 'segund', 'terceir', 'quart', 'quint', 'sext', 'setim', 'oitav', 'non', 'decim'];
+
+/** What a card is called. */
+export const CARDS = 'opção, produto, artigo, resultado, cartão, número, item, coisa, pedido, alteração';
+
+/** What leads up to a choice or a number: "pode ser o segundo", "afinal são 3". */
+export const CHOOSING = `
+  eu, quero, queria, prefiro, escolho, escolhe, escolher, seleciona, levo, fico com, vou levar, vou querer, dá-me, dê-me,
+  põe, ponha, pôr, mete, meta, coloca, bota, adiciona, adicione, adicionar, acrescenta, junta, junte, traz, manda, compra,
+  preciso de, pode, podes, podem, ser, é, são, era, eram, ficam, fica, faz, só, apenas, antes, afinal, lá, aí, me, não,
+  aliás, ou melhor, quer dizer, muda para, mudar para, altera para, alterar para, passa para, passa a, corrige para,
+  aumenta para, reduz para, baixa para, quantidade, muda a quantidade para, altera a quantidade para`;
+
+export const USUALS = 'habituais, habitual, do costume, costume, de sempre, usuais, mesmo de sempre, mesmos de sempre';
+
+export const ENDINGS = `
+  é tudo, era tudo, está tudo, é só, era só, é só isso, é só isto, era só isso, era só isto, só isso, só isto, é isso,
+  mais nada, nada mais, não quero mais nada, não preciso de mais nada, não é preciso mais nada, não falta mais nada,
+  já está, está feito, pronto, terminei, já terminei, terminar, acabei, já acabei, chega, já chega, basta, fim, parar,
+  podes parar, pode parar, stop, para de ouvir, desliga o microfone, desligar o microfone, fecha o microfone, adeus,
+  até logo, ficamos por aqui, fica assim`;
+
+export const PAYING = 'pagar, pagamento, checkout, finalizar, finaliza, finalize';
+
+/** Adjectives that say which variety, and name no product by themselves. In the masculine singular. */
+export const QUALIFIERS = `
+  magro, gordo, meio, integral, natural, light, zero, biológico, bio, fresco, congelado, ultracongelado, fatiado, ralado,
+  moído, picado, inteiro, laminado, líquido, sólido, tinto, branco, verde, preto, vermelho, amarelo, encarnado, rosé,
+  negro, grande, pequeno, médio, familiar, grosso, fino, fininho, maduro, seco, fumado, cozido, curado, amanteigado,
+  salgado, doce, açucarado, desnatado, vegetal, vegan, normal, simples, nacional, virgem, extra, suave, intenso, forte,
+  solúvel, grego, cremoso, proteico, infantil, agulha, carolino, basmati`;
+
+/** Where things are at home. What is taken from there, or put there, has nothing to do with the cart. */
+export const HOME_PLACES = `
+  frigorífico, geladeira, congelador, arca, forno, fogão, lume, micro-ondas, microondas, mesa, bancada, armário, gaveta,
+  despensa, prateleira, panela, tacho, frigideira, prato, copo, chávena, tigela, taça, chão, carro, mochila, lancheira,
+  sofá, cama, boca, mão, varanda, estendal, torradeira`;
