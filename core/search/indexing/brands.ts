@@ -1,8 +1,8 @@
 import { groupBy } from '@/core/search/collections';
-import type { Label } from '@/core/search/indexing/label';
-import type { Word } from '@/core/search/language/words';
+import type { Fields } from '@/core/search/indexing/fields';
+import type { Token } from '@/core/search/language/tokens';
 
-type Brand = Label['brand'];
+type Brand = Fields['brand'];
 
 /** What the whole catalogue shows about its brands. */
 export interface Brands {
@@ -17,16 +17,16 @@ export interface Brands {
 /** A word with no more ordinary uses than this is a proper name: untidy data accounts for a few. */
 const UNTIDY_USES = 3;
 
-export function learnBrands(labels: readonly Label[]): Brands {
+export function learnBrands(products: readonly Fields[]): Brands {
   const phrases = new Set<Brand>();
   const ordinaryUses = new Map<string, number>();
   const openings = new Set<string>();
-  for (const { words, brand } of labels) {
+  for (const { tokens, brand } of products) {
     if (brand.length > 1) phrases.add(brand);
-    words.forEach(({ key }, place) => {
+    tokens.forEach(({ key }, position) => {
       if (brand.includes(key)) return;
       ordinaryUses.set(key, (ordinaryUses.get(key) ?? 0) + 1);
-      if (place === 0) openings.add(key);
+      if (position === 0) openings.add(key);
     });
   }
   return { phrases: groupBy(phrases, ([first]) => first), ordinaryUses, openings };
@@ -39,24 +39,26 @@ export function namesBrand({ ordinaryUses }: Brands, brand: Brand, key: string):
 }
 
 /** The product's own brand, or any other of several words: a shop's own label is often filed under "Talho". */
-function brandAt({ phrases }: Brands, { words, brand }: Label, place: number): Brand | undefined {
-  const first = words[place]?.key;
-  const phrase = phrases.get(first)?.find((keys) => keys.every((key, offset) => words[place + offset]?.key === key));
+function brandAt({ phrases }: Brands, { tokens, brand }: Fields, position: number): Brand | undefined {
+  const first = tokens[position]?.key;
+  const phrase = phrases
+    .get(first)
+    ?.find((keys) => keys.every((key, offset) => tokens[position + offset]?.key === key));
   return phrase ?? (brand.length === 1 && brand[0] === first ? brand : undefined);
 }
 
 /** Parts a name into its own words and its brands. */
-export function takeBrands(known: Brands, label: Label): { own: Word[]; brands: Brand[] } {
-  const own: Word[] = [];
-  const brands = [label.brand];
+export function takeBrands(known: Brands, fields: Fields): { own: Token[]; brands: Brand[] } {
+  const own: Token[] = [];
+  const brands = [fields.brand];
   let brandEnd = 0;
-  label.words.forEach((word, place) => {
-    if (place < brandEnd) return;
-    const brand = brandAt(known, label, place);
+  fields.tokens.forEach((word, position) => {
+    if (position < brandEnd) return;
+    const brand = brandAt(known, fields, position);
     // "Água das Pedras" is still water, and "Vinho do Porto Ferreira" port, though the brand has that word.
-    if (!brand || (place === 0 ? known.openings.has(word.key) : word.link === 'de')) own.push(word);
-    if (brand && brand !== label.brand) brands.push(brand);
-    brandEnd = place + (brand?.length ?? 0);
+    if (!brand || (position === 0 ? known.openings.has(word.key) : word.connective === 'de')) own.push(word);
+    if (brand && brand !== fields.brand) brands.push(brand);
+    brandEnd = position + (brand?.length ?? 0);
   });
   return { own, brands };
 }

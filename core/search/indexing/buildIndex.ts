@@ -1,26 +1,27 @@
 import type { Product } from '@/core/model';
 import { ensure, groupBy } from '@/core/search/collections';
-import type { Entry } from '@/core/search/entry';
+import type { ProductDoc } from '@/core/search/document';
 import { learnBrands } from '@/core/search/indexing/brands';
+import { findOutliers, learnLayout } from '@/core/search/indexing/categories';
 import { describe } from '@/core/search/indexing/describe';
-import { readLabels, type Label } from '@/core/search/indexing/label';
+import { readFields, type Fields } from '@/core/search/indexing/fields';
 import { hasFormAsHead } from '@/core/search/indexing/name';
-import { makeSorter, postingOf, type Posting, type Sorter } from '@/core/search/indexing/postings';
-import { findStrays, learnLayout } from '@/core/search/indexing/shelves';
-import { rateOddness } from '@/core/search/indexing/typical';
+import { compareNeighbours } from '@/core/search/indexing/neighbours';
+import { makeGrouper, postingOf, type Grouper, type Posting } from '@/core/search/indexing/postings';
+import { rateAtypicality } from '@/core/search/indexing/typical';
 import { buildSpeller, type Speller } from '@/core/search/language/speller';
 import { LEXICON_WORDS } from '@/core/search/language/synonyms';
-import { isNumber, withoutDenial } from '@/core/search/language/words';
+import { isNumber, withoutDenial } from '@/core/search/language/tokens';
 
 export interface SearchIndex {
-  /** The most typical first. */
-  entries: readonly Entry[];
-  placeOfSku: Map<string, number>;
+  /** The most typical first. A document's id is its position here. */
+  docs: readonly ProductDoc[];
+  docIdOfSku: Map<string, number>;
   /** A word that fewer products have is a rare one. */
   fewestCommon: number;
   /** The products that have each word. */
   postings: Map<string, Posting[]>;
-  sortIntoLots: Sorter;
+  groupAlike: Grouper;
   /** The words that say what some product is. */
   heads: Set<string>;
   /** The words that are a brand at least as often as not. */
@@ -34,23 +35,23 @@ export interface SearchIndex {
 const COMMON_SHARE = 1 / 5000;
 
 /** Learns what shows only beside the other products of the same noun. */
-function compareNamesakes(entries: readonly Entry[]): void {
-  const layout = learnLayout(entries);
-  for (const ofNoun of groupBy(entries, ({ noun }) => noun).values()) {
+function compareNamesakes(docs: readonly ProductDoc[]): void {
+  const layout = learnLayout(docs);
+  for (const ofNoun of groupBy(docs, ({ noun }) => noun).values()) {
     for (const namesakes of groupBy(ofNoun, ({ senses }) => senses).values()) {
-      rateOddness(namesakes);
-      for (const stray of findStrays(namesakes, layout)) stray.isStray = true;
+      rateAtypicality(namesakes);
+      for (const outlier of findOutliers(namesakes, layout)) outlier.isOutlier = true;
     }
   }
 }
 
-function invert(entries: readonly Entry[]): Pick<SearchIndex, 'postings' | 'heads' | 'brands'> {
+function invert(docs: readonly ProductDoc[]): Pick<SearchIndex, 'postings' | 'heads' | 'brands'> {
   const postings = new Map<string, Posting[]>();
   const heads = new Set<string>();
   const brandUses = new Map<string, number>();
-  for (const [place, entry] of entries.entries()) {
-    entry.roles.forEach((role, key) => {
-      ensure(postings, key, () => []).push(postingOf(entry, place, key, role));
+  for (const [docId, doc] of docs.entries()) {
+    doc.roles.forEach((role, key) => {
+      ensure(postings, key, () => []).push(postingOf(doc, docId, key, role));
       if (role === 'head') heads.add(key);
       if (role === 'brand') brandUses.set(key, (brandUses.get(key) ?? 0) + 1);
     });
@@ -59,20 +60,20 @@ function invert(entries: readonly Entry[]): Pick<SearchIndex, 'postings' | 'head
   return { postings, heads, brands: new Set(brands.map(([key]) => key)) };
 }
 
-/** A kind is all that matching reads of a product, besides how it uses the term's own words. */
-function numberKinds(entries: readonly Entry[]): number[] {
-  const kinds = new Map<string, number>();
-  return entries.map((entry) =>
-    ensure(kinds, `${entry.noun} ${entry.senses} ${entry.isStray} ${hasFormAsHead(entry)}`, () => kinds.size + 1),
+/** A signature is all that matching reads of a product, besides how it uses the term's own words. */
+function numberSignatures(docs: readonly ProductDoc[]): number[] {
+  const signatures = new Map<string, number>();
+  return docs.map((doc) =>
+    ensure(signatures, `${doc.noun} ${doc.senses} ${doc.isOutlier} ${hasFormAsHead(doc)}`, () => signatures.size + 1),
   );
 }
 
-function findNumberedNames(labels: readonly Label[]): Set<string> {
+function findNumberedNames(products: readonly Fields[]): Set<string> {
   const names = new Set<string>();
-  for (const { words, brand } of labels) {
+  for (const { tokens, brand } of products) {
     if (isNumber(brand[0] ?? '')) names.add(brand.slice(0, 2).join(' '));
-    words.forEach(({ key }, place) => {
-      const next = words[place + 1];
+    tokens.forEach(({ key }, position) => {
+      const next = tokens[position + 1];
       // In "Tamanho 4 Dodot" the number belongs to what came before.
       if (next && isNumber(key) && next.key !== brand[0]) names.add(`${key} ${next.key}`);
     });
@@ -81,25 +82,40 @@ function findNumberedNames(labels: readonly Label[]): Set<string> {
 }
 
 export function buildIndex(products: readonly Product[]): SearchIndex {
-  const labels = readLabels(products);
-  const brands = learnBrands(labels);
-  const entries = labels.map((label) => describe(label, brands));
-  compareNamesakes(entries);
-  entries.sort((a, b) => a.oddness - b.oddness);
+  const catalogue = readFields(products);
+  const neighbours = compareNeighbours(catalogue);
+  const brands = learnBrands(catalogue);
+  const docs = catalogue.map((fields) => describe({ ...fields, neighbours: neighbours(fields.category) }, brands));
+  compareNamesakes(docs);
+  docs.sort((a, b) => a.atypicality - b.atypicality);
 
-  const inverted = invert(entries);
+  const inverted = invert(docs);
   return {
     ...inverted,
-    entries,
-    placeOfSku: new Map(entries.map(({ product }, place) => [product.sku, place])),
-    sortIntoLots: makeSorter(numberKinds(entries)),
+    docs,
+    docIdOfSku: new Map(docs.map(({ product }, docId) => [product.sku, docId])),
+    groupAlike: makeGrouper(numberSignatures(docs)),
     fewestCommon: Math.ceil(products.length * COMMON_SHARE),
-    numberedNames: findNumberedNames(labels),
+    numberedNames: findNumberedNames(catalogue),
     speller: buildSpeller([...inverted.postings.keys(), ...LEXICON_WORDS].map(withoutDenial)),
   };
 }
 
-export const entryAt = ({ entries }: SearchIndex, place: number = 0): Entry => entries[place] as Entry;
+export const docAt = ({ docs }: SearchIndex, position: number = 0): ProductDoc => docs[position] as ProductDoc;
 
 /** How many products have the word. */
-export const usesOf = ({ postings }: SearchIndex, key: string): number => postings.get(key)?.length ?? 0;
+export const docFrequency = ({ postings }: SearchIndex, key: string): number => postings.get(key)?.length ?? 0;
+
+const INDEXED_FIELDS = ['name', 'brand', 'size', 'category'] as const;
+
+/** The index of a newer copy of the catalogue. It is built again only if a SKU or an indexed field has changed. */
+export function updateIndex(index: SearchIndex, products: readonly Product[]): SearchIndex {
+  const bySku = new Map(products.map((product) => [product.sku, product]));
+  const docs = index.docs.flatMap((doc) => {
+    const product = bySku.get(doc.product.sku);
+    return product && INDEXED_FIELDS.every((field) => product[field] === doc.product[field]) ? { ...doc, product } : [];
+  });
+  return docs.length === index.docs.length && docs.length === products.length
+    ? { ...index, docs }
+    : buildIndex(products);
+}

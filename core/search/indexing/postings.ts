@@ -1,56 +1,55 @@
 import { ensure, groupBy } from '@/core/search/collections';
-import { ROLES, type Entry, type Role } from '@/core/search/entry';
+import { ROLES, type ProductDoc, type Role } from '@/core/search/document';
 
-/** That a product has a word: the product's place in the index, and how it uses the word, packed into one integer. */
+/** That a document has a token: the document's id and a payload, packed into one integer. */
 export type Posting = number;
 
-/** A usage is a role and, for a detail, whether it is the first and of how many. With this cap it fits in a byte. */
+/** A payload is the token's role and, for a detail, whether it is the first and of how many. This cap keeps it a byte. */
 const MOST_DETAILS = 17;
-const USAGES = 256;
+const PAYLOADS = 256;
 
-export const placeOf = (posting: Posting): number => Math.trunc(posting / USAGES);
+export const docIdOf = (posting: Posting): number => Math.trunc(posting / PAYLOADS);
 
-export function postingOf({ details }: Entry, place: number, key: string, role: Role): Posting {
+export function postingOf({ details }: ProductDoc, docId: number, key: string, role: Role): Posting {
   const asDetail = details.includes(key) ? 2 * Math.min(details.length, MOST_DETAILS) + Number(details[0] === key) : 0;
-  return place * USAGES + asDetail * ROLES.length + ROLES.indexOf(role);
+  return docId * PAYLOADS + asDetail * ROLES.length + ROLES.indexOf(role);
 }
 
-/** The places of products that a term cannot tell apart, the most typical first. */
-export type Lot = readonly number[];
+type PostingLists = readonly (readonly Posting[])[];
 
-/** Parts the products of `among` into lots: those of one kind that use each of `words` alike, or lack it alike. */
-export type Sorter = (among: readonly (readonly Posting[])[], words: readonly (readonly Posting[])[]) => Lot[];
+/** Groups the ids of the `candidates` that have one signature, and the same payload or none in each of the `lists`. */
+export type Grouper = (candidates: PostingLists, lists: PostingLists) => number[][];
 
 /**
- * This is what makes search fast. A term is weighed once for each lot, so 500 red wines cost what one does, and the
- * work for each product is a few steps on integers. `kinds` has a number for each place, from 1 to its length.
+ * This is what makes search fast. A query is matched once for each group of documents that it cannot tell apart, so 500
+ * red wines cost what one does. `signatures` has a number for each document, from 1 to its length.
  */
-export function makeSorter(kinds: readonly number[]): Sorter {
+export function makeGrouper(signatures: readonly number[]): Grouper {
   // All zeros between calls. Allocating it for each would cost more than the rest of the search.
-  const lotAt = new Int32Array(kinds.length);
+  const groupOf = new Int32Array(signatures.length);
 
-  return (among, words) => {
-    const places: number[] = [];
-    for (const postings of among) {
+  return (candidates, lists) => {
+    const docIds: number[] = [];
+    for (const postings of candidates) {
       for (const posting of postings) {
-        const place = placeOf(posting);
-        if (!lotAt[place]) places.push(place);
-        lotAt[place] = kinds[place] ?? 0;
+        const docId = docIdOf(posting);
+        if (!groupOf[docId]) docIds.push(docId);
+        groupOf[docId] = signatures[docId] ?? 0;
       }
     }
 
-    let lastLot = kinds.length;
-    const newLot = (): number => ++lastLot;
-    for (const postings of words) {
-      const parts = new Map<number, number>();
+    let lastGroup = signatures.length;
+    const newGroup = (): number => ++lastGroup;
+    for (const postings of lists) {
+      const subgroups = new Map<number, number>();
       for (const posting of postings) {
-        const lot = lotAt[placeOf(posting)];
-        if (lot) lotAt[placeOf(posting)] = ensure(parts, lot * USAGES + (posting % USAGES), newLot);
+        const group = groupOf[docIdOf(posting)];
+        if (group) groupOf[docIdOf(posting)] = ensure(subgroups, group * PAYLOADS + (posting % PAYLOADS), newGroup);
       }
     }
 
-    const lots = groupBy(places, (place) => lotAt[place]);
-    for (const place of places) lotAt[place] = 0;
-    return [...lots.values()];
+    const groups = groupBy(docIds, (docId) => groupOf[docId]);
+    for (const docId of docIds) groupOf[docId] = 0;
+    return [...groups.values()];
   };
 }

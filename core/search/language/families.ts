@@ -1,4 +1,4 @@
-import { keysOf, setOf } from '@/core/search/language/words';
+import { keysOf, setOf } from '@/core/search/language/tokens';
 import { FAMILIES, FRESH_FAMILIES, STAPLES } from '@/core/search/lexicon/families';
 import { OTHER_GOODS } from '@/core/search/lexicon/otherGoods';
 

@@ -1,27 +1,27 @@
 import { ensure } from '@/core/search/collections';
-import type { Markers, Role } from '@/core/search/entry';
+import type { Markers, Role } from '@/core/search/document';
 import { familyOf, membersOf } from '@/core/search/language/families';
 import { otherGender } from '@/core/search/language/stem';
-import { keysOf, wordsIn, type Word } from '@/core/search/language/words';
+import { keysOf, tokensOf, type Token } from '@/core/search/language/tokens';
 import { COMPOUNDS } from '@/core/search/lexicon/compounds';
 
 const MARKERS = new Map<string, Markers>();
 
 /** Gives the noun one more compound, which any of these words makes. */
-function addSense(noun: string, words: readonly Word[]): void {
+function addSense(noun: string, words: readonly Token[]): void {
   const markers = ensure(MARKERS, noun, (): Markers => new Map());
   const sense = 2 * Math.max(0, ...[...markers.values()].map((marker) => marker.sense)) || 1;
-  for (const { key, link } of words) {
+  for (const { key, connective } of words) {
     // "com legumes" makes a dish of other things, and not of a "legume".
     if (key === noun || key === familyOf(noun)) continue;
-    const forms = link === 'de' ? [key] : [key, otherGender(key)];
-    for (const form of forms) markers.set(form, { sense, countsAsExtra: link === 'com' });
+    const forms = connective === 'de' ? [key] : [key, otherGender(key)];
+    for (const form of forms) markers.set(form, { sense, countsAsExtra: connective === 'com' });
   }
 }
 
 for (const [named, senses] of Object.entries(COMPOUNDS)) {
   const nouns = keysOf(named).flatMap((noun) => [noun, ...membersOf(noun)]);
-  for (const words of senses.split(',').map(wordsIn)) for (const noun of nouns) addSense(noun, words);
+  for (const words of senses.split(',').map(tokensOf)) for (const noun of nouns) addSense(noun, words);
 }
 
 export const markersOf = (noun: string): Markers | undefined => MARKERS.get(noun);

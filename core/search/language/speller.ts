@@ -69,22 +69,22 @@ const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
 /** One vowel for another, and one hissing letter for another. */
 const CONFUSED = /^(?:[aeiou]+|[csxz]+)$/;
 
-/** The shortest word in which each slip is looked for. A shorter one is that slip away from too many real words. */
+/** The shortest word in which each typo is looked for. A shorter one is that typo away from too many real words. */
 const SHORTEST = { missedOrSwapped: 4, nearLetter: 5, anyAdded: 6, withSound: 7, anyWrong: 8 };
 
 const areKeysNear = (a: string, b = '.'): boolean => a === b || KEYBOARD.includes(a + b) || KEYBOARD.includes(b + a);
 
-/** What `typed` would be but for one slip: a letter missed, two swapped, one too many, or a wrong one. */
-function undoSlips(typed: string): string[] {
+/** What `typed` would be but for one typo: a letter missed, two swapped, one too many, or a wrong one. */
+function undoTypos(typed: string): string[] {
   const { length } = typed;
   const words: string[] = [];
-  for (let place = 0; place <= length && length >= SHORTEST.missedOrSwapped; place++) {
-    const [before, here, after] = [typed.slice(0, place), typed.charAt(place), typed.slice(place + 1)];
+  for (let position = 0; position <= length && length >= SHORTEST.missedOrSwapped; position++) {
+    const [before, here, after] = [typed.slice(0, position), typed.charAt(position), typed.slice(position + 1)];
     for (const letter of LETTERS) words.push(before + letter + here + after);
     words.push(before + after.charAt(0) + here + after.slice(1));
     if (!here || length < SHORTEST.nearLetter) continue;
 
-    const isBesideNear = areKeysNear(here, typed[place - 1]) || areKeysNear(here, after[0]);
+    const isBesideNear = areKeysNear(here, typed[position - 1]) || areKeysNear(here, after[0]);
     if (isBesideNear || (before && length >= SHORTEST.anyAdded)) words.push(before + after);
     for (const letter of LETTERS) {
       const isNear = areKeysNear(here, letter) || CONFUSED.test(here + letter);
@@ -110,12 +110,12 @@ function undoDiminutive(key: string): string[] {
 export function corrections(speller: Speller, key: string, isLikely: (word: string) => boolean): string[] {
   const accepts = (word: string): boolean => word !== key && speller.words.has(word) && isLikely(word);
 
-  const retyped = undoSlips(key).map((word) => (word.endsWith('s') ? stem(word) : word));
+  const retyped = undoTypos(key).map((word) => (word.endsWith('s') ? stem(word) : word));
   const guesses = [...soundAlikes(speller, key), ...undoStemming(key), ...undoDiminutive(key), ...retyped];
   const near = guesses.filter(accepts);
   const sound = soundOf(key);
   if (near.length > 0 || sound.length < SHORTEST.withSound) return near;
-  return undoSlips(sound)
+  return undoTypos(sound)
     .flatMap((other) => speller.bySound.get(other) ?? [])
     .filter(accepts);
 }

@@ -1,7 +1,7 @@
 import { ensure } from '@/core/search/collections';
 import { FOODS, THINGS } from '@/core/search/language/families';
-import { keysOf, setOf } from '@/core/search/language/words';
-import { EVERYDAY_WORDS, STAND_INS } from '@/core/search/lexicon/everyday';
+import { keysOf, setOf } from '@/core/search/language/tokens';
+import { SYNONYM_RULES, STAND_INS } from '@/core/search/lexicon/synonyms';
 
 /** Words that a product must all have, and words that it must not. */
 export interface Phrase {
@@ -26,9 +26,9 @@ function readTable(lines: string): Map<string, Phrase[]> {
   return table;
 }
 
-const EVERYDAY_LINES = Object.values(EVERYDAY_WORDS).join('');
-export const SYNONYMS = readTable(EVERYDAY_LINES);
+const SYNONYM_LINES = Object.values(SYNONYM_RULES).join('');
+export const SYNONYMS = readTable(SYNONYM_LINES);
 export const BRAND_STAND_INS = readTable(STAND_INS);
 
 /** Words that are real whether or not a catalogue has them. */
-export const LEXICON_WORDS = new Set([...setOf(EVERYDAY_LINES + STAND_INS), ...FOODS, ...THINGS]);
+export const LEXICON_WORDS = new Set([...setOf(SYNONYM_LINES + STAND_INS), ...FOODS, ...THINGS]);

@@ -22,26 +22,40 @@ export const PLAIN = `
   importada, embalado, embalada, granel, inteiro, inteira, alimentar, clássico, clássica, original, tradicional,
   embalagem, unidade, pack, formato, poupança, familiar, cal, calibre, aprox, sabor`;
 
-/** What a shopper may wish for and a label seldom says. A product without it is still offered, lower down. */
+/** What a shopper may ask for and a label seldom says. A product without it is still offered, lower down. */
 export const PREFERENCES = `
   fresco, fresca, fresquinho, fresquinha, maduro, madura, grande, pequeno, pequena, médio, média, normal, simples, bom,
   boa, barato, barata, económico, económica, caseiro, caseira, nacional, tenro, tenra, fininho, fininha, bem, muito,
-  pouco, meio, meia, metade, granel, avulso, lata, garrafa, garrafão, pack, grade`;
+  pouco, meio, meia, metade, granel, avulso`;
 
 /** What food may be wanted for. After "para" these and any food are preferences too: "queijo para tostas". */
 export const COOKING = `
   cozinhar, temperar, fritar, assar, cozer, grelhar, estufar, guisar, gratinar, forno, churrasco, sandes, lanche`;
 
-/** What goods come in, or are counted by: "um pacote de leite" is milk. */
-export const PACKAGING = `
-  pacote, caixa, embalagem, saco, rede, cuvete, palete, frasco, pote, copo, tubo, rolo, maço, ramo, cacho, cabeça, dente,
-  par, peça, unidade`;
+/** What follows one of these is what a product tastes of, and not what it is. */
+export const FLAVOURINGS = 'sabor, aroma, recheio';
+
+/** In a category these say nothing of a product: not every cheese under "Frescos" is a fresh cheese. */
+export const VAGUE_CATEGORIES = 'frescos, produtos, outros, outras';
+
+/** What indexing works out from a product's size and category. These are keys, so they have no accents. */
+export const IMPLIED = {
+  tin: 'lata',
+  jar: 'frasco',
+  bottle: 'garrafa',
+  demijohn: 'garrafao',
+  multipack: 'pack',
+  piece: 'unidade',
+  fresh: 'fresco',
+  frozen: 'congelado',
+  vegetable: 'legume',
+};
 
 /** What a product can be free of, so that "0% Lactose" and "Zero Açúcar" read as "sem". */
 export const ABSENCES = 'lactose, açúcar, glúten, gordura, álcool, cafeína, sal, gás, alumínio, calorias, adição';
 
 /** Words that say nothing about a product. */
-export const FILLERS = `
+export const STOP_WORDS = `
   a, o, as, os, ao, aos, em, na, no, nas, nos, por, que, ou, uns, umas, the, of, for, adição, adicionado, adicionados,
   tamanho, tam, t, número, num, nr, n, classe, tipo, marca, costume, habitual, habituais, sempre, meu, minha, meus,
   minhas, qualquer`;

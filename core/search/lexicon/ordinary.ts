@@ -7,3 +7,6 @@ export const ORDINARY_VARIETIES = `
   pão mistura, pão trigo, bolacha maria, café moído, açúcar branco, farinha trigo, arroz agulha, arroz carolino,
   sal grosso, vinagre vinho branco, azeite virgem extra, água sem gás, vinho tinto, sumo laranja, batata cozer,
   maçã gala, maçã golden, pera rocha, alface frisada, champô normal, papel higiénico folha dupla`;
+
+/** However many of these a shop stocks, "leite" means a plain carton before any of them. */
+export const SPECIAL_VARIETIES = 'pack, mini, metade, biológico, vegan, sem lactose, sem glúten, recarga';

@@ -1,5 +1,5 @@
 /**
- * What people buy, mostly elsewhere. Each is a real word, so it is never taken for a slip ("martelo" is not "marmelo"),
+ * What people buy, mostly elsewhere. Each is a real word, so it is never taken for a typo ("martelo" is not "marmelo"),
  * and a thing in itself, so a product that only mentions it ("Creme para Sapatos") does not answer it. A shop that does
  * sell one finds it like any other product.
  */
@@ -31,7 +31,7 @@ export const OTHER_GOODS: Record<string, string> = {
   animals: `cavalo, burro, crocodilo, canguru, avestruz, tubarão, baleia, cobra, faisão, perdiz, pombo, lebre, grilo,
     águia, flamingo`,
   otherFood: 'caviar, ovas, tripas, fígado, iscas, banha, melaço, palmito, calvados, gelo',
-  /** Not goods, but said to a shopping assistant and a slip away from some. */
+  /** Not goods, but said to a shopping assistant and a typo away from some. */
   talk: `pagar, apagar, parar, tirar, limpar, cancelar, anular, remover, voltar, ajuda, conta, compra, preço, dinheiro,
     nada, frase, médico, sala`,
 };

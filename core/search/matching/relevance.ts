@@ -1,9 +1,8 @@
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import type { Lot } from '@/core/search/indexing/postings';
-import { findClosest } from '@/core/search/matching/closest';
-import { countNouns, fitsOf, reachOf, type Fit } from '@/core/search/matching/fit';
+import { countNouns, estimatedHits, findHits, type Hit } from '@/core/search/matching/hits';
+import { findPartialHits } from '@/core/search/matching/partial';
+import { isRequired, namesKind, parseQuery, type Clause, type Query } from '@/core/search/matching/query';
 import { chooseReading, isWorthShowing } from '@/core/search/matching/reading';
-import { isWord, namesKind, readWishes, type Wish } from '@/core/search/matching/wishes';
 import { STRONG_SCORE } from '@/core/search/section';
 
 /**
@@ -15,65 +14,90 @@ const RELEVANCE = {
   named: STRONG_SCORE,
   /** It is what was asked for. Three purchases, or two with one recent, make it a strong match. */
   kind: 0.7,
-  /** It is nearly that: of another size, or without some word of the term. */
+  /** It is that, in another size or without an optional word. */
   near: 0.25,
+  /** It lacks a word of a term that no product has in full. This is the most that it gets. */
+  partial: 0.25,
   /** It has the same noun, and is another thing: "Leite de Coco" for "leite". */
   namesake: 0.15,
   /** It only mentions what was asked for: "Doce de Leite". */
   mention: 0.1,
 };
+export type Level = keyof typeof RELEVANCE;
 
-export interface Relevant {
-  lot: Lot;
+export interface ScoredHit {
+  hit: Hit;
+  level: Level;
   relevance: number;
-  /** With each product's own oddness, orders equal scores, the lowest first. */
-  oddness: number;
+  /** Added to each document's atypicality, orders equal scores, the lowest first. */
+  tieBreak: number;
+}
+
+export interface TextRelevance {
+  query: Query;
+  /** How the query was taken, if any product with all its words is what it asks for. */
+  reading?: string;
+  /** The most relevant first. */
+  hits: ScoredHit[];
 }
 
 /** Any product with the shopper's own words comes before one with a synonym. */
-const DETOUR_ODDNESS = 10;
-/** Where a term finds several nouns, as a brand or a family does, this is the oddness of the rarest. */
-const RARE_NOUN_ODDNESS = 5;
+const INEXACT_PENALTY = 10;
+/** Where a term finds several nouns, as a brand or a family does, this is the penalty of the rarest. */
+const RARE_NOUN_PENALTY = 5;
 
-/** The products that have every word of the term. */
-function findFits(index: SearchIndex, wishes: readonly Wish[]): Fit[] {
-  const narrowest = wishes.filter(isWord).reduce((a, b) => (reachOf(b) < reachOf(a) ? b : a));
-  return fitsOf(index, [narrowest], wishes).filter(({ missed }) => !missed.some(isWord));
+/** The products that match every required clause. */
+function findFullHits(index: SearchIndex, clauses: readonly Clause[]): Hit[] {
+  const rarest = clauses.filter(isRequired).reduce((a, b) => (estimatedHits(b) < estimatedHits(a) ? b : a));
+  return findHits(index, [rarest], clauses).filter(({ missed }) => !missed.some(isRequired));
 }
 
-function levelOf({ entry, opening, missed, said, detours }: Fit, isAsked: boolean, isOnlyOne: boolean): number {
-  if (!isAsked) return opening === 'head' ? RELEVANCE.namesake : RELEVANCE.mention;
-  if (missed.length > 0) return RELEVANCE.near;
-  return isOnlyOne && said >= entry.details.length && detours === 0 ? RELEVANCE.named : RELEVANCE.kind;
+function levelOf({ doc, opening, missed, detailsMatched, inexact }: Hit, isAsked: boolean, isOnlyOne: boolean): Level {
+  if (!isAsked) return opening === 'head' ? 'namesake' : 'mention';
+  if (missed.length > 0) return 'near';
+  return isOnlyOne && detailsMatched >= doc.details.length && inexact === 0 ? 'named' : 'kind';
 }
 
-function graded({ lot, detours }: Fit, relevance: number, nounShare = 1): Relevant {
-  return { lot, relevance, oddness: DETOUR_ODDNESS * detours + RARE_NOUN_ODDNESS * (1 - nounShare) };
+function scored(hit: Hit, level: Level, { closeness = 1, nounShare = 1 }): ScoredHit {
+  const tieBreak = INEXACT_PENALTY * hit.inexact + RARE_NOUN_PENALTY * (1 - nounShare);
+  return { hit, level, relevance: RELEVANCE[level] * closeness, tieBreak };
 }
 
-/** How well each product answers a term's text, whoever asks. What the shop does not sell finds nothing. */
-export function textRelevance(index: SearchIndex, text: string): Relevant[] {
-  const { wishes, isGuess } = readWishes(index, text);
-  const [lead, next] = wishes.filter(isWord);
+function scoreHits(index: SearchIndex, { clauses, isCorrected }: Query): Omit<TextRelevance, 'query'> {
+  const [lead, next] = clauses.filter(isRequired);
   // "atum e azeite" asks for two products, and not for "Atum em Azeite".
-  if (!lead || (next?.link === 'e' && index.heads.has(lead.key) && namesKind(index, next))) return [];
+  if (!lead || (next?.connective === 'e' && index.heads.has(lead.key) && namesKind(index, next))) return { hits: [] };
 
-  const fits = findFits(index, wishes);
-  const request = { lead, isOneWord: !next };
-  const isAsked = chooseReading(index, request, fits);
-  const exact = fits.filter((fit) => fit.missed.length === 0 && isAsked(fit));
+  const hits = findFullHits(index, clauses);
+  const opening = { lead, isOneWord: !next };
+  const reading = chooseReading(index, opening, hits);
+  const isAsked = (hit: Hit): boolean => reading?.accepts(hit) ?? false;
+  const exact = hits.filter((hit) => hit.missed.length === 0 && isAsked(hit));
 
   if (exact.length === 0) {
-    const closest = findClosest(index, wishes);
-    if (closest.length > 0 || !fits.some((fit) => isAsked(fit) || isWorthShowing(request, fit))) {
-      return closest.map(({ fit, closeness }) => graded(fit, RELEVANCE.near * closeness));
+    const partial = findPartialHits(index, clauses);
+    if (partial.length > 0 || !hits.some((hit) => isAsked(hit) || isWorthShowing(opening, hit))) {
+      return {
+        reading: reading?.name,
+        hits: partial.map(({ hit, closeness }) => scored(hit, 'partial', { closeness })),
+      };
     }
   }
 
   const nouns = countNouns(exact);
-  const isOnlyOne = nouns.total === 1 && !isGuess;
-  return fits.map((fit) => {
-    const nounShare = (nouns.counts.get(fit.entry.noun) ?? 0) / (nouns.total || 1);
-    return graded(fit, levelOf(fit, isAsked(fit), isOnlyOne), nounShare);
-  });
+  const isOnlyOne = nouns.total === 1 && !isCorrected;
+  return {
+    reading: reading?.name,
+    hits: hits.map((hit) => {
+      const nounShare = (nouns.counts.get(hit.doc.noun) ?? 0) / (nouns.total || 1);
+      return scored(hit, levelOf(hit, isAsked(hit), isOnlyOne), { nounShare });
+    }),
+  };
+}
+
+/** How well each product answers a term's text, whoever asks. What the shop does not sell finds nothing. */
+export function textRelevance(index: SearchIndex, text: string): TextRelevance {
+  const query = parseQuery(index, text);
+  const { reading, hits } = scoreHits(index, query);
+  return { query, reading, hits: hits.sort((a, b) => b.relevance - a.relevance) };
 }

@@ -1,32 +1,32 @@
-import { usesOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docFrequency, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS } from '@/core/search/language/families';
 import { corrections, soundAlikes, soundOf } from '@/core/search/language/speller';
 import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS } from '@/core/search/language/synonyms';
-import { isDenial, isNumber, withoutDenial, type Word } from '@/core/search/language/words';
+import { isDenial, isNumber, withoutDenial, type Token } from '@/core/search/language/tokens';
 
-/** Labels have slips too ("Quejo"). A rare word is taken for one when a word a slip away is this much commoner. */
-const SLIP_RATIO = 30;
-/** How much likelier a spelling by sound is than any one slip of the finger. */
+/** Labels have typos too ("Quejo"). A rare word is taken for one when a word a typo away is this much commoner. */
+const TYPO_RATIO = 30;
+/** How much likelier a spelling by sound is than any one typo. */
 const SOUND_ODDS = 4;
 /** Anything shorter is spelt out: "AAA" is not "AA". */
 const SHORTEST_MISHEARD = 4;
-/** Brands are so many that a shorter word is often a slip from one: "vaso" and "Vasco". */
-const SHORTEST_BRAND_SLIP = 6;
+/** Brands are so many that a shorter word is often a typo from one: "vaso" and "Vasco". */
+const SHORTEST_BRAND_TYPO = 6;
 
 const soundsLike = (a: string, b: string): boolean => soundOf(a) === soundOf(b);
 
-const isRare = (index: SearchIndex, key: string): boolean => usesOf(index, key) < index.fewestCommon;
+const isRare = (index: SearchIndex, key: string): boolean => docFrequency(index, key) < index.fewestCommon;
 
 /** A first word is corrected only to what people commonly ask for, as it is often a real word for what is not sold. */
 function mayOpen(index: SearchIndex, typed: string, word: string): boolean {
-  const uses = usesOf(index, typed);
+  const uses = docFrequency(index, typed);
   const isKind = index.heads.has(word);
   const isListed =
     FOODS.has(word) || SYNONYMS.has(word) || BRAND_STAND_INS.has(word) || (isKind && LEXICON_WORDS.has(word));
-  const isBrand = index.brands.has(word) && (typed.length >= SHORTEST_BRAND_SLIP || soundsLike(word, typed));
+  const isBrand = index.brands.has(word) && (typed.length >= SHORTEST_BRAND_TYPO || soundsLike(word, typed));
   if (uses === 0) return isListed || ((isKind || isBrand) && !isRare(index, word));
   const isSameWord = soundsLike(word, typed) && (isListed || !index.heads.has(typed));
-  return isKind && (isSameWord || usesOf(index, word) >= SLIP_RATIO * uses);
+  return isKind && (isSameWord || docFrequency(index, word) >= TYPO_RATIO * uses);
 }
 
 /** The word as typed if it is a real one, or else its likeliest correction. */
@@ -36,13 +36,13 @@ function respellWord(index: SearchIndex, key: string, isFirst: boolean): string 
   if (isKnown || isNumber(key) || LEXICON_WORDS.has(key)) return key;
 
   const likely = corrections(index.speller, key, (word) => !isFirst || mayOpen(index, key, word));
-  const odds = (word: string): number => usesOf(index, word) * (soundsLike(word, key) ? SOUND_ODDS : 1);
+  const odds = (word: string): number => docFrequency(index, word) * (soundsLike(word, key) ? SOUND_ODDS : 1);
   return likely.sort((a, b) => odds(b) - odds(a))[0] ?? key;
 }
 
 /** The one word that two were split from, where they are not both common words: "choca pic", "nes quick". */
-function rejoin(index: SearchIndex, first: Word, second: Word | undefined): string | undefined {
-  if (second?.link !== 'none') return undefined;
+function rejoin(index: SearchIndex, first: Token, second: Token | undefined): string | undefined {
+  if (second?.connective !== 'none') return undefined;
   const isBroken = [first, second].some(
     ({ key }) => isRare(index, key) && !LEXICON_WORDS.has(key) && !index.brands.has(key),
   );
@@ -52,11 +52,11 @@ function rejoin(index: SearchIndex, first: Word, second: Word | undefined): stri
 }
 
 /** A term's words, mended where they were mistyped or misheard. */
-export function respell(index: SearchIndex, [word, ...others]: readonly Word[], isFirst = true): Word[] {
+export function respell(index: SearchIndex, [word, ...others]: readonly Token[], isFirst = true): Token[] {
   if (!word) return [];
   const joined = rejoin(index, word, others[0]);
   const key = joined ?? respellWord(index, word.key, isFirst);
-  return [{ key, link: word.link }, ...respell(index, others.slice(joined ? 1 : 0), false)];
+  return [{ key, connective: word.connective }, ...respell(index, others.slice(joined ? 1 : 0), false)];
 }
 
 /** What else a real word may be, since a recogniser writes a brand as it sounds: "dolce gosto". */

@@ -1,11 +1,11 @@
-import { keysOf } from '@/core/search/language/words';
+import { keysOf } from '@/core/search/language/tokens';
 import { PRODUCTS, productsOf, shopOf } from '@/test/core/search/shop';
 
 /** The role of each of these words in one more product of the shop. */
 function rolesOf(listing, words) {
   const [product] = productsOf(listing);
   const { index } = shopOf([...PRODUCTS, product]);
-  const { roles } = index.entries.find((entry) => entry.product === product);
+  const { roles } = index.docs.find((doc) => doc.product === product);
   return Object.fromEntries(words.map((word) => [word, roles.get(keysOf(word)[0])]));
 }
 

@@ -1,9 +1,9 @@
 import { markersOf, sensesOf } from '@/core/search/language/senses';
 import { buildSpeller, corrections, soundOf } from '@/core/search/language/speller';
-import { keysOf, wordsIn } from '@/core/search/language/words';
+import { keysOf, tokensOf } from '@/core/search/language/tokens';
 import { COMPOUNDS } from '@/core/search/lexicon/compounds';
-import { EVERYDAY_WORDS, STAND_INS } from '@/core/search/lexicon/everyday';
 import { FAMILIES } from '@/core/search/lexicon/families';
+import { SYNONYM_RULES, STAND_INS } from '@/core/search/lexicon/synonyms';
 import { marksOf, marksOffered, piecesIn, takeSizes } from '@/core/size';
 import { fold } from '@/core/text';
 
@@ -35,7 +35,7 @@ describe('keys', () => {
   ])('"%s" is not "%s"', (a, b) => expect(keysOf(a)).not.toEqual(keysOf(b)));
 
   test('a word remembers how it hangs on the one before', () => {
-    const links = wordsIn('Ração Seca p/ o Gato de Casa c/ Atum e Arroz').map(({ link }) => link);
+    const links = tokensOf('Ração Seca p/ o Gato de Casa c/ Atum e Arroz').map(({ connective }) => connective);
     expect(links).toEqual(['none', 'none', 'para', 'de', 'com', 'e']);
   });
 });
@@ -110,7 +110,7 @@ describe('the speller', () => {
 
 describe('the lexicon', () => {
   test('every phrase has a word that counts', () => {
-    const phrases = [...Object.values(EVERYDAY_WORDS), STAND_INS].flatMap((lines) => lines.trim().split(/[\n,=>]| -/));
+    const phrases = [...Object.values(SYNONYM_RULES), STAND_INS].flatMap((lines) => lines.trim().split(/[\n,=>]| -/));
     expect(phrases.filter((phrase) => keysOf(phrase).length === 0)).toEqual([]);
   });
 

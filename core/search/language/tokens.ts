@@ -1,28 +1,28 @@
 import { stem } from '@/core/search/language/stem';
-import { ABSENCES, FILLERS } from '@/core/search/lexicon/grammar';
+import { ABSENCES, STOP_WORDS } from '@/core/search/lexicon/grammar';
 import { SPELLINGS } from '@/core/search/lexicon/spellings';
 import { takeSizes } from '@/core/size';
 import { fold } from '@/core/text';
 
-/** How a word hangs on the one before it. */
-export type Link = 'none' | 'de' | 'com' | 'para' | 'e';
+/** The preposition or conjunction that joins a token to the one before it. */
+export type Connective = 'none' | 'de' | 'com' | 'para' | 'e';
 
-export interface Word {
+export interface Token {
   /** The same for every spelling and number of a word. "sem lactose" is a key of its own, and so never "lactose". */
   key: string;
-  link: Link;
+  connective: Connective;
 }
 
 const stemsOf = (folded: string): string[] => (folded.match(/[a-z]+|\d+(?:\.\d+|h\b)?/g) ?? []).map(stem);
 
-const LINKS = new Map<string, Link>([
-  ...['de', 'do', 'da', 'dos', 'das'].map((word): [string, Link] => [word, 'de']),
-  ...['para', 'pra'].map((word): [string, Link] => [word, 'para']),
+const CONNECTIVES = new Map<string, Connective>([
+  ...['de', 'do', 'da', 'dos', 'das'].map((word): [string, Connective] => [word, 'de']),
+  ...['para', 'pra'].map((word): [string, Connective] => [word, 'para']),
   ['com', 'com'],
   ['e', 'e'],
   ['and', 'e'],
 ]);
-const FILLER = new Set(stemsOf(fold(FILLERS)));
+const STOP_WORD = new Set(stemsOf(fold(STOP_WORDS)));
 const NEGATIONS = new Set(['sem', 'nao', 'isento']);
 /** These deny only what a product can be free of. A recogniser may write "cem" for "sem". */
 const NOUGHTS = new Set(['zero', '100']);
@@ -58,22 +58,22 @@ function keysIn(folded: string): string[] {
   return keys;
 }
 
-/** The words that mean something in what `takeSizes` leaves of a text. */
-export function readWords(rest: string): Word[] {
+/** The tokens of what `takeSizes` leaves of a text, without its stop words. */
+export function tokenize(rest: string): Token[] {
   const keys = keysIn(rest);
-  const words: Word[] = [];
-  let link: Link = 'none';
+  const tokens: Token[] = [];
+  let connective: Connective = 'none';
   let isDenied = false;
-  keys.forEach((key, place) => {
-    if (NEGATIONS.has(key) || (NOUGHTS.has(key) && ABSENT.has(keys[place + 1] ?? ''))) isDenied = true;
-    else if (LINKS.has(key) || FILLER.has(key)) link = LINKS.get(key) ?? link;
+  keys.forEach((key, position) => {
+    if (NEGATIONS.has(key) || (NOUGHTS.has(key) && ABSENT.has(keys[position + 1] ?? ''))) isDenied = true;
+    else if (CONNECTIVES.has(key) || STOP_WORD.has(key)) connective = CONNECTIVES.get(key) ?? connective;
     else {
-      words.push({ key: isDenied ? `sem ${key}` : key, link });
-      link = 'none';
+      tokens.push({ key: isDenied ? `sem ${key}` : key, connective });
+      connective = 'none';
       isDenied = false;
     }
   });
-  return words;
+  return tokens;
 }
 
 export const isNumber = (key: string): boolean => /^\d/.test(key);
@@ -81,9 +81,9 @@ export const isDenial = (key: string): boolean => key.startsWith('sem ');
 
 export const withoutDenial = (key: string): string => key.replace('sem ', '');
 
-/** The words of a brand, a category or a piece of the lexicon. */
-export const wordsIn = (text: string): Word[] => readWords(takeSizes(text).rest);
-export const keysOf = (text: string): string[] => wordsIn(text).map(({ key }) => key);
+/** The tokens of a brand, a category or a piece of the lexicon. */
+export const tokensOf = (text: string): Token[] => tokenize(takeSizes(text).rest);
+export const keysOf = (text: string): string[] => tokensOf(text).map(({ key }) => key);
 
 /** The keys of a list of single words with commas between them. */
 export function setOf(list: string): Set<string> {

@@ -3,7 +3,7 @@
  * whoever asks for a or b is also served by c or d, and not the other way round. A product has a phrase when it has all
  * of its words, in any order, and none of those marked with a minus.
  */
-export const EVERYDAY_WORDS: Record<string, string> = {
+export const SYNONYM_RULES: Record<string, string> = {
   anyAisle: `
     light = ligeiro = ligeira
     light > magro, magra, zero, sem açúcar
@@ -436,7 +436,7 @@ export const EVERYDAY_WORDS: Record<string, string> = {
     perfume > eau de toilette, eau de parfum, água de colónia
     colónia > água de colónia, eau de cologne
     absorventes, pensos da menstruação, pensos do período > pensos higiénicos
-    pensos diários = protege slip = pensinhos
+    pensos diários = protege typo = pensinhos
     pensos rápidos, band aid, curativo, pensos para feridas > pensos rápidos, pensos socorros, pensos adesivos
     cotonetes = bastonetes
     discos de algodão = discos desmaquilhantes

@@ -1,12 +1,12 @@
 import { MAX_TERM_LENGTH, numeralOf, type Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import { keysOf } from '@/core/search/language/words';
+import { keysOf } from '@/core/search/language/tokens';
 
 /**
  * Gives a leading number back to the name that it is part of: "7 up", "duas quintas". Before a kind of product it stays
  * a quantity, so "4 queijos" are four cheeses although a pizza is called that.
  */
-export function settle(index: SearchIndex, term: Term): Term {
+export function restoreLeadingNumber(index: SearchIndex, term: Term): Term {
   const numeral = numeralOf(term);
   if (!numeral) return term;
 

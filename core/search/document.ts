@@ -14,11 +14,11 @@ export const ROLES = ['head', 'detail', 'extra', 'purpose', 'brand', 'brandPart'
 export type Role = (typeof ROLES)[number];
 
 /** One category of the retailer's. */
-export interface Shelf {
+export interface Category {
   /** The first level of its path. */
   department: string;
   /** Every word of its path. */
-  words: ReadonlySet<string>;
+  keys: ReadonlySet<string>;
   /** The words of its path that hold for each product on it. */
   implied: readonly string[];
   /** Those that hold only for a noun of the path: not all under "Utensílios de Cozinha" is "de cozinha". */
@@ -28,10 +28,10 @@ export interface Shelf {
 /** The words that make a compound of one noun, and the bit that stands for each one's sense. */
 export type Markers = Map<string, { sense: number; countsAsExtra: boolean }>;
 
-/** A product, and what the index has learnt of it. */
-export interface Entry {
+/** A document of the index: a product, and what indexing has learnt of it. */
+export interface ProductDoc {
   product: Product;
-  shelf: Shelf;
+  category: Category;
   /** The word for what it is, or '' if its name has none. */
   noun: string;
   roles: ReadonlyMap<string, Role>;
@@ -44,7 +44,7 @@ export interface Entry {
   isFresh: boolean;
   byWeight: boolean;
   /** It is food and the others of its noun are not, or the other way round. */
-  isStray: boolean;
-  /** How far it is from the plain, typical product of its noun. */
-  oddness: number;
+  isOutlier: boolean;
+  /** How far it is from the plain, typical product of its noun. Breaks ties, the lowest first. */
+  atypicality: number;
 }

@@ -1,0 +1,42 @@
+import type { ProductDoc, Role } from '@/core/search/document';
+import type { Alternative, Clause } from '@/core/search/matching/query';
+
+/** How a document matches one clause. */
+export interface MatchedClause {
+  clause: Clause;
+  alternative: Alternative;
+  /** What the alternative's first token is to the product. */
+  role: Role;
+}
+
+function roleIn({ roles }: ProductDoc, { keys, unless }: Alternative): Role | undefined {
+  let first: Role | undefined;
+  for (const key of keys) {
+    const role = roles.get(key);
+    // "Milho Pingo Doce" is no "milho doce".
+    if (!role || (first === 'head' && role === 'brandPart' && keys.length === 2)) return undefined;
+    first ??= role === 'brandPart' && keys.length > 1 ? 'brand' : role;
+  }
+  for (const key of unless) if (roles.has(key)) return undefined;
+  return first;
+}
+
+/** Prefers an alternative that says what the product is or names its brand, and else takes the first. */
+function matchClause(doc: ProductDoc, clause: Clause): MatchedClause | undefined {
+  let matched;
+  for (const alternative of clause.alternatives) {
+    const role = roleIn(doc, alternative);
+    if (role === 'head' || role === 'brand') return { clause, alternative, role };
+    if (role) matched ??= { clause, alternative, role };
+  }
+  return matched;
+}
+
+/** The clauses that a document matches, in order. An ordinary word of a brand needs another word of it: "pingo doce". */
+export function matchClauses(doc: ProductDoc, clauses: readonly Clause[]): MatchedClause[] {
+  const matched = clauses.map((clause) => matchClause(doc, clause)).filter((match) => match !== undefined);
+  const [first, second] = matched.filter(isOfBrand);
+  return first?.role === 'brandPart' && !second ? matched.filter((match) => match !== first) : matched;
+}
+
+export const isOfBrand = ({ role }: MatchedClause): boolean => role === 'brand' || role === 'brandPart';

@@ -1,0 +1,76 @@
+import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { isDenial } from '@/core/search/language/tokens';
+import { estimatedHits, findHits, isOfKind, type Hit } from '@/core/search/matching/hits';
+import { isRequired, loosen, namesKind, type Clause } from '@/core/search/matching/query';
+
+/** One word in common is chance: "leite de burra" is not milk. */
+const FEWEST_WORDS = 2;
+/** No name says more, and matching a longer query against most of the catalogue is slow. */
+const MOST_CLAUSES = 20;
+/** The share of the query's weight that a product must match. */
+const LEAST_COVERAGE = 0.5;
+
+/** The weight of a size, and of a word that one product in 150 has. A still rarer word tells no more. */
+const FULL_WEIGHT = 5;
+const BRAND_WEIGHT = 2 * FULL_WEIGHT;
+/** A word that no product has is more often a label's flourish than the point of the request. */
+const UNKNOWN_WEIGHT = 3;
+
+/** What closeness loses for each detail of a name that the query does not give. */
+const UNSAID_COST = 0.03;
+/** What it loses when the product is of the brand, but not plainly of the kind. */
+const OTHER_KIND_COST = 0.1;
+
+export interface PartialHit {
+  hit: Hit;
+  /** Above 0, and at most 1. */
+  closeness: number;
+}
+
+/** Inverse document frequency, with a cap. */
+function weightOf({ docs, brands }: SearchIndex, clause: Clause): number {
+  if (clause.type === 'size') return FULL_WEIGHT;
+  if (brands.has(clause.key)) return BRAND_WEIGHT;
+  const frequency = estimatedHits(clause);
+  return frequency === 0 ? UNKNOWN_WEIGHT : Math.min(FULL_WEIGHT, Math.log(1 + docs.length / frequency));
+}
+
+/** Whether what a product lacks can be put down to a name that says it otherwise. */
+function isExcusable(index: SearchIndex, { matched, missed, isBrand, opening }: Hit): boolean {
+  if (isBrand && matched.some(({ clause }) => clause.type === 'size')) return true;
+
+  // "sem lactose" is a need, and "e bananas" is a second product.
+  const missesVital = missed.some(
+    (clause) => isDenial(clause.key) || (clause.connective === 'e' && namesKind(index, clause)),
+  );
+  const wordsMatched = matched.filter(({ clause }) => isRequired(clause)).length;
+  return (opening === 'head' || isBrand) && !missesVital && wordsMatched >= FEWEST_WORDS;
+}
+
+/** For when no product matches every clause, as with a name in another shop's words: those that match most of it. */
+export function findPartialHits(index: SearchIndex, exact: readonly Clause[]): PartialHit[] {
+  if (exact.filter(isRequired).length < FEWEST_WORDS || exact.length > MOST_CLAUSES) return [];
+  const clauses = exact.map((clause, position) => (position > 0 ? loosen(index, clause) : clause));
+  const weights = new Map(clauses.map((clause) => [clause, weightOf(index, clause)]));
+  const weigh = (some: readonly Clause[]): number => some.reduce((sum, clause) => sum + (weights.get(clause) ?? 0), 0);
+  const total = weigh(clauses);
+
+  // As in MaxScore: the commonest clauses cannot reach the least coverage alone, so only the others give candidates.
+  const rarestFirst = [...clauses].sort((a, b) => estimatedHits(a) - estimatedHits(b));
+  const essential = rarestFirst.filter((_, position) => weigh(rarestFirst.slice(position)) >= LEAST_COVERAGE * total);
+
+  const partial: PartialHit[] = [];
+  for (const hit of findHits(index, essential, clauses)) {
+    const coverage = 1 - weigh(hit.missed) / total;
+    if (coverage < LEAST_COVERAGE || !isExcusable(index, hit)) continue;
+    for (const docId of hit.docIds) {
+      const unsaid = Math.max(0, docAt(index, docId).details.length - hit.detailsMatched);
+      const cost = UNSAID_COST * unsaid + (isOfKind(hit) ? 0 : OTHER_KIND_COST);
+      partial.push({ hit: { ...hit, docIds: [docId] }, closeness: coverage / (1 + cost) });
+    }
+  }
+
+  // Where the shop does name that kind "sem lactose", a name that does not say so is no oversight.
+  const freeOf = partial.filter(({ hit }) => !hit.missed.some(({ key }) => isDenial(key)));
+  return freeOf.some(({ hit }) => isOfKind(hit)) ? freeOf : partial;
+}
