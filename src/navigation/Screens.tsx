@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { palette } from '@/constants/theme';
 import { Handoff } from '@/src/components/screens/Handoff';
 import { ListDetail } from '@/src/components/screens/ListDetail';
@@ -10,6 +11,7 @@ import { Results } from '@/src/components/screens/Results';
 import { Scanner } from '@/src/components/screens/Scanner';
 import { Settings } from '@/src/components/screens/Settings';
 import { SignIn } from '@/src/components/screens/SignIn';
+import { DoubleTapShield } from '@/src/components/ui/DoubleTapShield';
 import { useVisitor } from '@/src/hooks/useAccount';
 import { navigationRef } from '@/src/navigation/navigator';
 import { Tabs } from '@/src/navigation/Tabs';
@@ -52,6 +54,9 @@ export function Screens(): ReactNode {
         )}
         {visitor !== 'shopper' && <Stack.Screen name="SignIn" component={SignIn} />}
       </Stack.Navigator>
+      <Portal>
+        <DoubleTapShield />
+      </Portal>
     </NavigationContainer>
   );
 }

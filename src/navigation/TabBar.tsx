@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { MOST_TEXT_GROWTH, palette, radius, space } from '@/constants/theme';
 import { Icon } from '@/src/components/ui/Icon';
 import { Pill } from '@/src/components/ui/Pill';
 import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
 import { useLineCount } from '@/src/hooks/useCart';
 
 const FACES = [
@@ -24,12 +24,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {FACES.map(({ name, icon }) => {
         const isCurrent = state.routes[state.index]?.name === name;
         return (
-          <TouchableRipple
+          <Touchable
             key={name}
             // VoiceOver does not know the tab role.
             role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={isCurrent}
-            borderless
+
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 <Pill text={count} label={t('cart.count', { count })} style={styles.count} />
               )}
             </View>
-          </TouchableRipple>
+          </Touchable>
         );
       })}
     </View>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { palette, radius, space } from '@/constants/theme';
 import { Icon } from '@/src/components/ui/Icon';
 import { Pill } from '@/src/components/ui/Pill';
 import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
 import { useCart } from '@/src/hooks/useCart';
 import { useFormats } from '@/src/hooks/useLanguage';
 import { goTo } from '@/src/navigation/navigator';
@@ -15,13 +15,7 @@ export function CartBar(): ReactNode {
   const { money } = useFormats();
   const { lines, cost } = useCart();
   return (
-    <TouchableRipple
-      role="button"
-      borderless
-      rippleColor={palette.muted}
-      onPress={() => goTo('Tabs', { screen: 'Cart' })}
-      style={styles.bar}
-    >
+    <Touchable rippleColor={palette.muted} onPress={() => goTo('Tabs', { screen: 'Cart' })} style={styles.bar}>
       <View style={styles.parts}>
         <Pill text={lines.length} label={t('cart.count', { count: lines.length })} />
         <Text variant="labelLarge" tone="surface" style={styles.total}>
@@ -30,7 +24,7 @@ export function CartBar(): ReactNode {
         <Text tone="surface">{t('results.viewCart')}</Text>
         <Icon name="chevron-forward" size={18} color={palette.surface} />
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

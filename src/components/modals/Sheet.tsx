@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal as Window, ScrollView, StyleSheet, View } f
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, PHONE_WIDTH, radius, space } from '@/constants/theme';
+import { DoubleTapShield } from '@/src/components/ui/DoubleTapShield';
 import { Text } from '@/src/components/ui/Text';
 
 interface SheetProps {
@@ -36,6 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </Modal>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </Window>
   );
 }

@@ -11,7 +11,6 @@ import { Notice } from '@/src/components/ui/Notice';
 import { Page, pageScroll } from '@/src/components/ui/Page';
 import { Panel } from '@/src/components/ui/Panel';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import { TapShield } from '@/src/components/ui/TapShield';
 import { useCart } from '@/src/hooks/useCart';
 import { useIsShortPhone } from '@/src/hooks/useDeviceState';
 import { useHandoff } from '@/src/hooks/useHandoff';
@@ -61,7 +60,6 @@ export function Cart(): ReactNode {
         ListEmptyComponent={<Placeholder icon="cart" title={t('cart.empty')} action={goHome} />}
         renderItem={({ item }) => <CartRow line={item} actions={actions} />}
       />
-      <TapShield key={lines.length} />
       {isNaming && (
         <Sheet title={t('cart.saveAsList')} onClose={stopNaming}>
           <NameForm onSave={saveAsList} onClose={stopNaming} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from 'react-native-paper';
 import { MOST_TEXT_GROWTH, palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
+import { useTap } from '@/src/hooks/useTap';
 import type { Action } from '@/src/types';
 
 interface ActionButtonProps extends Action {
@@ -21,7 +22,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
       theme={{ colors: { primary: color, outline: color } }}
       icon={busy ? spinner : undefined}
       disabled={disabled}
-      onPress={() => run()}
+      onPress={useTap(run)}
       maxFontSizeMultiplier={MOST_TEXT_GROWTH}
       style={[styles.button, style]}
       contentStyle={mode === 'text' ? styles.low : styles.tall}

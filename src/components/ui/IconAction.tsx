@@ -3,17 +3,21 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { palette, radius, TOUCH_TARGET } from '@/constants/theme';
 import type { IconName } from '@/src/components/ui/Icon';
+import { useTap } from '@/src/hooks/useTap';
 
 interface IconActionProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  /** Every quick tap counts, as on "+". */
+  repeats?: boolean;
   color?: string;
   fill?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconAction({ icon, label, onPress, color = palette.deep, fill, style }: IconActionProps): ReactNode {
+export function IconAction(props: IconActionProps): ReactNode {
+  const { icon, label, onPress, repeats, color = palette.deep, fill, style } = props;
   return (
     <IconButton
       icon={icon}
@@ -22,7 +26,7 @@ export function IconAction({ icon, label, onPress, color = palette.deep, fill, s
       containerColor={fill}
       accessibilityLabel={label}
       hitSlop={0}
-      onPress={() => onPress()}
+      onPress={useTap(onPress, repeats)}
       style={[styles.button, style]}
     />
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { cardStyle, palette, radius, space } from '@/constants/theme';
 import { Icon, type IconName } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
 
 interface NavigationCardProps {
   icon: IconName;
@@ -19,7 +19,7 @@ interface NavigationCardProps {
 export function NavigationCard({ icon, fill, title, detail, onPress, children }: NavigationCardProps): ReactNode {
   return (
     <View style={styles.card}>
-      <TouchableRipple role="button" borderless onPress={onPress} style={styles.link}>
+      <Touchable onPress={onPress} style={styles.link}>
         <View style={styles.parts}>
           <View style={[styles.tile, { backgroundColor: palette[fill] }]}>
             <Icon name={icon} size={26} color={fill === 'amber' ? palette.text : palette.deep} />
@@ -32,7 +32,7 @@ export function NavigationCard({ icon, fill, title, detail, onPress, children }:
           </View>
           {!children && <Icon name="chevron-forward" />}
         </View>
-      </TouchableRipple>
+      </Touchable>
       {children}
     </View>
   );

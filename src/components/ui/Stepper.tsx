@@ -19,13 +19,17 @@ export function Stepper({ name, quantity, onLower, onRaise }: StepperProps): Rea
   const isLast = quantity === 1;
   return (
     <View style={styles.stepper}>
-      <RowControl aria-label={t(isLast ? 'product.remove' : 'product.takeOne', { name })} onPress={onLower}>
+      <RowControl
+        aria-label={t(isLast ? 'product.remove' : 'product.takeOne', { name })}
+        repeats={!isLast}
+        onPress={onLower}
+      >
         <Icon name={isLast ? 'trash' : 'remove'} size={18} color={palette.deep} />
       </RowControl>
       <Text variant="labelLarge" aria-live="polite">
         {quantity}
       </Text>
-      <RowControl aria-label={t('product.oneMore', { name })} onPress={onRaise}>
+      <RowControl aria-label={t('product.oneMore', { name })} repeats onPress={onRaise}>
         <Icon name="add" size={20} color={palette.deep} />
       </RowControl>
     </View>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { palette, radius, space } from '@/constants/theme';
-import { ActionButton } from '@/src/components/ui/ActionButton';
+import { palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import { Icon } from '@/src/components/ui/Icon';
-import { TapShield } from '@/src/components/ui/TapShield';
 import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsRepeating } from '@/src/hooks/useTap';
 import { useToast } from '@/src/hooks/useToast';
 import type { Toast } from '@/src/types';
 
@@ -22,34 +22,45 @@ export function ToastSlot(): ReactNode {
 
 function ToastBar({ kind, message, actions, dismiss }: ToastBarProps): ReactNode {
   useAnnouncement(message);
+  // A toast can appear over the "+" that caused it, and the next taps are still for that "+".
+  const pointerEvents = useIsRepeating() ? 'none' : 'box-none';
   return (
-    <Snackbar
-      visible
-      duration={Infinity}
-      onDismiss={dismiss}
-      wrapperStyle={styles.slot}
-      style={styles.bar}
-      contentStyle={styles.content}
-    >
-      <View style={styles.parts}>
-        <View style={styles.line} role="alert">
-          <Icon name={kind === 'done' ? 'checkmark-circle' : 'alert-circle'} color={palette.surface} />
-          <Text tone="surface" style={styles.message}>
-            {message}
-          </Text>
+    <View pointerEvents={pointerEvents} style={StyleSheet.absoluteFill}>
+      {' '}
+      <Snackbar
+        pointerEvents={pointerEvents}
+        visible
+        duration={Infinity}
+        onDismiss={dismiss}
+        wrapperStyle={styles.slot}
+        style={styles.bar}
+        contentStyle={styles.content}
+      >
+        <View style={styles.parts}>
+          <View style={styles.line} role="alert">
+            <Icon name={kind === 'done' ? 'checkmark-circle' : 'alert-circle'} color={palette.surface} />
+            <Text tone="surface" style={styles.message}>
+              {message}
+            </Text>
+          </View>
+          <View style={styles.actions}>
+            {actions.map(({ label, run }) => {
+              const choose = (): void => {
+                dismiss();
+                run();
+              };
+              return (
+                <Touchable key={label} rippleColor={palette.muted} onPress={choose} style={styles.action}>
+                  <Text variant="labelLarge" tone="amber">
+                    {label}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
         </View>
-        <View style={styles.actions}>
-          {actions.map(({ label, run }) => {
-            const choose = (): void => {
-              dismiss();
-              run();
-            };
-            return <ActionButton key={label} label={label} run={choose} mode="text" color={palette.amber} />;
-          })}
-          <TapShield />
-        </View>
-      </View>
-    </Snackbar>
+      </Snackbar>
+    </View>
   );
 }
 
@@ -68,5 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   message: { flex: 1 },
-  actions: { flexDirection: 'row' },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  action: { justifyContent: 'center', minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: radius.card },
 });
