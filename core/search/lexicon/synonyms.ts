@@ -436,7 +436,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     perfume > eau de toilette, eau de parfum, água de colónia
     colónia > água de colónia, eau de cologne
     absorventes, pensos da menstruação, pensos do período > pensos higiénicos
-    pensos diários = protege typo = pensinhos
+    pensos diários = protege slip = pensinhos
     pensos rápidos, band aid, curativo, pensos para feridas > pensos rápidos, pensos socorros, pensos adesivos
     cotonetes = bastonetes
     discos de algodão = discos desmaquilhantes

@@ -1,4 +1,4 @@
-import { parseCommand } from '@/core/command/parse';
+import { termsOf } from '@/core/command/parse';
 import { buildIndex, search } from '@/core/search';
 
 export const TODAY = '2027-01-07';
@@ -78,8 +78,8 @@ export const bought = (sku, count, lastPurchased = '2026-06-01') => ({ sku, coun
 
 export function shopOf(products) {
   const index = buildIndex(products);
-  const ask = (command, purchases = []) => search(index, parseCommand(command).terms, purchases, TODAY);
-  const matches = (command, purchases) => ask(command, purchases)[0].matches;
+  const ask = (command, purchases = []) => search(index, termsOf(command), purchases, TODAY);
+  const matches = (command, purchases) => ask(command, purchases)[0]?.matches ?? [];
   return {
     index,
     ask,
