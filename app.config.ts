@@ -35,6 +35,8 @@ const config: ExpoConfig = {
       { speechRecognitionPermission: purposes.NSSpeechRecognitionUsageDescription, microphonePermission },
     ],
     'expo-localization',
+    // Built with Xcode 27, an app without the scene life cycle does not launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
   experiments: { reactCompiler: true },
   extra: {
