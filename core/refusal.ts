@@ -23,6 +23,7 @@ export const reasonSchema = z.enum([
   'retailer-unavailable',
   'retailer-busy',
   'catalogue-unavailable',
+  'orders-loading',
 
   'offline',
   'unreachable',
@@ -51,6 +52,7 @@ const TRANSIENT: ReadonlySet<Reason> = new Set([
   'retailer-unavailable',
   'retailer-busy',
   'catalogue-unavailable',
+  'orders-loading',
   'offline',
   'unreachable',
   'timeout',

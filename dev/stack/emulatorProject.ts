@@ -30,7 +30,11 @@ export async function writeEmulatorProject({ folder, ports, host, retailer }: Em
         ui: { enabled: false },
       },
     }),
-    'functions/.env.local': `RETAILER_URL=${retailer.url}\nMAIL_FROM="Dito e Cesto <codigos@example.com>"\n`,
+    'functions/.env.local': [
+      `RETAILER_URL=${retailer.url}`,
+      'CATALOGUE_CHECK_SECONDS=0',
+      'MAIL_FROM="Dito e Cesto <codigos@example.com>"',
+    ].join('\n'),
     'functions/.secret.local': `RETAILER_API_KEY=${retailer.apiKey}\nSMTP_URL=smtp://${LOOPBACK}:${ports.smtp}\n`,
     // The CLI's own settings: nobody logged in, no usage reports, and today's news already fetched.
     'configstore/firebase-tools.json': JSON.stringify({ usage: false, motd: { fetched: Date.now() } }),

@@ -46,6 +46,8 @@ export interface Stack extends Client {
   auth: Auth;
   /** Does what the scheduled function does, since the emulator fires no schedule. */
   refreshCatalogue(timeoutMs?: number): Promise<number>;
+  /** Sells these products from now on, however few they are. */
+  replaceCatalogue(products: Product[]): Promise<number>;
   stop(): Promise<void>;
 }
 
@@ -87,11 +89,29 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     const client = connectClient(ports, inbox);
     const refreshCatalogue: Stack['refreshCatalogue'] = (timeoutMs) =>
       copyCatalogue(db, httpRetailer({ ...retailer, timeoutMs }));
-    await Promise.all([refreshCatalogue(), restoreSignIns(ports, auth)]);
+    const replaceCatalogue: Stack['replaceCatalogue'] = async (products) => {
+      shop.products = products;
+      await db.doc('catalogue/current').set({ products: 0 }, { merge: true });
+      return refreshCatalogue();
+    };
+    await Promise.all([replaceCatalogue(shop.products), restoreSignIns(ports, auth)]);
     await warmUp(client).catch((cause) => {
       throw new Error(`The functions do not answer:\n${emulators.log()}`, { cause });
     });
-    return { ...client, ports, folder, shopUrl, shop, inbox, emulators, db, auth, refreshCatalogue, stop };
+    return {
+      ...client,
+      ports,
+      folder,
+      shopUrl,
+      shop,
+      inbox,
+      emulators,
+      db,
+      auth,
+      refreshCatalogue,
+      replaceCatalogue,
+      stop,
+    };
   } catch (error) {
     await stop();
     throw error;

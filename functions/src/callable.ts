@@ -34,6 +34,7 @@ const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
   'retailer-unavailable': 'unavailable',
   'retailer-busy': 'unavailable',
   'catalogue-unavailable': 'unavailable',
+  'orders-loading': 'unavailable',
   unexpected: 'internal',
 };
 
