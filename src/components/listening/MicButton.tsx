@@ -1,54 +1,64 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { palette, radius, space } from '@/constants/theme';
+import { Halo } from '@/src/components/listening/Halo';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
-import type { Voice } from '@/src/hooks/useVoice';
+import { useMicrophone, type Microphone } from '@/src/hooks/useMicrophone';
+import { CART, type Destination } from '@/src/types';
+
+const SMALL = 52;
+const LARGE = 140;
 
 export const MIC_FACES = {
-  ready: { icon: 'mic', label: 'voice.start' },
-  listening: { icon: 'stop', label: 'voice.stop' },
-  denied: { icon: 'mic-off', label: 'voice.off' },
-} as const;
-
-const PULSE = {
-  animationName: { from: { transform: [{ scale: 0.85 }] }, to: { transform: [{ scale: 1.08 }] } },
-  animationDuration: 700,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-  backgroundColor: palette.amberTint,
+  ready: { icon: 'mic', label: 'voice.start', hint: 'voice.hint' },
+  listening: { icon: 'stop', label: 'voice.close', hint: 'voice.openHint' },
+  busy: { icon: null, label: 'voice.start', hint: 'voice.searching' },
+  denied: { icon: 'mic-off', label: 'voice.off', hint: 'voice.off' },
 } as const;
 
 interface MicButtonProps {
-  voice: Voice;
+  destination?: Destination;
+  /** Home's, with a hint under it; the round one in a footer; or the one beside a text box. */
+  size?: 'large' | 'thumb' | 'square';
+  voice?: Microphone;
 }
 
-/** Home's large microphone, with the words under it as they are heard. */
-export function MicButton({ voice: { state, words, toggle } }: MicButtonProps): ReactNode {
+/** Its screen must also have a `ListeningBar`. */
+export function MicButton({ destination = CART, size = 'large', voice }: MicButtonProps): ReactNode {
   const { t } = useTranslation();
-  const size = Math.min(140, useWindowDimensions().height / 6);
-  const mayMove = !useReducedMotion();
-  const captions = { ready: t('home.hint'), listening: t('voice.listening'), denied: t('voice.off') };
+  const microphone = useMicrophone(destination);
+  const { state, toggle } = voice ?? microphone;
+  const { icon, label, hint } = MIC_FACES[state];
+  const { height } = useWindowDimensions();
+  const side = size === 'large' ? Math.min(LARGE, height / 6) : SMALL;
+
+  const button = (
+    <TouchableRipple
+      role="button"
+      aria-label={t(label)}
+      borderless
+      onPress={toggle}
+      style={[styles.button, styles[size], { width: side, height: side }, state === 'denied' && styles.denied]}
+    >
+      {icon ? (
+        <Icon name={icon} size={side * 0.45} color={size === 'square' ? palette.deep : palette.text} />
+      ) : (
+        <ActivityIndicator size={size === 'large' ? 'large' : 'small'} color={palette.text} aria-hidden />
+      )}
+    </TouchableRipple>
+  );
+  if (size !== 'large') return button;
 
   return (
     <View style={styles.block}>
-      <View style={styles.stage}>
-        <Animated.View style={[styles.halo, state === 'listening' && mayMove && PULSE]} />
-        <TouchableRipple
-          role="button"
-          aria-label={t(MIC_FACES[state].label)}
-          borderless
-          onPress={toggle}
-          style={[styles.button, { width: size, height: size }, state === 'denied' && styles.denied]}
-        >
-          <Icon name={MIC_FACES[state].icon} size={size * 0.45} />
-        </TouchableRipple>
-      </View>
-      <Text variant={words ? 'titleMedium' : 'bodyMedium'} tone={words ? 'text' : 'muted'} centred>
-        {words || captions[state]}
+      <Halo width={20} isListening={state === 'listening'}>
+        {button}
+      </Halo>
+      <Text tone="muted" centred>
+        {t(hint)}
       </Text>
     </View>
   );
@@ -56,14 +66,9 @@ export function MicButton({ voice: { state, words, toggle } }: MicButtonProps): 
 
 const styles = StyleSheet.create({
   block: { gap: space.md },
-  stage: { alignSelf: 'center', padding: 20 },
-  halo: { ...StyleSheet.absoluteFill, borderRadius: radius.round, backgroundColor: palette.tint },
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: palette.amber,
-    boxShadow: `0 4px 10px ${palette.shadow}`,
-  },
+  button: { alignItems: 'center', justifyContent: 'center' },
+  large: { borderRadius: radius.round, backgroundColor: palette.amber, boxShadow: `0 4px 10px ${palette.shadow}` },
+  thumb: { borderRadius: radius.round, backgroundColor: palette.amber },
+  square: { borderRadius: radius.card, backgroundColor: palette.tint },
   denied: { backgroundColor: palette.hairline },
 });
