@@ -10,11 +10,11 @@ import { useIsLinked } from '@/src/hooks/useAccount';
 import { useTask, type Task } from '@/src/hooks/useTask';
 import { useToday } from '@/src/hooks/useToday';
 import { diagnose } from '@/src/logger';
+import { present } from '@/src/presenter';
 import { call } from '@/src/services/backend';
+import { changeCart } from '@/src/services/cart';
 import { queryClient } from '@/src/services/connection';
-import { addTo } from '@/src/services/destination';
 import { rememberProducts } from '@/src/stores/products';
-import { CART } from '@/src/types';
 
 const FRESH_MS = 5 * MINUTE_MS;
 
@@ -41,7 +41,7 @@ async function refreshHistory(name: HistoryCall): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: ['history'], predicate: ({ queryKey }) => queryKey[1] !== name });
 }
 
-const add = (product: Product): void => void addTo(CART, [{ product, quantity: 1 }], 'history');
+const add = (product: Product): void => present(changeCart({ add: [{ product, quantity: 1 }] }, 'history'));
 
 function useHistory(name: HistoryCall): History {
   const { data, error, refetch } = useQuery({
