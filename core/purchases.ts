@@ -87,10 +87,10 @@ export function tallyOrders(orders: readonly Order[]): NamedStat[] {
     const lastPurchased = lisbonDay(new Date(placedAt));
     const day = dayNumber(lastPurchased);
     for (const { sku, name, quantity } of lines.filter((line) => line.quantity > 0)) {
-      const { days = [], quantities = new Map<string, number>() } = trails.get(sku) ?? {};
+      const { name: lastName = '', days = [], quantities = new Map<string, number>() } = trails.get(sku) ?? {};
       days.push(day);
       quantities.set(id, (quantities.get(id) ?? 0) + quantity);
-      trails.set(sku, { name, lastPurchased, days, quantities });
+      trails.set(sku, { name: name || lastName, lastPurchased, days, quantities });
     }
   }
   return [...trails].map(statOf).sort(mostBoughtFirst);

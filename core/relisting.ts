@@ -11,27 +11,30 @@ import {
 import { ensure, groupBy } from '@/core/search/collections';
 import { compareText, fold } from '@/core/text';
 
+/** The SKUs that are sold under a name, whatever its case, accents, spaces and punctuation. */
+export type SkusNamed = (name: string) => readonly string[];
+
 /** What the shop sells today. */
 export interface Listings {
   bySku: ReadonlyMap<string, Product>;
-  /** The products of this name, whatever its case, accents, spaces and punctuation. */
-  named: (name: string) => readonly Product[];
+  skusNamed: SkusNamed;
 }
 
 const spellingOf = (name: string): string => fold(name).replace(/[^a-z\d]/g, '');
 
-export function indexListings(products: readonly Product[]): Listings {
+export function indexNames(products: readonly Product[]): SkusNamed {
   let bySpelling: Map<string, Product[]> | undefined;
-  // The same names come with each of a shopper's searches, and folding them all would take longer than the search.
-  const byName = new Map<string, Product[]>();
-  const lookUp = (name: string): Product[] => {
+  const lookUp = (name: string): string[] => {
     bySpelling ??= groupBy(products, (product) => spellingOf(product.name));
-    return bySpelling.get(spellingOf(name)) ?? [];
+    return bySpelling.get(spellingOf(name))?.map(({ sku }) => sku) ?? [];
   };
-  return {
-    bySku: new Map(products.map((product) => [product.sku, product])),
-    named: (name) => (name ? ensure(byName, name, lookUp) : []),
-  };
+  // The same names come with each of a shopper's searches, and folding them all would take longer than the search.
+  const known = new Map<string, string[]>();
+  return (name) => (name ? ensure(known, name, lookUp) : []);
+}
+
+export function indexListings(products: readonly Product[]): Listings {
+  return { bySku: new Map(products.map((product) => [product.sku, product])), skusNamed: indexNames(products) };
 }
 
 function joined(earlier: PurchaseStat, later: PurchaseStat): PurchaseStat {
@@ -57,15 +60,15 @@ export interface CarriedOver {
 /** Moves the purchases of each SKU that has left the catalogue to the one product that now has its name. */
 export function carryOver(
   unlisted: readonly PurchaseStat[],
-  { named }: Listings,
+  skusNamed: SkusNamed,
   statOf: (sku: string) => PurchaseStat | undefined,
 ): CarriedOver {
   const relisted = new Map<string, PurchaseStat>();
   const dropped: PurchaseStat[] = [];
   const moves: { old: PurchaseStat; sku: string }[] = [];
   for (const old of unlisted) {
-    const [heir, rival] = named(old.name ?? '');
-    if (heir && !rival) moves.push({ old, sku: heir.sku });
+    const [heir, rival] = skusNamed(old.name ?? '');
+    if (heir && !rival) moves.push({ old, sku: heir });
     else dropped.push(old);
   }
   // The latest first, for a product that has been listed three times.
@@ -81,7 +84,7 @@ export function carryOver(
 export function purchasesOf(stats: readonly NamedStat[], listings: Listings): Purchase[] {
   const listed = new Map(stats.filter(({ sku }) => listings.bySku.has(sku)).map((stat) => [stat.sku, stat]));
   const unlisted = stats.filter(({ sku }) => !listed.has(sku));
-  const { relisted, dropped } = carryOver(unlisted, listings, (sku) => listed.get(sku));
+  const { relisted, dropped } = carryOver(unlisted, listings.skusNamed, (sku) => listed.get(sku));
   return [...new Map([...listed, ...relisted]).values(), ...dropped]
     .sort(mostBoughtFirst)
     .map(({ sku, count, lastPurchased, name = '' }) => {

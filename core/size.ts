@@ -120,3 +120,9 @@ export function marksOffered(sizes: readonly Size[]): string[] {
 export function piecesIn(sizes: readonly Size[]): number {
   return sizes.find(({ count = 1, isExtent }) => count > 1 && !isExtent)?.count ?? 1;
 }
+
+/** The whole weight or volume of one orderable unit. Beside a count, a volume is of each piece and a weight of all. */
+export function contentOf(sizes: readonly Size[]): Size | undefined {
+  const { count, amount, isLiquid } = sizes.find((size) => size.amount) ?? {};
+  return amount ? { amount: amount * (count ?? (isLiquid ? piecesIn(sizes) : 1)), isLiquid } : undefined;
+}

@@ -1,12 +1,12 @@
 // Answers a file of commands with the parser, the search and the automatic-add rule that the app uses.
 // docs/ranking.md has the formats.
-import { autoAdd } from '@/core/command/choose';
 import { parseCommand, type ParsedCommand } from '@/core/command/parse';
 import { MAX_TERMS } from '@/core/command/term';
 import { lisbonDay } from '@/core/day';
 import { daySchema, productSchema } from '@/core/model';
 import { orderSchema, purchaseStatSchema, tallyOrders } from '@/core/purchases';
 import { buildIndex, search, type SearchIndex } from '@/core/search';
+import { autoAdd } from '@/core/search/choice';
 import { z } from 'zod';
 import { readJsonLines } from '@/dev/jsonLines';
 

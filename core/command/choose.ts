@@ -1,7 +1,7 @@
 import { containerOf } from '@/core/command/containers';
 import type { Term } from '@/core/command/term';
 import { MAX_QUANTITY, type Choice, type Product } from '@/core/model';
-import { STRONG_SCORE, type Match, type Section } from '@/core/search/section';
+import { STRONG_SCORE, type Section } from '@/core/search/section';
 import { marksOf, marksOffered, openingSize, piecesIn, sizesOf, takeSizes } from '@/core/size';
 
 /** "2 queijos frescos" may well mean two packs of two, but "12 ovos" never means twelve boxes. */
@@ -21,14 +21,6 @@ function lacksSize(product: Product, { text }: Term): boolean {
   return asked.some((mark) => !marksOffered(sizesOf(product)).includes(mark));
 }
 
-/** "2 cervejas" must not add two crates, nor "6 maçãs" six bags. */
-export function isDoubtful(term: Term, { product, byWeight }: Pick<Match, 'product' | 'byWeight'>): boolean {
-  if (lacksSize(product, term)) return true;
-  if (term.quantity === 1) return false;
-  const countsPieces = (containerOf(term.text) ?? 'piece') === 'piece';
-  return countedIn(product, term) > 1 || (byWeight === true && countsPieces);
-}
-
 /** How many of the product make the amount that opens a term: "2 litros de leite", where "leite de 2 litros" is a size. */
 function unitsInAmount({ text }: Term, product: Product): number {
   const asked = openingSize(text);
@@ -46,9 +38,9 @@ export function unitsFor(term: Term, product: Product): number {
 }
 
 /** The section's first card, if it is a strong match and there is no doubt about the amount. */
-export function strongLead({ term, matches: [first] }: Section): Choice | null {
+export function strongLead({ matches: [first] }: Section): Choice | null {
   if (!first || first.score < STRONG_SCORE || first.isAmountInDoubt) return null;
-  return { product: first.product, quantity: term.quantity };
+  return { product: first.product, quantity: first.units };
 }
 
 export { autoAdd, usualChoice } from '@/core/search/choice';

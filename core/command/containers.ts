@@ -1,26 +1,34 @@
-/**
- * What a count can be a count of. A `pack` is whatever the shop sells as one. A `vessel` may be that, or one of the
- * several in a multipack. A `piece` is always one of the things inside.
- */
-export type Container = 'pack' | 'vessel' | 'piece';
+import { COUNTED_FORMS, PACKAGING as PACKAGING_WORDS } from '@/core/search/lexicon/packaging';
+import { SPELLINGS } from '@/core/search/lexicon/spellings';
+import { fold } from '@/core/text';
 
-const NAMES: Record<Container, string> = {
-  pack: 'packs?|caixas?|caixinhas?|cxs?|embalage(?:m|ns)|emb|grades?|sacos?|redes?|cuvetes?|paletes?|maços?|ramos?',
-  vessel: 'latas?|latinhas?|garrafas?|garrafinhas?|garraf(?:[ãa]o|[õo]es)|frascos?|pacotes?|pacotinhos?|pcts?|potes?',
-  piece: 'rolos?|fatias?|c[áa]psulas?|saquetas?|dentes?|cabeças?',
+/** What a count can be a count of. */
+export type Container = keyof typeof PACKAGING_WORDS;
+
+const pluralOf = (word: string): string => `${word.replace(/ão$/, 'õe').replace(/m$/, 'n').replace(/r$/, 're')}s`;
+
+/** Each word of the list in all its spellings, singular and plural, with and without accents. */
+function formsOf(list: string): string[] {
+  const spellings = list.split(', ').flatMap((word) => [word, ...(SPELLINGS[word]?.split(', ') ?? [])]);
+  const forms = spellings.flatMap((word) => [pluralOf(word), word]);
+  return [...new Set([...forms, ...forms.map(fold)])];
+}
+
+const FORMS: Record<Container, string[]> = {
+  pack: formsOf(PACKAGING_WORDS.pack),
+  vessel: formsOf(PACKAGING_WORDS.vessel),
+  piece: formsOf(`${PACKAGING_WORDS.piece}, ${COUNTED_FORMS}`),
 };
-const OPENINGS = (['pack', 'vessel', 'piece'] as const).map((container) => ({
-  container,
-  pattern: new RegExp(`^(?:${NAMES[container]})\\.? `),
-}));
 
 /** The source of a pattern for the packs and vessels. */
-export const PACKAGING = `(?:${NAMES.pack}|${NAMES.vessel})`;
+export const PACKAGING = `(?:${[...FORMS.pack, ...FORMS.vessel].join('|')})`;
 
 /** In "sacos do lixo" the bags are the goods, and hold nothing yet. */
 const EMPTY_BAGS = /^sacos? (?:d[eo] |para (?:o )?)?(?:lixo|congela|pl[áa]stico|aspirador)/;
 
 /** The container that a term's text opens with, as "latas de atum" does. */
 export function containerOf(text: string): Container | undefined {
-  return EMPTY_BAGS.test(text) ? 'piece' : OPENINGS.find(({ pattern }) => pattern.test(text))?.container;
+  if (EMPTY_BAGS.test(text)) return 'piece';
+  const [, word = ''] = /^(\S+?)\.? /.exec(text) ?? [];
+  return (['pack', 'vessel', 'piece'] as const).find((container) => FORMS[container].includes(word));
 }

@@ -5,12 +5,15 @@ import { daySchema, productSchema, quantitySchema, skuSchema } from '@/core/mode
 /** From this score up, a match may be added without a tap on its card. */
 export const STRONG_SCORE = 0.9;
 
+const dietSchema = z.enum(['lactose-free', 'gluten-free', 'organic', 'sugar-free']);
+export type Diet = z.infer<typeof dietSchema>;
+
 /** Why a card stands where it does, for this shopper. */
 const noteSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('usual') }),
   /** A habit that later purchases have replaced. */
   z.object({ kind: z.literal('former'), lastPurchased: daySchema }),
-  z.object({ kind: z.literal('diet'), diet: z.enum(['lactose-free', 'gluten-free', 'organic', 'sugar-free']) }),
+  z.object({ kind: z.literal('diet'), diet: dietSchema }),
   z.object({ kind: z.literal('brand'), brand: z.string() }),
   z.object({ kind: z.literal('similar') }),
 ]);
@@ -21,8 +24,6 @@ const matchSchema = z.object({
   score: z.number(),
   /** How many of the shopper's orders held the product. */
   bought: z.int(),
-  /** Fresh food packed by weight, so that nobody knows how many pieces one unit holds. */
-  byWeight: z.boolean().optional(),
   /** What the first tap on "+" adds. */
   units: quantitySchema,
   /** Those units may not be what the shopper meant, so only a tap on the card adds them. */

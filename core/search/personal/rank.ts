@@ -1,26 +1,41 @@
-import type { Term } from '@/core/command/term';
 import { isOnPromotion } from '@/core/money';
 import type { PurchaseStat } from '@/core/purchases';
 import type { ProductDoc } from '@/core/search/document';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { textRelevance, type ScoredHit } from '@/core/search/matching/relevance';
+import type { ScoredHit } from '@/core/search/matching/relevance';
+import type { Amount } from '@/core/search/personal/amount';
 import { habitFactor } from '@/core/search/personal/habit';
+import type { Shopper } from '@/core/search/personal/shopper';
+import { suitsAmount } from '@/core/search/personal/units';
 
-const MAX_MATCHES = 20;
+export const MAX_MATCHES = 20;
 
-/** A product's standing for one shopper and one term. */
+/** A product's standing for one shopper and one term. The last four fields order it, each where those before it tie. */
 export interface Ranked {
   doc: ProductDoc;
   text: ScoredHit;
   stat: PurchaseStat | undefined;
   score: number;
+  fit: number;
+  suitsAmount: boolean;
   tieBreak: number;
 }
 
-export type StatsByDocId = Map<number | undefined, PurchaseStat>;
+interface Criteria {
+  /** The most relevant first. */
+  hits: readonly ScoredHit[];
+  /** How well the first of the hits' documents suit the shopper's taste, in the same order. */
+  fits: readonly number[];
+  amount: Amount;
+  promoOnly: boolean;
+}
 
-const outranks = (a: Ranked, b: Ranked | undefined): boolean =>
-  !!b && (a.score - b.score || b.tieBreak - a.tieBreak) > 0;
+function outranks(a: Ranked, b: Ranked | undefined): boolean {
+  if (!b) return false;
+  return (
+    (a.score - b.score || a.fit - b.fit || Number(a.suitsAmount) - Number(b.suitsAmount) || b.tieBreak - a.tieBreak) > 0
+  );
+}
 
 /** Keeps the best in order, without sorting the thousands that a word like "vinho" matches. */
 function keepIfBest(best: Ranked[], ranked: Ranked): boolean {
@@ -32,20 +47,42 @@ function keepIfBest(best: Ranked[], ranked: Ranked): boolean {
   return true;
 }
 
-export function rank(index: SearchIndex, term: Term, stats: StatsByDocId, today: string): Ranked[] {
+/** The best matches in order, and all that the shopper has bought, on promotion or not. */
+export function rank(
+  index: SearchIndex,
+  { stats, today }: Shopper,
+  { hits, fits, amount, promoOnly }: Criteria,
+): { best: Ranked[]; bought: Ranked[] } {
   const best: Ranked[] = [];
-  for (const text of textRelevance(index, term.text).hits) {
-    // Once one document of a hit is not among the best, those after it can get there only by habit.
-    let needsHabit = false;
+  const bought: Ranked[] = [];
+  const hasAmount = amount.weight !== undefined || (amount.count ?? 1) > 1;
+  const leastInexact = Math.min(
+    ...hits.map(({ hit, relevance }) => (relevance === hits[0]?.relevance ? hit.inexact : Infinity)),
+  );
+  let position = 0;
+  for (const text of hits) {
+    // An amount never lifts a synonym or a flavouring over the shopper's own word.
+    const weighsAmount = hasAmount && text.hit.inexact <= leastInexact;
+    // A hit's documents come plainest first, so once one is out, the later ones need something more than it had.
+    let lostWithFit = -1;
     for (const docId of text.hit.docIds) {
       const stat = stats.get(docId);
-      if (needsHabit && !stat) continue;
+      const fit = fits[position++] ?? 0;
+      if (fit <= lostWithFit && !stat && !weighsAmount) continue;
       const doc = docAt(index, docId);
-      if (term.promoOnly && !isOnPromotion(doc.product, today)) continue;
-      const score = stat ? text.relevance * habitFactor(stat, today) : text.relevance;
-      const isKept = keepIfBest(best, { doc, text, stat, score, tieBreak: doc.atypicality + text.tieBreak });
-      needsHabit ||= !isKept;
+      const ranked = {
+        doc,
+        text,
+        stat,
+        score: stat ? text.relevance * habitFactor(stat, today) : text.relevance,
+        fit,
+        suitsAmount: weighsAmount && suitsAmount(doc, amount),
+        tieBreak: doc.atypicality + text.tieBreak,
+      };
+      if (stat) bought.push(ranked);
+      if (promoOnly && !isOnPromotion(doc.product, today)) continue;
+      if (!keepIfBest(best, ranked)) lostWithFit = Math.max(lostWithFit, fit);
     }
   }
-  return best;
+  return { best, bought };
 }

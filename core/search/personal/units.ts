@@ -1,0 +1,76 @@
+import { clampQuantity, MAX_QUANTITY } from '@/core/model';
+import type { ProductDoc } from '@/core/search/document';
+import type { Amount } from '@/core/search/personal/amount';
+import { AMOUNT } from '@/core/search/personal/weights';
+import type { Match } from '@/core/search/section';
+import { contentOf, marksOf, piecesIn, sizesOf, type Size } from '@/core/size';
+
+export type Units = Pick<Match, 'units' | 'isAmountInDoubt' | 'total' | 'usualQuantity'>;
+
+interface Portion {
+  units: number;
+  isExact: boolean;
+  /** What one unit holds, in the terms of the request. */
+  each?: Match['total'];
+}
+
+function measureOf(content: Size | undefined): Match['total'] {
+  return content?.amount ? { amount: content.amount, unit: content.isLiquid ? 'ml' : 'g' } : undefined;
+}
+
+function byWeight({ product }: ProductDoc, { amount = 0, isLiquid }: Size, times: number): Portion {
+  const content = contentOf(sizesOf(product));
+  if (!content?.amount) return { units: times, isExact: false };
+  const units = Math.max(1, Math.round((times * amount) / content.amount));
+  const isExact = isLiquid === content.isLiquid && Math.abs(units * content.amount - times * amount) < 1;
+  return { units, isExact, each: measureOf(content) };
+}
+
+function byCount(doc: ProductDoc, count: number, container: Amount['container']): Portion {
+  if (count === 1 || container === 'pack') return { units: count, isExact: true };
+  const sizes = sizesOf(doc.product);
+  // The "8 un" of a jar are sausages, where "6 x 33 cl" are six vessels.
+  const isMultipack = sizes.some((size) => size.isLiquid || (size.count && size.amount));
+  const pieces = container === 'vessel' && !isMultipack ? 1 : piecesIn(sizes);
+  if (pieces > 1) {
+    const each = { amount: pieces, unit: 'piece' } as const;
+    const countsPieces = container === 'piece' || Math.min(count, pieces) >= AMOUNT.fewestPieces;
+    if (countsPieces) return { units: Math.ceil(count / pieces), isExact: count % pieces === 0, each };
+    return { units: count, isExact: false, each };
+  }
+
+  // Nobody knows how many pears a bag holds, or how many slices a pack of ham.
+  const each = measureOf(contentOf(sizes));
+  const holdsSeveral = doc.isFresh ? doc.byWeight && container !== 'vessel' : container === 'piece' && !!each;
+  return holdsSeveral ? { units: 1, isExact: false, each } : { units: count, isExact: true };
+}
+
+const hasSize = ({ roles }: ProductDoc, size: Size): boolean => marksOf(size).every((mark) => roles.has(mark));
+
+function portionOf(doc: ProductDoc, { count = 1, container, weight, sizes }: Amount): Portion {
+  const portion = weight ? byWeight(doc, weight, count) : byCount(doc, count, container);
+  return sizes.every((size) => hasSize(doc, size)) ? portion : { ...portion, isExact: false };
+}
+
+/** How many units of the product make the amount. `usualQuantity` is the shopper's, of this product. */
+export function unitsOf(doc: ProductDoc, amount: Amount, usualQuantity: number | undefined): Units {
+  const portion = portionOf(doc, amount);
+  const units = clampQuantity(portion.units);
+  const isPlausible =
+    portion.units <= Math.max(AMOUNT.mostPlausible, usualQuantity ?? 0) && (amount.count ?? 1) <= MAX_QUANTITY;
+  const result: Units = { units, isAmountInDoubt: !portion.isExact || !isPlausible };
+
+  if (portion.each && (units > 1 || !portion.isExact)) {
+    result.total = { amount: Math.round(units * portion.each.amount), unit: portion.each.unit };
+  }
+  if (usualQuantity && !amount.count && !amount.weight) result.usualQuantity = usualQuantity;
+  return result;
+}
+
+/** Among equal scores, these come first: the very weight that was asked for, or loose pieces for a count of them. */
+export function suitsAmount(doc: ProductDoc, { count = 1, container, weight }: Amount): boolean {
+  if (!weight) return count > 1 && (container ?? 'piece') === 'piece' && doc.isFresh && !doc.byWeight;
+  if (!hasSize(doc, weight)) return false;
+  const { units, isExact } = byWeight(doc, weight, 1);
+  return units === 1 && isExact;
+}
