@@ -28,7 +28,8 @@ export interface Clause extends Token {
 export interface Query {
   /** In the order of the text, with the sizes last. */
   clauses: Clause[];
-  /** A token was taken for a typo or a mishearing. */
+  /** The tokens that were taken for a typo or a mishearing. */
+  corrections: { typed: string; meant: string }[];
   isCorrected: boolean;
 }
 
@@ -155,5 +156,8 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   for (const key of sizes.flatMap(marksOf)) {
     clauses.push({ key, connective: 'none', type: 'size', alternatives: alternativesOf(index, [alone(key)]) });
   }
-  return { clauses, isCorrected: words.some(({ key }, position) => key !== typed[position]?.key) };
+  const corrections = words
+    .filter((word) => word.key !== word.typed)
+    .map((word) => ({ typed: word.typed, meant: word.key }));
+  return { clauses, corrections, isCorrected: corrections.length > 0 };
 }

@@ -51,12 +51,17 @@ function rejoin(index: SearchIndex, first: Token, second: Token | undefined): st
   return index.speller.words.has(joined) ? joined : soundAlikes(index.speller, joined)[0];
 }
 
-/** A term's words, mended where they were mistyped or misheard. */
-export function respell(index: SearchIndex, [word, ...others]: readonly Token[], isFirst = true): Token[] {
-  if (!word) return [];
-  const joined = rejoin(index, word, others[0]);
-  const key = joined ?? respellWord(index, word.key, isFirst);
-  return [{ key, connective: word.connective }, ...respell(index, others.slice(joined ? 1 : 0), false)];
+export interface Respelt extends Token {
+  typed: string;
+}
+
+/** A term's tokens, mended where they were mistyped or misheard. */
+export function respell(index: SearchIndex, [token, ...others]: readonly Token[], isFirst = true): Respelt[] {
+  if (!token) return [];
+  const joined = rejoin(index, token, others[0]);
+  const key = joined ?? respellWord(index, token.key, isFirst);
+  const typed = joined ? `${token.key} ${others[0]?.key}` : token.key;
+  return [{ ...token, key, typed }, ...respell(index, others.slice(joined ? 1 : 0), false)];
 }
 
 /** What else a real word may be, since a recogniser writes a brand as it sounds: "dolce gosto". */
