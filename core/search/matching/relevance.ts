@@ -63,7 +63,11 @@ function scored(hit: Hit, level: Level, { closeness = 1, nounShare = 1 }): Score
   return { hit, level, relevance: RELEVANCE[level] * closeness, tieBreak };
 }
 
-function scoreHits(index: SearchIndex, { clauses, isCorrected }: Query): Omit<TextRelevance, 'query'> {
+function scoreHits(
+  index: SearchIndex,
+  { clauses, isCorrected }: Query,
+  allWords: boolean,
+): Omit<TextRelevance, 'query'> {
   const [lead, next] = clauses.filter(isRequired);
   // "atum e azeite" asks for two products, and not for "Atum em Azeite".
   if (!lead || (next?.connective === 'e' && index.heads.has(lead.key) && namesKind(index, next))) return { hits: [] };
@@ -75,7 +79,7 @@ function scoreHits(index: SearchIndex, { clauses, isCorrected }: Query): Omit<Te
   const exact = hits.filter((hit) => hit.missed.length === 0 && isAsked(hit));
 
   if (exact.length === 0) {
-    const partial = findPartialHits(index, clauses);
+    const partial = allWords ? [] : findPartialHits(index, clauses);
     if (partial.length > 0 || !hits.some((hit) => isAsked(hit) || isWorthShowing(opening, hit))) {
       return {
         reading: reading?.name,
@@ -95,9 +99,12 @@ function scoreHits(index: SearchIndex, { clauses, isCorrected }: Query): Omit<Te
   };
 }
 
-/** How well each product answers a term's text, whoever asks. What the shop does not sell finds nothing. */
-export function textRelevance(index: SearchIndex, text: string): TextRelevance {
+/**
+ * How well each product answers a term's text, whoever asks. What the shop does not sell finds nothing. `allWords`
+ * leaves out the partial hits, which take the longest to find.
+ */
+export function textRelevance(index: SearchIndex, text: string, { allWords = false } = {}): TextRelevance {
   const query = parseQuery(index, text);
-  const { reading, hits } = scoreHits(index, query);
+  const { reading, hits } = scoreHits(index, query, allWords);
   return { query, reading, hits: hits.sort((a, b) => b.relevance - a.relevance) };
 }
