@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, MAX_CART_LINES, sentLineSchema, skuSchema } from '@/core/model';
 
+/** Rises with each send of one cart id, so that the retailer can tell a late request from a new one. */
+export const revisionSchema = z.int().positive();
+
 export const handoffRequestSchema = z.object({
   cartId: idSchema,
+  revision: revisionSchema.optional(),
   cartSnapshot: z
     .array(sentLineSchema)
     .min(1, 'cart-empty')

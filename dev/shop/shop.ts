@@ -10,6 +10,8 @@ export interface Customer {
   orders: Order[];
   /** What the basket holds, by the id of the cart that it came from. */
   carts: Map<string, Choice[]>;
+  /** The highest revision of each cart id. These outlast a checkout, so that a late request fills no new basket. */
+  revisions: Map<string, number>;
 }
 
 /** All that the stand-in retailer knows. It lives in memory. */
@@ -21,7 +23,7 @@ export interface Shop {
 
 export function addCustomer(shop: Shop, email: string, orders: Order[]): Customer {
   // The same id at every start, since saved accounts are linked to it.
-  const customer = { id: sha256(email).slice(0, 12), email, orders, carts: new Map() };
+  const customer = { id: sha256(email).slice(0, 12), email, orders, carts: new Map(), revisions: new Map() };
   shop.customers.push(customer);
   return customer;
 }
@@ -29,6 +31,13 @@ export function addCustomer(shop: Shop, email: string, orders: Order[]): Custome
 export function orderOf(products: Pick<Product, 'sku' | 'name'>[], placedAt: Date): Order {
   const lines = products.map(({ sku, name }) => ({ sku, name, quantity: 1 }));
   return { id: randomUUID(), placedAt: placedAt.toISOString(), lines };
+}
+
+/** Notes a request's revision, unless a higher one came first. */
+export function admitRevision({ revisions }: Customer, cartId: string, revision: number): boolean {
+  if (revision < (revisions.get(cartId) ?? 0)) return false;
+  revisions.set(cartId, revision);
+  return true;
 }
 
 export function replaceCart(

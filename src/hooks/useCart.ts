@@ -1,12 +1,11 @@
-import type { Line } from '@/core/cart';
+import { rejectionOf, unitsOf, type Line } from '@/core/cart';
+import type { Rejection } from '@/core/handoff/schema';
 import { costOf, type Cost } from '@/core/money';
 import { useToday } from '@/src/hooks/useToday';
-import { t } from '@/src/i18n';
-import { deleteLine, lowerLine, raiseLine } from '@/src/services/cart';
-import { newId } from '@/src/services/ids';
-import { nameList, putOnList } from '@/src/services/lists';
-import { currentCart, useCartStore } from '@/src/stores/cart';
-import { showToast } from '@/src/stores/toast';
+import { present } from '@/src/presenter';
+import { describeListProblem } from '@/src/presenter/lists';
+import { deleteLine, lowerLine, raiseLine, saveCartAsList } from '@/src/services/cart';
+import { useCartStore } from '@/src/stores/cart';
 
 export type LineActions = Record<'raise' | 'lower' | 'remove', (line: Line) => void>;
 
@@ -18,14 +17,16 @@ interface CartView {
   saveAsList: (name: string) => string | null;
 }
 
-const actions: LineActions = { raise: raiseLine, lower: lowerLine, remove: deleteLine };
+const actions: LineActions = {
+  raise: (line) => present(raiseLine(line)),
+  lower: (line) => present(lowerLine(line)),
+  remove: (line) => present(deleteLine(line)),
+};
 
 function saveAsList(name: string): string | null {
-  const listId = newId();
-  const problem = nameList(listId, name);
-  if (problem) return problem;
-  putOnList(listId, currentCart().lines);
-  showToast('done', t('cart.savedAsList', { name: name.trim() }));
+  const outcome = saveCartAsList(name);
+  if (outcome.kind === 'name-refused') return describeListProblem(outcome.problem);
+  present(outcome);
   return null;
 }
 
@@ -39,5 +40,9 @@ export function useLineCount(): number {
 }
 
 export function useUnitsInCart(sku: string): number {
-  return useCartStore(({ cart }) => cart.lines.find((line) => line.sku === sku)?.quantity ?? 0);
+  return useCartStore(({ cart }) => unitsOf(cart.lines, sku));
+}
+
+export function useRejection(sku: string): Rejection['reason'] | undefined {
+  return useCartStore(({ cart }) => rejectionOf(cart, sku));
 }

@@ -30,11 +30,13 @@ export function useTap(run: () => void, repeats = false): (event?: Partial<Gestu
   };
 }
 
-/** The part of the window where a tap would now be the second half of a double tap. */
+/** The part of the window where a tap would now be the second half of a double tap, or miss its aim. */
 export function useDoubleTapArea(): ViewStyle | null {
-  const tap = useTapStore(({ tap }) => (tap?.repeats ? null : tap));
+  const { tap, shift } = useTapStore();
+  if (shift) return { left: 0, top: 0, right: 0, bottom: 0 };
+  if (!tap || tap.repeats) return null;
   const side = 2 * DOUBLE_TAP_SLOP;
-  return tap && { left: tap.x - DOUBLE_TAP_SLOP, top: tap.y - DOUBLE_TAP_SLOP, width: side, height: side };
+  return { left: tap.x - DOUBLE_TAP_SLOP, top: tap.y - DOUBLE_TAP_SLOP, width: side, height: side };
 }
 
 /** Whether the shopper may be in the middle of several quick taps on a "+" or a stepper. */

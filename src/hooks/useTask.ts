@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { showFailure } from '@/src/stores/toast';
+import { showFailure } from '@/src/presenter/toasts';
 
 export interface Task {
   run: () => void;

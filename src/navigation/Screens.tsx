@@ -15,6 +15,7 @@ import { DoubleTapShield } from '@/src/components/ui/DoubleTapShield';
 import { useVisitor } from '@/src/hooks/useAccount';
 import { navigationRef } from '@/src/navigation/navigator';
 import { Tabs } from '@/src/navigation/Tabs';
+import { present } from '@/src/presenter';
 import { resumeHandoff } from '@/src/services/handoff';
 import type { Routes } from '@/src/types';
 
@@ -38,7 +39,7 @@ export function Screens(): ReactNode {
       theme={theme}
       linking={browserHistory}
       documentTitle={{ enabled: false }}
-      onReady={resumeHandoff}
+      onReady={() => present(resumeHandoff())}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {visitor !== 'nobody' && (

@@ -18,6 +18,10 @@ export function screenInFront(): string | undefined {
   return navigationRef.getCurrentRoute()?.key;
 }
 
+export function isInFront(name: keyof Routes): boolean {
+  return navigationRef.getCurrentRoute()?.name === name;
+}
+
 export function goBack(): void {
   navigationRef.goBack();
 }

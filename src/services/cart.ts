@@ -1,92 +1,94 @@
-import { unitsOf, withLines, withoutUnits, type Line } from '@/core/cart';
+import { undone, withChange, type Cart, type Line } from '@/core/cart';
+import { offered } from '@/core/handoff/states';
 import { MAX_CART_LINES, MAX_QUANTITY, type AddedVia, type Choice } from '@/core/model';
-import { t } from '@/src/i18n';
-import { announceAddition, namesOf, type AdditionReport } from '@/src/services/addition';
-import type { Change, Changed } from '@/src/services/change';
+import type { Change, Changed, NamedUnits } from '@/src/services/change';
 import { newId } from '@/src/services/ids';
+import { changeList, makeList, type NameRefused } from '@/src/services/lists';
 import { currentCart, setCart } from '@/src/stores/cart';
-import { showRemoval, showToast } from '@/src/stores/toast';
 
-const named = (lines: Line[]): AdditionReport['added'] =>
-  lines.map(({ product, quantity }) => ({ name: product.name, quantity }));
-
-export function putLines(lines: readonly Line[], position?: number): AdditionReport {
-  const hadRoom = currentCart().lines.length < MAX_CART_LINES;
-  const { cart, added, capped, unfit } = withLines(currentCart(), lines, position);
-  setCart(cart);
-
-  let note;
-  if (unfit.length > 0) note = t('added.cartFull', { limit: MAX_CART_LINES, names: namesOf(named(unfit)) });
-  else if (hadRoom && cart.lines.length === MAX_CART_LINES) note = t('added.lastLine', { limit: MAX_CART_LINES });
-  const undo = (): void => setCart(withoutUnits(currentCart(), added));
-  return { added: named(added), capped: named(capped), unfit: named(unfit), note, undo };
+export interface LineFull {
+  kind: 'line-full';
+  name: string;
 }
 
-export function putInCart(choices: readonly Choice[], addedVia: AddedVia): AdditionReport {
-  const addedAt = new Date().toISOString();
-  return putLines(
-    choices.map(({ product, quantity }) => ({ id: newId(), sku: product.sku, product, quantity, addedVia, addedAt })),
-  );
+export interface LineDeleted {
+  kind: 'line-deleted';
+  changed: Changed;
+  /** It was the last line of a cart that has been sent, and no later send will take those products back. */
+  leavesBasket: boolean;
 }
 
-export function changeCart({ add = [], take = [] }: Change, addedVia: AddedVia): Changed {
+export interface SavedAsList {
+  kind: 'saved-as-list';
+  name: string;
+}
+
+const named = (lines: Line[]): NamedUnits[] => lines.map(({ product, quantity }) => ({ name: product.name, quantity }));
+
+/** Returns a function that undoes the step. */
+export function stepTo(after: Cart): () => void {
   const before = currentCart();
-  const addedAt = new Date().toISOString();
-  const incoming = add.map((choice) => ({ ...choice, id: newId(), sku: choice.product.sku, addedVia, addedAt }));
-  const taken = before.lines
-    .map((line) => ({ ...line, quantity: Math.min(line.quantity, unitsOf(take, line.sku)) }))
-    .filter(({ quantity }) => quantity > 0);
-  const gap = before.lines.findIndex(({ sku, quantity }) => unitsOf(taken, sku) === quantity);
-  const rest = taken.length > 0 ? withoutUnits(before, taken) : before;
-  const { cart, added, capped, unfit } = withLines(rest, incoming, gap < 0 ? undefined : gap);
-  setCart(cart);
+  setCart(after);
+  return () => setCart(undone(currentCart(), before, after, newId()));
+}
 
-  const undo = (): void => {
-    const { lines } = currentCart();
-    const stillThere = added.map(({ id, sku, quantity }) => ({
-      id,
-      quantity: Math.max(0, Math.min(quantity, unitsOf(lines, sku) - unitsOf(before.lines, sku))),
-    }));
-    setCart(withoutUnits(currentCart(), stillThere));
-    for (const line of taken)
-      putLines(
-        [line],
-        before.lines.findIndex(({ id }) => id === line.id),
-      );
-  };
-  const isJustFull = before.lines.length < MAX_CART_LINES && cart.lines.length === MAX_CART_LINES;
-  const limit = unfit.length > 0 ? 'cart-full' : isJustFull ? 'cart-just-full' : undefined;
+function changeLines(change: Parameters<typeof withChange>[1]): Changed {
+  const hadRoom = currentCart().lines.length < MAX_CART_LINES;
+  const { cart, added, taken, capped, unfit } = withChange(currentCart(), change, newId());
+  const fullness = hadRoom && cart.lines.length === MAX_CART_LINES ? 'cart-just-full' : undefined;
   return {
     kind: 'changed',
     added: named(added),
     taken: named(taken),
     capped: named(capped),
     unfit: named(unfit),
-    limit,
-    undo,
+    limit: unfit.length > 0 ? 'cart-full' : fullness,
+    undo: stepTo(cart),
   };
 }
 
-export function raiseLine(line: Line): void {
-  putLines([{ ...line, quantity: 1 }]);
-  if (line.quantity + 1 < MAX_QUANTITY) return;
-  showToast('problem', t('added.capped', { limit: MAX_QUANTITY, names: line.product.name }));
+export function changeCart({ add = [], take }: Change, addedVia: AddedVia): Changed {
+  const addedAt = new Date().toISOString();
+  const lines = add.map(({ product, quantity }) => ({
+    id: newId(),
+    sku: product.sku,
+    product,
+    quantity,
+    addedVia,
+    addedAt,
+  }));
+  return changeLines({ add: lines, take });
 }
 
-export function lowerLine(line: Line): void {
-  if (line.quantity === 1) deleteLine(line);
-  else setCart(withoutUnits(currentCart(), [{ id: line.id, quantity: 1 }]));
+export const putLines = (add: readonly Line[]): Changed => changeLines({ add });
+export const putInCart = (add: readonly Choice[], via: AddedVia): Changed => changeCart({ add }, via);
+
+/** Adds the lines of the last owner's cart to the open one. If they had asked to send it, so is the joined cart offered. */
+export function joinCart(carried: Cart): Changed {
+  const changed = changeLines({ add: carried.lines });
+  if (carried.state === 'offered') setCart(offered(currentCart()));
+  return changed;
 }
 
-export function deleteLine({ id }: Line): void {
+export function raiseLine(line: Line): LineFull | null {
+  changeLines({ add: [{ ...line, quantity: 1 }] });
+  return line.quantity + 1 < MAX_QUANTITY ? null : { kind: 'line-full', name: line.product.name };
+}
+
+function takeFromLine({ sku }: Line, quantity: number): LineDeleted | null {
+  const { basket } = currentCart();
+  const changed = changeLines({ take: [{ sku, quantity }] });
   const { lines } = currentCart();
-  const position = lines.findIndex((each) => each.id === id);
-  const line = lines[position];
-  if (!line) return;
-  setCart(withoutUnits(currentCart(), [line]));
-  const restore = (): void => {
-    const report = putLines([line], position);
-    if (report.unfit.length > 0) announceAddition(report);
-  };
-  showRemoval(line.product.name, restore);
+  if (changed.taken.length === 0 || lines.some((line) => line.sku === sku)) return null;
+  return { kind: 'line-deleted', changed, leavesBasket: lines.length === 0 && basket.length > 0 };
+}
+
+export const lowerLine = (line: Line): LineDeleted | null => takeFromLine(line, 1);
+export const deleteLine = (line: Line): LineDeleted | null => takeFromLine(line, MAX_QUANTITY);
+
+export function saveCartAsList(name: string): SavedAsList | NameRefused {
+  const made = makeList(name);
+  if (made.kind === 'name-refused') return made;
+  changeList(made.listId, { add: currentCart().lines });
+  return { kind: 'saved-as-list', name: name.trim() };
 }

@@ -1,50 +1,97 @@
-import type { Handoff } from '@/core/handoff/schema';
-import { answered, cleared, failed, kept, sending } from '@/core/handoff/states';
-import { t } from '@/src/i18n';
+import { onlineManager } from '@tanstack/react-query';
+import { surplus, type BasketLine, type HandoffResult } from '@/core/cart';
+import { answered, awaitsShopper, cleared, failed, kept, offered, removalsOf, sending } from '@/core/handoff/states';
+import type { Reason } from '@/core/refusal';
 import { diagnose } from '@/src/logger';
-import { goTo } from '@/src/navigation/navigator';
 import { call } from '@/src/services/backend';
+import { stepTo } from '@/src/services/cart';
 import { newId } from '@/src/services/ids';
-import { openRetailer } from '@/src/services/retailer';
 import { currentCart, setCart } from '@/src/stores/cart';
-import { useSessionStore } from '@/src/stores/session';
-import { showToast } from '@/src/stores/toast';
+import { shopperId, useSessionStore } from '@/src/stores/session';
 
-export function visitRetailer(handoff: Handoff): void {
-  openRetailer(handoff).catch(() => showToast('problem', t('handoff.openFailed')));
+export interface HandoffAnswered {
+  kind: 'handoff-answered';
+  result: HandoffResult;
+  /** All that the shopper asked for went, so they have nothing to read first. */
+  isComplete: boolean;
 }
 
-async function sendCart(hasOpenSections: boolean): Promise<void> {
-  const { id, lines } = currentCart();
-  setCart(sending(currentCart()));
-  try {
-    const handoff = await call('handoff', { cartId: id, cartSnapshot: lines });
-    setCart(answered(currentCart(), { handoff, lines }));
-    if (handoff.status === 'ok' && !hasOpenSections) visitRetailer(handoff);
-  } catch (error) {
-    if (currentCart().id === id) setCart(failed(currentCart(), diagnose(error)));
+export interface HandoffFailed {
+  kind: 'handoff-failed';
+  reason: Reason;
+}
+
+export interface HandoffBegun {
+  kind: 'handoff-begun';
+  /** How the send ends, if one was made. Null when its cart is no longer here. */
+  ending?: Promise<HandoffAnswered | HandoffFailed | null>;
+}
+
+export interface CartEmpty {
+  kind: 'cart-empty';
+}
+
+export type PayOutcome = CartEmpty | HandoffBegun;
+
+export interface CartCleared {
+  kind: 'cart-cleared';
+  linesLeft: number;
+  undo: () => void;
+}
+
+export interface CartKept {
+  kind: 'cart-kept';
+}
+
+let removalsShown: readonly BasketLine[] = [];
+
+/** The shopper can read that the next send takes these units out of the retailer's basket. */
+export function noteRemovalsShown(removals: readonly BasketLine[]): void {
+  removalsShown = removals;
+}
+
+async function sendCart(hasOpenSections: boolean): Promise<HandoffAnswered | HandoffFailed | null> {
+  setCart(sending(currentCart(), Date.now()));
+  const { id, revision, lines } = currentCart();
+  const reply = await call('handoff', { cartId: id, revision, cartSnapshot: lines }).catch(diagnose);
+
+  const cart = currentCart();
+  if (cart.id !== id || cart.revision !== revision) return null;
+  if (typeof reply === 'string') {
+    setCart(failed(cart, reply));
+    return { kind: 'handoff-failed', reason: reply };
   }
+  const result = { handoff: reply, lines };
+  removalsShown = [];
+  setCart(answered(cart, result));
+  const isComplete = reply.status === 'ok' && currentCart().state === 'sent' && !hasOpenSections;
+  return { kind: 'handoff-answered', result, isComplete };
 }
 
-export type PayOutcome = { kind: 'cart-empty' } | { kind: 'handoff-begun' };
-
-/** Sends the cart if the shopper may. If not, the hand-off's screen says what is missing. */
+/** Sends the cart. It is only offered if the shopper must first sign in, or read what the send would remove. */
 export function pay({ hasOpenSections = false } = {}): PayOutcome {
-  const { lines, state } = currentCart();
-  if (lines.length === 0) return { kind: 'cart-empty' };
-  if (state !== 'sending' && useSessionStore.getState().shopper?.retailerCustomerId) void sendCart(hasOpenSections);
+  const cart = currentCart();
+  if (cart.lines.length === 0) return { kind: 'cart-empty' };
+  if (cart.state === 'sending') return { kind: 'handoff-begun' };
+
+  const isLinked = Boolean(useSessionStore.getState().shopper?.retailerCustomerId);
+  if (!isLinked || surplus(removalsOf(cart), removalsShown).length > 0) setCart(offered(cart));
+  else if (!onlineManager.isOnline()) setCart(failed(cart, 'offline'));
+  else return { kind: 'handoff-begun', ending: sendCart(hasOpenSections) };
   return { kind: 'handoff-begun' };
 }
 
-export function answerReceipt(answer: 'clear' | 'keep'): void {
-  setCart(answer === 'clear' ? cleared(currentCart(), newId()) : kept(currentCart()));
-  const count = currentCart().lines.length;
-  if (answer === 'clear' && count > 0) showToast('problem', t('handoff.remaining', { count }));
-  goTo('Tabs', { screen: count > 0 ? 'Cart' : 'Home' });
+/** For start-up and sign-in. */
+export function resumeHandoff(): HandoffBegun | null {
+  return shopperId() && awaitsShopper(currentCart()) ? { kind: 'handoff-begun' } : null;
 }
 
-/** At start-up, shows a hand-off that still waits for its Retry, Clear or Keep. */
-export function resumeHandoff(): void {
-  const { state, receipt } = currentCart();
-  if ((receipt && !receipt.isKept) || state === 'failed') goTo('Handoff');
+export function clearAccepted(): CartCleared {
+  const undo = stepTo(cleared(currentCart(), newId()));
+  return { kind: 'cart-cleared', linesLeft: currentCart().lines.length, undo };
+}
+
+export function keepCart(): CartKept {
+  setCart(kept(currentCart()));
+  return { kind: 'cart-kept' };
 }

@@ -4,5 +4,7 @@ import type { Handoff } from '@/core/handoff/schema';
 
 /** `canOpenURL` denies any scheme that the build did not declare, so the link is tried instead. */
 export async function openRetailer({ appUrl, webUrl }: Handoff): Promise<void> {
-  await openURL(appUrl).catch(() => openBrowserAsync(webUrl));
+  // A retailer with no app gives its website for both.
+  if (appUrl === webUrl) await openBrowserAsync(webUrl);
+  else await openURL(appUrl).catch(() => openBrowserAsync(webUrl));
 }

@@ -12,12 +12,23 @@ export interface Tap {
   repeats: boolean;
 }
 
-/** The last tap, for as long as another one would make it a double tap. */
-export const useTapStore = create<{ tap: Tap | null }>(() => ({ tap: null }));
+interface Recent {
+  tap: Tap | null;
+  /** When the screen's content moved by itself. */
+  shift: number | null;
+}
 
-export function noteTap(tap: Tap): void {
-  useTapStore.setState({ tap });
-  const forget = (): void => useTapStore.setState((state) => (state.tap === tap ? { tap: null } : state));
-  // The time starts once the tap's effect is drawn. Before that, nobody can aim at what it brings.
+/** Holds each for as long as a new tap may still be aimed at the screen as it was before. */
+export const useTapStore = create<Recent>(() => ({ tap: null, shift: null }));
+
+function note<Key extends keyof Recent>(key: Key, value: Recent[Key]): void {
+  useTapStore.setState({ [key]: value });
+  const forget = (): void => useTapStore.setState((recent) => (recent[key] === value ? { [key]: null } : recent));
+  // The time starts once the change is drawn. Before that, nobody can aim at what it brings.
   requestAnimationFrame(() => setTimeout(forget, DOUBLE_TAP_MS));
 }
+
+export const noteTap = (tap: Tap): void => note('tap', tap);
+
+/** A finger may be on its way to any spot, so the whole window is covered. */
+export const noteShift = (): void => note('shift', Date.now());

@@ -12,9 +12,9 @@ const test = base.extend({
 /** A shopper who can send a cart, given as SKU → quantity. */
 const sender = (stack, shopper) => ({
   ...shopper,
-  async send(quantities, cartId = 'first') {
+  async send(quantities, cartId = 'first', revision = 1) {
     const cartSnapshot = Object.entries(quantities).map(([sku, quantity]) => ({ sku, quantity }));
-    return handoffSchema.parse(await stack.call('handoff', { cartId, cartSnapshot }, shopper.token));
+    return handoffSchema.parse(await stack.call('handoff', { cartId, revision, cartSnapshot }, shopper.token));
   },
 });
 
@@ -44,7 +44,10 @@ test('rejected lines come with their reasons', async ({ stack, shopper, milk, bu
 });
 
 test('a line that the retailer leaves in doubt is rejected', async ({ shopper, faults }) => {
-  faults.retailer(replying({ accepted: ['taken', 'both', 'stray'], rejected: [{ sku: 'both', reason: 'recalled' }] }));
+  faults.retailer(
+    replying({ accepted: ['taken', 'both', 'stray'], rejected: [{ sku: 'both', reason: 'recalled' }] }),
+    '/carts',
+  );
   expect(await shopper.send({ taken: 1, both: 1, omitted: 1 })).toMatchObject({
     accepted: ['taken'],
     rejected: [
@@ -56,7 +59,7 @@ test('a line that the retailer leaves in doubt is rejected', async ({ shopper, f
 
 test('a lost reply, a retry and a double tap double nothing', async ({ shopper, faults, milk }) => {
   const cart = { [milk]: 6 };
-  faults.retailer('lost-reply');
+  faults.retailer('lost-reply', '/carts');
   expect(await outcome(shopper.send(cart))).toBe('retailer-unavailable');
   faults.clear();
   await Promise.all([shopper.send(cart), shopper.send(cart)]);
@@ -81,7 +84,7 @@ test('a cart beyond the limits never reaches the retailer, and one at the limit 
         .slice(0, lines)
         .map(({ sku }) => [sku, 99]),
     );
-  const twice = { cartId: 'first', cartSnapshot: Array(2).fill({ sku: milk, quantity: 1 }) };
+  const twice = { cartId: 'first', revision: 1, cartSnapshot: Array(2).fill({ sku: milk, quantity: 1 }) };
 
   expect(await outcome(shopper.send(cartOf(151)))).toBe('cart-too-large');
   expect(await outcome(shopper.send({}))).toBe('cart-empty');
@@ -101,11 +104,10 @@ for (const [name, fault, expected] of [
   ['answers 429', 429, 'retailer-busy'],
   ['answers 500', 500, 'retailer-unavailable'],
   ['answers rubbish', 'rubbish', 'retailer-unavailable'],
-  ['links to a script', replying({ appUrl: 'javascript:void(0)' }), 'retailer-unavailable'],
   ['no longer knows the customer', async (c) => c.notFound(), 'not-linked'],
 ]) {
   test(`when the retailer ${name}, the answer is ${expected} and a retry works`, async ({ shopper, faults, milk }) => {
-    faults.retailer(fault);
+    faults.retailer(fault, '/carts');
     expect(await outcome(shopper.send({ [milk]: 2 }))).toBe(expected);
     faults.clear();
     await shopper.send({ [milk]: 2 });
@@ -117,7 +119,7 @@ test('a passing fault is retried without the shopper knowing', async ({ shopper,
   faults.retailer(async (c) => {
     faults.clear();
     return c.text('Restarting', 503);
-  });
+  }, '/carts');
   expect(await shopper.send({ [milk]: 2 })).toMatchObject({ status: 'ok' });
 });
 

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@/core/durations';
 import type { Handoff } from '@/core/handoff/schema';
 import type { SentLine } from '@/core/model';
-import { customerIdOf, readShopper, whileShopperExists } from '@/functions/src/account/shopper';
+import { confirmedCustomerId } from '@/functions/src/account/customer';
+import { readShopper, whileShopperExists } from '@/functions/src/account/shopper';
 import type { ShopperHandler } from '@/functions/src/callable';
 import { connectRetailer } from '@/functions/src/connections';
 import { handoffsRef } from '@/functions/src/firestore';
@@ -10,7 +11,7 @@ import type { CartReply } from '@/functions/src/retailer/contract';
 const KEPT_FOR_MS = 90 * DAY_MS;
 
 /** "Clear" removes accepted lines from the phone, so any line that the retailer left in doubt counts as rejected. */
-function settle(lines: SentLine[], reply: CartReply): Pick<Handoff, 'accepted' | 'rejected' | 'status'> {
+function verdictsOf(lines: SentLine[], reply: CartReply): Pick<Handoff, 'accepted' | 'rejected' | 'status'> {
   const reasons = new Map(reply.rejected.map(({ sku, reason }) => [sku, reason]));
   const isAccepted = (sku: string): boolean => reply.accepted.includes(sku) && !reasons.has(sku);
 
@@ -22,11 +23,12 @@ function settle(lines: SentLine[], reply: CartReply): Pick<Handoff, 'accepted' |
 }
 
 export const handoff: ShopperHandler<'handoff'> = async ({ cartId, cartSnapshot }, shopperId) => {
-  const customerId = customerIdOf(await readShopper(shopperId));
-  const reply = await connectRetailer().replaceCart(customerId, cartId, cartSnapshot);
+  const retailer = connectRetailer();
+  const customerId = await confirmedCustomerId(retailer, await readShopper(shopperId));
+  const reply = await retailer.replaceCart(customerId, cartId, cartSnapshot);
 
   const record = handoffsRef(shopperId).doc();
-  const result = { ...reply, ...settle(cartSnapshot, reply), cartSnapshot, createdAt: new Date().toISOString() };
+  const result = { ...reply, ...verdictsOf(cartSnapshot, reply), cartSnapshot, createdAt: new Date().toISOString() };
   await whileShopperExists(shopperId, (transaction) => {
     transaction.create(record, { format: 1, cartId, ...result, expireAt: new Date(Date.now() + KEPT_FOR_MS) });
   });

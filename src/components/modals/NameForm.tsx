@@ -8,13 +8,14 @@ import { Field } from '@/src/components/ui/Field';
 const WINDOW_OPENS_MS = 150;
 
 interface NameFormProps {
+  label?: string;
   current?: string;
   /** Returns why not, if the name cannot be saved. */
   onSave: (name: string) => string | null;
   onClose: () => void;
 }
 
-export function NameForm({ current = '', onSave, onClose }: NameFormProps): ReactNode {
+export function NameForm({ label, current = '', onSave, onClose }: NameFormProps): ReactNode {
   const { t } = useTranslation();
   const [name, setName] = useState(current);
   const [problem, setProblem] = useState<string | null>(null);
@@ -32,7 +33,7 @@ export function NameForm({ current = '', onSave, onClose }: NameFormProps): Reac
   return (
     <>
       <Field
-        label={t('lists.name')}
+        label={label ?? t('lists.name')}
         value={name}
         onChangeText={setName}
         onSubmitEditing={save}

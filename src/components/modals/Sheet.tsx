@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, PHONE_WIDTH, radius, space } from '@/constants/theme';
 import { DoubleTapShield } from '@/src/components/ui/DoubleTapShield';
 import { Text } from '@/src/components/ui/Text';
+import { useClosedMicrophone } from '@/src/hooks/useMicrophone';
 
 interface SheetProps {
   title: string;
@@ -17,6 +18,8 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  // A sheet covers the listening bar.
+  useClosedMicrophone();
   return (
     <Window transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -1,63 +1,64 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { CartButtons } from '@/src/components/cart/CartButtons';
 import { CartRow } from '@/src/components/cart/CartRow';
 import { CartSummary } from '@/src/components/cart/CartSummary';
+import { EmptyCart } from '@/src/components/cart/EmptyCart';
 import { Subtotal } from '@/src/components/cart/Subtotal';
+import { HandoffNotice } from '@/src/components/handoff/HandoffNotice';
+import { ListeningBar } from '@/src/components/listening/ListeningBar';
 import { NameForm } from '@/src/components/modals/NameForm';
 import { Sheet } from '@/src/components/modals/Sheet';
 import { ActionButton } from '@/src/components/ui/ActionButton';
-import { Notice } from '@/src/components/ui/Notice';
 import { Page, pageScroll } from '@/src/components/ui/Page';
 import { Panel } from '@/src/components/ui/Panel';
-import { Placeholder } from '@/src/components/ui/Placeholder';
 import { useCart } from '@/src/hooks/useCart';
 import { useIsShortPhone } from '@/src/hooks/useDeviceState';
-import { useHandoff } from '@/src/hooks/useHandoff';
-import { goTo } from '@/src/navigation/navigator';
+import { useIsListening } from '@/src/hooks/useMicrophone';
+import { CART } from '@/src/types';
 
 export function Cart(): ReactNode {
   const { t } = useTranslation();
   const { lines, cost, actions, saveAsList } = useCart();
-  const { state, receipt, send } = useHandoff();
-  // There the summary would crowd out the lines, so it scrolls with them and only the subtotal and Send stay put.
-  const isShort = useIsShortPhone();
+  const isListening = useIsListening();
+  // Then the summary would crowd out the lines, so it scrolls with them and only the subtotal and Send stay put.
+  const isCrowded = useIsShortPhone() || isListening;
   const [isNaming, setIsNaming] = useState(false);
   const stopNaming = (): void => setIsNaming(false);
 
-  const seeResult = { label: t('cart.seeResult'), run: () => goTo('Handoff') };
-  let status = null;
-  if (state === 'failed') status = <Notice icon="warning" message={t('handoff.failed')} action={seeResult} />;
-  else if (receipt)
-    status = <Notice message={t(state === 'sent' ? 'cart.sent' : 'cart.editedSince')} action={seeResult} />;
-
-  const sendButton = <ActionButton label={t('cart.send')} busy={state === 'sending'} run={send} />;
-  const subtotal = <Subtotal cents={cost.due} />;
+  const subtotal = lines.length > 0 && <Subtotal cents={cost.due} />;
   const essentials = (
     <>
       {subtotal}
-      {sendButton}
+      <CartButtons />
     </>
   );
   const summary =
     lines.length === 0 ? null : (
       <Panel>
-        <CartSummary cost={cost}>{!isShort && subtotal}</CartSummary>
-        {!isShort && sendButton}
+        <CartSummary cost={cost}>{!isCrowded && subtotal}</CartSummary>
+        {!isCrowded && <CartButtons />}
         <ActionButton mode="outlined" label={t('cart.saveAsList')} run={() => setIsNaming(true)} />
       </Panel>
     );
-  const goHome = { label: t('cart.goHome'), run: () => goTo('Tabs', { screen: 'Home' }) };
+  // An edit changes the notice. Below the lines, that moves no stepper from under the finger.
+  const footer = (
+    <>
+      <HandoffNotice />
+      {summary && !isCrowded ? summary : essentials}
+      <ListeningBar destination={CART} />
+    </>
+  );
 
   return (
-    <Page isTab title={t('tabs.Cart')} footer={summary && isShort ? essentials : summary}>
+    <Page isTab title={t('tabs.Cart')} footer={footer}>
       <FlatList
         {...pageScroll}
         data={lines}
         windowSize={5}
-        ListHeaderComponent={status}
-        ListFooterComponent={isShort ? summary : null}
-        ListEmptyComponent={<Placeholder icon="cart" title={t('cart.empty')} action={goHome} />}
+        ListFooterComponent={isCrowded ? summary : null}
+        ListEmptyComponent={<EmptyCart />}
         renderItem={({ item }) => <CartRow line={item} actions={actions} />}
       />
       {isNaming && (

@@ -1,56 +1,54 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
+import { ScrollView } from 'react-native';
 import { AccountGate } from '@/src/components/account/AccountGate';
-import { ReceiptLines } from '@/src/components/handoff/ReceiptLines';
+import { EmptyCart } from '@/src/components/cart/EmptyCart';
+import { OfferedLines } from '@/src/components/handoff/OfferedLines';
+import { RemovalNotice } from '@/src/components/handoff/RemovalNotice';
+import { ResultActions } from '@/src/components/handoff/ResultActions';
+import { ResultLines } from '@/src/components/handoff/ResultLines';
 import { ActionButton } from '@/src/components/ui/ActionButton';
-import { Page } from '@/src/components/ui/Page';
+import { Page, pageScroll } from '@/src/components/ui/Page';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import { useHandoff } from '@/src/hooks/useHandoff';
+import { useIsLinked } from '@/src/hooks/useAccount';
+import { useFailure, useHandoff } from '@/src/hooks/useHandoff';
 
 export function Handoff(): ReactNode {
   const { t } = useTranslation();
-  const { state, receipt, failure, send, visitRetailer, answerReceipt } = useHandoff();
-  const retry = { label: t('common.retry'), run: send };
+  const { cart, send } = useHandoff();
+  const { state, lines, result } = cart;
+  const failure = useFailure();
+  const isLinked = useIsLinked();
 
-  let content = <Placeholder icon="cart" title={t('handoff.ready')} action={{ label: t('cart.send'), run: send }} />;
-  if (state === 'sending') content = <Placeholder icon="progress" title={t('handoff.sending')} />;
-  else if (receipt) content = <ReceiptLines receipt={receipt} />;
-  else if (failure) {
-    const detail = `${t(`reason.${failure}`)} ${t('handoff.unchanged')}`;
-    content = <Placeholder icon="close" tone="danger" title={t('handoff.failed')} detail={detail} action={retry} />;
-  }
-
-  let footer = null;
-  if (receipt && state === 'failed') footer = <ActionButton {...retry} />;
-  else if (receipt) {
-    footer = (
-      <>
-        <ActionButton label={t('handoff.open')} run={() => visitRetailer(receipt.handoff)} />
-        <View style={styles.answers}>
-          {(['clear', 'keep'] as const).map((answer) => (
-            <ActionButton
-              key={answer}
-              mode="outlined"
-              label={t(`handoff.${answer}`)}
-              run={() => answerReceipt(answer)}
-              style={styles.answer}
-            />
-          ))}
-        </View>
-      </>
+  let content = <OfferedLines lines={lines} />;
+  let actions: ReactNode = <ActionButton label={t(state === 'failed' ? 'common.retry' : 'cart.send')} run={send} />;
+  if (lines.length === 0) {
+    content = <EmptyCart />;
+    actions = null;
+  } else if (state === 'sending') {
+    content = <Placeholder icon="progress" title={t('handoff.sending')} />;
+    actions = null;
+  } else if (result && state !== 'offered') {
+    content = <ResultLines result={result} lines={lines} />;
+    if (state !== 'failed') actions = <ResultActions handoff={result.handoff} />;
+  } else if (state === 'failed') {
+    const detail = [failure && t(`reason.${failure}`), t('handoff.unchanged')].filter(Boolean).join(' ');
+    content = (
+      <ScrollView {...pageScroll}>
+        <Placeholder icon="close" tone="danger" title={t('handoff.failed')} detail={detail} />
+      </ScrollView>
     );
   }
 
+  const footer = (
+    <>
+      <RemovalNotice />
+      {actions}
+    </>
+  );
   return (
-    <Page title={t('handoff.title')} footer={footer}>
+    <Page title={t('handoff.title')} footer={isLinked && actions && footer}>
       <AccountGate prompt={t('account.handoff')}>{content}</AccountGate>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  answer: { flexGrow: 1 },
-});

@@ -13,18 +13,23 @@ interface NoticeProps {
   action?: Action;
   /** Keeps a screen reader from speaking it, as into an open microphone. */
   isQuiet?: boolean;
+  /** Small words, with the action beside them, for where it stays in view. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ message, icon = 'information-circle', action, isQuiet, style }: NoticeProps): ReactNode {
+export function Notice(props: NoticeProps): ReactNode {
+  const { message, icon = 'information-circle', action, isQuiet, isCompact, style } = props;
   useAnnouncement(isQuiet ? null : message);
   return (
-    <View style={[styles.notice, style]}>
-      <View style={styles.line} role={isQuiet ? undefined : 'alert'}>
+    <View style={[styles.notice, isCompact && styles.row, style]}>
+      <View style={[styles.line, isCompact && styles.fill]} role={isQuiet ? undefined : 'alert'}>
         <Icon name={icon} size={20} />
-        <Text style={styles.message}>{message}</Text>
+        <Text variant={isCompact ? 'bodySmall' : 'bodyMedium'} style={styles.fill}>
+          {message}
+        </Text>
       </View>
-      {action && <ActionButton {...action} mode="text" color={palette.deep} style={styles.action} />}
+      {action && <ActionButton {...action} mode="text" color={palette.deep} style={!isCompact && styles.action} />}
     </View>
   );
 }
@@ -32,6 +37,7 @@ export function Notice({ message, icon = 'information-circle', action, isQuiet, 
 const styles = StyleSheet.create({
   notice: { backgroundColor: palette.amberTint, borderRadius: radius.card, paddingHorizontal: space.md },
   line: { flexDirection: 'row', gap: space.sm, paddingVertical: 10 },
-  message: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   action: { alignSelf: 'flex-end', marginTop: -space.sm },
 });

@@ -13,13 +13,15 @@ interface PlaceholderProps {
   detail?: string;
   tone?: 'success' | 'danger';
   action?: Action;
+  /** It stands above a list, and leaves the room to that. */
+  isHeading?: boolean;
 }
 
 /** What a screen shows in place of its content: that it is loading, is empty or has failed, and what to do next. */
-export function Placeholder({ icon, title, detail, tone, action }: PlaceholderProps): ReactNode {
+export function Placeholder({ icon, title, detail, tone, action, isHeading }: PlaceholderProps): ReactNode {
   useAnnouncement(tone && title);
   return (
-    <View style={styles.placeholder}>
+    <View style={isHeading ? styles.heading : styles.placeholder}>
       <View style={[styles.disc, { backgroundColor: palette[tone ?? 'tint'] }]}>
         {icon === 'progress' ? (
           <ActivityIndicator size="large" color={palette.primary} aria-label={title} />
@@ -42,6 +44,7 @@ export function Placeholder({ icon, title, detail, tone, action }: PlaceholderPr
 
 const styles = StyleSheet.create({
   placeholder: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xl },
+  heading: { gap: space.sm, padding: space.sm },
   disc: {
     alignSelf: 'center',
     alignItems: 'center',
