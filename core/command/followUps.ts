@@ -1,7 +1,8 @@
 import { PACKAGING } from '@/core/command/containers';
-import * as words from '@/core/command/lexicon/followUps';
+import { isRequest, tagged, textOf, type Tagged } from '@/core/command/grammar/tags';
+import * as lexicon from '@/core/command/lexicon/followUps';
 import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
-import { anyOf } from '@/core/command/pattern';
+import { anyOf, bareWords } from '@/core/command/pattern';
 import { clampQuantity } from '@/core/model';
 
 /** A follow-up that names no product. */
@@ -14,38 +15,82 @@ export type FollowUp =
   | { intent: 'usuals' }
   | { intent: 'done' };
 
-const FILLER = anyOf(
-  'ah, hum, olha, ok, pronto, então, e, por favor, se faz favor, obrigado, obrigada, por hoje, afinal',
-);
-const LEAD = `(?:(?:${FILLER}|${anyOf(words.CHOOSING)}) ){0,6}`;
-const whole = (pattern: string): RegExp => new RegExp(`^${LEAD}(?:${pattern})(?: ${FILLER}){0,4}$`);
+const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`);
 
 const NUMBER = `(\\d{1,3}|${NUMBER_IN_WORDS})`;
-const CARD = anyOf(words.CARDS);
-const THAT = `${anyOf(words.PRONOUNS)}(?: ${CARD})?`;
+const CARD = anyOf(lexicon.CARDS);
+const THAT = `${anyOf(lexicon.PRONOUNS)}(?: ${CARD})?`;
 const OF_THEM = `(?: (?:unidades?|${PACKAGING}))?(?: ${THAT})?`;
 
 const UNDO = whole(
-  `${anyOf(words.CANCELLING, words.MISTAKES)}(?: la)?|${anyOf(words.CANCELLING, words.REMOVING, 'não quero')}(?: la)? ${THAT}`,
+  `${anyOf(lexicon.CANCELLING, lexicon.MISTAKES)}(?: la)?|${anyOf(lexicon.CANCELLING, lexicon.REMOVING, 'não quero')}(?: la)? ${THAT}`,
 );
-const SET_QUANTITY = whole(`${NUMBER}${OF_THEM}`);
+const SET_QUANTITY = whole(
+  `(?:${anyOf(lexicon.CHANGING)} (?:(?:a )?quantidade )?(?:para |pra |a )?)?${NUMBER}${OF_THEM}`,
+);
 const RAISE_QUANTITY = whole(`(?:mais ${NUMBER}|(?:mais )?outr[oa])${OF_THEM}`);
-const PICK = whole(`(?:[oa] )?(?:(${words.ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})|[oa] (\\d\\d?)`);
-const USUALS = whole(`(?:tod[oa]s )?(?:[oa]s? )?(?:meus? )?(?:produtos )?${anyOf(words.USUALS)}(?: todos)?`);
-const DONE = whole(anyOf(words.ENDINGS));
+const PICK = whole(
+  `(?:${anyOf(lexicon.CHOOSING)} )?(?:[oa] )?(?:(${lexicon.ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})|[oa] (\\d\\d?)`,
+);
+const USUALS = whole(`(?:tod[oa]s )?(?:[oa]s? )?(?:meus? )?(?:produtos )?${anyOf(lexicon.USUALS)}(?: todos)?`);
+const DONE = whole(`(?:por (?:hoje|agora) )?${anyOf(lexicon.ENDINGS)}(?: por (?:hoje|agora|enquanto))?`);
 
-/** The follow-up that these `bareWords` are as a whole, if any. */
-export function readFollowUp(phrase: string): FollowUp | undefined {
+function readPhrase(phrase: string): FollowUp | undefined {
   if (UNDO.test(phrase)) return { intent: 'undo' };
   if (DONE.test(phrase)) return { intent: 'done' };
   if (USUALS.test(phrase)) return { intent: 'usuals' };
 
   const [isPick, ordinal, ...numerals] = PICK.exec(phrase) ?? [];
   if (isPick) {
-    return { intent: 'pick', position: ordinal ? words.ORDINALS.indexOf(ordinal) + 1 : valueOf(numerals.join('')) };
+    return { intent: 'pick', position: ordinal ? lexicon.ORDINALS.indexOf(ordinal) + 1 : valueOf(numerals.join('')) };
   }
   const [isRaise, more = '1'] = RAISE_QUANTITY.exec(phrase) ?? [];
   if (isRaise) return { intent: 'raise-quantity', quantity: clampQuantity(valueOf(more)) };
   const [, numeral] = SET_QUANTITY.exec(phrase) ?? [];
   return numeral ? { intent: 'set-quantity', quantity: clampQuantity(valueOf(numeral)) } : undefined;
+}
+
+const MOST_WORDS = 12;
+const isAside = tagged(
+  'comma',
+  'stop',
+  'line',
+  'hesitation',
+  'filler',
+  'turn',
+  'and',
+  'rather',
+  'pronoun',
+  'vague',
+  'only',
+);
+const leadsUp = tagged(
+  'want',
+  'need',
+  'get',
+  'auxiliary',
+  'be',
+  'state',
+  'discourse',
+  'because',
+  'of',
+  'also',
+  'still',
+  'namely',
+);
+
+/** The follow-up that the words are as a whole, if any. Courtesies may stand around it, and a request before it. */
+export function readFollowUp(words: readonly Tagged[]): FollowUp | undefined {
+  if (words.length > MOST_WORDS) return undefined;
+  for (let start = 0; start < words.length; start++) {
+    for (let end = words.length; end > start; end--) {
+      const followUp = readPhrase(bareWords(textOf(words.slice(start, end))));
+      if (followUp) return followUp;
+      // "sete horas" is no quantity.
+      if (!isAside(words[end - 1]) || (words[end - 1]?.tag === 'vague' && words[end - 2]?.tag === 'number')) break;
+    }
+    const isBareDenial = words[start]?.tag === 'not' && !isRequest(words[start + 1]);
+    if (!isAside(words[start]) && !leadsUp(words[start]) && !isBareDenial) break;
+  }
+  return undefined;
 }

@@ -1,13 +1,11 @@
 import { readFollowUp, type FollowUp } from '@/core/command/followUps';
-import { CANCELLING, HOME_PLACES, PAYING, REMOVING, STAINS } from '@/core/command/lexicon/followUps';
-import { anyOf, bareWords } from '@/core/command/pattern';
-import { unwrap, withoutPromotion } from '@/core/command/phrases';
-import { takeQuantity } from '@/core/command/quantity';
-import { isQualifier } from '@/core/command/refine';
-import { splitCommand } from '@/core/command/split';
-import { MAX_TERM_LENGTH, numeralOf, type Term } from '@/core/command/term';
-import { tidy, trimPunctuation } from '@/core/command/tidy';
-import { clampQuantity } from '@/core/model';
+import { isQualifier } from '@/core/command/grammar/amend';
+import { nounPhrases } from '@/core/command/grammar/chunks';
+import { readWords } from '@/core/command/grammar/read';
+import { tagged, tagWords, textOf, type Tagged } from '@/core/command/grammar/tags';
+import { withCountFirst } from '@/core/command/quantity';
+import { MAX_TERM_LENGTH, readTerm, type Term } from '@/core/command/term';
+import { normalise } from '@/core/command/written/normalise';
 
 /** Room for a pasted chat of 150 lines, each with its time and sender. */
 export const MAX_COMMAND_LENGTH = 10_000;
@@ -25,45 +23,47 @@ export type ParsedCommand =
   /** A question, a refusal, a word about the app or other talk. */
   | { intent: 'other' };
 
-const MENTIONS_PAYING = new RegExp(`\\b${anyOf(PAYING)}\\b`);
-const REMOVAL = new RegExp(
-  `^(?:${anyOf(REMOVING, CANCELLING)}|(?:ja )?nao quero(?: mais)?) (?!de |${anyOf(STAINS)})(.+?)(?: d[oa] (?:carrinho|cesto|lista))?$`,
-);
-const AT_HOME = new RegExp(` [dn][oa] ${anyOf(HOME_PLACES)}$`);
+const PAY = /^[^\p{L}\p{N}]*pagar[^\p{L}\p{N}]*$/iu;
+
+/** Cuts a run-on that is too long for one term: before a count where there is one, or else between noun phrases. */
+function withinLimit(words: readonly Tagged[]): string[] {
+  const whole = textOf(words);
+  if (whole.length <= MAX_TERM_LENGTH) return [nounPhrases(words).length === 2 ? withCountFirst(whole) : whole];
+  const pieces: string[] = [];
+  for (const phrase of nounPhrases(words)) {
+    const last = pieces.at(-1);
+    const room = tagged('number', 'article')(phrase[0])
+      ? MAX_TERM_LENGTH / 2
+      : phrase[0]?.tag === 'and'
+        ? MAX_TERM_LENGTH * 0.75
+        : MAX_TERM_LENGTH;
+    const text = textOf(phrase);
+    if (last && last.length + text.length < room) pieces[pieces.length - 1] = `${last} ${text}`;
+    else pieces.push(...(text.replace(/^e /, '').match(TERM_SIZED) ?? []));
+  }
+  return pieces;
+}
 const TERM_SIZED = new RegExp(`\\S.{0,${MAX_TERM_LENGTH - 1}}(?= |$)|\\S{${MAX_TERM_LENGTH}}`, 'g');
 
-function readTerm(words: string): Term | undefined {
-  const request = unwrap(tidy(words));
-  // "em promoção" may come after a trailing quantity, or before it.
-  const goods = withoutPromotion(request);
-  const counted = takeQuantity(goods);
-  const named = counted ? unwrap(counted.text) : goods;
-  const text = withoutPromotion(named);
-  if (!text) return undefined;
-
-  const quantity = clampQuantity(counted?.count ?? 1);
-  const term = { text, quantity, promoOnly: goods !== request || text !== named };
-  return counted && counted.numeral !== numeralOf(term) ? { ...term, numeral: counted.numeral } : term;
-}
-
-function readTerms(raw: string): Term[] {
-  return splitCommand(raw)
-    .flatMap(({ words }) => words.match(TERM_SIZED) ?? [])
-    .flatMap((words) => readTerm(words) ?? []);
-}
+const toTerms = (goods: readonly Tagged[][]): Term[] =>
+  goods.flatMap(withinLimit).flatMap((words) => readTerm(words) ?? []);
 
 function readCommand(raw: string): ParsedCommand {
-  const phrase = bareWords(raw);
-  if (phrase === 'pagar') return { intent: 'pay' };
-  const followUp = readFollowUp(phrase);
+  if (PAY.test(raw)) return { intent: 'pay' };
+  const words = tagWords(normalise(raw));
+  const followUp = readFollowUp(words);
   if (followUp) return followUp;
-  const [, unwanted] = REMOVAL.exec(phrase) ?? [];
-  if (unwanted) return AT_HOME.test(phrase) ? { intent: 'other' } : { intent: 'remove', terms: readTerms(unwanted) };
 
-  const terms = readTerms(raw);
-  if (terms.length <= 1 && MENTIONS_PAYING.test(phrase)) return { intent: 'pay-hint' };
-  if (isQualifier(phrase)) return { intent: 'refine', qualifier: trimPunctuation(tidy(raw)), terms };
-  return { intent: 'add', terms };
+  const { asked, refused, hasOtherTalk } = readWords(words);
+  const terms = toTerms(asked);
+  const [first, second] = asked;
+  if (first && !second && isQualifier(first) && (first[0]?.tag !== 'promotion' || first.length === 1))
+    return { intent: 'refine', qualifier: textOf(first), terms };
+  if (terms.length > 0) return { intent: 'add', terms };
+  if (words.some(tagged('pay'))) return { intent: 'pay-hint' };
+  const unwanted = toTerms(refused);
+  if (unwanted.length > 0) return { intent: 'remove', terms: unwanted };
+  return hasOtherTalk ? { intent: 'other' } : { intent: 'add', terms };
 }
 
 /** Reads what was said, typed or pasted. It needs no catalogue, and never throws. */

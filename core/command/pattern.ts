@@ -1,10 +1,20 @@
 import { fold } from '@/core/text';
 
+/** The entries of the lexicon's lists. */
+export const entriesOf = (...lists: string[]): string[] => lists.flatMap((list) => list.trim().split(/,\s*/));
+
 /** The words of a text, folded, with single spaces between them and no punctuation. */
 export const bareWords = (text: string): string => (fold(text).match(/[a-z]+|\d+(?:[.,/]\d+)?/g) ?? []).join(' ');
 
-/** The source of a pattern for any entry of these lists, in `bareWords`, the longest first. */
+/** The source of a pattern for any entry of these lists, with or without its accents and hyphens, the longest first. */
 export function anyOf(...lists: string[]): string {
-  const entries = lists.join(',').split(',').map(bareWords);
-  return `(?:${entries.sort((a, b) => b.length - a.length).join('|')})`;
+  const entries = entriesOf(...lists).sort((a, b) => b.length - a.length);
+  const source = entries.join('|').replace(/[-.]/g, '[-. ]');
+  return `(?:${source.replace(/[à-ú]/g, (letter) => `[${letter}${fold(letter)}]`)})`;
+}
+
+/** Tells whether some `bareWords` are an entry of these lists. */
+export function isAnyOf(...lists: string[]): (text: string) => boolean {
+  const entries = new Set(entriesOf(...lists).map(bareWords));
+  return (text) => entries.has(bareWords(text));
 }

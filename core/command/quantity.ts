@@ -1,5 +1,7 @@
 import { PACKAGING } from '@/core/command/containers';
+import { PARTS, PINCHES, SPOON_SIZES, SPOONS } from '@/core/command/lexicon/written';
 import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
+import { anyOf } from '@/core/command/pattern';
 import { SIZE_UNIT } from '@/core/size';
 
 export interface Counted {
@@ -11,29 +13,51 @@ export interface Counted {
 }
 
 const NUMERAL = `(?:\\d+|${NUMBER_IN_WORDS})`;
+const FRACTION = `(?:\\d+[.,/]\\d+|mei[oa]|${NUMERAL})`;
 const TIMES = '[x×*]';
 const OF = '(?:d[eoa]s? )?';
+const PIECES = '(?:un|und|unid|unidades?)\\.?';
 
-/** "meia dúzia de", "duas dúzias de", "dúzia e meia de". */
-const DOZENS = new RegExp(`^((?:(meia|1/2)|(${NUMERAL}))? ?(?:(d[úu]zia)|dezena)s?( e meia)?(?: d[eoa]s?)?) (.+)`);
+/** "meia dúzia de", "duas dúzias de", "dúzia e meia de", "um par de". */
+const DOZENS = new RegExp(
+  `^((?:(meia|1/2|0,5)|(${NUMERAL}))? ?(?:(d[úu]zia|dz)|dezena)s?( e meia)?(?: d[eoa]s?)?) (.+)`,
+);
 /** With a sign that it counts: "2x leite", "2 un. de leite". */
-const MARKED = new RegExp(
-  `^(${NUMERAL}) ?(?:${TIMES} |${TIMES}(?=\\p{L})(?<=\\d.)|vezes |(?:un|unid|unidades?)\\.? )${OF}(.+)`,
-  'u',
-);
+const MARKED = new RegExp(`^(${NUMERAL}) ?(?:${TIMES} |${TIMES}(?=\\p{L})(?<=\\d.)|vezes |${PIECES} )${OF}(.+)`, 'u');
 /** With none: "2 leites", "2leites", "2 ou 3 bananas". */
-const BARE = new RegExp(`^${TIMES}?(${NUMERAL})(?:(?: ou ${NUMERAL})? |(?<=\\d)(?=\\p{L}{3}))${OF}(.+)`, 'u');
-/** "leite x2", "leite 2x", "leite (2)", "leite: 2". A bare number at the end is no count: "fraldas 4". */
-const TRAILING = new RegExp(
-  `^(.*\\D)(?: ${TIMES} ?(\\d+)| \\(?(\\d+) ?${TIMES}\\)?| ?\\(${TIMES}?(\\d+)\\)|(?: [-–—=]|:) ?(\\d+))$`,
+const BARE = new RegExp(`^${TIMES}?(${NUMERAL})(?:(?:(?: ou | a |-)${NUMERAL})? |(?<=\\d)(?=\\p{L}{3}))${OF}(.+)`, 'u');
+/** "3 colheres de sopa de", "uma pitada de", "2 dentes de". Without a number, "folhas de" may be the product. */
+const KITCHEN_MEASURE = new RegExp(
+  `^((?:${FRACTION}(?:(?: ou | a | e |-)${FRACTION})? ?)?` +
+    `(?:${anyOf(SPOONS)}\\.?(?: e meia)?(?: (?:de )?${anyOf(SPOON_SIZES)}(?= \\S))?|${anyOf(PINCHES)}(?= d))` +
+    `(?: (?:bem |mal )?(?:chei|ras|pequen|generos)[oa]s?| grandes?)?(?: de)?) (.+)`,
 );
-/** "atum 3 latas". */
-const TRAILING_PACKAGING = new RegExp(`^(.+?)[ :(–—-]+(${NUMERAL}) (?!pack\\b)(${PACKAGING})\\)?$`);
+/** "raspa e sumo de 1 limão" asks for the lemon. */
+const PART_OF = new RegExp(`^${anyOf(PARTS)}(?: e ${anyOf(PARTS)})? de (?=${FRACTION} (?!${SIZE_UNIT}\\b))`);
 
 /** After a number, these make it a size, a strength, an age or a name: "500 g", "70 %", "6 meses", "2 em 1". */
-const MEASURED = new RegExp(`^(?:%|(?:${SIZE_UNIT}|cm|por ?cento|meses|anos|em (?:1|um)|v[íi]rgula|e meio)(?: |$))`);
+const MEASURED = new RegExp(
+  `^(?:%|(?:${SIZE_UNIT}|cm|por ?cento|meses|anos|em (?:1|um)|v[íi]rgula|e meio)\\.?(?: |$))`,
+);
 /** "6 pack" and "6 x 33 cl" are one pack of six. */
 const PACK_SIZE = new RegExp(`^(?:[4-9]|\\d\\d) (?:pack|${TIMES} [\\d.,]+ ?${SIZE_UNIT}) `);
+
+const CONTAINER = `(?:${PACKAGING}|rolos?|fatias?)`;
+const COUNT_UNIT = `(?:d[úu]zias?(?: e meia)?|${CONTAINER}|${PIECES}|${TIMES})`;
+const UNIT = `(?:${COUNT_UNIT}|${SIZE_UNIT}(?: e meio)?)`;
+const AMOUNT = new RegExp(`^(?:${FRACTION} ?${UNIT}|\\d{1,3}|${NUMBER_IN_WORDS})$`);
+const OPENING_AMOUNT = new RegExp(`^(?:${FRACTION} ?(?:${PIECES}|${TIMES}|(${UNIT}))? ${OF})?(.*)$`);
+/** A bare number at the end is no count: "fraldas 4". */
+const CLOSING_COUNT = new RegExp(
+  `^(.+?)(?<! d[eoa]| com| em) ((?:meia|${NUMERAL}) (?!pack\\b|rolos|fatias|un\\b)${COUNT_UNIT})$`,
+);
+
+function takeKitchenMeasure(words: string): Counted | undefined {
+  const [, numeral, text] = KITCHEN_MEASURE.exec(words) ?? [];
+  const isMeasure =
+    numeral && text && (OPENING_AMOUNT.exec(numeral)?.[2] !== numeral || /^(?:pitada|\d)/.test(numeral));
+  return isMeasure ? { count: 1, numeral, text } : undefined;
+}
 
 function takeDozens(words: string): Counted | undefined {
   const [, numeral, half, times = '1', dozen, andAHalf, text] = DOZENS.exec(words) ?? [];
@@ -42,25 +66,43 @@ function takeDozens(words: string): Counted | undefined {
   return { count: groups * (dozen ? 12 : 10), numeral, text };
 }
 
-function takeLeading(words: string): Counted | undefined {
+function takeNumber(words: string): Counted | undefined {
   const marked = MARKED.exec(words);
   const [, numeral, text] = marked ?? BARE.exec(words) ?? [];
   if (!numeral || !text || (!marked && MEASURED.test(text)) || PACK_SIZE.test(words)) return undefined;
   return { count: valueOf(numeral), numeral, text };
 }
 
-function takeTrailing(words: string): Counted | undefined {
-  const [, text, ...numerals] = TRAILING.exec(words) ?? [];
-  const numeral = numerals.find(Boolean);
-  return numeral && text ? { count: valueOf(numeral), numeral, text } : undefined;
-}
-
-function takeTrailingPackaging(words: string): Counted | undefined {
-  const [, text, numeral, packaging] = TRAILING_PACKAGING.exec(words) ?? [];
-  return numeral ? { count: valueOf(numeral), numeral, text: `${packaging} de ${text}` } : undefined;
-}
-
-/** Finds how many are wanted in lower-case words: "2 leites", "meia dúzia de ovos", "leite x2", "atum 3 latas". */
+/** Finds how many are wanted in lower-case words that open with it: "2 leites", "meia dúzia de ovos". */
 export function takeQuantity(words: string): Counted | undefined {
-  return takeDozens(words) ?? takeLeading(words) ?? takeTrailing(words) ?? takeTrailingPackaging(words);
+  const whole = words.replace(PART_OF, '');
+  return takeKitchenMeasure(whole) ?? takeDozens(whole) ?? takeNumber(whole);
+}
+
+/** Whether the words are an amount and nothing else: "3", "6 pacotes", "meio quilo". */
+export const isAmount = (words: string): boolean => AMOUNT.test(words);
+
+/** Parts "duas latas de atum" into what is counted, "latas", and the goods. */
+export function splitAmount(words: string): { unit: string; goods: string } {
+  const [, unit = '', goods = words] = OPENING_AMOUNT.exec(words) ?? [];
+  return { unit, goods };
+}
+
+/** The words with this amount at their head, in place of the one that they had. A bare number keeps their container. */
+export function withAmount(words: string, amount: string): string {
+  const { unit, goods } = splitAmount(words);
+  if (!/[a-z]/.test(amount.replace(new RegExp(`^${FRACTION}`), ''))) {
+    const counted = takeQuantity(words);
+    return counted || !unit || /^\d/.test(amount)
+      ? `${amount} x ${counted?.text ?? words}`
+      : `${amount} ${unit} de ${goods}`;
+  }
+  const isSize = takeQuantity(words) && !takeQuantity(`${amount} de ${goods}`);
+  return isSize ? `${words} ${amount}` : `${amount} de ${goods}`;
+}
+
+/** Writes "atum 3 latas" as "3 latas de atum". Only for words that are one product. */
+export function withCountFirst(words: string): string {
+  const [, goods, count] = CLOSING_COUNT.exec(words) ?? [];
+  return goods && count && !takeQuantity(goods) ? withAmount(goods, count) : words;
 }

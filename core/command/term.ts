@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { withoutPromotion } from '@/core/command/phrases';
+import { PROMOTION_WORDS, withoutPromotion } from '@/core/command/promotion';
 import { takeQuantity } from '@/core/command/quantity';
-import { quantitySchema, skuSchema } from '@/core/model';
+import { clampQuantity, quantitySchema, skuSchema } from '@/core/model';
 
 export const MAX_TERMS = 10;
 export const MAX_TERM_LENGTH = 200;
@@ -26,13 +26,23 @@ export function numeralOf({ quantity, numeral }: Term): string {
   return numeral ?? (quantity > 1 ? String(quantity) : '');
 }
 
+/** The term for lower-case words with no talk in them, or none if they are only "em promoção". */
+export function readTerm(words: string): Term | undefined {
+  const goods = withoutPromotion(words);
+  const counted = takeQuantity(goods);
+  const text = counted?.text ?? goods.replace(/^(?:d[eoa]s?|em) /, '');
+  if (!text) return undefined;
+  const term = { text, quantity: clampQuantity(counted?.count ?? 1), promoOnly: goods !== words };
+  return counted && counted.numeral !== numeralOf(term) ? { ...term, numeral: counted.numeral } : term;
+}
+
 /** The term written back as a command that parses to the same term. */
 export function wordsOf(term: Term): string {
   const { text, promoOnly } = term;
   const count = numeralOf(term);
   // "2 litro de leite" would read as a size.
   const times = count && takeQuantity(`${count} ${text}`)?.text !== text ? 'x' : '';
-  return [count, times, text, promoOnly ? 'em promoção' : ''].filter(Boolean).join(' ');
+  return [count, times, text, promoOnly ? PROMOTION_WORDS : ''].filter(Boolean).join(' ');
 }
 
 /** The term for a list's free text, which has its quantity apart. So a number in the text stays there: "7 up". */
@@ -40,4 +50,11 @@ export function termOfText(text: string, quantity: number): Term {
   const words = text.toLowerCase().slice(0, MAX_TERM_LENGTH);
   const goods = withoutPromotion(words) || words;
   return { text: goods, quantity, promoOnly: goods !== words };
+}
+
+/** What the cards of a section are for, when some words of its term were left out. */
+export function restOf(text: string, leftOut: string): string {
+  const words = text.replace(':', '').split(' ');
+  for (const word of leftOut.split(' ').reverse()) if (words.includes(word)) words.splice(words.lastIndexOf(word), 1);
+  return words.join(' ');
 }

@@ -1,12 +1,39 @@
-import { REMOVING } from '@/core/command/lexicon/followUps';
-import { NUMBER_IN_WORDS } from '@/core/command/numbers';
-import { anyOf, bareWords } from '@/core/command/pattern';
+import { readFollowUp } from '@/core/command/followUps';
+import { isConnective, tagged, tagWords, textOf } from '@/core/command/grammar/tags';
+import { isAmount } from '@/core/command/quantity';
+import { normalise } from '@/core/command/written/normalise';
 
-const OPEN =
-  'e, mais, mas, ou, sem, com, de, do, da, dos, das, para, em, o, a, os, as, uns, umas, quero, queria, preciso, hum';
-const OPEN_END = new RegExp(`(?:^| )(?:${anyOf(OPEN, REMOVING)}|${NUMBER_IN_WORDS})$`);
+const isPunctuation = tagged('comma', 'stop', 'line');
+const needsMore = tagged(
+  'plus',
+  'hesitation',
+  'number',
+  'turn',
+  'only',
+  'still',
+  'not',
+  'rather',
+  'namely',
+  'because',
+  'remove',
+  'want',
+  'need',
+  'get',
+  'forget',
+  'have',
+  'auxiliary',
+  'be',
+);
+/** "acabou" and "também" may close a request, as in "o leite acabou", or open one. */
+const mayClose = tagged('lack', 'also', 'filler', 'pronoun', 'discourse');
 
-/** Whether the words so far end in one that needs another after it: "leite e", "sem", "tira o". */
-export function isUnfinished(words: string): boolean {
-  return OPEN_END.test(bareWords(words));
+/** Whether the words so far need more after them: "leite e", "sem", "tira o", "dois pacotes". */
+export function isUnfinished(heard: string): boolean {
+  const words = tagWords(normalise(heard)).filter((word) => !isPunctuation(word));
+  if (isAmount(textOf(words))) return true;
+  const last = words.at(-1);
+  if (last?.tag !== 'number' && readFollowUp(words)) return false;
+  if (isConnective(last) || needsMore(last)) return true;
+  const before = words.findLast((word) => !mayClose(word));
+  return mayClose(last) && (!before || isConnective(before) || needsMore(before));
 }

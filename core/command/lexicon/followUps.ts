@@ -6,7 +6,7 @@ export const CANCELLING = `
   deixe estar, deixa lá, deixa para lá, deixa pra lá`;
 
 export const REMOVING = `
-  tira, tire, tirar, tiras-me, retira, retire, retirar, remove, remova, remover, apaga, apague, apagar, elimina, elimine,
+  tira, tire, tirar, retira, retire, retirar, remove, remova, remover, apaga, apague, apagar, elimina, elimine,
   eliminar, risca, risque, riscar, exclui, exclua, excluir, dispenso, desisto`;
 
 /** After such a verb and with no article, these make a product's name: "tira nódoas". */
@@ -30,13 +30,11 @@ export const ORDINALS = ['primeir', 'segund', 'terceir', 'quart', 'quint', 'sext
 /** What a card is called. */
 export const CARDS = 'opção, produto, artigo, resultado, cartão, número, item, coisa, pedido, alteração';
 
-/** What leads up to a choice or a number: "pode ser o segundo", "afinal são 3". */
-export const CHOOSING = `
-  eu, quero, queria, prefiro, escolho, escolhe, escolher, seleciona, levo, fico com, vou levar, vou querer, dá-me, dê-me,
-  põe, ponha, pôr, mete, meta, coloca, bota, adiciona, adicione, adicionar, acrescenta, junta, junte, traz, manda, compra,
-  preciso de, pode, podes, podem, ser, é, são, era, eram, ficam, fica, faz, só, apenas, antes, afinal, lá, aí, me, não,
-  aliás, ou melhor, quer dizer, muda para, mudar para, altera para, alterar para, passa para, passa a, corrige para,
-  aumenta para, reduz para, baixa para, quantidade, muda a quantidade para, altera a quantidade para`;
+export const CHOOSING = 'escolho, escolhe, escolha, escolher, seleciona, selecione, selecionar, fico com';
+
+export const CHANGING = `
+  muda, mude, mudar, altera, altere, alterar, passa, passe, passar, corrige, corrigir, aumenta, aumentar, reduz, reduzir,
+  baixa, baixar, faz, quantidade`;
 
 export const USUALS = 'habituais, habitual, do costume, costume, de sempre, usuais, mesmo de sempre, mesmos de sempre';
 
@@ -48,14 +46,6 @@ export const ENDINGS = `
   até logo, ficamos por aqui, fica assim`;
 
 export const PAYING = 'pagar, pagamento, checkout, finalizar, finaliza, finalize';
-
-/** Adjectives that say which variety, and name no product by themselves. In the masculine singular. */
-export const QUALIFIERS = `
-  magro, gordo, meio, integral, natural, light, zero, biológico, bio, fresco, congelado, ultracongelado, fatiado, ralado,
-  moído, picado, inteiro, laminado, líquido, sólido, tinto, branco, verde, preto, vermelho, amarelo, encarnado, rosé,
-  negro, grande, pequeno, médio, familiar, grosso, fino, fininho, maduro, seco, fumado, cozido, curado, amanteigado,
-  salgado, doce, açucarado, desnatado, vegetal, vegan, normal, simples, nacional, virgem, extra, suave, intenso, forte,
-  solúvel, grego, cremoso, proteico, infantil, agulha, carolino, basmati`;
 
 /** Where things are at home. What is taken from there, or put there, has nothing to do with the cart. */
 export const HOME_PLACES = `

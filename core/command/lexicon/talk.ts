@@ -1,0 +1,120 @@
+/** What people say around the products. Each list has commas between its entries, and accents make no difference. */
+
+export const HESITATIONS =
+  'hum, humm, hm, hmm, hmmm, mm, mmm, ahm, ahn, ãh, hã, hem, eh, ehm, uh, uhm, tipo assim, sei lá';
+
+export const COURTESIES = `
+  bom dia, boa tarde, boa noite, oi, ei, hey, por favor, se faz favor, faz favor, faz o favor, faça o favor, faz-me um favor,
+  faz-me o favor, se fizer favor, se fizeres favor, se fazes favor, fazes favor, favor, fachavor, faxavor, por gentileza,
+  porfa, please, pls, sff, s.f.f, pf, p.f, pff, pfv, pfvr, obrigado, obrigada, obrigadinho, obrigadinha, obg, brigado,
+  brigada, muito obrigado, muito obrigada, grato, grata, agradecido, agradecida, valeu, beijinho, beijo, beijos, bjs, bj,
+  abraço, adeus, tchau, até logo, até já, até amanhã`;
+
+export const INTERJECTIONS = `
+  ah, ahh, oh, ó, ai, ui, ups, ok, okay, oquei, ora, ora bem, ora bom, ora então, pois, pois é, pois bem, é pá, eh pá, ó pá,
+  opá, ora bolas, penso que, penso eu, enfim, prontos, vá lá, bora, caramba, puxa, raios, credo, meu deus, exato, exatamente, sim, está bem,
+  tá bem, tá bom, muito bem, tudo bem, é verdade, não é, né, não faz mal, tanto faz, já está, está feito, está tudo,
+  mais nada, nada mais, mais ou menos, mais logo, mais tarde, mais uma vez, mais uma coisa, mais alguma coisa,
+  uma coisa, outra coisa, mais barato, mais barata, mais baratos, mais baratas, mais em conta, se calhar, talvez,
+  possível, de certeza, com certeza, claro que, de novo, outra vez, novamente, assim, aí, aqui, ali, cá, mesmo, quase,
+  realmente, basicamente, urgente, urgentemente, com urgência, importante, principalmente, sobretudo, opcional,
+  facultativo, como sempre, como de costume, como se chama, como é que se chama, como é que é, o que mais, que mais,
+  o que é que falta, o que é que era, o que é que eu queria, um pouco, um pouquinho, um bocado, um bocadinho, bastante,
+  bastantes, cerca de, aproximadamente, pelo menos, para aí, praí, uns quantos, umas quantas, q.b, qb, q. b, quanto baste,
+  a gosto, etc, siri, alexa, google, assistente, seguinte, seguintes, a gente, por acaso, um momento, um segundo`;
+
+/** They announce one more product, so a "não" or an "afinal" beside them corrects nothing. */
+export const ADDITIONS = `
+  também, tb, tbm, tmb, já agora, depois, a seguir, em seguida, de seguida, além disso, para além disso, por fim,
+  por último, finalmente, para terminar, para acabar, para finalizar, para começar, primeiro, em primeiro lugar,
+  bem como, assim como, igualmente, de caminho, entretanto, a propósito, juntamente com, junto com`;
+
+/** After a refusal or other talk, they turn back to what is wanted. */
+export const TURNS = 'mas, porém, portanto, por isso, então, agora, logo, daí';
+
+export const ONLY = 'só, apenas, somente';
+export const DENIALS = 'não, nem, nunca';
+
+/** With a verb of having, they say that something is running out. */
+export const FEW = 'pouco, pouca, poucos, poucas';
+
+export const CORRECTIONS = `
+  afinal, aliás, ou melhor, melhor dizendo, ou antes, antes, quer dizer, quero dizer, queria dizer, isto é, digo, perdão,
+  desculpa, desculpe, minto, corrijo, corrige, correção, enganei-me, me enganei, engano, pensando bem, pensando melhor,
+  em vez disso, na verdade, mudei de ideias, troca por, troca para, muda para, substitui por`;
+
+/** What follows them is what is not wanted. */
+export const EXCLUSIONS = `
+  em vez de, em vez do, em vez da, em vez dos, em vez das, no lugar de, no lugar do, no lugar da, ao invés de, exceto,
+  senão, ou então, caso contrário`;
+
+/** What follows them says more about the product before: "azeite, de preferência gallo". */
+export const SPECIFIERS = `
+  de preferência, preferencialmente, pode ser, podem ser, tem de ser, tem que ser, têm de ser, têm que ser, que seja,
+  que sejam, que esteja, que estejam, daquele, daquela, daqueles, daquelas, por exemplo`;
+
+/** They open a clause that gives a reason, a time or a condition. */
+export const SUBORDINATORS = 'que, porque, pq, já que, visto que, uma vez que, antes que, enquanto, caso';
+
+export const QUESTIONS = `
+  quanto, quanta, quantos, quantas, qual, quais, onde, aonde, cadê, quem, quando, como, porquê, será, será que, sei se,
+  sabes se, sabe se, saber se, diz-me se, verifica se, confirma se`;
+
+export const PRONOUNS = `
+  eu, tu, ele, ela, nós, eles, elas, você, vocês, me, te, se, lhe, lhes, mim, comigo, connosco, alguém, ninguém, isso,
+  isto, aquilo, disso, disto, nada, algo, quê`;
+
+export const ARTICLES = 'o, a, os, as';
+export const DETERMINERS = `
+  uns, umas, algum, alguma, alguns, algumas, nenhum, nenhuma, este, estes, estas, esse, essa, esses, essas, aquele, aquela,
+  aqueles, aquelas, meu, minha, meus, minhas, teu, tua, teus, tuas, seu, sua, nosso, nossa, nossos, nossas, outro, outra,
+  outros, outras, muita, muitos, muitas, vários, várias, próximo, próxima, tal, tais`;
+
+export const OF = 'de, do, da, dos, das, dum, duma, deste, desta';
+export const FOR = 'para, pra, pró, prá, prós, p/';
+export const AT = 'no, na, nos, nas, ao, aos, à, á, às, ás, em, num, numa, neste, nesta, até';
+export const OTHER_PREPOSITIONS = 'com, sem, c/, s/, por, pelo, pela';
+
+/** The app's own things. After "no" or "para o" they are where the products go. */
+export const APP = `
+  carrinho, cesto, cesta, cabaz, lista, listas, listinha, compras, comprinhas, pedido, app, aplicação, supermercado, loja,
+  mercado, definições, histórico, scanner, microfone, início, ecrã, subtotal`;
+
+/** When, where and what for. After "para o" or "no" they say nothing about the product: "pão para o jantar". */
+export const OCCASIONS = `
+  hoje, amanhã, ontem, manhã, tarde, semana, mês, fim de semana, segunda, terça, quarta, quinta-feira, sexta, segunda-feira,
+  terça-feira, quarta-feira, sexta-feira, sábado, domingo, feriado, férias, natal, páscoa, consoada, ano novo, almoço,
+  almoçar, jantar, lanche, lanches, lanchar, ceia, merenda, pequeno-almoço, café da manhã, festa, aniversário, piquenique,
+  churrascada, escola, trabalho, escritório, ginásio, lancheira, lancheiras, receita, visitas, convidados, despensa,
+  esta noite, logo à noite, hoje à noite, amanhã à noite, sábado à noite, esta semana, esta tarde, em casa, de casa`;
+
+/** Words that name no product by themselves, though a label may have them: "Creme de Dia", "Bom Petisco". */
+export const VAGUE = `
+  bom, boa, bons, boas, bem, mal, melhor, ótimo, ótima, ótimos, certo, claro, perfeito, fixe, giro, caro, cara, caros,
+  caras, muito, tão, tanto, tanta, tudo, todo, toda, todos, todas, sempre, menos, demais, suficiente, rápido, depressa,
+  cedo, fora, dentro, atrás, pronto, pronta, olá, pá, epá, lá, tipo, coisa, coisas, coisinha, coisinhas, cena, cenas, resto,
+  produto, produtos, artigo, artigos, item, itens, ingredientes, total, preço, conta, dinheiro, euro, euros, ajuda, vez,
+  vezes, hora, horas, minuto, minutos, dia, dias, noite, tempo, momento, casa, rua, verdade, ideia, problema, costume,
+  fim, feira, teste, mãe, mamã, pai, pais, filho, filha, filhos, filhas, marido, mulher, esposa, avó, avô, avós, neto, neta,
+  netos, sogra, sogro, sogros, irmão, irmã, tio, tia, primos, vizinha, vizinho, amigo, amiga, amigos, família, gente,
+  pessoal, pessoas, malta, miúdo, miúda, miúdos, miúdas, menino, menina, meninos, meninas, putos, crianças, amor, querido,
+  querida, senhor, senhora`;
+
+/** Whoever has products of their own: "o gato já não tem comida" asks for cat food. */
+export const PETS = 'cão, cães, cadela, cachorro, gato, gata, gatos, gatinho';
+
+/** Names that hold a word of the other lists. */
+export const NAMES = `
+  vaca que ri, bom petisco, dolce gosto, tudo em um, tudo em 1, pronto a comer, prontos a comer, pronta a comer,
+  pronto a beber, de beber, para beber, bem me quer, bebe, bebes, são jorge, são miguel, são braz, leve,
+  cesto da roupa, cesto de roupa, carrinho de bebé, produto para, produtos para, saco de compras, sacos de compras, penso,
+  caras de bacalhau, miúdos de frango, castanha, castanhas, tinta, tintas, líquido da, líquido para, líquido de,
+  branca de neve, cozido à, dum dum, litro e meio, litros e meio, quilo e meio, quilos e meio, kilo e meio, kg e meio,
+  dúzia e meia, dúzias e meia, colher e meia, colheres e meia, chávena e meia, chávenas e meia, vitamina e, vitamina a`;
+
+/** Talk that is part of a name when it stands beside a noun: "amaciador quanto", "sacos com fecho", "guarda chuva". */
+export const HOMONYMS = `
+  são, quanto, poder, cuidado, repara, for, so, to, ha, mm, sobre, trás, guarda, fecho, prova, muda, uso, pega, risca, ali`;
+
+/** The number after one of these is no count: "fraldas tamanho 4". */
+export const GRADES = 'tamanho, tam, número, nº, n.º, nr, fator, factor, fps, spf, intensidade, etapa, calibre, nível';
