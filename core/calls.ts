@@ -14,8 +14,9 @@ export const CALL_TIMEOUT_MS = 15_000;
 export const calls = {
   ...accountCalls,
   ...purchaseCalls,
+  /** With no terms, it only has an instance load its index. */
   searchProducts: {
-    request: z.object({ terms: z.array(termSchema).min(1).max(MAX_TERMS, 'command-too-long') }),
+    request: z.object({ terms: z.array(termSchema).max(MAX_TERMS, 'command-too-long') }),
     reply: z.object({ sections: z.array(sectionSchema) }),
   },
   lookupBarcode: {

@@ -1,8 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { CART, type Destination } from '@/core/destination';
 
-/** Where a command or a scan puts what it finds. */
-export type Destination = { kind: 'cart' } | { kind: 'list'; listId: string };
-export const CART: Destination = { kind: 'cart' };
+export { CART, type Destination };
+
+/** Takes a change back, and returns what makes it again. */
+export type Undo = () => () => Undo;
 
 /** A button, as a toast, a notice or an empty screen offers it. */
 export interface Action {

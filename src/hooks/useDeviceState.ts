@@ -4,11 +4,16 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStorageStore, type StorageFault } from '@/src/stores/saved';
 
 const SHORT_PHONE = 660;
+const NARROW_PHONE = 360;
 
 /** Large text makes any phone short. */
 export function useIsShortPhone(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < SHORT_PHONE;
+}
+
+export function useIsNarrowPhone(): boolean {
+  return useWindowDimensions().width < NARROW_PHONE;
 }
 
 export function useIsOnline(): boolean {

@@ -1,11 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { amendItem, moveItem, removeItem, restoreItem } from '@/core/lists/items';
 import { liveList } from '@/core/lists/read';
 import type { DeviceList, ListItem } from '@/core/lists/schema';
 import type { Product } from '@/core/model';
-import { useTask, type Task } from '@/src/hooks/useTask';
 import { syncLists } from '@/src/services/listSync';
-import { addListToCart } from '@/src/services/listToCart';
 import { editLists, useListsStore } from '@/src/stores/lists';
 import { useProductsStore } from '@/src/stores/products';
 import { showRemoval } from '@/src/stores/toast';
@@ -23,9 +21,6 @@ interface ListDetail {
   /** Undefined once it is deleted, which another phone can do at any time. */
   list: DeviceList | undefined;
   actions: ItemActions;
-  addAll: Task;
-  /** What the last "Add all to cart" could not add. */
-  leftOut: string[];
 }
 
 function actionsFor(listId: string): ItemActions {
@@ -47,10 +42,8 @@ function actionsFor(listId: string): ItemActions {
 
 export function useListDetail(listId: string): ListDetail {
   const list = useListsStore((lists) => liveList(lists, listId));
-  const [leftOut, setLeftOut] = useState<string[]>([]);
-  const addAll = useTask(async () => setLeftOut(await addListToCart(list?.items ?? [])));
   useEffect(() => void syncLists(listId), [listId]);
-  return { list, actions: actionsFor(listId), addAll, leftOut };
+  return { list, actions: actionsFor(listId) };
 }
 
 /** Null if the shop no longer sells it, and undefined for free text or a product not yet looked up. */

@@ -1,90 +1,74 @@
-import { strongLead } from '@/core/command/choose';
-import type { Choice, Product } from '@/core/model';
-import type { Match, Section } from '@/core/search/section';
+import { wordsOf } from '@/core/command/term';
+import type { Destination } from '@/core/destination';
+import { isUnanswered } from '@/core/requests/collection';
+import type { WaitingRequest } from '@/core/requests/schema';
+import { isScan } from '@/core/requests/states';
+import { bulkChoice, cardCount, checklistOf, topSection, type BulkChoice, type Checklist } from '@/core/requests/visit';
+import { useContents } from '@/src/hooks/useCard';
 import { useTask, type Task } from '@/src/hooks/useTask';
-import { addTo, heldIn, takeOneFrom } from '@/src/services/destination';
-import { notePicks, pickOf } from '@/src/services/search';
-import { useCartStore } from '@/src/stores/cart';
-import { useListsStore } from '@/src/stores/lists';
-import { useResultsStore } from '@/src/stores/results';
-import type { Destination } from '@/src/types';
+import { present } from '@/src/presenter';
+import { unitsHeld } from '@/src/services/destination';
+import { addCards, dismissRequests, takeUsualQuantities } from '@/src/services/requests/answer';
+import type { CommandOutcome } from '@/src/services/requests/outcomes';
+import { resume } from '@/src/services/requests/resume';
+import { whilePending } from '@/src/services/requests/search';
+import { usePendingStore, useRequestsStore } from '@/src/stores/requests';
+import { moveOn, useVisitStore } from '@/src/stores/visit';
 
-export interface Card extends Match {
-  section: Section;
-  /** How many the destination holds. */
-  held: number;
-  /** Whether it was added from its section already. */
-  wasAdded: boolean;
-  /** Whether the one button for all the sections adds this card. */
-  isLead: boolean;
+export interface ResultsView extends Omit<Checklist, 'sections'> {
+  sections: { request: Checklist['sections'][number]; cardCount: number; isTop: boolean }[];
+  /** With those of earlier visits. */
+  toChoose: number;
+  waiting: (Task & { count: number; reason: WaitingRequest['reason'] }) | null;
+  bulk: { of: BulkChoice['of']; count: number; add: () => void } | null;
+  showEarlier: () => void;
+  /** Each of these two is there once it would act on several. */
+  dismissAll: (() => void) | null;
+  takeUsuals: (() => void) | null;
+  /** The text box, if it is open, with the words of the request that is being tried again. */
+  box: { key: string; text: string } | null;
+  toggleBox: () => void;
 }
 
-export interface CardActions {
-  destination: Destination;
-  add: (section: Section, choice: Choice) => void;
-  takeOne: (product: Product) => void;
+function finish(outcome: CommandOutcome | null): void {
+  moveOn();
+  present(outcome);
 }
 
-export interface Shelf {
-  section: Section;
-  cards: Card[];
-  /** Whether something was added from it. */
-  isDone: boolean;
-}
-
-interface ResultsView {
-  id: string;
-  shelves: Shelf[];
-  leads: { count: number; areUsual: boolean; add: () => void } | null;
-  waiting: (Task & { message: string }) | null;
-  actions: CardActions;
-}
+const showEarlier = (): void => useVisitStore.setState({ since: 0, look: null });
+const toggleBox = (): void => useVisitStore.setState(({ box }) => ({ box: box ? null : { retrying: null } }));
 
 export function useResults(destination: Destination): ResultsView {
-  const { id, sections, via, picks, waiting } = useResultsStore();
-  const held = heldIn(destination, useCartStore().cart, useListsStore());
-  const searchWaiting = useTask(async () => waiting?.search());
+  const requests = useRequestsStore();
+  const visit = { ...useVisitStore(), destination };
+  const pending = usePendingStore(({ ids }) => ids);
+  const contents = useContents(destination);
 
-  const wasAdded = (section: Section, { product: { sku } }: Match): boolean =>
-    picks.some((pick) => pick.section === section && pick.sku === sku && (held.get(sku) ?? 0) > pick.heldBefore);
-  const isDone = (section: Section): boolean => section.matches.some((match) => wasAdded(section, match));
-  const leading = sections.flatMap((section) => {
-    const choice = strongLead(section);
-    return choice && !isDone(section) ? { ...choice, section } : [];
-  });
-  const hasLeads = leading.length > 1;
-
-  function add(choices: (Choice & { section: Section })[]): void {
-    notePicks(choices.map(({ section, product }) => pickOf(destination, section, product)));
-    addTo(destination, choices, via);
-  }
-
-  const shelves = sections.map((section) => ({
-    section,
-    isDone: isDone(section),
-    cards: section.matches.map((match, index) => ({
-      ...match,
-      section,
-      held: held.get(match.product.sku) ?? 0,
-      wasAdded: wasAdded(section, match),
-      isLead: hasLeads && index === 0 && leading.some((lead) => lead.section === section),
-    })),
-  }));
-  const leads = {
-    count: leading.length,
-    areUsual: leading.every(({ section }) => section.matches[0]?.bought),
-    add: () => add(leading),
-  };
+  const checklist = checklistOf(requests, visit);
+  const top = topSection(checklist, visit);
+  const bulk = bulkChoice(checklist);
+  const unanswered = checklist.sections.filter(isUnanswered);
+  const waiting = unanswered.filter((each) => each.state === 'waiting').filter(({ id }) => !pending.includes(id));
+  const answers = checklist.answers.filter(({ match }) => unitsHeld(contents, match.product.sku) > 0);
+  const short = answers.filter(({ match }) => (match.usualQuantity ?? 0) > unitsHeld(contents, match.product.sku));
+  const retried = requests[visit.box?.retrying ?? ''];
+  const search = useTask(async () => (await whilePending(waiting, resume(waiting))).forEach(present));
 
   return {
-    id,
-    shelves,
-    leads: hasLeads ? leads : null,
-    waiting: waiting ? { ...searchWaiting, message: waiting.message } : null,
-    actions: {
-      destination,
-      add: (section, choice) => add([{ ...choice, section }]),
-      takeOne: (product) => takeOneFrom(destination, product),
-    },
+    sections: checklist.sections.map((request) => ({
+      request,
+      cardCount: cardCount(request, checklist, visit),
+      isTop: request === top,
+    })),
+    earlier: checklist.earlier,
+    answers,
+    toChoose: unanswered.length + checklist.earlier.length,
+    waiting: waiting[0] ? { ...search, count: waiting.length, reason: waiting[0].reason } : null,
+    bulk: bulk && { of: bulk.of, count: bulk.cards.length, add: () => finish(addCards(bulk.cards)) },
+    showEarlier,
+    dismissAll: unanswered.length > 1 ? () => finish(dismissRequests(unanswered)) : null,
+    takeUsuals: short.length > 1 ? () => finish(takeUsualQuantities(short)) : null,
+    box: visit.box && { key: retried?.id ?? '', text: retried && !isScan(retried) ? wordsOf(retried.term) : '' },
+    toggleBox,
   };
 }

@@ -4,6 +4,7 @@ import { NotoSans_700Bold } from '@expo-google-fonts/noto-sans/700Bold';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import type { FirebaseConnection } from '@/src/firebase';
+import { present } from '@/src/presenter';
 import { restoreSavedData, startServices } from '@/src/services/startup';
 
 /** Whether the first screen can be shown. */
@@ -12,7 +13,7 @@ export function useStartup(firebase: FirebaseConnection): boolean {
   const [hasStarted, setHasStarted] = useState(false);
 
   useEffect(() => {
-    const started = restoreSavedData().then(() => startServices(firebase));
+    const started = restoreSavedData().then(() => startServices(firebase, present));
     void started.then(() => setHasStarted(true));
     return () => void started.then((stop) => stop());
   }, [firebase]);

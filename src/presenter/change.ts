@@ -30,7 +30,7 @@ function describeLimit({ limit, unfit }: Changed): string | null {
   }
 }
 
-export function announceChange(changed: Changed, extra: { note?: string; offers?: Action[] } = {}): void {
+export function announceChange(changed: Changed, extra: { note?: string | false; offers?: Action[] } = {}): void {
   const { capped, undo } = changed;
   const done = describeDone(changed);
   const cap = capped.length > 0 && t('added.capped', { limit: MAX_QUANTITY, names: namesOf(capped) });

@@ -1,48 +1,35 @@
 import type { Cart } from '@/core/cart';
-import { undoAddition } from '@/core/lists/add';
-import { itemIdOf } from '@/core/lists/names';
-import { liveList } from '@/core/lists/read';
-import type { DeviceLists } from '@/core/lists/schema';
-import type { AddedVia, Choice, Product } from '@/core/model';
-import { announceAddition, type AdditionReport } from '@/src/services/addition';
-import { lowerLine, putInCart } from '@/src/services/cart';
-import { putOnList } from '@/src/services/lists';
+import type { Destination } from '@/core/destination';
+import type { AddedVia, Product } from '@/core/model';
+import { changeCart } from '@/src/services/cart';
+import type { Changed, NamedUnits } from '@/src/services/change';
+import { takeOffList, untickedItems } from '@/src/services/lists';
 import { currentCart } from '@/src/stores/cart';
-import { editLists, useListsStore } from '@/src/stores/lists';
-import { dismissToast } from '@/src/stores/toast';
-import type { Action, Destination } from '@/src/types';
+import { useListsStore } from '@/src/stores/lists';
+import { listedProduct } from '@/src/stores/products';
 
-/** Adds, and says so in a toast that offers an undo after any other `offers`. */
-export function addTo(
-  destination: Destination,
-  choices: readonly Choice[],
-  via: AddedVia,
-  offers?: Action[],
-): AdditionReport {
-  const report = destination.kind === 'cart' ? putInCart(choices, via) : putOnList(destination.listId, choices);
-  announceAddition(report, offers);
-  return report;
+/** A line of the cart, or an unticked item of a list. Free text has no sku. */
+export interface Held extends NamedUnits {
+  sku: string | null;
+  product?: Product | null;
 }
 
-export function takeOneFrom(destination: Destination, product: Product): void {
-  // An "Undo" left on screen would take this unit a second time.
-  dismissToast();
-  if (destination.kind === 'cart') {
-    const line = currentCart().lines.find(({ sku }) => sku === product.sku);
-    if (line) lowerLine(line);
-  } else {
-    const unit = { ...product, itemId: itemIdOf(product), quantity: 1, tickedQuantity: null };
-    editLists((lists, now) => undoAddition(lists, destination.listId, [unit], now));
-  }
-}
-
-/** How many of each product the destination holds, by sku. A ticked item counts as none. */
-export function heldIn(
+/** Undefined for a list that is gone. */
+export function contentsOf(
   destination: Destination,
   cart: Cart = currentCart(),
-  lists: DeviceLists = useListsStore.getState(),
-): ReadonlyMap<string, number> {
-  if (destination.kind === 'cart') return new Map(cart.lines.map(({ sku, quantity }) => [sku, quantity]));
-  const items = liveList(lists, destination.listId)?.items ?? [];
-  return new Map(items.flatMap(({ sku, quantity, checked }) => (sku && !checked ? [[sku, quantity]] : [])));
+  lists = useListsStore.getState(),
+): Held[] | undefined {
+  if (destination.kind === 'cart') return cart.lines.map((line) => ({ ...line, name: line.product.name }));
+  const items = untickedItems(lists, destination.listId);
+  return items?.map((item) => ({ ...item, product: item.sku === null ? null : listedProduct(item.sku) }));
+}
+
+export function unitsHeld(contents: readonly Held[] | undefined, sku: string): number {
+  return contents?.find((held) => held.sku === sku)?.quantity ?? 0;
+}
+
+export function takeOut(destination: Destination, lines: readonly Held[], via: AddedVia): Changed {
+  if (destination.kind === 'list') return takeOffList(destination.listId, lines);
+  return changeCart({ take: lines.flatMap(({ sku, quantity }) => (sku === null ? [] : { sku, quantity })) }, via);
 }

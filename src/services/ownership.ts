@@ -2,17 +2,19 @@ import type { Shopper } from '@/core/model';
 import { announceAddition } from '@/src/services/addition';
 import { putLines } from '@/src/services/cart';
 import { queryClient } from '@/src/services/connection';
+import { openQueuedCommands } from '@/src/services/requests/queued';
 import { currentCart, useCartStore } from '@/src/stores/cart';
-import { queueCommand, rememberCommand, useCommandsStore } from '@/src/stores/commands';
+import { rememberCommand, useCommandsStore } from '@/src/stores/commands';
 import { useListsStore } from '@/src/stores/lists';
 import { useProductsStore } from '@/src/stores/products';
-import { useResultsStore } from '@/src/stores/results';
+import { forgetLast } from '@/src/stores/recall';
+import { adoptRequests, currentRequests, useRequestsStore } from '@/src/stores/requests';
 import { eraseOwner, useStorageStore } from '@/src/stores/saved';
 import { useSessionStore } from '@/src/stores/session';
 import { dismissToast } from '@/src/stores/toast';
 
 const GUEST = 'guest';
-const ownedStores = [useCartStore, useListsStore, useCommandsStore, useProductsStore];
+const ownedStores = [useCartStore, useListsStore, useCommandsStore, useRequestsStore, useProductsStore];
 
 export async function saveWhatIsUnsaved(): Promise<void> {
   if (useStorageStore.getState().fault === 'full') useStorageStore.setState({ fault: null });
@@ -24,7 +26,8 @@ export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
   const switches = await Promise.all(ownedStores.map((store) => store.load(shopper?.id ?? GUEST)));
   return () => {
     for (const switchStore of switches) switchStore();
-    useResultsStore.setState(useResultsStore.getInitialState(), true);
+    openQueuedCommands();
+    forgetLast();
     queryClient.removeQueries({ queryKey: ['history'] });
     dismissToast();
   };
@@ -34,14 +37,15 @@ export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
 export async function passToShopper(shopper: Shopper): Promise<void> {
   const switchOwner = await loadOwner(shopper);
   const { lines } = currentCart();
-  const { queued, recent } = useCommandsStore.getState();
+  const { recent } = useCommandsStore.getState();
+  const requests = currentRequests();
   const lists = useListsStore.getState();
   const products = useProductsStore.getState();
 
   switchOwner();
   const report = putLines(lines);
   if (report.unfit.length > 0) announceAddition(report);
-  queued.forEach(queueCommand);
+  adoptRequests(requests);
   [...recent].reverse().forEach(rememberCommand);
   useListsStore.setState(lists);
   useProductsStore.setState(products);

@@ -3,10 +3,11 @@ import { deviceLanguage, i18n } from '@/src/i18n';
 import { endSignIn, eraseDeletedAccounts } from '@/src/services/account';
 import { attachBackend } from '@/src/services/backend';
 import { prepareBarcodeReader } from '@/src/services/barcodeReader';
+import type { Changed } from '@/src/services/change';
 import { watchConnection } from '@/src/services/connection';
 import { syncAfterEdits, syncLists } from '@/src/services/listSync';
 import { loadOwner, saveWhatIsUnsaved } from '@/src/services/ownership';
-import { releaseAudioAfterListening } from '@/src/services/speech';
+import { RESUME_EVERY_MS, resumeDue } from '@/src/services/requests/resume';
 import { useSessionStore } from '@/src/stores/session';
 
 /** Reads what the device holds. It waits for no server, so the app opens offline too. */
@@ -17,20 +18,23 @@ export async function restoreSavedData(): Promise<void> {
   (await loadOwner(shopper))();
 }
 
-function catchUp(): void {
-  void saveWhatIsUnsaved();
-  void syncLists();
-  void eraseDeletedAccounts();
-}
-
 /** Starts the work that goes on behind the screens. Returns a function that stops it. */
-export function startServices(firebase: FirebaseConnection): () => void {
+export function startServices(firebase: FirebaseConnection, onOutcome: (outcome: Changed) => void): () => void {
+  const resumeRequests = async (): Promise<void> => (await resumeDue()).forEach(onOutcome);
+  function catchUp(): void {
+    void saveWhatIsUnsaved();
+    void resumeRequests();
+    void syncLists();
+    void eraseDeletedAccounts();
+  }
+
+  const timer = setInterval(resumeRequests, RESUME_EVERY_MS);
   prepareBarcodeReader();
   const stops = [
     attachBackend(firebase, (why) => void endSignIn(why)),
     watchConnection(catchUp),
     syncAfterEdits(),
-    releaseAudioAfterListening(),
+    () => clearInterval(timer),
   ];
   catchUp();
   return () => stops.forEach((stop) => stop());

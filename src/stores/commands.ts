@@ -7,31 +7,22 @@ const RECENT_COMMANDS = 5;
 
 export const useCommandsStore = createSavedStore(
   'commands',
-  z.object({ recent: z.array(commandSchema).default([]), queued: z.array(commandSchema).default([]) }),
+  z.object({
+    recent: z.array(commandSchema).default([]),
+    /** What version 1.0 queued offline. It is there only until `openQueuedCommands` has made requests of it. */
+    queued: z.array(commandSchema).optional(),
+  }),
 );
 
-const without = (commands: Command[], { raw }: Command): Command[] =>
-  commands.filter((command) => fold(command.raw) !== fold(raw));
-
 export function rememberCommand(command: Command): void {
-  useCommandsStore.setState(({ recent }) => ({
+  useCommandsStore.setState(({ recent }) => {
     // A chip that was tapped stays where it is, ready for another tap.
-    recent: recent.includes(command) ? recent : [command, ...without(recent, command)].slice(0, RECENT_COMMANDS),
-  }));
+    if (recent.includes(command)) return {};
+    const others = recent.filter(({ raw }) => fold(raw) !== fold(command.raw));
+    return { recent: [command, ...others].slice(0, RECENT_COMMANDS) };
+  });
 }
 
 export function forgetRecentCommands(): void {
   useCommandsStore.setState({ recent: [] });
-}
-
-export function queueCommand(command: Command): void {
-  useCommandsStore.setState(({ queued }) => ({ queued: queued.includes(command) ? queued : [...queued, command] }));
-}
-
-export function isQueued(command: Command): boolean {
-  return useCommandsStore.getState().queued.includes(command);
-}
-
-export function unqueueCommand(command: Command): void {
-  if (isQueued(command)) useCommandsStore.setState(({ queued }) => ({ queued: queued.filter((c) => c !== command) }));
 }

@@ -105,7 +105,7 @@ function shopWith(phone: Phone, stack: TestStack) {
       await page.mouse.move(x + width / 2 + right, y + height / 2 + down, { steps: 30 });
       await page.mouse.up();
     },
-    /** Stands between the app and one function. Returns its undoing. */
+    /** Stands between the app and one function. Returns a function that steps aside again. */
     async intercept(name: string, handle: (route: Route) => unknown) {
       await page.route(`**/${name}`, handle);
       return () => page.unroute(`**/${name}`);

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { MOST_TEXT_GROWTH, palette, radius, space, TOUCH_TARGET } from '@/constants/theme';
-import { MIC_FACES } from '@/src/components/listening/MicButton';
+import type { Destination } from '@/core/destination';
+import { MicButton } from '@/src/components/listening/MicButton';
 import { Field } from '@/src/components/ui/Field';
 import { IconAction } from '@/src/components/ui/IconAction';
-import { Notice } from '@/src/components/ui/Notice';
-import type { CommandBox } from '@/src/hooks/useCommandBox';
+import { useCommandBox } from '@/src/hooks/useCommandBox';
 import { goTo } from '@/src/navigation/navigator';
 
 const HEIGHT = 52;
@@ -15,9 +15,10 @@ const MOST_LINES = 4;
 const LETTERS_PER_LINE = 22;
 
 interface CommandBarProps {
-  box: CommandBox;
+  destination: Destination;
   placeholder: string;
-  /** Home has a large microphone of its own. */
+  initialText?: string;
+  /** Home and Results have microphones of their own. */
   hasMic?: boolean;
   autoFocus?: boolean;
 }
@@ -27,75 +28,60 @@ function linesIn(text: string): number {
   return Math.min(lines, MOST_LINES);
 }
 
-export function CommandBar({ box, placeholder, hasMic, autoFocus }: CommandBarProps): ReactNode {
+export function CommandBar({ destination, placeholder, initialText, hasMic, autoFocus }: CommandBarProps): ReactNode {
   const { t } = useTranslation();
-  const { destination, text, voice, busy, notice } = box;
-  const isListening = voice.state === 'listening';
-  const mic = MIC_FACES[voice.state];
+  const { text, setText, submit, busy } = useCommandBox(destination, initialText);
 
   // A browser ignores `submitBehavior`. Only its key events have `shiftKey`.
   function submitOnEnter(event: TextInputKeyPressEvent): void {
     const key = event.nativeEvent;
     if (key.key !== 'Enter' || !('shiftKey' in key) || key.shiftKey) return;
     event.preventDefault();
-    box.submit();
+    submit();
   }
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.inputs}>
-        <View style={styles.field}>
-          <Field
-            value={text}
-            onChangeText={box.setText}
-            onSubmitEditing={box.submit}
-            placeholder={placeholder}
-            // A one-line field would run a pasted list's lines together.
-            multiline
-            submitBehavior="submit"
-            onKeyPress={submitOnEnter}
-            enterKeyHint="search"
-            autoCapitalize="none"
-            autoFocus={autoFocus}
-            maxFontSizeMultiplier={MOST_TEXT_GROWTH}
-            style={{ height: HEIGHT + LINE_HEIGHT * (linesIn(text) - 1) }}
-            contentStyle={[styles.text, text !== '' && styles.besideButton]}
-          />
-          {(busy || text !== '') && (
-            <View style={styles.submit}>
-              {busy ? (
-                <ActivityIndicator color={palette.primary} aria-label={t('command.searching')} />
-              ) : (
-                <IconAction icon="arrow-forward" label={t('command.submit')} onPress={box.submit} />
-              )}
-            </View>
-          )}
-        </View>
-        {hasMic && (
-          <IconAction
-            icon={mic.icon}
-            label={t(mic.label)}
-            fill={isListening ? palette.amber : palette.tint}
-            onPress={voice.toggle}
-            style={styles.square}
-          />
-        )}
-        <IconAction
-          icon="barcode"
-          label={t('scanner.title')}
-          fill={palette.tint}
-          onPress={() => goTo('Scanner', { destination })}
-          style={styles.square}
+    <View style={styles.inputs}>
+      <View style={styles.field}>
+        <Field
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submit}
+          placeholder={placeholder}
+          // A one-line field would run a pasted list's lines together.
+          multiline
+          submitBehavior="submit"
+          onKeyPress={submitOnEnter}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoFocus={autoFocus}
+          maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+          style={{ height: HEIGHT + LINE_HEIGHT * (linesIn(text) - 1) }}
+          contentStyle={[styles.text, text !== '' && styles.besideButton]}
         />
+        {(busy || text !== '') && (
+          <View style={styles.submit}>
+            {text === '' ? (
+              <ActivityIndicator color={palette.primary} aria-label={t('command.searching')} />
+            ) : (
+              <IconAction icon="arrow-forward" label={t('command.submit')} onPress={submit} />
+            )}
+          </View>
+        )}
       </View>
-      {hasMic && isListening && <Notice icon="mic" message={voice.words || t('voice.listening')} isQuiet />}
-      {notice && <Notice {...notice} />}
+      {hasMic && <MicButton destination={destination} size="square" />}
+      <IconAction
+        icon="barcode"
+        label={t('scanner.title')}
+        fill={palette.tint}
+        onPress={() => goTo('Scanner', { destination })}
+        style={styles.square}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: space.sm },
   inputs: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   field: { flex: 1 },
   text: { paddingTop: 15, paddingBottom: space.sm, paddingHorizontal: space.md, lineHeight: LINE_HEIGHT },

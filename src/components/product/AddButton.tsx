@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { MOST_TEXT_GROWTH, palette, radius, TOUCH_TARGET } from '@/constants/theme';
 import { Icon } from '@/src/components/ui/Icon';
 import { Pill } from '@/src/components/ui/Pill';
 import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
 import { counted } from '@/src/i18n/formats';
 import type { Destination } from '@/src/types';
 
@@ -14,26 +14,27 @@ interface AddButtonProps {
   step?: number;
   held: number;
   heldIn?: Destination['kind'];
+  /** The units take the place of another product's. */
+  isSwap?: boolean;
   onPress: () => void;
 }
 
-export function AddButton({ name, step = 1, held, heldIn = 'cart', onPress }: AddButtonProps): ReactNode {
+export function AddButton({ name, step = 1, held, heldIn = 'cart', isSwap, onPress }: AddButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View>
-      <TouchableRipple
-        role="button"
-        aria-label={t('product.add', { name: counted(step, name) })}
-        borderless
+      <Touchable
+        aria-label={t(isSwap ? 'product.swapFor' : 'product.add', { name: counted(step, name) })}
+        repeats={!isSwap}
         onPress={onPress}
         style={styles.button}
       >
-        {step > 1 ? (
+        {step > 1 && !isSwap ? (
           <Text variant="labelLarge" tone="surface" maxFontSizeMultiplier={MOST_TEXT_GROWTH}>{`+${step}`}</Text>
         ) : (
-          <Icon name="add" size={26} color={palette.surface} />
+          <Icon name={isSwap ? 'swap-horizontal' : 'add'} size={26} color={palette.surface} />
         )}
-      </TouchableRipple>
+      </Touchable>
       {held > 0 && <Pill text={held} label={t(`product.held.${heldIn}`, { quantity: held })} style={styles.held} />}
     </View>
   );

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cardStyle, space } from '@/constants/theme';
 import type { Product } from '@/core/model';
 import { ProductPicture } from '@/src/components/product/ProductPicture';
 import { Text } from '@/src/components/ui/Text';
+import { useIsNarrowPhone } from '@/src/hooks/useDeviceState';
 import { brandAndSize } from '@/src/i18n/formats';
-
-const NARROW_PHONE = 360;
 
 interface ProductRowProps {
   name: string;
@@ -21,7 +20,7 @@ interface ProductRowProps {
 }
 
 export function ProductRow({ name, product, detail, problem, isCrowded, children }: ProductRowProps): ReactNode {
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const isNarrow = useIsNarrowPhone();
   const side = isNarrow ? 40 : 52;
   const size = product ? brandAndSize(product) : '';
   return (

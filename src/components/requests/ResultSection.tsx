@@ -1,63 +1,86 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
-import { NoMatch } from '@/src/components/requests/NoMatch';
+import type { Request } from '@/core/requests/schema';
+import { shownMatches } from '@/core/requests/visit';
 import { ProductCard } from '@/src/components/requests/ProductCard';
+import { RequestRow } from '@/src/components/requests/RequestRow';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Icon } from '@/src/components/ui/Icon';
+import { IconAction } from '@/src/components/ui/IconAction';
 import { Pill } from '@/src/components/ui/Pill';
 import { Text } from '@/src/components/ui/Text';
-import type { CardActions, Shelf } from '@/src/hooks/useResults';
+import { useRequestActions } from '@/src/hooks/useRequestActions';
 import { counted } from '@/src/i18n/formats';
 
 interface ResultSectionProps {
-  shelf: Shelf;
-  /** How many cards show before "See more". */
-  preview: number;
-  actions: CardActions;
-  onTryAgain: () => void;
+  request: Request;
+  cardCount: number;
+  /** Its cards are the ones that "o primeiro" counts, so they are numbered. */
+  isTop: boolean;
 }
 
-export function ResultSection({ shelf, preview, actions, onTryAgain }: ResultSectionProps): ReactNode {
+export function ResultSection({ request, cardCount, isTop }: ResultSectionProps): ReactNode {
   const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const { section, cards, isDone } = shelf;
-  const title = counted(section.term.quantity, section.term.text);
+  const { close, toggleMore, keepAsText } = useRequestActions(request);
+  const { term } = request;
+  const name = counted(term.quantity, term.text);
+
+  if (request.state === 'waiting') return <RequestRow request={request} />;
+  const { matches, leftOut, state } = request;
+  const isMiss = matches.length === 0 || Boolean(leftOut);
+  let title = term.replaces ? t('results.insteadOf', { name }) : name;
+  if (leftOut) title = t('results.without', { words: leftOut });
 
   return (
-    <View role="region" aria-label={title}>
-      <View style={styles.head}>
-        <View style={styles.term}>
-          <Text variant="titleMedium" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {section.term.promoOnly && <Pill text={t('results.promoOnly')} />}
-          {isDone && <Icon name="checkmark-circle" color={palette.success} />}
-        </View>
-        {cards.length > preview && (
-          <ActionButton
-            mode="text"
-            label={t(showsAll ? 'results.fewer' : 'results.more')}
-            run={() => setShowsAll(!showsAll)}
-          />
-        )}
-      </View>
-      {cards.length === 0 ? (
-        <NoMatch term={section.term} onTryAgain={onTryAgain} />
-      ) : (
-        <View role="list" style={styles.grid}>
-          {(showsAll ? cards : cards.slice(0, preview)).map((card) => (
-            <ProductCard key={card.product.sku} {...card} actions={actions} />
-          ))}
-        </View>
+    <View role="region" aria-label={name}>
+      {isMiss && <RequestRow request={request} />}
+      {matches.length > 0 && (
+        <>
+          <View style={styles.head}>
+            <View style={styles.term}>
+              <Text variant="titleMedium" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              {term.promoOnly && <Pill text={t('results.promoOnly')} />}
+              {state === 'answered' && <Icon name="checkmark-circle" color={palette.success} />}
+            </View>
+            {(matches.length > cardCount || cardCount === Infinity) && (
+              <ActionButton
+                mode="text"
+                label={t(cardCount === Infinity ? 'results.fewer' : 'results.more')}
+                run={toggleMore}
+              />
+            )}
+            {!isMiss && (
+              <IconAction
+                icon={state === 'answered' ? 'chevron-up' : 'close'}
+                label={t(state === 'answered' ? 'results.fold' : 'results.dismiss', { name: term.text })}
+                color={palette.muted}
+                onPress={close}
+              />
+            )}
+          </View>
+          <View role="list" style={styles.grid}>
+            {shownMatches(request, cardCount).map((match, index) => (
+              <ProductCard
+                key={match.product.sku}
+                request={request}
+                match={match}
+                position={isTop ? index + 1 : null}
+              />
+            ))}
+          </View>
+          {keepAsText && !isMiss && <ActionButton mode="text" label={t('results.keepAsText')} run={keepAsText} />}
+        </>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },
+  head: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, marginRight: -space.sm },
   term: {
     flex: 1,
     flexDirection: 'row',

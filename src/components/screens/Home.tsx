@@ -5,38 +5,40 @@ import { space } from '@/constants/theme';
 import { UnlinkedNotice } from '@/src/components/account/UnlinkedNotice';
 import { CommandBar } from '@/src/components/command/CommandBar';
 import { CommandChips } from '@/src/components/command/CommandChips';
+import { ListeningBar } from '@/src/components/listening/ListeningBar';
 import { MicButton } from '@/src/components/listening/MicButton';
+import { ToChooseCard } from '@/src/components/requests/ToChooseCard';
 import { NavigationCard } from '@/src/components/ui/NavigationCard';
 import { Page, pageScroll } from '@/src/components/ui/Page';
 import { Text } from '@/src/components/ui/Text';
-import { useCommandBox } from '@/src/hooks/useCommandBox';
 import { useCommandHistory } from '@/src/hooks/useCommandHistory';
 import { useIsShortPhone, useIsTyping } from '@/src/hooks/useDeviceState';
 import { usePromotions } from '@/src/hooks/useHistory';
+import { useIsListening } from '@/src/hooks/useMicrophone';
 import { goTo } from '@/src/navigation/navigator';
 import { CART } from '@/src/types';
 
 export function Home(): ReactNode {
   const { t } = useTranslation();
-  const box = useCommandBox(CART);
-  const { recent, queued, discard } = useCommandHistory();
+  const isListening = useIsListening();
+  const { recent, repeat } = useCommandHistory();
   const count = usePromotions().purchases?.length;
   const isTyping = useIsTyping();
   const isShort = useIsShortPhone();
 
   return (
-    <Page isTab title={t('appName')}>
+    <Page isTab title={t('appName')} footer={isListening && <ListeningBar destination={CART} />}>
       <ScrollView {...pageScroll}>
         {!isShort && (
           <Text variant="headlineSmall" role="heading" centred style={styles.prompt}>
             {t('home.prompt')}
           </Text>
         )}
-        {!isTyping && <MicButton voice={box.voice} />}
-        <CommandBar box={box} placeholder={t('home.field')} />
+        {!isTyping && <MicButton destination={CART} size="large" />}
+        <CommandBar destination={CART} placeholder={t('home.field')} />
         <UnlinkedNotice />
-        <CommandChips title={t('home.queued')} commands={queued} onRun={box.run} onDiscard={discard} />
-        <CommandChips title={t('home.recent')} commands={recent} onRun={box.run} />
+        <ToChooseCard destination={CART} />
+        <CommandChips title={t('home.recent')} commands={recent} onRun={repeat} />
         <NavigationCard
           icon="pricetags"
           fill="amber"

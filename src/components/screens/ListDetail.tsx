@@ -3,15 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListItem } from '@/core/lists/schema';
 import { CommandBar } from '@/src/components/command/CommandBar';
+import { ListeningBar } from '@/src/components/listening/ListeningBar';
 import { ListItemRow } from '@/src/components/lists/ListItemRow';
 import { SortableItems } from '@/src/components/lists/SortableItems';
 import { ItemOptions } from '@/src/components/modals/ItemOptions';
 import { ListOptions } from '@/src/components/modals/ListOptions';
+import { ToChooseCard } from '@/src/components/requests/ToChooseCard';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Notice } from '@/src/components/ui/Notice';
 import { Page } from '@/src/components/ui/Page';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import { useCommandBox } from '@/src/hooks/useCommandBox';
+import { useAddListToCart } from '@/src/hooks/useAddListToCart';
 import { useListDetail } from '@/src/hooks/useListDetail';
 import { syncWarning } from '@/src/hooks/useLists';
 import type { Routes } from '@/src/types';
@@ -19,8 +21,9 @@ import type { Routes } from '@/src/types';
 export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail'>): ReactNode {
   const { t } = useTranslation();
   const { listId } = route.params;
-  const { list, actions, addAll, leftOut } = useListDetail(listId);
-  const box = useCommandBox({ kind: 'list', listId });
+  const { list, actions } = useListDetail(listId);
+  const { leftOut, ...addAll } = useAddListToCart(listId);
+  const destination = { kind: 'list', listId } as const;
   const [editing, setEditing] = useState<ListItem | 'list' | null>(null);
   const close = (): void => setEditing(null);
 
@@ -39,13 +42,23 @@ export function ListDetail({ route }: NativeStackScreenProps<Routes, 'ListDetail
     <Page
       title={name}
       tool={{ icon: 'ellipsis-vertical', label: t('lists.options', { name }), run: () => setEditing('list') }}
-      top={<CommandBar box={box} placeholder={t('list.field')} hasMic />}
-      footer={<ActionButton label={t('list.addAll')} disabled={items.every(({ checked }) => checked)} {...addAll} />}
+      top={<CommandBar destination={destination} placeholder={t('list.field')} hasMic />}
+      footer={
+        <>
+          <ActionButton label={t('list.addAll')} disabled={items.every(({ checked }) => checked)} {...addAll} />
+          <ListeningBar destination={destination} />
+        </>
+      }
     >
       <SortableItems
         items={items}
         onMove={actions.move}
-        header={notice ? <Notice message={notice} /> : null}
+        header={
+          <>
+            {notice ? <Notice message={notice} /> : null}
+            <ToChooseCard destination={destination} />
+          </>
+        }
         empty={<Placeholder icon="list" title={t('list.empty')} />}
         renderRow={(item, grip) => <ListItemRow item={item} actions={actions} {...grip} onOptions={setEditing} />}
       />

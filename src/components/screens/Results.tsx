@@ -1,17 +1,16 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { wordsOf } from '@/core/command/term';
-import type { Section } from '@/core/search/section';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
 import { CartBar } from '@/src/components/cart/CartBar';
 import { CommandBar } from '@/src/components/command/CommandBar';
-import { ResultSection } from '@/src/components/requests/ResultSection';
+import { ListeningBar } from '@/src/components/listening/ListeningBar';
+import { MicButton } from '@/src/components/listening/MicButton';
+import { RequestList } from '@/src/components/requests/RequestList';
 import { ActionButton } from '@/src/components/ui/ActionButton';
-import { Notice } from '@/src/components/ui/Notice';
-import { Page, pageScroll } from '@/src/components/ui/Page';
-import { TapShield } from '@/src/components/ui/TapShield';
-import { useCommandBox } from '@/src/hooks/useCommandBox';
+import { Page } from '@/src/components/ui/Page';
+import { useIsListening } from '@/src/hooks/useMicrophone';
 import { useResults } from '@/src/hooks/useResults';
 import { goTo } from '@/src/navigation/navigator';
 import type { Routes } from '@/src/types';
@@ -19,72 +18,59 @@ import type { Routes } from '@/src/types';
 export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): ReactNode {
   const { t } = useTranslation();
   const { destination } = route.params;
-  const { id, shelves, leads, waiting, actions } = useResults(destination);
-  const [asking, setAsking] = useState<Section | 'by-voice' | 'by-text' | null>(shelves.length > 0 ? null : 'by-text');
-  const replacing = shelves.find(({ section }) => section === asking)?.section;
-  const box = useCommandBox(destination, replacing);
+  const results = useResults(destination);
+  const { toChoose, waiting, bulk, box, toggleBox } = results;
+  const isListening = useIsListening();
 
-  const speak = (): void => {
-    setAsking('by-voice');
-    box.voice.toggle();
-  };
-  const tryAgain = (section: Section): void => {
-    setAsking(section);
-    box.setText(wordsOf(section.term));
-  };
+  // Searching the rest comes first, so that one tap can then add for them all.
+  let main = bulk && { label: t(`results.add.${bulk.of}`, { count: bulk.count }), run: bulk.add };
+  if (waiting && (waiting.reason === 'overflow' || !bulk)) {
+    main = { label: t('results.searchWaiting', { count: waiting.count }), run: waiting.run };
+  }
 
-  const next = waiting && <ActionButton mode="outlined" label={t('results.next')} {...waiting} />;
   const footer = (
     <>
-      {leads && (
-        <ActionButton
-          label={t(leads.areUsual ? 'results.addUsuals' : 'results.addLeads', { count: leads.count })}
-          run={leads.add}
-        />
+      {main && <ActionButton key={main.label} {...main} />}
+      {!isListening && (
+        <View style={styles.row}>
+          <View style={styles.fill}>
+            {destination.kind === 'cart' ? (
+              <CartBar />
+            ) : (
+              <ActionButton mode="outlined" label={t('results.viewList')} run={() => goTo('ListDetail', destination)} />
+            )}
+          </View>
+          <MicButton destination={destination} size="thumb" />
+        </View>
       )}
-      {!leads && next}
-      {destination.kind === 'cart' ? (
-        <CartBar />
-      ) : (
-        <ActionButton mode="outlined" label={t('results.viewList')} run={() => goTo('ListDetail', destination)} />
-      )}
-      <TapShield key={`${id} ${leads?.count}`} />
+      <ListeningBar destination={destination} />
     </>
   );
 
   return (
     <Page
       title={t('results.title')}
-      tool={asking ? undefined : { icon: 'mic', label: t('voice.start'), run: speak }}
+      status={toChoose > 0 ? t('results.toChoose', { count: toChoose }) : undefined}
+      tool={{ icon: box ? 'close' : 'search', label: t(box ? 'results.stopTyping' : 'results.type'), run: toggleBox }}
       top={
-        asking && (
+        box && (
           <CommandBar
-            key={replacing?.term.text}
-            box={box}
+            key={box.key}
+            destination={destination}
             placeholder={t('command.field')}
-            hasMic
-            autoFocus={asking !== 'by-voice'}
+            initialText={box.text}
+            autoFocus
           />
         )
       }
       footer={footer}
     >
-      <FlatList
-        key={id}
-        {...pageScroll}
-        data={shelves}
-        initialNumToRender={3}
-        ListHeaderComponent={waiting && <Notice message={waiting.message} />}
-        ListFooterComponent={leads && next}
-        renderItem={({ item }) => (
-          <ResultSection
-            shelf={item}
-            preview={shelves.length > 1 ? 2 : 6}
-            actions={actions}
-            onTryAgain={() => tryAgain(item.section)}
-          />
-        )}
-      />
+      <RequestList destination={destination} results={results} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+});

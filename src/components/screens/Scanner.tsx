@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
 import { CartBar } from '@/src/components/cart/CartBar';
+import { RequestRow } from '@/src/components/requests/RequestRow';
 import { Viewfinder } from '@/src/components/scanner/Viewfinder';
-import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Page } from '@/src/components/ui/Page';
-import { Panel } from '@/src/components/ui/Panel';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import { Text } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useScanner } from '@/src/hooks/useScanner';
 import type { Routes } from '@/src/types';
@@ -16,12 +16,14 @@ import type { Routes } from '@/src/types';
 export function Scanner({ route }: NativeStackScreenProps<Routes, 'Scanner'>): ReactNode {
   const { t } = useTranslation();
   const { destination } = route.params;
-  const { camera, openSettings, onCode, busy, miss, searchByName } = useScanner(destination);
+  const { camera, openSettings, onCode, busy, misses, searchByName } = useScanner(destination);
   const [isBroken, setIsBroken] = useState(false);
   const isFocused = useIsFocused();
   const search = { label: t('scanner.search'), run: searchByName };
-  const problem = miss && t(miss.reason === 'not-found' ? 'scanner.notFound' : `reason.${miss.reason}`);
-  useAnnouncement(problem);
+  const [latest] = misses;
+  useAnnouncement(
+    latest && `${latest.term.text}: ${t(latest.state === 'open' ? 'scanner.notFound' : 'results.waiting')}`,
+  );
 
   if (camera === 'denied' || isBroken) {
     const settings = { label: t('common.openSettings'), run: openSettings };
@@ -38,16 +40,17 @@ export function Scanner({ route }: NativeStackScreenProps<Routes, 'Scanner'>): R
 
   return (
     <Viewfinder isOn={camera === 'allowed' && isFocused} busy={busy} onCode={onCode} onBroken={() => setIsBroken(true)}>
-      {miss && (
-        <Panel>
-          <Text variant="titleMedium" role="alert">
-            {problem}
-          </Text>
-          <Text tone="muted">{miss.code}</Text>
-          <ActionButton {...(miss.reason === 'not-found' ? search : { label: t('common.retry'), run: miss.retry })} />
-        </Panel>
-      )}
+      <ScrollView style={styles.misses} contentContainerStyle={styles.rows}>
+        {misses.map((request) => (
+          <RequestRow key={request.id} request={request} />
+        ))}
+      </ScrollView>
       {destination.kind === 'cart' && <CartBar />}
     </Viewfinder>
   );
 }
+
+const styles = StyleSheet.create({
+  misses: { maxHeight: 170 },
+  rows: { gap: space.sm },
+});

@@ -9,6 +9,22 @@ export const en = {
     held: { cart: '{{quantity}} in the cart', list: '{{quantity}} on the list' },
     until: 'until {{day}}',
     dropped: 'No longer sold',
+    swapFor: 'Swap for {{name}}',
+    total: '{{sum}} in all',
+    pieces_one: '{{count}} piece',
+    pieces_other: '{{count}} pieces',
+    note: {
+      usual: 'Your usual',
+      former: 'Last bought in {{month}}',
+      brand: 'You usually buy {{brand}}',
+      similar: 'Like your usual',
+    },
+    diet: {
+      'lactose-free': 'You usually buy lactose-free',
+      'gluten-free': 'You usually buy gluten-free',
+      'sugar-free': 'You usually buy sugar-free',
+      organic: 'You usually buy organic',
+    },
   },
   added: {
     one: '{{quantity}} × {{name}} added',
@@ -21,6 +37,11 @@ export const en = {
     asText_one: 'Kept as text, with no product chosen.',
     asText_other: 'Kept as text, with no products chosen.',
     others: 'See others',
+    stillOpen: '{{count}} still to choose.',
+    recounted: 'Now {{names}}',
+    reasked: 'Changed to “{{names}}”',
+    dismissed: 'Dismissed: {{names}}',
+    undone: 'Undone: {{description}}',
   },
 };
 
@@ -35,6 +56,22 @@ export const pt: typeof en = {
     held: { cart: '{{quantity}} no carrinho', list: '{{quantity}} na lista' },
     until: 'até {{day}}',
     dropped: 'Já não está à venda',
+    swapFor: 'Trocar por {{name}}',
+    total: '{{sum}} ao todo',
+    pieces_one: '{{count}} unidade',
+    pieces_other: '{{count}} unidades',
+    note: {
+      usual: 'O seu habitual',
+      former: 'Última vez em {{month}}',
+      brand: 'Costuma levar {{brand}}',
+      similar: 'Parecido com o seu habitual',
+    },
+    diet: {
+      'lactose-free': 'Costuma levar sem lactose',
+      'gluten-free': 'Costuma levar sem glúten',
+      'sugar-free': 'Costuma levar sem açúcar',
+      organic: 'Costuma levar biológico',
+    },
   },
   added: {
     one: 'Adicionou {{quantity}} × {{name}}',
@@ -47,5 +84,10 @@ export const pt: typeof en = {
     asText_one: 'Ficou como texto, sem produto escolhido.',
     asText_other: 'Ficaram como texto, sem produto escolhido.',
     others: 'Ver outros',
+    stillOpen: 'Ainda {{count}} por escolher.',
+    recounted: 'Agora: {{names}}',
+    reasked: 'Mudou para «{{names}}»',
+    dismissed: 'Dispensou {{names}}',
+    undone: 'Anulado: {{description}}',
   },
 };

@@ -42,7 +42,8 @@ const FUNCTIONS = {
   }),
   lookupBarcode: ({ ean }) => ({ product: findByBarcode(indexBarcodes(PRODUCTS), ean) }),
   getPurchases: () => ({ purchases: PRODUCTS.map(bought) }),
-  getPromotions: () => ({ purchases: [bought(BUTTER)] }),
+  getPromotions: () => ({ purchases: [bought(BUTTER)], count: 1 }),
+  syncPurchases: () => ({ hasChanged: false }),
   handoff: ({ cartSnapshot }) => {
     const accepted = cartSnapshot.map(({ sku }) => sku);
     return { id: 'h1', cartSnapshot, accepted, rejected: [], status: 'ok', createdAt: CREATED_AT, ...BASKET };
@@ -55,9 +56,11 @@ export const server = {
   requests: [],
   lists: new Account(),
   isHung: false,
+  /** Functions that answer in place of the usual ones, until the test ends. */
+  functions: {},
 
   reset() {
-    Object.assign(server, { requests: [], lists: new Account(), isHung: false });
+    Object.assign(server, { requests: [], lists: new Account(), isHung: false, functions: {} });
   },
 
   /** What each call of one function sent. */
@@ -68,7 +71,7 @@ export const server = {
     const name = new URL(address).pathname.split('/').at(-1);
     server.requests.push({ name, body });
     if (server.isHung) await new Promise(() => {});
-    const reply = AUTH[name] ?? { result: await FUNCTIONS[name](JSON.parse(body).data) };
+    const reply = AUTH[name] ?? { result: await (server.functions[name] ?? FUNCTIONS[name])(JSON.parse(body).data) };
     return { ok: true, status: 200, json: async () => reply };
   },
 };
