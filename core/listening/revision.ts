@@ -2,11 +2,15 @@
 import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
 import { fold } from '@/core/text';
 
-/** The likeness from which two texts are the same words, and that from which they may be. */
-const SAME = 0.8;
+/** The Dice coefficient from which two spellings are the same words, and that from which they may be. */
+const SAME = 0.9;
 const SIMILAR = 0.5;
+/** How many words a fresh transcript has when it is first reported. */
+const MOST_FRESH = 2;
 /** How many words a rewriting may add or remove: "cento e vinte e cinco" is "125". */
 const MOST_SHIFT = 4;
+/** So many last letters show where a text ends. */
+const ENDING = 8;
 
 const NUMBER = new RegExp(String.raw`\b${NUMBER_IN_WORDS}`, 'g');
 const SHORT_FORMS: [RegExp, string][] = [
@@ -23,28 +27,27 @@ export function spellingOf(words: readonly string[]): string {
   return SHORT_FORMS.reduce((short, [form, letters]) => short.replace(form, letters), text).replace(/[^a-z\d]/g, '');
 }
 
-const pairsIn = (text: string): string[] => [...text].map((letter, at) => letter + (text[at + 1] ?? ' '));
+const pairsIn = (text: string): string[] => [...text].map((letter, at) => (text[at - 1] ?? ' ') + letter);
 
-/** From 0 to 1: the Dice coefficient of the pairs of letters. */
-function likeness(first: string, second: string): number {
-  const unmatched = new Map<string, number>();
-  for (const pair of pairsIn(first)) unmatched.set(pair, (unmatched.get(pair) ?? 0) + 1);
-  const shared = pairsIn(second).filter((pair) => {
-    const count = unmatched.get(pair) ?? 0;
-    unmatched.set(pair, count - 1);
-    return count > 0;
-  });
-  return (2 * shared.length) / (first.length + second.length || 1);
+/** How many pairs of letters one spelling has and the other lacks. */
+function difference(first: string, second: string): number {
+  const surplus = new Map<string, number>();
+  for (const pair of pairsIn(first)) surplus.set(pair, (surplus.get(pair) ?? 0) + 1);
+  for (const pair of pairsIn(second)) surplus.set(pair, (surplus.get(pair) ?? 0) - 1);
+  return [...surplus.values()].reduce((sum, count) => sum + Math.abs(count), 0);
 }
 
-/** The start of `later` that is most like `earlier`. Among equals, the one nearest to it in length. */
-function closestStart(earlier: readonly string[], later: readonly string[]): { length: number; likeness: number } {
-  const spelling = spellingOf(earlier);
-  let best = { length: earlier.length, likeness: 0 };
-  for (let shift = 0; shift <= MOST_SHIFT && best.likeness < 1; shift++) {
-    for (const length of [Math.max(0, earlier.length - shift), earlier.length + shift]) {
-      const start = { length, likeness: likeness(spelling, spellingOf(later.slice(0, length))) };
-      if (start.likeness > best.likeness) best = start;
+/** How many words of `later` stand for `earlier`: as many as before, unless another end fits twice as well. */
+function lengthOf(earlier: readonly string[], later: readonly string[]): number {
+  const changedAt = earlier.findIndex((word, at) => word !== later[at]);
+  if (changedAt < 0) return earlier.length;
+  const endOf = (words: readonly string[]): string => spellingOf(words.slice(changedAt)).slice(-ENDING);
+  const misfit = (length: number): number => difference(endOf(earlier), endOf(later.slice(0, length)));
+
+  let best = earlier.length;
+  for (let shift = 1; shift <= MOST_SHIFT && misfit(best) > 0; shift++) {
+    for (const length of [Math.max(changedAt, earlier.length - shift), earlier.length + shift]) {
+      if (misfit(length) <= misfit(best) / 2) best = length;
     }
   }
   return best;
@@ -52,13 +55,14 @@ function closestStart(earlier: readonly string[], later: readonly string[]): { l
 
 /** The words that a transcript has gained since it read `earlier`. */
 export function wordsAfter(earlier: readonly string[], later: readonly string[]): string[] {
-  const start = closestStart(earlier, later);
-  return later.slice(start.likeness >= SIMILAR ? start.length : earlier.length);
+  return later.slice(lengthOf(earlier, later));
 }
 
-/** Whether `later` is `earlier` rewritten or grown. A fresh transcript starts short, so a longer one needs less proof. */
+/** Whether `later` is `earlier` rewritten or grown. One that is too long to be a fresh start needs less proof. */
 export function continues(earlier: readonly string[], later: readonly string[]): boolean {
-  return closestStart(earlier, later).likeness >= (later.length > earlier.length ? SIMILAR : SAME);
+  const [before, after] = [spellingOf(earlier), spellingOf(later.slice(0, lengthOf(earlier, later)))];
+  const likeness = 1 - difference(before, after) / (before.length + after.length);
+  return likeness >= (later.length > Math.min(earlier.length, MOST_FRESH) ? SIMILAR : SAME);
 }
 
 /** Whether `later` is `earlier` word for word, and then some more. */

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { palette, radius, space } from '@/constants/theme';
 import { Halo } from '@/src/components/listening/Halo';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
 import { useMicrophone, type Microphone } from '@/src/hooks/useMicrophone';
 import { CART, type Destination } from '@/src/types';
 
@@ -36,10 +36,8 @@ export function MicButton({ destination = CART, size = 'large', voice }: MicButt
   const side = size === 'large' ? Math.min(LARGE, height / 6) : SMALL;
 
   const button = (
-    <TouchableRipple
-      role="button"
+    <Touchable
       aria-label={t(label)}
-      borderless
       onPress={toggle}
       style={[styles.button, styles[size], { width: side, height: side }, state === 'denied' && styles.denied]}
     >
@@ -48,7 +46,7 @@ export function MicButton({ destination = CART, size = 'large', voice }: MicButt
       ) : (
         <ActivityIndicator size={size === 'large' ? 'large' : 'small'} color={palette.text} aria-hidden />
       )}
-    </TouchableRipple>
+    </Touchable>
   );
   if (size !== 'large') return button;
 
