@@ -112,6 +112,29 @@ describe('the scanner', () => {
     expect(addedToast(BUTTER)).toBeOnTheScreen();
   });
 
+  test('passes over codes on every side of the frame', async () => {
+    for (const [x, y] of [
+      [195, 250],
+      [195, 460],
+      [40, 350],
+      [350, 350],
+    ])
+      await scan(BUTTER.ean[0], 'ean13', { x, y });
+    expect(server.callsOf('lookupBarcode')).toEqual([]);
+    await scan(BUTTER.ean[0], 'ean13', { x: 60, y: 270 });
+    expect(addedToast(BUTTER)).toBeOnTheScreen();
+  });
+
+  test('takes a code whose place the camera does not tell', async () => {
+    const bounds = { origin: { x: 0, y: 0 }, size: { width: 0, height: 0 } };
+    await happen(() => camera.view.onBarcodeScanned({ type: 'ean13', data: MILK.ean[0], bounds }));
+    expect(addedToast(MILK)).toBeOnTheScreen();
+  });
+
+  test('zooms in a little on iPhones only', () => {
+    expect(camera.view.zoom > 0).toBe(Platform.OS === 'ios');
+  });
+
   test('adds a code that is reported every frame once, and again after it was out of view', async () => {
     for (let frame = 0; frame < 150; frame++) await scan(MILK.ean[0]);
     expect(server.callsOf('lookupBarcode')).toHaveLength(1);

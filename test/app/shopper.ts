@@ -35,7 +35,11 @@ export async function speak(...events) {
 
 export const say = (words) => speak(final(words), end);
 
-export const scan = (data, type = 'ean13') => happen(() => camera.view.onBarcodeScanned({ type, data }));
+/** The camera reads a code whose middle is at this point of the screen: inside the frame, unless told. */
+export function scan(data, type = 'ean13', { x, y } = { x: 195, y: 350 }) {
+  const bounds = { origin: { x: x - 40, y: y - 1 }, size: { width: 80, height: 2 } };
+  return happen(() => camera.view.onBarcodeScanned({ type, data, bounds }));
+}
 
 export async function createList(name) {
   await openTab('Lists');

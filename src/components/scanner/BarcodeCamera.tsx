@@ -1,8 +1,14 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useFramedCodes } from '@/src/hooks/useFramedCodes';
 
 const SHOP_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
+/**
+ * A Pro iPhone cannot focus nearer than about 20 cm, and a little zoom makes the shopper hold it farther away.
+ * iOS raises its largest zoom to this power: 16× gives 1.4×, and 128× gives 1.8×.
+ */
+const ZOOM = Platform.OS === 'ios' ? 0.12 : 0;
 
 interface BarcodeCameraProps {
   hasTorch: boolean;
@@ -12,19 +18,16 @@ interface BarcodeCameraProps {
 }
 
 export function BarcodeCamera({ hasTorch, onCode, onBroken }: BarcodeCameraProps): ReactNode {
-  // A phone restarts its preview when the handler comes or goes, so it is always there and ignores early reads.
-  const isReady = useRef(false);
+  const handlers = useFramedCodes(onCode);
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       facing="back"
+      zoom={ZOOM}
       enableTorch={hasTorch}
       barcodeScannerSettings={SHOP_CODES}
-      onCameraReady={() => {
-        isReady.current = true;
-      }}
       onMountError={onBroken}
-      onBarcodeScanned={({ data }) => isReady.current && onCode(data)}
+      {...handlers}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FRAME } from '@/constants/scanner';
 import { palette, radius, space } from '@/constants/theme';
 import { BarcodeCamera } from '@/src/components/scanner/BarcodeCamera';
 import { IconAction } from '@/src/components/ui/IconAction';
@@ -25,6 +26,14 @@ export function Viewfinder({ isOn, busy, onCode, onBroken, children }: Viewfinde
   return (
     <View style={styles.screen}>
       {isOn && <BarcodeCamera hasTorch={hasTorch} onCode={onCode} onBroken={onBroken} />}
+      <View style={styles.sights}>
+        <View style={styles.frame}>
+          {busy && <ActivityIndicator size="large" color={palette.amber} aria-label={t('command.searching')} />}
+        </View>
+        <Text tone="surface" centred style={styles.aim}>
+          {t('scanner.aim')}
+        </Text>
+      </View>
       <View style={[styles.header, { paddingTop: insets.top + space.md }]}>
         <IconAction icon="close" label={t('common.close')} color={palette.surface} onPress={goBack} />
         <Text variant="labelLarge" tone="surface" role="heading" centred style={styles.title}>
@@ -38,12 +47,6 @@ export function Viewfinder({ isOn, busy, onCode, onBroken, children }: Viewfinde
         />
       </View>
       <View style={styles.middle}>
-        <View style={styles.frame}>
-          {busy && <ActivityIndicator size="large" color={palette.amber} aria-label={t('command.searching')} />}
-        </View>
-        <Text tone="surface" centred style={styles.aim}>
-          {t('scanner.aim')}
-        </Text>
         <ToastSlot />
       </View>
       <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{children}</View>
@@ -51,16 +54,26 @@ export function Viewfinder({ isOn, busy, onCode, onBroken, children }: Viewfinde
   );
 }
 
+const percent = (share: number): `${number}%` => `${share * 100}%`;
+
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: palette.camera },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.camera },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, backgroundColor: palette.scrim },
   title: { flex: 1 },
-  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, paddingVertical: space.lg },
+  middle: { flex: 1 },
+  // As large as the camera's view, so that the frame's shares are of that view.
+  sights: {
+    position: 'absolute',
+    top: percent(FRAME.top),
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    gap: space.lg,
+  },
   frame: {
-    flexShrink: 1,
     justifyContent: 'center',
-    width: '75%',
-    height: 170,
+    width: percent(FRAME.width),
+    height: percent(FRAME.height),
     borderWidth: 3,
     borderColor: palette.amber,
     borderRadius: radius.bar,

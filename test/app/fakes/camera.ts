@@ -18,7 +18,10 @@ export function CameraView(props) {
     camera.view = props;
     return () => void (camera.view = null);
   });
-  const onReady = useEffectEvent(() => props.onCameraReady?.());
+  const onReady = useEffectEvent(() => {
+    props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } });
+    props.onCameraReady();
+  });
   useEffect(() => void onReady(), []);
   return null;
 }
