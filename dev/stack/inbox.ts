@@ -1,8 +1,7 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
-import { CODE_DIGITS } from '@/core/account';
 import PostalMime from 'postal-mime';
-import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import { SMTPServer } from 'smtp-server';
 import { LOOPBACK } from '@/dev/addresses';
 
 export interface Mail {
@@ -20,21 +19,23 @@ export interface Inbox {
   stop(): Promise<void>;
 }
 
-export type MailMiddleware = SMTPServerOptions['onConnect'];
+/** Stands around the keeping of each mail. The sender is answered when it ends, and refused if it throws. */
+export type MailMiddleware = (keep: () => void) => void | Promise<void>;
 
 /** An SMTP server that keeps what it receives and sends nothing on. */
-export async function startInbox(port: number, onConnect?: MailMiddleware): Promise<Inbox> {
+export async function startInbox(port: number, middleware: MailMiddleware = (keep) => keep()): Promise<Inbox> {
   const mails: Mail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address).join(', ');
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))
-        .then(({ subject = '', text = '' }) => mails.unshift({ to, subject, text, receivedAt: new Date() }))
+        .then(({ subject = '', text = '' }) =>
+          middleware(() => mails.unshift({ to, subject, text, receivedAt: new Date() })),
+        )
         .then(() => done(), done);
     },
   });
@@ -44,7 +45,7 @@ export async function startInbox(port: number, onConnect?: MailMiddleware): Prom
   return {
     mails,
     codeFor(email) {
-      const code = mails.find(({ to }) => to === email)?.text.match(`\\b\\d{${CODE_DIGITS}}\\b`)?.[0];
+      const code = mails.find(({ to }) => to === email)?.subject.replace(/\D/g, '');
       if (!code) throw new Error(`No sign-in code was mailed to ${email}.`);
       return code;
     },

@@ -35,6 +35,7 @@ const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
   'retailer-busy': 'unavailable',
   'catalogue-unavailable': 'unavailable',
   'orders-loading': 'unavailable',
+  unreachable: 'unavailable',
   unexpected: 'internal',
 };
 
@@ -75,7 +76,8 @@ export function signedIn<Request, Reply>(
       await getAuth().verifyIdToken(auth.rawToken, true);
     } catch (error) {
       const reason = error instanceof FirebaseAuthError && tokenRefusals.get(error.code);
-      throw reason ? new Refusal(reason) : error;
+      if (!reason) logger.error('Firebase Auth could not check a sign-in', error);
+      throw new Refusal(reason || 'unreachable');
     }
     return handler(request, auth.uid);
   };

@@ -1,12 +1,11 @@
 import { useIsMutating, useMutation, useMutationState } from '@tanstack/react-query';
-import { hasUnsynced } from '@/core/lists/read';
 import type { Shopper } from '@/core/model';
 import { type Reason } from '@/core/refusal';
 import { useTask, type Task } from '@/src/hooks/useTask';
 import { diagnose } from '@/src/logger';
 import { deleteAccount, linkAccount, signOut } from '@/src/services/account';
 import { useCartStore } from '@/src/stores/cart';
-import { useListsStore } from '@/src/stores/lists';
+import { hasUnsyncedLists, useListsStore } from '@/src/stores/lists';
 import { useSessionStore } from '@/src/stores/session';
 
 export function useShopper(): Shopper | null {
@@ -48,7 +47,7 @@ interface Leaving {
 export function useLeaving(): Leaving {
   return {
     losesCart: useCartStore(({ cart }) => cart.lines.length > 0),
-    losesEdits: useListsStore(hasUnsynced),
+    losesEdits: useListsStore(hasUnsyncedLists),
     signOut: useTask(signOut),
     delete: useTask(deleteAccount),
   };

@@ -1,8 +1,10 @@
-import { emailRef, signInCodeRef, userRef } from '@/functions/src/firestore';
+import { DAY_MS } from '@/core/durations';
+import { finishDeletions } from '@/functions/src/account/finishDeletions';
+import { emailRef, historyRef, signInCodeRef, userRef } from '@/functions/src/firestore';
 import { outcome } from '@/test/functions/outcome';
 import { bought, expect, freshEmail, test } from '@/test/support/stack';
 
-const cart = { cartId: 'cart', cartSnapshot: [{ sku: 'any', quantity: 1 }] };
+const cart = { cartId: 'cart', revision: 1, cartSnapshot: [{ sku: 'any', quantity: 1 }] };
 const SHOPPER_CALLS = {
   linkCustomer: {},
   getPurchases: { refresh: true },
@@ -47,6 +49,27 @@ test.describe('linking', () => {
 
     faults.clear();
     expect(await outcome(stack.call('linkCustomer', {}, token))).toBe('ok');
+  });
+
+  for (const name of ['linkCustomer']) {
+    test(`ends at ${name} once the retailer refuses the address, and its purchases go`, async ({ stack }) => {
+      const shopper = await stack.newShopper(bought(stack.product('Leite Magro Vale Claro'), 5));
+      const search = (token) => stack.call('searchProducts', OPEN_CALLS.searchProducts, token);
+      expect(await search(shopper.token)).not.toEqual(await search(undefined));
+
+      stack.shop.customers.find(({ id }) => id === shopper.customerId).email = freshEmail();
+      expect(await outcome(stack.call(name, SHOPPER_CALLS[name], shopper.token))).toBe('link-refused');
+      await expectAllRefused(stack, { handoff: cart, getPurchases: { refresh: false } }, shopper.token, 'not-linked');
+      expect(await search(shopper.token)).toEqual(await search(undefined));
+      expect(shopper.basket()).toEqual({});
+    });
+  }
+
+  test('stands while the retailer cannot answer', async ({ stack, faults }) => {
+    const { id, token, customerId } = await stack.newShopper();
+    faults.retailer('rubbish');
+    expect(await outcome(stack.call('linkCustomer', {}, token))).toBe('retailer-unavailable');
+    expect((await userRef(id).get()).get('retailerCustomerId')).toBe(customerId);
   });
 });
 
@@ -96,12 +119,48 @@ test.describe('deleting an account', () => {
     });
   }
 
+  const firstStep = ({ id, email }) =>
+    Promise.all([userRef(id), historyRef(id), emailRef(email), signInCodeRef(email)].map((ref) => ref.delete()));
+
   test('can be finished after it broke halfway', async ({ stack }) => {
     const shopper = await stack.newShopper();
     await stack.call('handoff', cart, shopper.token);
-    await Promise.all([userRef(shopper.id).delete(), emailRef(shopper.email).delete()]);
+    await firstStep(shopper);
 
     await stack.call('deleteAccount', {}, shopper.token);
     await expectNothingLeft(stack, shopper);
+  });
+
+  for (const [how, begin] of Object.entries({
+    'that broke after its first step': firstStep,
+    'that broke before its last step': (shopper, { db }) =>
+      firstStep(shopper).then(() => db.recursiveDelete(userRef(shopper.id))),
+    'in the Firebase console': ({ id }, { auth }) => auth.deleteUser(id),
+  })) {
+    test(`${how} is finished by the server, which touches no other`, async ({ stack }) => {
+      const [shopper, neighbour] = [await stack.newShopper(), await stack.newShopper()];
+      await stack.call('handoff', cart, shopper.token);
+      await begin(shopper, stack);
+      expect(await stack.call('accountExists', { id: shopper.id })).toEqual({ exists: false });
+
+      await finishDeletions(Date.now() + DAY_MS);
+      await expectNothingLeft(stack, shopper);
+      expect(await outcome(stack.call('handoff', cart, neighbour.token))).toBe('ok');
+    });
+  }
+
+  test('spares an Auth user whose account is being opened, and one who is no shopper', async ({ stack: { auth } }) => {
+    const staff = await auth.createUser({ email: freshEmail(), password: 'password' });
+    await finishDeletions(Date.now() + DAY_MS);
+    const opening = await auth.createUser({});
+    await finishDeletions();
+    expect((await auth.getUsers([{ uid: staff.uid }, { uid: opening.uid }])).notFound).toEqual([]);
+  });
+
+  test('in the Firebase console is not undone by signing in before the server has finished it', async ({ stack }) => {
+    const shopper = await stack.newShopper();
+    await stack.auth.deleteUser(shopper.id);
+    expect((await stack.signIn(shopper.email)).id).not.toBe(shopper.id);
+    expect(await userRef(shopper.id).listCollections()).toEqual([]);
   });
 });

@@ -29,24 +29,28 @@ export type RetailerFault = keyof typeof RETAILER_FAULTS;
 /** Switches that make the stand-ins misbehave. Each lasts until `clear`, so the functions' own retries meet it too. */
 export class Faults {
   private atRetailer?: { fault: MiddlewareHandler; path: string };
-  private mailIsDown = false;
+  private atMail?: MailMiddleware;
 
   /** Applies a named fault, or any middleware, to the requests whose path contains `path`. */
   retailer(fault: RetailerFault | MiddlewareHandler, path = '') {
     this.atRetailer = { fault: typeof fault === 'function' ? fault : RETAILER_FAULTS[fault], path };
   }
 
+  mail(fault: MailMiddleware) {
+    this.atMail = fault;
+  }
+
   mailDown() {
-    this.mailIsDown = true;
+    this.mail(() => Promise.reject(new Error('Mail is down')));
   }
 
   clear() {
     this.atRetailer = undefined;
-    this.mailIsDown = false;
+    this.atMail = undefined;
   }
 
   readonly retailerMiddleware: MiddlewareHandler = (c, next) =>
     this.atRetailer && c.req.path.includes(this.atRetailer.path) ? this.atRetailer.fault(c, next) : next();
 
-  readonly mailMiddleware: MailMiddleware = (_, done) => done(this.mailIsDown ? new Error('Mail is down') : null);
+  readonly mailMiddleware: MailMiddleware = (keep) => (this.atMail ? this.atMail(keep) : keep());
 }

@@ -1,16 +1,11 @@
 import { HOUR_MS } from '@/core/durations';
 import { Refusal } from '@/core/refusal';
 import { FieldValue } from 'firebase-admin/firestore';
-import ipaddr from 'ipaddr.js';
+import { networkOf } from '@/functions/src/account/requester';
 import { callerRef } from '@/functions/src/firestore';
 
 /** High, because a mobile carrier puts thousands of phones behind one address. */
 const MAX_REQUESTS_AN_HOUR = 1_000;
-
-/** One IPv6 subscriber can choose any address in a /64. */
-function networkOf(ipAddress: string): string {
-  return ipaddr.isValid(ipAddress) ? ipaddr.process(ipAddress).toByteArray().slice(0, 8).join('.') : 'unknown';
-}
 
 export async function limitCaller(ipAddress: string): Promise<void> {
   const hour = Math.floor(Date.now() / HOUR_MS);

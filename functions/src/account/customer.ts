@@ -14,12 +14,11 @@ export async function relink(retailer: Retailer, shopper: Shopper): Promise<stri
     if (reasonOf(error) === 'link-refused') return null;
     throw error;
   });
-  if (customerId !== shopper.retailerCustomerId) {
-    await whileShopperExists(shopper.id, (transaction) => {
-      transaction.update(userRef(shopper.id), { retailerCustomerId: customerId });
-      writeHistory(transaction, shopper.id, NO_HISTORY);
-    });
-  }
+  await whileShopperExists(shopper.id, (transaction, { retailerCustomerId }) => {
+    if (retailerCustomerId === customerId) return;
+    transaction.update(userRef(shopper.id), { retailerCustomerId: customerId });
+    writeHistory(transaction, shopper.id, NO_HISTORY);
+  });
   if (customerId === null) throw new Refusal('link-refused');
   return customerId;
 }

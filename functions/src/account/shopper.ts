@@ -1,5 +1,6 @@
 import { type Shopper, shopperSchema } from '@/core/model';
 import { Refusal } from '@/core/refusal';
+import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { type DocumentSnapshot, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { userRef } from '@/functions/src/firestore';
 
@@ -10,6 +11,21 @@ export function shopperIn(user: DocumentSnapshot): Shopper {
 
 export async function readShopper(shopperId: string): Promise<Shopper> {
   return shopperIn(await userRef(shopperId).get());
+}
+
+/** For the `catch` of a call to Firebase Auth. */
+export function nullIfNoUser(error: unknown): null {
+  if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
+  throw error;
+}
+
+/** An account stands while it has both its user document and its Auth user. */
+export async function findShopper(shopperId: string): Promise<Shopper | null> {
+  const [user, inAuth] = await Promise.all([
+    userRef(shopperId).get(),
+    getAuth().getUser(shopperId).catch(nullIfNoUser),
+  ]);
+  return user.exists && inAuth ? shopperIn(user) : null;
 }
 
 export function customerIdOf({ retailerCustomerId }: Shopper): string {

@@ -5,6 +5,9 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Refuses with `mail-unavailable` unless the mail server took the message. */
-  send(mail: Mail): Promise<void>;
+  /**
+   * Gives `unconfirmed` when the mail server has said neither yes nor no, so the message may still arrive.
+   * Refuses with `mail-unavailable` when it surely will not.
+   */
+  send(mail: Mail): Promise<'taken' | 'unconfirmed'>;
 }

@@ -4,7 +4,7 @@ export const en = {
   reason: {
     'invalid-request': 'The server did not understand the request. Update the app and try again.',
     'invalid-email': 'Enter a valid e-mail address.',
-    'invalid-code': 'The code has 6 digits.',
+    'invalid-code': 'Enter all the digits of the code.',
     'invalid-barcode': 'That is not a product barcode.',
     'command-too-long': 'That is too long for a product’s name. Join products with “mais”.',
     'cart-empty': 'Your cart is empty',
@@ -34,7 +34,7 @@ export const pt: typeof en = {
   reason: {
     'invalid-request': 'O servidor não percebeu o pedido. Atualize a app e tente de novo.',
     'invalid-email': 'Escreva um endereço de e-mail válido.',
-    'invalid-code': 'O código tem 6 dígitos.',
+    'invalid-code': 'Escreva todos os dígitos do código.',
     'invalid-barcode': 'Esse código de barras não é de um produto.',
     'command-too-long': 'É demasiado longo para o nome de um produto. Junte os produtos com «mais».',
     'cart-empty': 'O seu carrinho está vazio',
