@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import type { Destination } from '@/core/destination';
 import { usePermission } from '@/src/hooks/usePermission';
-import { present, type Outcome } from '@/src/presenter';
+import { present } from '@/src/presenter';
 import { finishListening, leaveListening, openMicrophone } from '@/src/services/listening';
 import { useListeningStore } from '@/src/stores/listening';
-import type { Destination } from '@/src/types';
+import { dismissToast } from '@/src/stores/toast';
 
 /** The bar comes only once the keyboard has slid away. */
 const KEYBOARD_MS = 1_000;
@@ -39,7 +40,8 @@ export function useMicrophone(destination: Destination): Microphone {
     state: isBusy ? 'busy' : resting,
     toggle: () => {
       Keyboard.dismiss();
-      openMicrophone(destination, (outcome) => outcome.kind !== 'shown' && present(outcome as Outcome));
+      dismissToast();
+      openMicrophone(destination, present);
       requireBarAfter(KEYBOARD_MS);
     },
   };

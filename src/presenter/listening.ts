@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { openSettings } from 'expo-linking';
 import { t } from '@/src/i18n';
-import type { MicrophoneClosed } from '@/src/services/listening';
-import { openSettings } from '@/src/services/permissions';
+import type { MicrophoneClosed, NotHeard } from '@/src/services/listening';
 import { showToast } from '@/src/stores/toast';
 
 /** A page cannot open the browser's settings, so there it says where they are. */
@@ -10,9 +10,9 @@ export function showSettings(): void {
 }
 
 export const listeningPresenters = {
-  'microphone-closed': ({ problem }: MicrophoneClosed): void => {
-    void impactAsync(ImpactFeedbackStyle.Heavy);
-    const offers = problem === 'denied' ? [{ label: t('common.openSettings'), run: showSettings }] : [];
-    if (problem) showToast('problem', t(`voice.${problem}`), offers);
+  'microphone-closed': (_: MicrophoneClosed): void => void impactAsync(ImpactFeedbackStyle.Heavy),
+  'not-heard': ({ why }: NotHeard): void => {
+    const offers = why === 'denied' ? [{ label: t('common.openSettings'), run: showSettings }] : [];
+    showToast('problem', t(`voice.${why}`), offers);
   },
 };

@@ -2,8 +2,6 @@ import { Camera } from 'expo-camera';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import type { Permissions } from '@/src/types';
 
-export { openSettings } from 'expo-linking';
-
 export const permissions: Permissions = {
   camera: { check: Camera.getCameraPermissionsAsync, ask: Camera.requestCameraPermissionsAsync },
   microphone: {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import type { Destination } from '@/core/destination';
 import { HeardWords } from '@/src/components/listening/HeardWords';
 import { useListeningBar, useMicrophone } from '@/src/hooks/useMicrophone';
-import type { Destination } from '@/src/types';
 
 interface ListeningBarProps {
   destination: Destination;

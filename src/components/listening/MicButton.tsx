@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
+import type { Destination } from '@/core/destination';
 import { Halo } from '@/src/components/listening/Halo';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
-import { useMicrophone, type Microphone } from '@/src/hooks/useMicrophone';
-import { CART, type Destination } from '@/src/types';
+import { useMicrophone } from '@/src/hooks/useMicrophone';
 
 const SMALL = 52;
 const LARGE = 140;
 
-export const MIC_FACES = {
+const FACES = {
   ready: { icon: 'mic', label: 'voice.start', hint: 'voice.hint' },
   listening: { icon: 'stop', label: 'voice.close', hint: 'voice.openHint' },
   busy: { icon: null, label: 'voice.start', hint: 'voice.searching' },
@@ -20,18 +20,16 @@ export const MIC_FACES = {
 } as const;
 
 interface MicButtonProps {
-  destination?: Destination;
+  destination: Destination;
   /** Home's, with a hint under it; the round one in a footer; or the one beside a text box. */
-  size?: 'large' | 'thumb' | 'square';
-  voice?: Microphone;
+  size: 'large' | 'thumb' | 'square';
 }
 
 /** Its screen must also have a `ListeningBar`. */
-export function MicButton({ destination = CART, size = 'large', voice }: MicButtonProps): ReactNode {
+export function MicButton({ destination, size }: MicButtonProps): ReactNode {
   const { t } = useTranslation();
-  const microphone = useMicrophone(destination);
-  const { state, toggle } = voice ?? microphone;
-  const { icon, label, hint } = MIC_FACES[state];
+  const { state, toggle } = useMicrophone(destination);
+  const { icon, label, hint } = FACES[state];
   const { height } = useWindowDimensions();
   const side = size === 'large' ? Math.min(LARGE, height / 6) : SMALL;
 

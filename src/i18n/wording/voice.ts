@@ -12,6 +12,7 @@ export const en = {
     overheard: 'Not taken as a request',
     silence: "Didn't catch that",
     talk: 'That sounded like a conversation, so the microphone closed.',
+    'cut-off': 'The last words were cut off, and changed nothing.',
     denied: 'The microphone is not allowed. You can still type or scan.',
     'service-denied':
       'The microphone is not allowed for this phone’s speech service, usually the Google app. Allow it in the phone’s settings.',
@@ -37,6 +38,7 @@ export const pt: typeof en = {
     overheard: 'Não pareceu um pedido',
     silence: 'Não percebi',
     talk: 'Parecia uma conversa, por isso o microfone desligou-se.',
+    'cut-off': 'As últimas palavras ficaram a meio e nada mudou.',
     denied: 'Sem permissão para o microfone. Pode escrever ou ler um código.',
     'service-denied':
       'Sem permissão para o microfone no serviço de voz, em geral a app Google. Dê-lha nas definições do telemóvel.',
