@@ -1,10 +1,13 @@
 import type { Product } from '@/core/model';
+import { piecesIn, sizesOf } from '@/core/size';
+import { compareText } from '@/core/text';
 
 /** Products by GTIN-14. */
 export type BarcodeIndex = ReadonlyMap<string, Product>;
 
 /** Padding makes one key of a UPC-A, its EAN-13, and either with its leading zeros lost. */
 const gtin14 = (code: string): string => code.trim().padStart(14, '0');
+const NO_CODE = gtin14('');
 
 /** The GS1 check digit for the digits that come before it. */
 export function checkDigit(digits: string): number {
@@ -34,17 +37,28 @@ function scaleTemplate(code: string): string | null {
   return gtin.startsWith('02') ? `${gtin.slice(0, 8)}000000` : null;
 }
 
-/** Check digits are not required: catalogues hold codes that fail them, and print them all the same. */
-export function indexBarcodes(products: readonly Product[]): BarcodeIndex {
+/** Of two products with one code, the shopper holds the single one: a pack often lists the code of what is in it. */
+function smallestFirst(a: Product, b: Product): number {
+  return piecesIn(sizesOf(a)) - piecesIn(sizesOf(b)) || a.price - b.price || compareText(a.sku, b.sku);
+}
+
+function byKey(products: readonly Product[], keyOf: (code: string) => string | null): Map<string, Product> {
   const index = new Map<string, Product>();
-  // Codes as written go in first, so that no expansion takes another product's own code.
-  for (const keyOf of [gtin14, expandUpcE]) {
-    for (const product of products) {
-      for (const key of product.ean.map(keyOf)) {
-        if (key && Number(key) > 0 && !index.has(key)) index.set(key, product);
-      }
+  for (const product of products) {
+    for (const key of product.ean.map(keyOf)) {
+      if (!key || key === NO_CODE) continue;
+      const rival = index.get(key);
+      if (!rival || smallestFirst(product, rival) < 0) index.set(key, product);
     }
   }
+  return index;
+}
+
+/** Check digits are not required: catalogues hold codes that fail them, and print them all the same. */
+export function indexBarcodes(products: readonly Product[]): BarcodeIndex {
+  const index = byKey(products, gtin14);
+  // No expansion takes a code that another product has as written.
+  for (const [key, product] of byKey(products, expandUpcE)) if (!index.has(key)) index.set(key, product);
   return index;
 }
 

@@ -9,7 +9,8 @@ export interface Cost {
 const cents = (euros: number): number => Math.round(euros * 100);
 
 function dueCents({ price, promoPrice, promoEnds }: Product, today: string): number {
-  const running = promoPrice !== null && (promoEnds === null || today <= promoEnds);
+  // A product saved in format 1 may hold 0 for no promotion.
+  const running = promoPrice && (promoEnds === null || today <= promoEnds);
   return cents(running ? Math.min(promoPrice, price) : price);
 }
 

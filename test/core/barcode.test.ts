@@ -46,6 +46,17 @@ test('a code as written wins over an expansion', () => {
   expect(scan('012345000065', catalogue)).toBe('long');
 });
 
+test.each([
+  ['its size', { size: '6 x 33 cl' }],
+  ['its name', { name: 'Cerveja Pack 6' }],
+  ['only its price', { price: 5 }],
+])('a single wins the code that it shares with a pack known by %s, in either order', (_, difference) => {
+  const single = { sku: 'single', ean: ['5601312000079'], name: 'Cerveja', size: '33 cl', price: 1 };
+  const products = [{ ...single, sku: 'pack', ...difference }, single];
+  expect(findByBarcode(indexBarcodes(products), '5601312000079')).toBe(single);
+  expect(findByBarcode(indexBarcodes(products.reverse()), '5601312000079')).toBe(single);
+});
+
 describe("a shop scale's label", () => {
   const catalogue = { ham: ['2675745000000'], pie: ['2675745003128'], milk: ['5601312000000'] };
 

@@ -21,3 +21,10 @@ test('a promotion with no end date counts, and one that lowers nothing does not'
   expect(isOnPromotion({ ...coffee, promoEnds: null }, '2030-01-01')).toBe(true);
   expect(isOnPromotion({ ...coffee, promoPrice: 4.5 }, '2027-07-01')).toBe(false);
 });
+
+test('a promotional price of nothing is no promotion', () => {
+  expect(costOf([{ product: { ...coffee, promoPrice: 0 }, quantity: 1 }], '2027-07-01')).toEqual({
+    due: 399,
+    regular: 399,
+  });
+});
