@@ -1,3 +1,5 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { readSpellings } from '@/functions/src/catalogue/storedCatalogue';
 import type { Mailer } from '@/functions/src/mail/mailer';
 import { smtpMailer } from '@/functions/src/mail/smtpMailer';
 import type { Retailer } from '@/functions/src/retailer/contract';
@@ -8,7 +10,12 @@ import { mailFrom, retailerApiKey, retailerUrl, smtpUrl } from '@/functions/src/
 const SHOPPER_TIMEOUT_MS = 8_000;
 
 export function connectRetailer(timeoutMs = SHOPPER_TIMEOUT_MS): Retailer {
-  return httpRetailer({ url: retailerUrl.value(), apiKey: retailerApiKey.value(), timeoutMs });
+  return httpRetailer({
+    url: retailerUrl.value(),
+    apiKey: retailerApiKey.value(),
+    timeoutMs,
+    skuSpellings: () => readSpellings(getFirestore()),
+  });
 }
 
 export function connectMailer(): Mailer {

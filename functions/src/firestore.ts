@@ -9,6 +9,8 @@ export const listsRef = (shopperId: string): CollectionReference => userRef(shop
 export const handoffsRef = (shopperId: string): CollectionReference => userRef(shopperId).collection('handoffs');
 export const historyRef = (shopperId: string): DocumentReference =>
   userRef(shopperId).collection('history').doc('purchases');
+export const unfinishedFetchRef = (shopperId: string): DocumentReference =>
+  historyRef(shopperId).parent.doc('unfinished');
 
 // Addresses are hashed because Firestore's errors, and so the logs, quote document paths.
 export const emailRef = (email: string): DocumentReference => getFirestore().doc(`emails/${sha256(email)}`);

@@ -17,6 +17,7 @@ import { handoff as onHandoff } from '@/functions/src/handoff/handoff';
 import { syncLists as onSyncLists } from '@/functions/src/lists/syncLists';
 import { getPromotions as onGetPromotions } from '@/functions/src/purchases/getPromotions';
 import { getPurchases as onGetPurchases } from '@/functions/src/purchases/getPurchases';
+import { syncPurchases as onSyncPurchases } from '@/functions/src/purchases/syncPurchases';
 import { CATALOGUE_TIMEOUT_MS } from '@/functions/src/retailer/httpRetailer';
 import { retailerApiKey, smtpUrl } from '@/functions/src/settings';
 
@@ -39,6 +40,7 @@ export const getPromotions = callable('getPromotions', signedIn(onGetPromotions)
   ...holdsCatalogue,
   ...callsRetailer,
 });
+export const syncPurchases = callable('syncPurchases', signedIn(onSyncPurchases), callsRetailer);
 export const handoff = callable('handoff', signedIn(onHandoff), callsRetailer);
 export const syncLists = callable('syncLists', signedIn(onSyncLists), holdsCatalogue);
 

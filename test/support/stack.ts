@@ -1,5 +1,4 @@
 import { test as base } from '@playwright/test';
-import type { Product } from '@/core/model';
 import type { Order } from '@/core/purchases';
 import { startStack, type Stack } from '@/dev/stack';
 import { newCustomer, newShopper } from '@/test/support/customers';
@@ -20,10 +19,6 @@ function forOneTest(stack: Stack) {
       const product = stack.shop.products.find((candidate) => candidate.name === name);
       if (!product) throw new Error(`The shop sells no "${name}".`);
       return product;
-    },
-    replaceCatalogue(products: Product[]) {
-      stack.shop.products = products;
-      return stack.refreshCatalogue();
     },
   };
 }

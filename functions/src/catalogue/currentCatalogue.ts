@@ -1,32 +1,45 @@
 import { indexBarcodes } from '@/core/barcode';
 import type { Product } from '@/core/model';
-import { buildIndex } from '@/core/search';
+import { indexListings } from '@/core/relisting';
+import { buildIndex, updateIndex } from '@/core/search/indexing/buildIndex';
 import { getFirestore } from 'firebase-admin/firestore';
-import { readPointer, readProducts } from '@/functions/src/catalogue/storedCatalogue';
+import { productsOf } from '@/functions/src/catalogue/columns';
+import { type Copy, readCopy } from '@/functions/src/catalogue/storedCatalogue';
+import { catalogueCheckSeconds } from '@/functions/src/settings';
 
 /**
- * Keeps one view of the catalogue in this instance's memory, built on first use and again when the products change.
- * Each use costs one read, of the pointer. Calls that arrive during a load share it.
+ * Keeps one view of the catalogue in this instance's memory: built on first use, and updated when the products change.
+ * It looks for a change only now and then, so most uses cost no read. Calls that arrive during a look share it.
  */
-function following<View>(build: (products: Product[]) => View): () => Promise<View> {
-  let held: { digest: string; view: Promise<View> } | undefined;
+function following<View>(
+  build: (products: Product[]) => View,
+  update = (_: View, products: Product[]): View => build(products),
+): () => Promise<View> {
+  let held: { copy: Copy; view: View; checkedAt: number } | undefined;
+  let checking: Promise<View> | undefined;
+
+  function viewOf(copy: Copy): View {
+    if (!held) return build(productsOf(copy));
+    const isSame = copy.descriptions === held.copy.descriptions && copy.prices === held.copy.prices;
+    return isSame ? held.view : update(held.view, productsOf(copy));
+  }
+
+  async function check(): Promise<View> {
+    const copy = await readCopy(getFirestore(), held?.copy);
+    held = { copy, view: viewOf(copy), checkedAt: Date.now() };
+    return held.view;
+  }
 
   return async () => {
-    const db = getFirestore();
-    const pointer = await readPointer(db);
-    if (held?.digest !== pointer.digest) held = { digest: pointer.digest, view: readProducts(db, pointer).then(build) };
-    const { view } = held;
-    try {
-      return await view;
-    } catch (error) {
-      if (held?.view === view) held = undefined;
-      throw error;
-    }
+    if (held && Date.now() - held.checkedAt < catalogueCheckSeconds.value() * 1000) return held.view;
+    return (checking ??= check().finally(() => (checking = undefined)));
   };
 }
 
-export const currentSearchIndex = following(buildIndex);
+export const currentSearchIndex = following(buildIndex, updateIndex);
 export const currentBarcodes = following(indexBarcodes);
-export const currentProductsBySku = following(
-  (products): ReadonlyMap<string, Product> => new Map(products.map((product) => [product.sku, product])),
-);
+export const currentListings = following(indexListings);
+
+export async function currentProductsBySku(): Promise<ReadonlyMap<string, Product>> {
+  return (await currentListings()).bySku;
+}

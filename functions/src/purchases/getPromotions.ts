@@ -6,5 +6,6 @@ import { getPurchases } from '@/functions/src/purchases/getPurchases';
 export const getPromotions: ShopperHandler<'getPromotions'> = async (request, shopperId) => {
   const { purchases } = await getPurchases(request, shopperId);
   const today = lisbonDay();
-  return { purchases: purchases.filter(({ product }) => product && isOnPromotion(product, today)) };
+  const promoted = purchases.filter(({ product }) => product && isOnPromotion(product, today));
+  return { count: promoted.length, purchases: request.countOnly ? [] : promoted };
 };

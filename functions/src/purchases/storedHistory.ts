@@ -1,59 +1,74 @@
-import type { PurchaseStat, NamedStat } from '@/core/purchases';
+import type { NamedStat } from '@/core/purchases';
 import { Refusal } from '@/core/refusal';
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import { historyRef } from '@/functions/src/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
+import { historyRef, unfinishedFetchRef } from '@/functions/src/firestore';
 import { pack, unpack } from '@/functions/src/packed';
 
 /** Keeps the document well under 1 MiB. Those left out are the least bought. */
-const MAX_PURCHASES = 10_000;
+export const MAX_PURCHASES = 10_000;
 
+/** The server's copy of what one shopper has bought. */
 export interface History {
   /** In the order of My Purchases. */
   stats: NamedStat[];
   /** Null until the retailer has first answered. */
   fetchedAt: number | null;
+  /** When the latest order was placed. */
+  lastOrderAt: number | null;
+  /** Since when the retailer has been giving far less than this copy holds. */
+  shrunkSince: number | null;
 }
 
-/** Names lie apart from the figures, in the same order, so that a search need not fetch them. */
-interface StoredHistory {
-  format: 1;
-  fetchedAt: number | null;
+/** Format 1 has only the first three. */
+type Figures = [
+  sku: string,
+  count: number,
+  lastPurchased: string,
+  gaps?: number[] | null,
+  usualQuantity?: number | null,
+];
+
+/** `names` is in the order of `figures`. Format 1 has no `lastOrderAt` or `shrunkSince`. */
+interface StoredHistory extends Omit<History, 'stats'> {
+  format: 1 | 2;
   figures: Buffer;
   names: Buffer;
 }
 
-type Figures = [sku: string, count: number, lastPurchased: string];
-
-export const NO_HISTORY: History = { stats: [], fetchedAt: null };
+export const NO_HISTORY: History = { stats: [], fetchedAt: null, lastOrderAt: null, shrunkSince: null };
 
 /** The document is made and removed together with the user's, so it stands for the account too. */
-function storedIn(snapshot: DocumentSnapshot | undefined): StoredHistory {
-  if (!snapshot?.exists) throw new Refusal('account-deleted');
-  return snapshot.data() as StoredHistory;
-}
-
-const unpackStats = (figures: Buffer): PurchaseStat[] =>
-  unpack<Figures[]>(figures).map(([sku, count, lastPurchased]) => ({ sku, count, lastPurchased }));
-
-export async function readStats(shopperId: string): Promise<PurchaseStat[]> {
-  const ref = historyRef(shopperId);
-  const [snapshot] = await ref.firestore.getAll(ref, { fieldMask: ['figures'] });
-  return unpackStats(storedIn(snapshot).figures);
-}
-
 export async function readHistory(shopperId: string): Promise<History> {
-  const stored = storedIn(await historyRef(shopperId).get());
-  const names = unpack<string[]>(stored.names);
-  const stats = unpackStats(stored.figures).map((stat, place) => ({ ...stat, name: names[place] ?? '' }));
-  return { stats, fetchedAt: stored.fetchedAt };
+  const snapshot = await historyRef(shopperId).get();
+  if (!snapshot.exists) throw new Refusal('account-deleted');
+  const { fetchedAt, lastOrderAt = null, shrunkSince = null, ...packed } = snapshot.data() as StoredHistory;
+  const names = unpack<string[]>(packed.names);
+  const stats = unpack<Figures[]>(packed.figures).map(([sku, count, lastPurchased, gaps, usualQuantity], place) => ({
+    sku,
+    name: names[place] ?? '',
+    count,
+    lastPurchased,
+    gaps: gaps ?? undefined,
+    usualQuantity: usualQuantity ?? undefined,
+  }));
+  return { stats, fetchedAt, lastOrderAt, shrunkSince };
 }
 
-export function writeHistory(transaction: Transaction, shopperId: string, { stats, fetchedAt }: History): void {
-  const kept = stats.slice(0, MAX_PURCHASES);
+export const figuresOf = ({ sku, count, lastPurchased, gaps, usualQuantity }: NamedStat): Figures => [
+  sku,
+  count,
+  lastPurchased,
+  gaps,
+  usualQuantity,
+];
+
+/** It also ends any unfinished fetch, whose orders are older than this or another customer's. */
+export function writeHistory(transaction: Transaction, shopperId: string, { stats, ...times }: History): void {
+  transaction.delete(unfinishedFetchRef(shopperId));
   transaction.set(historyRef(shopperId), {
-    format: 1,
-    fetchedAt,
-    figures: pack(kept.map(({ sku, count, lastPurchased }): Figures => [sku, count, lastPurchased])),
-    names: pack(kept.map(({ name }) => name)),
+    format: 2,
+    ...times,
+    figures: pack(stats.map(figuresOf)),
+    names: pack(stats.map(({ name }) => name)),
   } satisfies StoredHistory);
 }

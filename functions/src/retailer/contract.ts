@@ -1,27 +1,46 @@
-import { handoffSchema } from '@/core/handoff/schema';
+import { handoffSchema, rejectionSchema } from '@/core/handoff/schema';
 import { type SentLine, sentLineSchema } from '@/core/model';
-import { type Order, orderSchema } from '@/core/purchases';
+import type { Order } from '@/core/purchases';
 import { z } from 'zod';
+import { codeSchema, listedSkuSchema } from '@/functions/src/retailer/entries';
 
 // docs/retailer.openapi.yaml describes the same messages for the retailer's engineers.
 
-const nextCursor = z.string().min(1).nullable();
+/** Some servers write an empty list as null. */
+const listOf = <Item>(item: z.ZodType<Item>): z.ZodType<Item[]> =>
+  z
+    .array(item)
+    .nullable()
+    .transform((items) => items ?? []);
 
-/** Products are checked one by one afterwards, so that a malformed one does not cost the whole page. */
-export const productPageSchema = z.object({ products: z.array(z.unknown()), total: z.int().nonnegative(), nextCursor });
+const nextCursor = codeSchema.nullable().transform((cursor) => cursor || null);
+
+export const productPageSchema = z.object({ products: listOf(z.unknown()), total: z.int().catch(0), nextCursor });
 export type ProductPage = z.infer<typeof productPageSchema>;
 
 export const lookupRequestSchema = z.object({ email: z.email() });
-export const customerSchema = z.object({ id: z.string().min(1).max(128) });
+export const customerSchema = z.object({ id: codeSchema.pipe(z.string().min(1).max(128)) });
 
-export const orderPageSchema = z.object({ orders: z.array(orderSchema), nextCursor });
-export type OrderPage = z.infer<typeof orderPageSchema>;
+export const orderPageSchema = z.object({ orders: listOf(z.unknown()), nextCursor });
+export interface OrderPage {
+  orders: Order[];
+  nextCursor: string | null;
+}
 
 export const cartRequestSchema = z.object({ lines: z.array(sentLineSchema) });
-export const cartReplySchema = handoffSchema.pick({ accepted: true, rejected: true, webUrl: true }).extend({
-  // The app opens this unasked, so it may be any app's link, but never a script or a local file.
-  appUrl: z.url({ protocol: /^(?!(javascript|data|blob|file)$)/ }),
-});
+
+/** One that cannot be read matches no line, and so costs only its own. */
+const repliedSku = listedSkuSchema.catch('');
+
+export const cartReplySchema = z
+  .object({
+    accepted: listOf(repliedSku),
+    rejected: listOf(rejectionSchema.extend({ sku: repliedSku })).catch([]),
+    webUrl: handoffSchema.shape.webUrl,
+    // The app opens this unasked, so it may be any app's link, but never a script or a local file.
+    appUrl: z.url({ protocol: /^(?!(javascript|data|blob|file)$)/ }).catch(''),
+  })
+  .transform((reply) => ({ ...reply, appUrl: reply.appUrl || reply.webUrl }));
 export type CartReply = z.infer<typeof cartReplySchema>;
 
 /** When the retailer cannot answer, each method refuses with `retailer-unavailable` or `retailer-busy`. */
@@ -29,7 +48,8 @@ export interface Retailer {
   productPages(): AsyncIterable<ProductPage>;
   /** The id of the customer with this address. Refuses with `link-refused` if there is none. */
   findCustomer(email: string): Promise<string>;
-  orders(customerId: string): Promise<Order[]>;
+  /** From the first page, or from the `nextCursor` of a page read earlier. */
+  orderPages(customerId: string, cursor?: string): AsyncIterable<OrderPage>;
   /** Replaces the lines sent earlier under `cartId`, so sending twice is the same as sending once. */
   replaceCart(customerId: string, cartId: string, lines: SentLine[]): Promise<CartReply>;
 }

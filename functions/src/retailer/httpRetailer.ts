@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@/core/durations';
-import type { Order } from '@/core/purchases';
 import { type Reason, Refusal } from '@/core/refusal';
 import * as logger from 'firebase-functions/logger';
 import ky, { HTTPError, type Options } from 'ky';
 import { z } from 'zod';
+import { cleanSku } from '@/functions/src/retailer/clean';
 import {
   cartReplySchema,
   customerSchema,
@@ -11,6 +11,7 @@ import {
   productPageSchema,
   type Retailer,
 } from '@/functions/src/retailer/contract';
+import { readOrders } from '@/functions/src/retailer/entries';
 
 export const CATALOGUE_TIMEOUT_MS = 8 * MINUTE_MS;
 
@@ -19,6 +20,8 @@ interface RetailerAccess {
   apiKey: string;
   /** The time from now within which every request must be answered, with its retries and its further pages. */
   timeoutMs?: number;
+  /** The retailer's own spelling of each SKU that cleaning changed. */
+  skuSpellings?: () => Promise<ReadonlyMap<string, string>>;
 }
 
 interface Endpoint<Reply> {
@@ -47,7 +50,12 @@ function refusalFor(error: unknown, { name, notFound }: Endpoint<unknown>): Refu
 }
 
 /** A connection for one job: a shopper's call, or one copy of the catalogue. */
-export function httpRetailer({ url, apiKey, timeoutMs = CATALOGUE_TIMEOUT_MS }: RetailerAccess): Retailer {
+export function httpRetailer({
+  url,
+  apiKey,
+  timeoutMs = CATALOGUE_TIMEOUT_MS,
+  skuSpellings,
+}: RetailerAccess): Retailer {
   const signal = AbortSignal.timeout(timeoutMs);
   const api = ky.create({
     prefixUrl: url,
@@ -66,13 +74,17 @@ export function httpRetailer({ url, apiKey, timeoutMs = CATALOGUE_TIMEOUT_MS }: 
     }
   }
 
-  async function* pages<Page extends { nextCursor: string | null }>(endpoint: Endpoint<Page>): AsyncGenerator<Page> {
+  async function* pages<Page extends { nextCursor: string | null }>(
+    endpoint: Endpoint<Page>,
+    cursor?: string,
+  ): AsyncGenerator<Page> {
     const asked = new Set<string | undefined>();
-    let cursor: string | undefined;
     do {
       if (asked.has(cursor)) throw refusalFor(new Error('The pages run in a circle'), endpoint);
       asked.add(cursor);
-      const page = await ask(endpoint, { searchParams: { cursor } });
+      // On a later page, what is not found is the cursor.
+      const notFound = cursor ? 'retailer-unavailable' : endpoint.notFound;
+      const page: Page = await ask({ ...endpoint, notFound }, { searchParams: { cursor } });
       yield page;
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
@@ -90,21 +102,33 @@ export function httpRetailer({ url, apiKey, timeoutMs = CATALOGUE_TIMEOUT_MS }: 
       return id;
     },
 
-    async orders(customerId) {
+    async *orderPages(customerId, cursor) {
       const path = `${customerPath(customerId)}/orders`;
-      const orders: Order[] = [];
-      for await (const page of pages({ name: 'orders', path, reply: orderPageSchema, notFound: 'not-linked' })) {
-        orders.push(...page.orders);
+      for await (const page of pages(
+        { name: 'orders', path, reply: orderPageSchema, notFound: 'not-linked' },
+        cursor,
+      )) {
+        const { orders, skipped } = readOrders(page.orders);
+        // The entries themselves say what a shopper bought, so they stay out of the log.
+        if (skipped[0]) logger.warn(`Skipped ${skipped.length} orders or lines`, { first: skipped[0].fault });
+        yield { ...page, orders };
       }
-      return orders;
     },
 
-    replaceCart(customerId, cartId, lines) {
+    async replaceCart(customerId, cartId, lines) {
       const path = `${customerPath(customerId)}/carts/${cartId}`;
-      return ask(
+      const spellings = await skuSpellings?.();
+      const reply = await ask(
         { name: 'cart', path, reply: cartReplySchema, notFound: 'not-linked' },
-        { method: 'put', json: { lines } },
+        {
+          method: 'put',
+          json: { lines: lines.map((line) => ({ ...line, sku: spellings?.get(line.sku) ?? line.sku })) },
+        },
       );
+      // The reply's SKUs are clean, but a cart that was saved in format 1 may hold others.
+      const asSent = (sku: string): string => lines.find((line) => cleanSku(line.sku) === sku)?.sku ?? sku;
+      const rejected = reply.rejected.map(({ sku, reason }) => ({ sku: asSent(sku), reason }));
+      return { ...reply, accepted: reply.accepted.map(asSent), rejected };
     },
   };
 }
