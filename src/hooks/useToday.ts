@@ -1,8 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { lisbonDay } from '@/core/day';
+import { today, watchToday } from '@/src/services/today';
 
-/** The shop's day, read again when the app returns, so that a promotion that ended overnight stops showing. */
+/** The shop's day. It changes at midnight in Lisbon, so that a promotion that has ended stops showing. */
 export function useToday(): string {
-  return useSyncExternalStore(focusManager.subscribe, lisbonDay);
+  return useSyncExternalStore(watchToday, today);
 }

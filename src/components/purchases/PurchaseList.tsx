@@ -4,17 +4,17 @@ import { FlatList } from 'react-native';
 import { PurchaseRow } from '@/src/components/purchases/PurchaseRow';
 import { pageScroll } from '@/src/components/ui/Page';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import type { History } from '@/src/hooks/useHistory';
+import type { PurchasesView } from '@/src/hooks/usePurchases';
 
 interface PurchaseListProps {
-  history: History;
+  view: PurchasesView;
   highlight: 'count' | 'discount';
   empty: ReactElement;
 }
 
-export function PurchaseList({ history, highlight, empty }: PurchaseListProps): ReactNode {
+export function PurchaseList({ view, highlight, empty }: PurchaseListProps): ReactNode {
   const { t } = useTranslation();
-  const { purchases, failure, retry, refresh, add } = history;
+  const { purchases, failure, retry, refresh, add } = view;
   if (!purchases && failure) {
     return (
       <Placeholder

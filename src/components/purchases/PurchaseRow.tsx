@@ -27,10 +27,13 @@ export function PurchaseRow({
   const today = useToday();
   const held = useUnitsInCart(sku);
   const bought = t('product.bought', { times: count });
-  if (!product) return <ProductRow name={name} product={null} detail={bought} problem={t('product.dropped')} />;
+  if (!product) {
+    const label = name || t('purchases.unnamed', { sku });
+    return <ProductRow name={label} product={null} detail={bought} problem={t('product.dropped')} />;
+  }
 
   const cost = costOf([{ product, quantity: 1 }], today);
-  const until = product.promoEnds ? ` ${t('product.until', { day: day(product.promoEnds) })}` : '';
+  const until = product.promoEnds ? ` ${t('product.until', { day: day(product.promoEnds, today) })}` : '';
   const detail = (
     <>
       <Price cost={cost} />

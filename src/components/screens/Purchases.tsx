@@ -8,15 +8,15 @@ import { Field } from '@/src/components/ui/Field';
 import { Icon } from '@/src/components/ui/Icon';
 import { Page } from '@/src/components/ui/Page';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import { usePurchases } from '@/src/hooks/useHistory';
+import { usePurchases } from '@/src/hooks/usePurchases';
 
 export function Purchases(): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const filter = useDeferredValue(typed.trim());
-  const history = usePurchases(filter);
+  const view = usePurchases(filter);
 
-  const field = (filter !== '' || Boolean(history.purchases?.length)) && (
+  const field = (filter !== '' || Boolean(view.purchases?.length)) && (
     <View style={styles.filter}>
       <Field
         value={typed}
@@ -39,11 +39,11 @@ export function Purchases(): ReactNode {
     <Page
       isTab
       title={t('purchases.title')}
-      tool={history.purchases && { icon: 'refresh', label: t('common.refresh'), ...history.refresh }}
+      tool={view.purchases && { icon: 'refresh', label: t('common.refresh'), ...view.refresh }}
       top={field}
     >
       <AccountGate prompt={t('account.purchases')}>
-        <PurchaseList history={history} highlight="count" empty={empty} />
+        <PurchaseList view={view} highlight="count" empty={empty} />
       </AccountGate>
     </Page>
   );
