@@ -6,7 +6,7 @@ export const revisionSchema = z.int().positive();
 
 export const handoffRequestSchema = z.object({
   cartId: idSchema,
-  revision: revisionSchema.optional(),
+  revision: revisionSchema,
   cartSnapshot: z
     .array(sentLineSchema)
     .min(1, 'cart-empty')

@@ -9,7 +9,7 @@ import { Hono, type HonoRequest } from 'hono';
 import { bearerAuth } from 'hono/bearer-auth';
 import { HTTPException } from 'hono/http-exception';
 import { z } from 'zod';
-import { replaceCart, type Customer, type Shop } from '@/dev/shop/shop';
+import { admitRevision, replaceCart, type Customer, type Shop } from '@/dev/shop/shop';
 
 export const API_KEY = 'stand-in-key';
 
@@ -53,9 +53,12 @@ export function retailerApi(shop: Shop, shopUrl: string): Hono {
     })
     .put('/customers/:id/carts/:cartId', async (c) => {
       const { id, cartId } = c.req.param();
-      const { lines } = await bodyOf(c.req, cartRequestSchema);
+      const { revision, lines } = await bodyOf(c.req, cartRequestSchema);
+      const customer = customerWith(shop, 'id', id);
+      if (!admitRevision(customer, cartId, revision))
+        throw new HTTPException(409, { message: 'A later one came first' });
       return c.json({
-        ...replaceCart(shop, customerWith(shop, 'id', id), cartId, lines),
+        ...replaceCart(shop, customer, cartId, lines),
         // No app has this scheme, so a phone falls back to the website.
         appUrl: 'standinshop://basket',
         webUrl: `${shopUrl}/basket?customer=${id}`,

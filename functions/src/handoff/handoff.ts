@@ -22,10 +22,10 @@ function verdictsOf(lines: SentLine[], reply: CartReply): Pick<Handoff, 'accepte
   return { accepted, rejected, status: rejected.length === 0 ? 'ok' : 'partial' };
 }
 
-export const handoff: ShopperHandler<'handoff'> = async ({ cartId, cartSnapshot }, shopperId) => {
+export const handoff: ShopperHandler<'handoff'> = async ({ cartId, revision, cartSnapshot }, shopperId) => {
   const retailer = connectRetailer();
   const customerId = await confirmedCustomerId(retailer, await readShopper(shopperId));
-  const reply = await retailer.replaceCart(customerId, cartId, cartSnapshot);
+  const reply = await retailer.replaceCart(customerId, cartId, { revision, lines: cartSnapshot });
 
   const record = handoffsRef(shopperId).doc();
   const result = { ...reply, ...verdictsOf(cartSnapshot, reply), cartSnapshot, createdAt: new Date().toISOString() };

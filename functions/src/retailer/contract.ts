@@ -1,5 +1,5 @@
-import { handoffSchema, rejectionSchema } from '@/core/handoff/schema';
-import { type SentLine, sentLineSchema } from '@/core/model';
+import { handoffSchema, rejectionSchema, revisionSchema } from '@/core/handoff/schema';
+import { sentLineSchema } from '@/core/model';
 import type { Order } from '@/core/purchases';
 import { z } from 'zod';
 import { codeSchema, listedSkuSchema } from '@/functions/src/retailer/entries';
@@ -27,7 +27,8 @@ export interface OrderPage {
   nextCursor: string | null;
 }
 
-export const cartRequestSchema = z.object({ lines: z.array(sentLineSchema) });
+export const cartRequestSchema = z.object({ revision: revisionSchema, lines: z.array(sentLineSchema) });
+export type CartRequest = z.infer<typeof cartRequestSchema>;
 
 /** One that cannot be read matches no line, and so costs only its own. */
 const repliedSku = listedSkuSchema.catch('');
@@ -50,6 +51,9 @@ export interface Retailer {
   findCustomer(email: string): Promise<string>;
   /** From the first page, or from the `nextCursor` of a page read earlier. */
   orderPages(customerId: string, cursor?: string): AsyncIterable<OrderPage>;
-  /** Replaces the lines sent earlier under `cartId`, so sending twice is the same as sending once. */
-  replaceCart(customerId: string, cartId: string, lines: SentLine[]): Promise<CartReply>;
+  /**
+   * Replaces the lines sent earlier under `cartId`, so sending twice is the same as sending once. Refuses with
+   * `interrupted` if a later revision came first.
+   */
+  replaceCart(customerId: string, cartId: string, request: CartRequest): Promise<CartReply>;
 }

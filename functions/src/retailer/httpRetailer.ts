@@ -30,6 +30,8 @@ interface Endpoint<Reply> {
   reply: z.ZodType<Reply>;
   /** What a 404 means here. */
   notFound: Reason;
+  /** What a 409 means here, if the contract has one. */
+  conflict?: Reason;
 }
 
 const customerPath = (customerId: string): string => `customers/${encodeURIComponent(customerId)}`;
@@ -42,10 +44,11 @@ function describe(error: unknown): string {
   return String((error instanceof Error && error.cause) || error);
 }
 
-function refusalFor(error: unknown, { name, notFound }: Endpoint<unknown>): Refusal {
+function refusalFor(error: unknown, { name, notFound, conflict }: Endpoint<unknown>): Refusal {
   logger.warn('A request to the retailer failed', { request: name, fault: describe(error) });
   const status = error instanceof HTTPError ? error.response.status : null;
   if (status === 404) return new Refusal(notFound);
+  if (status === 409 && conflict) return new Refusal(conflict);
   return new Refusal(status === 429 ? 'retailer-busy' : 'retailer-unavailable');
 }
 
@@ -115,14 +118,14 @@ export function httpRetailer({
       }
     },
 
-    async replaceCart(customerId, cartId, lines) {
+    async replaceCart(customerId, cartId, { revision, lines }) {
       const path = `${customerPath(customerId)}/carts/${cartId}`;
       const spellings = await skuSpellings?.();
       const reply = await ask(
-        { name: 'cart', path, reply: cartReplySchema, notFound: 'not-linked' },
+        { name: 'cart', path, reply: cartReplySchema, notFound: 'not-linked', conflict: 'interrupted' },
         {
           method: 'put',
-          json: { lines: lines.map((line) => ({ ...line, sku: spellings?.get(line.sku) ?? line.sku })) },
+          json: { revision, lines: lines.map((line) => ({ ...line, sku: spellings?.get(line.sku) ?? line.sku })) },
         },
       );
       // The reply's SKUs are clean, but a cart that was saved in format 1 may hold others.
