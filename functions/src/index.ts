@@ -6,6 +6,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { accountExists as onAccountExists } from '@/functions/src/account/accountExists';
 import { confirmCode as onConfirmCode } from '@/functions/src/account/confirmCode';
 import { deleteAccount as onDeleteAccount } from '@/functions/src/account/deleteAccount';
+import { finishDeletions as onFinishDeletions } from '@/functions/src/account/finishDeletions';
 import { linkCustomer as onLinkCustomer } from '@/functions/src/account/linkCustomer';
 import { requestCode as onRequestCode } from '@/functions/src/account/requestCode';
 import { callable, signedIn } from '@/functions/src/callable';
@@ -49,4 +50,9 @@ export const refreshCatalogue = onSchedule(
   async () => {
     await copyCatalogue(getFirestore(), connectRetailer(CATALOGUE_TIMEOUT_MS));
   },
+);
+
+export const finishDeletions = onSchedule(
+  { schedule: '35 3 * * *', timeoutSeconds: 1_800, concurrency: 1, maxInstances: 1, retryCount: 3 },
+  () => onFinishDeletions(),
 );
