@@ -16,3 +16,9 @@ export function tally<Item>(items: Iterable<Item>): Map<Item, number> {
   for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
   return counts;
 }
+
+/** The value that more than half of the items are, if any. */
+export function majority<Item>(items: readonly Item[]): Item | undefined {
+  for (const [item, count] of tally(items)) if (2 * count > items.length) return item;
+  return undefined;
+}

@@ -19,6 +19,8 @@ export interface Category {
   department: string;
   /** Every word of its path. */
   keys: ReadonlySet<string>;
+  /** The first word of each level that names one thing, the deepest first. A last level that is a list leaves none. */
+  headings: readonly string[];
   /** The words of its path that hold for each product on it. */
   implied: readonly string[];
   /** Those that hold only for a noun of the path: not all under "Utensílios de Cozinha" is "de cozinha". */
@@ -42,7 +44,10 @@ export interface ProductDoc {
   senses: number;
   /** Produce, meat or fish that is not frozen, dried or tinned. */
   isFresh: boolean;
+  /** Fresh, and packed so that nobody knows how many pieces one unit holds. */
   byWeight: boolean;
+  /** Of each piece, in grams or millilitres. */
+  amount: number | undefined;
   /** It is food and the others of its noun are not, or the other way round. */
   isOutlier: boolean;
   /** How far it is from the plain, typical product of its noun. Breaks ties, the lowest first. */

@@ -1,17 +1,21 @@
 import type { Product } from '@/core/model';
 import { ensure, groupBy } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
-import { learnBrands } from '@/core/search/indexing/brands';
+import { learnBrands, takeBrands, type Brands } from '@/core/search/indexing/brands';
 import { findOutliers, learnLayout } from '@/core/search/indexing/categories';
 import { describe } from '@/core/search/indexing/describe';
 import { readFields, type Fields } from '@/core/search/indexing/fields';
 import { hasFormAsHead } from '@/core/search/indexing/name';
-import { compareNeighbours } from '@/core/search/indexing/neighbours';
+import { mendTypos, neighboursIn } from '@/core/search/indexing/neighbours';
+import { putNounsFirst } from '@/core/search/indexing/nouns';
 import { makeGrouper, postingOf, type Grouper, type Posting } from '@/core/search/indexing/postings';
 import { rateAtypicality } from '@/core/search/indexing/typical';
+import { countUsage, firstWord } from '@/core/search/indexing/usage';
+import { indexLoanwords, looksForeign, type Loanwords } from '@/core/search/language/loanwords';
 import { buildSpeller, type Speller } from '@/core/search/language/speller';
 import { LEXICON_WORDS } from '@/core/search/language/synonyms';
 import { isNumber, withoutDenial } from '@/core/search/language/tokens';
+import { TYPOS } from '@/core/search/weights';
 
 export interface SearchIndex {
   /** The most typical first. A document's id is its position here. */
@@ -28,11 +32,22 @@ export interface SearchIndex {
   brands: Set<string>;
   /** Each number in a name with the word after it: "7 up". */
   numberedNames: Set<string>;
+  /** Each two words that follow each other in a brand. */
+  brandPairs: Set<string>;
   speller: Speller;
+  loanwords: Loanwords;
 }
 
-/** Three products in a supermarket, and one in a small shop. */
-const COMMON_SHARE = 1 / 5000;
+function describeAll(catalogue: readonly Fields[], brands: Brands): ProductDoc[] {
+  const bare = catalogue.map((fields) => takeBrands(brands, fields));
+  const usage = countUsage(bare);
+  const nouns = new Set(bare.map(({ tokens }) => firstWord(tokens)));
+  return [...groupBy(bare, ({ fields }) => fields.category)].flatMap(([category, ofCategory]) => {
+    const names = putNounsFirst(mendTypos(ofCategory, usage), category, usage);
+    const learnt = { brands, nouns, neighbours: neighboursIn(names) };
+    return names.map((name) => describe(name, learnt));
+  });
+}
 
 /** Learns what shows only beside the other products of the same noun. */
 function compareNamesakes(docs: readonly ProductDoc[]): void {
@@ -83,20 +98,26 @@ function findNumberedNames(products: readonly Fields[]): Set<string> {
 
 export function buildIndex(products: readonly Product[]): SearchIndex {
   const catalogue = readFields(products);
-  const neighbours = compareNeighbours(catalogue);
   const brands = learnBrands(catalogue);
-  const docs = catalogue.map((fields) => describe({ ...fields, neighbours: neighbours(fields.category) }, brands));
+  const docs = describeAll(catalogue, brands);
   compareNamesakes(docs);
   docs.sort((a, b) => a.atypicality - b.atypicality);
 
+  const phrases = [...brands.phrases.values()].flat();
   const inverted = invert(docs);
   return {
     ...inverted,
     docs,
     docIdOfSku: new Map(docs.map(({ product }, docId) => [product.sku, docId])),
     groupAlike: makeGrouper(numberSignatures(docs)),
-    fewestCommon: Math.ceil(products.length * COMMON_SHARE),
+    fewestCommon: Math.ceil(products.length * TYPOS.rareShare),
     numberedNames: findNumberedNames(catalogue),
+    brandPairs: new Set(phrases.flatMap((keys) => keys.slice(1).map((key, position) => `${keys[position]} ${key}`))),
+    loanwords: indexLoanwords([
+      ...inverted.brands,
+      ...phrases.map((keys) => keys.join(' ')),
+      ...[...inverted.postings.keys()].filter(looksForeign),
+    ]),
     speller: buildSpeller([...inverted.postings.keys(), ...LEXICON_WORDS].map(withoutDenial)),
   };
 }

@@ -1,23 +1,13 @@
-import { groupBy, tally } from '@/core/search/collections';
+import { groupBy, majority, tally } from '@/core/search/collections';
 import type { ProductDoc, Category } from '@/core/search/document';
 import { familyOf, FOODS } from '@/core/search/language/families';
 import { keysOf, setOf, tokensOf } from '@/core/search/language/tokens';
 import { RIVALS, VAGUE_CATEGORIES } from '@/core/search/lexicon/grammar';
+import { LEARNING } from '@/core/search/weights';
 
 /** "Café Moído e Grão" lists what is there, and says nothing sure of any one product. */
 const ENUMERATION = /[,&]|[ -]e[ -]/i;
 const VAGUE = setOf(VAGUE_CATEGORIES);
-
-/**
- * The share of a department's products that are foods which the lexicon knows: at least the first where it sells food,
- * and at most the second where it sells none, since toiletries have their milks and oils. Between them it sells both.
- */
-const FOOD_SHARE = { least: 0.45, chance: 0.1 };
-
-/** A category with more of one noun than this is a home to it. */
-const MOST_OUTSIDERS = 2;
-/** How many products of a noun it takes to show that another is an outsider. A department tells less than a category. */
-const LEAST_BULK = { byShelf: 4, byDepartment: 30 };
 
 const RIVALRIES = new Map(RIVALS.map(keysOf).flatMap((keys) => keys.map((key) => [key, keys])));
 
@@ -29,16 +19,19 @@ export function readCategory(path: string): Category {
   const keys = new Set<string>();
   const implied: string[] = [];
   const complements: string[] = [];
+  let headings: string[] = [];
   for (const level of levels) {
     const isList = ENUMERATION.test(level);
-    tokensOf(level).forEach(({ key, connective }, position, { length }) => {
+    const tokens = tokensOf(level);
+    headings = isList ? [] : [tokens[0]?.key ?? '', ...headings];
+    tokens.forEach(({ key, connective }, position, { length }) => {
       keys.add(key);
       // A list may end in what all of it is for: "Amaciadores e Máscaras de Cabelo".
       const isSure = isList ? connective === 'de' && position === length - 1 && RIVALRIES.has(key) : !VAGUE.has(key);
       if (isSure) (connective === 'de' ? complements : implied).push(key);
     });
   }
-  return { department: levels[0]?.trim() ?? '', keys, implied, complements };
+  return { department: levels[0]?.trim() ?? '', keys, headings, implied, complements };
 }
 
 /** What the products show about the retailer's categories, whatever those are called. */
@@ -56,13 +49,15 @@ export function learnLayout(docs: readonly ProductDoc[]): Layout {
   const sellsFood = new Map<string, boolean>();
   for (const [department, stock] of groupBy(docs, ({ category }) => category.department)) {
     const share = stock.filter(({ noun }) => FOODS.has(noun)).length / stock.length;
-    if (share >= FOOD_SHARE.least || share <= FOOD_SHARE.chance) sellsFood.set(department, share >= FOOD_SHARE.least);
+    if (share >= LEARNING.foodShare || share <= LEARNING.nonFoodShare)
+      sellsFood.set(department, share >= LEARNING.foodShare);
   }
   const categorySizes = new Map<Category, number>();
   const mainstays = new Map<Category, string>();
   for (const [category, stock] of groupBy(docs, ({ category }) => category)) {
     categorySizes.set(category, stock.length);
-    for (const [kind, count] of tally(stock.map(kindOf))) if (2 * count > stock.length) mainstays.set(category, kind);
+    const mainstay = majority(stock.map(kindOf));
+    if (mainstay) mainstays.set(category, mainstay);
   }
   return { categorySizes, mainstays, sellsFood };
 }
@@ -97,14 +92,14 @@ function findOutsiders(namesakes: readonly ProductDoc[], { mainstays }: Layout):
   const isAtHome = (doc: ProductDoc): boolean => {
     const { category, noun } = doc;
     const isNamed = category.keys.has(noun) || category.keys.has(kindOf(doc));
-    return isNamed || mainstays.get(category) === kindOf(doc) || (stock.get(category) ?? 0) > MOST_OUTSIDERS;
+    return isNamed || mainstays.get(category) === kindOf(doc) || (stock.get(category) ?? 0) > LEARNING.mostOutliers;
   };
   const bulk = namesakes.filter(isAtHome);
-  if (bulk.length === namesakes.length || bulk.length < LEAST_BULK.byShelf) return [];
+  if (bulk.length === namesakes.length || bulk.length < LEARNING.leastForCategory) return [];
 
   const departments = new Set(bulk.map(({ category }) => category.department));
   const isApart = ({ category }: ProductDoc): boolean =>
-    mainstays.has(category) || (bulk.length >= LEAST_BULK.byDepartment && !departments.has(category.department));
+    mainstays.has(category) || (bulk.length >= LEARNING.leastForDepartment && !departments.has(category.department));
   return namesakes.filter((doc) => !isAtHome(doc) && isApart(doc) && !bulk.some((other) => resembles(doc, other)));
 }
 

@@ -1,11 +1,13 @@
 import type { ProductDoc, Role } from '@/core/search/document';
+import { mayBeNoun } from '@/core/search/indexing/usage';
 import { familyOf, FOODS, PERISHABLES, PLANTS } from '@/core/search/language/families';
-import { isDenial, isNumber, setOf, type Token } from '@/core/search/language/tokens';
-import { CUTS, FLAVOURINGS, FORMS, PLAIN, PREFIXES } from '@/core/search/lexicon/grammar';
+import { diminutiveBases } from '@/core/search/language/stem';
+import { LEXICON_WORDS } from '@/core/search/language/synonyms';
+import { setOf, type Token } from '@/core/search/language/tokens';
+import { CUTS, FLAVOURINGS, FORMS, PLAIN } from '@/core/search/lexicon/grammar';
 
 const CUT = setOf(CUTS);
 export const FORM = new Set([...CUT, ...setOf(FORMS)]);
-const PREFIX = setOf(PREFIXES);
 const UNTELLING = setOf(PLAIN);
 const FLAVOUR = setOf(FLAVOURINGS);
 
@@ -14,8 +16,6 @@ export interface Name {
   roles: Map<string, Role>;
   details: string[];
 }
-
-const mayBeNoun = (key: string): boolean => !PREFIX.has(key) && !isNumber(key) && !isDenial(key);
 
 /** Where the noun is: first, but for "Mini" and the like, and for forms, as in "Bife do Lombo de Porco". */
 function findNoun(tokens: readonly Token[], start: number, nouns: ReadonlySet<string>): number {
@@ -47,25 +47,39 @@ function isExtra(tokens: readonly Token[], position: number): boolean {
   );
 }
 
+/** "Massa Esparguete" is spaghetti, and "Tiras de Entrecosto de Porco" are ribs. */
+function isSecondNoun(key: string, noun: string): boolean {
+  const family = familyOf(key);
+  if (!family) return false;
+  return CUT.has(key) ? CUT.has(noun) || family === familyOf(noun) : family === noun && !PLANTS.has(key);
+}
+
+/** "Tostinhas" are toasts. "Sardinha" and "toalhita" are words of their own, which the lexicon has. */
+function withoutDiminutive(key: string): string {
+  return (!LEXICON_WORDS.has(key) && diminutiveBases(key).find((base) => FOODS.has(base))) || key;
+}
+
 /**
  * Reads a name that is rid of its brand and its size. Portuguese names open with what the product is, and whatever
  * follows is only mentioned. `nouns` are the words that open some name in this catalogue.
  */
-export function readName(tokens: readonly Token[], nouns: ReadonlySet<string>, hasNoun = true): Name {
-  const start = hasNoun ? tokens.findIndex(({ key }) => mayBeNoun(key)) : -1;
-  const nounPlace = findNoun(tokens, start, nouns);
-  const noun = tokens[nounPlace]?.key ?? '';
+export function readName(tokens: readonly Token[], nouns: ReadonlySet<string>): Name {
+  const start = tokens.findIndex(({ key }) => mayBeNoun(key));
+  const nounPosition = findNoun(tokens, start, nouns);
+  const written = tokens[nounPosition]?.key ?? '';
+  const noun = withoutDiminutive(written);
 
   const roles = new Map<string, Role>();
   const details: string[] = [];
   tokens.forEach(({ key, connective }, position) => {
     if (roles.has(key)) return;
-    if (position === start || position === nounPlace) roles.set(key, 'head');
+    if (position === start || position === nounPosition) roles.set(key, 'head');
     else if (isExtra(tokens, position)) roles.set(key, 'extra');
     else if (connective === 'para') roles.set(key, 'purpose');
-    else roles.set(key, familyOf(key) === noun && !PLANTS.has(key) ? 'head' : 'detail');
-    if (key !== noun && !UNTELLING.has(key)) details.push(key);
+    else roles.set(key, isSecondNoun(key, noun) ? 'head' : 'detail');
+    if (key !== noun && key !== written && !UNTELLING.has(key)) details.push(key);
   });
+  if (noun !== written) roles.set(noun, 'head');
   return { noun, roles, details };
 }
 

@@ -1,9 +1,12 @@
-import { groupBy, tally } from '@/core/search/collections';
-import type { Category } from '@/core/search/document';
-import type { Fields } from '@/core/search/indexing/fields';
+import { majority, tally } from '@/core/search/collections';
+import type { BareName } from '@/core/search/indexing/brands';
+import type { NounFirst } from '@/core/search/indexing/nouns';
+import { countUsage, firstWord, type Usage } from '@/core/search/indexing/usage';
 import { familyOf, PLANTS } from '@/core/search/language/families';
 import { differsByALetter } from '@/core/search/language/speller';
 import { LEXICON_WORDS } from '@/core/search/language/synonyms';
+import type { Token } from '@/core/search/language/tokens';
+import { LEARNING } from '@/core/search/weights';
 
 /** What the products of one category are, going by the words that open their names. */
 export interface Neighbours {
@@ -12,62 +15,30 @@ export interface Neighbours {
   areProduce: boolean;
 }
 
-export interface FieldsInCategory extends Fields {
-  neighbours: Neighbours;
-}
-
 /** Shorter words are a letter apart by chance: "salsa" and "salva". */
 const SHORTEST_MENDED = 6;
-/** A name opens with a typo when a word a letter away opens this many times more, and this share of the category. */
-const TYPO_RATIO = 5;
-const COMMON_SHARE = 1 / 5;
 
-const openingOf = ({ tokens }: Fields): string => tokens[0]?.key ?? '';
-const opensWithBrand = (fields: Fields): boolean => fields.brand.includes(openingOf(fields));
-const says = ({ tokens }: Fields, key: string): boolean => tokens.some((word) => word.key === key);
-const holdsForMost = (products: readonly Fields[], holds: (fields: Fields) => boolean): boolean =>
-  2 * products.filter(holds).length > products.length;
-
-/** Where a category's names open with the brand, their noun is the category's: "Pera Doce Reserva Vinho Tinto". */
-function frontNouns(products: readonly Fields[]): void {
-  if (!holdsForMost(products, opensWithBrand)) return;
-  const noun = [...(products[0]?.category.keys ?? [])].find((key) =>
-    holdsForMost(products, (fields) => says(fields, key) && !fields.brand.includes(key)),
-  );
-  if (!noun) return;
-  for (const fields of products) {
-    if (opensWithBrand(fields) || says(fields, noun))
-      fields.tokens = [{ key: noun, connective: 'none' }, ...fields.tokens];
+/** The names of one category, without the retailer's own typos: one "Bolacjas" among the "Bolachas". */
+export function mendTypos(names: readonly BareName[], inCatalogue: Usage): readonly BareName[] {
+  const words = [...countUsage(names)].filter(([key]) => key.length >= SHORTEST_MENDED);
+  const common = words.filter(([, { uses }]) => uses >= LEARNING.typoRatio);
+  const mended = new Map<string, string>();
+  for (const [key] of words) {
+    const enough = LEARNING.typoRatio * (inCatalogue.get(key)?.uses ?? 0);
+    const meant = common.find(([other, { uses }]) => uses >= enough && differsByALetter(other, key));
+    if (meant && !LEXICON_WORDS.has(key)) mended.set(key, meant[0]);
   }
+  const mend = (token: Token): Token => ({ ...token, key: mended.get(token.key) ?? token.key });
+  return names.map((name) =>
+    name.tokens.some(({ key }) => mended.has(key)) ? { ...name, tokens: name.tokens.map(mend) } : name,
+  );
 }
 
-/** Labels have typos too: one "Bolacjas" among the "Bolachas". */
-function mendNouns(products: readonly Fields[]): void {
-  const openings = tally(products.map(openingOf));
-  const common = [...openings].filter(
-    ([key, uses]) => uses >= COMMON_SHARE * products.length && key.length >= SHORTEST_MENDED,
-  );
-  for (const fields of products) {
-    const [first] = fields.tokens;
-    if (!first || LEXICON_WORDS.has(first.key) || opensWithBrand(fields)) continue;
-    const enough = TYPO_RATIO * (openings.get(first.key) ?? 0);
-    first.key = common.find(([key, uses]) => uses >= enough && differsByALetter(key, first.key))?.[0] ?? first.key;
-  }
-}
-
-function compareCategory(products: readonly Fields[]): Neighbours {
-  frontNouns(products);
-  mendNouns(products);
-  const members = tally([...new Set(products.map(openingOf))].map((key) => familyOf(key) ?? key));
+export function neighboursIn(names: readonly NounFirst[]): Neighbours {
+  const nouns = names.map(({ tokens }) => firstWord(tokens));
+  const members = tally([...new Set(nouns)].map((key) => familyOf(key) ?? key));
   return {
     families: new Set([...members].filter(([, count]) => count > 1).map(([family]) => family)),
-    areProduce: holdsForMost(products, (fields) => PLANTS.has(openingOf(fields))),
+    areProduce: majority(nouns.map((key) => PLANTS.has(key))) ?? false,
   };
-}
-
-/** Compares the names of each category, and rewrites their tokens so that each opens with its noun. */
-export function compareNeighbours(catalogue: readonly Fields[]): (category: Category) => Neighbours {
-  const byCategory = groupBy(catalogue, ({ category }) => category);
-  const neighbours = new Map([...byCategory].map(([category, products]) => [category, compareCategory(products)]));
-  return (category) => neighbours.get(category) as Neighbours;
 }

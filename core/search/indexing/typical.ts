@@ -1,39 +1,55 @@
-import { ensure, groupBy } from '@/core/search/collections';
+import { groupBy } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
 import { keysOf, setOf } from '@/core/search/language/tokens';
 import { ORDINARY_VARIETIES, SPECIAL_VARIETIES } from '@/core/search/lexicon/ordinary';
+import { TIE_BREAK } from '@/core/search/weights';
 
-/** What a product can share with the others of its noun, and its penalty when it does not. */
-const TRAITS: { of: (doc: ProductDoc) => readonly unknown[]; weight: number }[] = [
-  { of: ({ details }) => details, weight: 1 },
-  { of: ({ category }) => [category.department], weight: 2 },
-  { of: ({ category }) => [category], weight: 0.5 },
-  { of: ({ product }) => [product.size], weight: 0.5 },
-  { of: ({ product }) => [product.brand], weight: 0.25 },
+/** What a product can share with the others of its noun, by its penalty for not sharing it. */
+const TRAITS: [keyof typeof TIE_BREAK, (doc: ProductDoc) => readonly unknown[]][] = [
+  ['rareDetail', ({ details }) => details],
+  ['rareDepartment', ({ category }) => [category.department]],
+  ['rareCategory', ({ category }) => [category]],
+  ['rareSize', ({ product }) => [product.size]],
+  ['rareBrand', ({ product }) => [product.brand]],
 ];
 
 const SPECIAL = [...setOf(SPECIAL_VARIETIES)];
-const SPECIAL_PENALTY = 1;
-const PRESERVED_PENALTY = 1;
-
 const ORDINARY = groupBy(ORDINARY_VARIETIES.split(',').map(keysOf), ([noun]) => noun);
-/** Outweighs the variety's own words, which count as details. */
-const ORDINARY_BONUS = 1.5;
+/** A product is bulk at this many times the median amount of its noun. */
+const BULK_TIMES = 4;
 
-/** Sets the atypicality of the products of one noun. Their commonest trait costs next to nothing, and a unique one most. */
+function varietyPenalty({ noun, roles, isFresh }: ProductDoc): number {
+  const has = (key: string): boolean => roles.has(key);
+  const isOrdinary = ORDINARY.get(noun)?.some((keys) => keys.every(has));
+  return (
+    (isFresh ? 0 : TIE_BREAK.preserved) +
+    (SPECIAL.some(has) ? TIE_BREAK.special : 0) +
+    (isOrdinary ? TIE_BREAK.ordinary : 0)
+  );
+}
+
+/** Sets the atypicality of the products of one noun. */
 export function rateAtypicality(namesakes: readonly ProductDoc[]): void {
-  for (const doc of namesakes) {
-    const isSpecial = SPECIAL.some((key) => doc.roles.has(key));
-    doc.atypicality = (doc.isFresh ? 0 : PRESERVED_PENALTY) + (isSpecial ? SPECIAL_PENALTY : 0);
-    const isOrdinary = ORDINARY.get(doc.noun)?.some((keys) => keys.every((key) => doc.roles.has(key)));
-    if (isOrdinary) doc.atypicality -= ORDINARY_BONUS;
-  }
-  for (const { of, weight } of TRAITS) {
-    const bearers = new Map<unknown, ProductDoc[]>();
-    for (const doc of namesakes) for (const trait of of(doc)) ensure(bearers, trait, () => []).push(doc);
-    const groups = [...bearers.values()];
-    const commonest = groups.reduce((most, { length }) => Math.max(most, length), 0);
-    for (const group of groups)
-      for (const doc of group) doc.atypicality += weight * (1 - (group.length - 1) / commonest);
+  const amounts = namesakes
+    .map(({ amount = 0 }) => amount)
+    .filter(Boolean)
+    .sort((a, b) => a - b);
+  const bulk = BULK_TIMES * (amounts[Math.floor((amounts.length - 1) / 2)] ?? Infinity);
+  for (const doc of namesakes) doc.atypicality = varietyPenalty(doc) + ((doc.amount ?? 0) >= bulk ? TIE_BREAK.bulk : 0);
+
+  for (const [penalty, traitsOf] of TRAITS) {
+    const counts = new Map<unknown, number>();
+    let commonest = 0;
+    for (const doc of namesakes) {
+      for (const trait of traitsOf(doc)) {
+        const count = (counts.get(trait) ?? 0) + 1;
+        counts.set(trait, count);
+        commonest = Math.max(commonest, count);
+      }
+    }
+    for (const doc of namesakes) {
+      for (const trait of traitsOf(doc))
+        doc.atypicality += TIE_BREAK[penalty] * (1 - ((counts.get(trait) ?? 1) - 1) / commonest);
+    }
   }
 }

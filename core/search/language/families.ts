@@ -1,6 +1,7 @@
 import { keysOf, setOf } from '@/core/search/language/tokens';
-import { FAMILIES, FRESH_FAMILIES, STAPLES } from '@/core/search/lexicon/families';
+import { FAMILIES, FRESH_FAMILIES, OTHER_FLAVOURS, STAPLES } from '@/core/search/lexicon/families';
 import { OTHER_GOODS } from '@/core/search/lexicon/otherGoods';
+import { PACKAGING } from '@/core/search/lexicon/packaging';
 
 const MEMBERS = new Map(Object.entries(FAMILIES).map(([family, members]) => [keysOf(family).join(''), setOf(members)]));
 const FAMILY = new Map([...MEMBERS].flatMap(([family, members]) => [...members].map((key) => [key, family] as const)));
@@ -12,6 +13,10 @@ export const membersOf = (family: string): Iterable<string> => MEMBERS.get(famil
 export const PERISHABLES = setOf(Object.entries(FRESH_FAMILIES).flat().join());
 
 export const PLANTS = new Set(['fruta', 'legume', 'erva'].flatMap((family) => [...membersOf(family)]));
+
+export const CONTAINERS = setOf(Object.values(PACKAGING).join());
+
+export const FLAVOURS = new Set([...membersOf('fruta'), ...setOf(OTHER_FLAVOURS)]);
 
 export const FOODS = new Set([...MEMBERS.keys(), ...FAMILY.keys(), ...setOf(STAPLES)]);
 

@@ -1,5 +1,6 @@
 import { groupBy } from '@/core/search/collections';
 import { stem } from '@/core/search/language/stem';
+import { TYPOS } from '@/core/search/weights';
 
 /** The words that are known to exist. */
 export interface Speller {
@@ -69,26 +70,23 @@ const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
 /** One vowel for another, and one hissing letter for another. */
 const CONFUSED = /^(?:[aeiou]+|[csxz]+)$/;
 
-/** The shortest word in which each typo is looked for. A shorter one is that typo away from too many real words. */
-const SHORTEST = { missedOrSwapped: 4, nearLetter: 5, anyAdded: 6, withSound: 7, anyWrong: 8 };
-
 const areKeysNear = (a: string, b = '.'): boolean => a === b || KEYBOARD.includes(a + b) || KEYBOARD.includes(b + a);
 
 /** What `typed` would be but for one typo: a letter missed, two swapped, one too many, or a wrong one. */
 function undoTypos(typed: string): string[] {
   const { length } = typed;
   const words: string[] = [];
-  for (let position = 0; position <= length && length >= SHORTEST.missedOrSwapped; position++) {
+  for (let position = 0; position <= length && length >= TYPOS.missedOrSwapped; position++) {
     const [before, here, after] = [typed.slice(0, position), typed.charAt(position), typed.slice(position + 1)];
     for (const letter of LETTERS) words.push(before + letter + here + after);
     words.push(before + after.charAt(0) + here + after.slice(1));
-    if (!here || length < SHORTEST.nearLetter) continue;
+    if (!here || length < TYPOS.nearLetter) continue;
 
     const isBesideNear = areKeysNear(here, typed[position - 1]) || areKeysNear(here, after[0]);
-    if (isBesideNear || (before && length >= SHORTEST.anyAdded)) words.push(before + after);
+    if (isBesideNear || (before && length >= TYPOS.anyAdded)) words.push(before + after);
     for (const letter of LETTERS) {
       const isNear = areKeysNear(here, letter) || CONFUSED.test(here + letter);
-      if (isNear || (before && length >= SHORTEST.anyWrong)) words.push(before + letter + after);
+      if (isNear || (before && length >= TYPOS.anyWrong)) words.push(before + letter + after);
     }
   }
   return words;
@@ -100,21 +98,15 @@ function undoStemming(key: string): string[] {
   return [key.replace('ss', 'c'), key.replace(/\Bc(?=[aou])/, 'ss'), ...plurals.map(stem)];
 }
 
-/** "cenourinha" is "cenoura", and "cafezinho" is "café". */
-function undoDiminutive(key: string): string[] {
-  const [, root, ending] = /^(.{3,}?)z?inh([oa])$/.exec(key) ?? [];
-  return root ? [root + ending, root, `${root}e`] : [];
-}
-
 /** The known words that `key` may stand for and that `isLikely` accepts: those one fault away, or else two. */
 export function corrections(speller: Speller, key: string, isLikely: (word: string) => boolean): string[] {
   const accepts = (word: string): boolean => word !== key && speller.words.has(word) && isLikely(word);
 
   const retyped = undoTypos(key).map((word) => (word.endsWith('s') ? stem(word) : word));
-  const guesses = [...soundAlikes(speller, key), ...undoStemming(key), ...undoDiminutive(key), ...retyped];
+  const guesses = [...soundAlikes(speller, key), ...undoStemming(key), ...retyped];
   const near = guesses.filter(accepts);
   const sound = soundOf(key);
-  if (near.length > 0 || sound.length < SHORTEST.withSound) return near;
+  if (near.length > 0 || sound.length < TYPOS.twoFaults) return near;
   return undoTypos(sound)
     .flatMap((other) => speller.bySound.get(other) ?? [])
     .filter(accepts);

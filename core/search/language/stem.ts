@@ -29,3 +29,16 @@ export function otherGender(key: string): string {
   if (key.length < SHORTEST_INFLECTED) return key;
   return key.replace(/[oa]$/, (ending) => (ending === 'o' ? 'a' : 'o'));
 }
+
+const DIMINUTIVE = /^(.{2,}?)(z)?(?:inh|it)([oa])$/;
+/** The spelling that keeps a consonant's sound before the "i". */
+const BEFORE_I: Record<string, string> = { gu: 'g', qu: 'c' };
+
+/** The words that `key` could be a diminutive of: "cenoura" for "cenourinha", "frango", "café", "atum", "limão". */
+export function diminutiveBases(key: string): string[] {
+  const [, root, z, ending] = DIMINUTIVE.exec(key) ?? [];
+  if (!root) return [];
+  if (z) return [root.replace(/n$/, 'm'), stem(`${root}s`), root + z, root + z + ending];
+  const hard = root.replace(/[gq]u$/, (letters) => BEFORE_I[letters] ?? letters);
+  return [hard + ending, root + ending, `${root}e`, root];
+}

@@ -22,6 +22,11 @@ const CONNECTIVES = new Map<string, Connective>([
   ['e', 'e'],
   ['and', 'e'],
 ]);
+
+/** The words that a connective may have been written as. */
+export const spellingsOf = (connective: Connective): string[] =>
+  [...CONNECTIVES].filter(([, other]) => other === connective).map(([word]) => word);
+
 const STOP_WORD = new Set(stemsOf(fold(STOP_WORDS)));
 const NEGATIONS = new Set(['sem', 'nao', 'isento']);
 /** These deny only what a product can be free of. A recogniser may write "cem" for "sem". */
@@ -44,8 +49,8 @@ const SHORTHAND: Record<string, string> = {
   '1/2': 'meio',
   ',': '.',
 };
-/** The shorthand, a decimal comma, and the marks inside one word: "Lay's", "O.B.". */
-const SIGNS = /\b[scp]\/|\b1\/2\b|(?<![\d.,])0%|(?<=\d),(?=\d)|['´’`]|(?<=\b[a-z])\.(?=[a-z]\b)/g;
+/** The shorthand, a decimal comma, milligrams (which are not "meio gordo"), and the marks inside one word: "Lay's", "O.B.". */
+const SIGNS = /(?<=\d) ?mg\b|\b[scp]\/|\b1\/2\b|(?<![\d.,])0%|(?<=\d),(?=\d)|['´’`]|(?<=\b[a-z])\.(?=[a-z]\b)/g;
 
 function keysIn(folded: string): string[] {
   const stems = stemsOf(folded.replace(SIGNS, (sign) => SHORTHAND[sign] ?? ''));

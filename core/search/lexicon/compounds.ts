@@ -41,6 +41,7 @@ export const COMPOUNDS: Record<string, string> = {
   'peixe, marisco, molusco': `${DISH}, panado|crocante|tempura|romana, fumado`,
   carne: `${DISH}, panado|crocante, fumado|charcutaria|fiambre, ${SWEETS}, peluche|brinquedo, ${PETS}, vegan|vegetal`,
   'hambúrguer, almôndega, salsicha, nuggets, enchido, fiambre, bife, escalope, peito, filete': MEATLESS,
+  'peru, frango': 'fatiado|lenha',
   salame: 'chocolate',
   delícias: 'canela|biscoito',
 

@@ -55,3 +55,7 @@ export const STAPLES = `
   óleo, vinagre, azeitona, milho, polpa, maionese, ketchup, mostarda, caldo, mel, doce, compota, marmelada, chocolate,
   bombom, tosta, croissant, biscoito, aveia, amêndoa, amendoim, noz, caju, chá, infusão, água, sumo, néctar, bebida,
   cerveja, sidra, espumante, whisky, gin, vodka, rum, moscatel, vermute, tortellini, ravioli, nhoque`;
+
+/** What a product may taste of, besides fruit. */
+export const OTHER_FLAVOURS =
+  'chocolate, caramelo, baunilha, canela, mel, menta, amêndoa, amendoim, avelã, fruta, fruto';

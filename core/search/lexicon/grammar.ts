@@ -20,7 +20,7 @@ export const PREFIXES = 'mini, maxi, mega, super, ultra, extra, meio, meia, novo
 export const PLAIN = `
   fresco, fresca, congelado, descongelado, descongelada, refrigerado, refrigerada, uht, biológico, nacional, importado,
   importada, embalado, embalada, granel, inteiro, inteira, alimentar, clássico, clássica, original, tradicional,
-  embalagem, unidade, pack, formato, poupança, familiar, cal, calibre, aprox, sabor`;
+  embalagem, unidade, pack, formato, poupança, familiar, cal, calibre, aprox, sabor, cat, categoria, dop, igp, iqf, atm, ls, pet, tp, tr, multipack`;
 
 /** What a shopper may ask for and a label seldom says. A product without it is still offered, lower down. */
 export const PREFERENCES = `
@@ -48,7 +48,10 @@ export const IMPLIED = {
   piece: 'unidade',
   fresh: 'fresco',
   frozen: 'congelado',
+  dried: 'desidratado',
   vegetable: 'legume',
+  herb: 'erva',
+  drink: 'bebida',
 };
 
 /** What a product can be free of, so that "0% Lactose" and "Zero Açúcar" read as "sem". */
@@ -64,6 +67,9 @@ export const STOP_WORDS = `
 export const PRESERVED = `
   congelado, conserva, lata, frasco, calda, azeite, óleo, escabeche, mercearia, despensa, tempero, especiaria,
   leguminosa, aperitivo, snack, charcutaria, refeição`;
+
+/** These say that fresh food comes in a bag or a tray. */
+export const PACKED = 'embalado, embalada, embalagem';
 
 /** These say that anything else comes in a tin or a jar. */
 export const TINNED = 'conserva, calda, cozido';

@@ -31,7 +31,6 @@ export const OTHER_GOODS: Record<string, string> = {
   animals: `cavalo, burro, crocodilo, canguru, avestruz, tubarão, baleia, cobra, faisão, perdiz, pombo, lebre, grilo,
     águia, flamingo`,
   otherFood: 'caviar, ovas, tripas, fígado, iscas, banha, melaço, palmito, calvados, gelo',
-  /** Not goods, but said to a shopping assistant and a typo away from some. */
-  talk: `pagar, apagar, parar, tirar, limpar, cancelar, anular, remover, voltar, ajuda, conta, compra, preço, dinheiro,
-    nada, frase, médico, sala`,
+  /** Not goods, but common words that are a typo away from some. */
+  talk: 'ajuda, conta, compra, preço, dinheiro, nada, frase, médico, sala, salão',
 };

@@ -9,6 +9,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     light > magro, magra, zero, sem açúcar
     magro, magra > light, sem gordura
     zero = sem açúcar
+    0 > zero
     dieta, diet > light, zero, sem açúcar
     criança = infantil = júnior
     bebé > infantil
@@ -196,7 +197,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     queijo de bola > queijo flamengo
     parmesão > grana padano
     ovos caseiros, ovos do campo > ovos ar livre, ovos campo
-    ovos de galinha > ovos
+    ovos de galinha, gemas, gemas de ovo, claras > ovos
     ovos grandes > ovos l, ovos xl
     ovos médios > ovos m`,
 
@@ -248,7 +249,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     feijão fradinho > feijão frade
     gravanço > grão de bico
     milho doce > milho conserva
-    polpa de tomate > passata
+    polpa de tomate > passata, tomate em polpa
     calda de tomate > polpa de tomate
     extrato de tomate = concentrado de tomate = tomate concentrado
     colorau = pimentão doce = paprika
@@ -278,6 +279,8 @@ export const SYNONYM_RULES: Record<string, string> = {
     cereais de pequeno almoço > cereais
     flocos de milho = corn flakes
     corn flakes > cereais de milho
+    cereais > flocos de milho, corn flakes, flocos de aveia
+    flocos de aveia > aveia
     papas de aveia > flocos de aveia
     barra = barrita = barrinha
     biscoito > bolacha
@@ -409,6 +412,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     papel de impressora, folhas a4 > papel a4, papel de cópia, resma`,
 
   personalCare: `
+    head & shoulders = h&s
     pasta de dentes = dentífrico = pasta dentífrica
     creme dental > pasta de dentes, dentífrico, pasta dentífrica
     elixir bucal, colutório, enxaguante > elixir
@@ -471,17 +475,30 @@ export const SYNONYM_RULES: Record<string, string> = {
     areia de gato > absorvente gato, sílica gato, litter`,
 };
 
-/** Brands that people use for the thing itself, and what serves them in a shop that does not sell the brand. */
+/**
+ * Brands that people use for the thing itself. The phrases serve in a shop that does not sell the brand, and the first
+ * says what a product is when its name has only the brand: "Magnum Amêndoas".
+ */
 export const STAND_INS = `
   coca cola, pepsi > refrigerante cola
-  fanta, sumol > refrigerante de laranja
+  fanta, sumol > refrigerante
+  nestea > ice tea
   sprite > refrigerante lima limão
   compal > néctar, sumo
   nutella > creme de avelã
   nesquik > achocolatado
   chocapic > cereais de chocolate
+  estrelitas, cheerios > cereais
+  magnum, cornetto, calippo, solero, viennetta, perna de pau > gelado
+  pringles, ruffles, lay's > batatas fritas
+  actimel, danacol > iogurte líquido
+  activia, danonino > iogurte
+  oreo, filipinos > bolachas
+  milka, toblerone, kit kat, m&m's > chocolate
+  martini > vermute
   cerelac > papa láctea, farinha láctea
   philadelphia > queijo creme
+  nestum > papa
   fairy > detergente da loiça
   gillette > lâmina de barbear, máquina de barbear
   dodot > fraldas, toalhitas`;

@@ -48,7 +48,8 @@ function openingOf(
 
 function classify(docIds: readonly number[], doc: ProductDoc, clauses: readonly Clause[]): Hit {
   const matched = matchClauses(doc, clauses);
-  const keys = matched.flatMap(({ alternative }) => alternative.keys);
+  const keys = [];
+  for (const { role, alternative } of matched) if (role !== 'brandPart') keys.push(...alternative.keys);
   const isBrand = matched.some(isOfBrand);
   const opening = openingOf(doc, clauses, matched);
   // "cápsulas dolce gusto" are whatever that brand has in capsules.

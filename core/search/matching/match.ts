@@ -32,9 +32,28 @@ function matchClause(doc: ProductDoc, clause: Clause): MatchedClause | undefined
   return matched;
 }
 
+/** In "arroz pingo doce", "doce" is the brand's even where the name has it too. In "arroz doce pingo doce" one is not. */
+function withinBrand(
+  match: MatchedClause,
+  before: MatchedClause | undefined,
+  clauses: readonly Clause[],
+): MatchedClause | undefined {
+  const { clause, role } = match;
+  if (clause.continuesBrand)
+    return before?.role === 'brand' && role !== 'brand' ? { ...match, role: 'brandPart' } : match;
+  const isSaidAgain = role === 'brandPart' && clauses.some((other) => other.continuesBrand && other.key === clause.key);
+  return isSaidAgain ? undefined : match;
+}
+
 /** The clauses that a document matches, in order. An ordinary word of a brand needs another word of it: "pingo doce". */
 export function matchClauses(doc: ProductDoc, clauses: readonly Clause[]): MatchedClause[] {
-  const matched = clauses.map((clause) => matchClause(doc, clause)).filter((match) => match !== undefined);
+  const matched: MatchedClause[] = [];
+  let last: MatchedClause | undefined;
+  for (const clause of clauses) {
+    const match = matchClause(doc, clause);
+    last = match && withinBrand(match, last, clauses);
+    if (last) matched.push(last);
+  }
   const [first, second] = matched.filter(isOfBrand);
   return first?.role === 'brandPart' && !second ? matched.filter((match) => match !== first) : matched;
 }

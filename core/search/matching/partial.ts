@@ -2,24 +2,12 @@ import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { isDenial } from '@/core/search/language/tokens';
 import { estimatedHits, findHits, isOfKind, type Hit } from '@/core/search/matching/hits';
 import { isRequired, loosen, namesKind, type Clause } from '@/core/search/matching/query';
+import { CLOSENESS } from '@/core/search/weights';
 
 /** One word in common is chance: "leite de burra" is not milk. */
 const FEWEST_WORDS = 2;
 /** No name says more, and matching a longer query against most of the catalogue is slow. */
 const MOST_CLAUSES = 20;
-/** The share of the query's weight that a product must match. */
-const LEAST_COVERAGE = 0.5;
-
-/** The weight of a size, and of a word that one product in 150 has. A still rarer word tells no more. */
-const FULL_WEIGHT = 5;
-const BRAND_WEIGHT = 2 * FULL_WEIGHT;
-/** A word that no product has is more often a label's flourish than the point of the request. */
-const UNKNOWN_WEIGHT = 3;
-
-/** What closeness loses for each detail of a name that the query does not give. */
-const UNSAID_COST = 0.03;
-/** What it loses when the product is of the brand, but not plainly of the kind. */
-const OTHER_KIND_COST = 0.1;
 
 export interface PartialHit {
   hit: Hit;
@@ -29,10 +17,10 @@ export interface PartialHit {
 
 /** Inverse document frequency, with a cap. */
 function weightOf({ docs, brands }: SearchIndex, clause: Clause): number {
-  if (clause.type === 'size') return FULL_WEIGHT;
-  if (brands.has(clause.key)) return BRAND_WEIGHT;
+  if (clause.type === 'size') return CLOSENESS.size;
+  if (brands.has(clause.key)) return CLOSENESS.brand;
   const frequency = estimatedHits(clause);
-  return frequency === 0 ? UNKNOWN_WEIGHT : Math.min(FULL_WEIGHT, Math.log(1 + docs.length / frequency));
+  return frequency === 0 ? CLOSENESS.unknownWord : Math.min(CLOSENESS.rareWord, Math.log(1 + docs.length / frequency));
 }
 
 /** Whether what a product lacks can be put down to a name that says it otherwise. */
@@ -57,15 +45,17 @@ export function findPartialHits(index: SearchIndex, exact: readonly Clause[]): P
 
   // As in MaxScore: the commonest clauses cannot reach the least coverage alone, so only the others give candidates.
   const rarestFirst = [...clauses].sort((a, b) => estimatedHits(a) - estimatedHits(b));
-  const essential = rarestFirst.filter((_, position) => weigh(rarestFirst.slice(position)) >= LEAST_COVERAGE * total);
+  const essential = rarestFirst.filter(
+    (_, position) => weigh(rarestFirst.slice(position)) >= CLOSENESS.leastCoverage * total,
+  );
 
   const partial: PartialHit[] = [];
   for (const hit of findHits(index, essential, clauses)) {
     const coverage = 1 - weigh(hit.missed) / total;
-    if (coverage < LEAST_COVERAGE || !isExcusable(index, hit)) continue;
+    if (coverage < CLOSENESS.leastCoverage || !isExcusable(index, hit)) continue;
     for (const docId of hit.docIds) {
       const unsaid = Math.max(0, docAt(index, docId).details.length - hit.detailsMatched);
-      const cost = UNSAID_COST * unsaid + (isOfKind(hit) ? 0 : OTHER_KIND_COST);
+      const cost = CLOSENESS.extraDetail * unsaid + (isOfKind(hit) ? 0 : CLOSENESS.otherKind);
       partial.push({ hit: { ...hit, docIds: [docId] }, closeness: coverage / (1 + cost) });
     }
   }

@@ -1,12 +1,13 @@
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf, type Posting } from '@/core/search/indexing/postings';
-import { FOODS } from '@/core/search/language/families';
+import { CONTAINERS, FOODS } from '@/core/search/language/families';
 import { relatives } from '@/core/search/language/speller';
-import { otherGender, stem } from '@/core/search/language/stem';
-import { BRAND_STAND_INS, SYNONYMS, type Phrase } from '@/core/search/language/synonyms';
+import { diminutiveBases, otherGender } from '@/core/search/language/stem';
+import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS, type Phrase } from '@/core/search/language/synonyms';
 import { isNumber, tokenize, setOf, type Token } from '@/core/search/language/tokens';
 import { COOKING, PREFERENCES } from '@/core/search/lexicon/grammar';
-import { PACKAGING, TELLING_PACKAGING } from '@/core/search/lexicon/packaging';
+import { TELLING_PACKAGING } from '@/core/search/lexicon/packaging';
+import { halvesOf } from '@/core/search/matching/joined';
 import { mishearings, respell } from '@/core/search/matching/respell';
 import { marksOf, takeSizes } from '@/core/size';
 
@@ -22,6 +23,8 @@ export interface Clause extends Token {
   /** A product that fails a size or an optional clause is still offered. */
   type: 'required' | 'optional' | 'size';
   alternatives: Alternative[];
+  /** Some brand has this word after the one before it, as "doce" is in "arroz pingo doce". */
+  continuesBrand?: boolean;
 }
 
 /** A term's text, as the search reads it. */
@@ -36,13 +39,11 @@ export interface Query {
 export const isRequired = ({ type }: Clause): boolean => type === 'required';
 
 const TELLING = setOf(TELLING_PACKAGING);
-const WRAPPING = new Set([...setOf(Object.values(PACKAGING).join())].filter((key) => !TELLING.has(key)));
+const WRAPPING = new Set([...CONTAINERS].filter((key) => !TELLING.has(key)));
 const PREFERRED = new Set([...setOf(PREFERENCES), ...TELLING, ...WRAPPING]);
 const USES = new Set([...setOf(COOKING), ...FOODS]);
 /** In words that count: "pastilhas para a máquina de lavar loiça". */
 const LONGEST_PHRASE = 4;
-/** Shorter halves of a joined word are found in too many by chance. */
-const SHORTEST_HALF = 3;
 
 const alone = (key: string): Phrase => ({ keys: [key] });
 
@@ -67,16 +68,6 @@ function synonymsOf({ postings }: SearchIndex, keys: readonly string[]): Phrase[
   return (isSold ? undefined : BRAND_STAND_INS.get(joined)) ?? SYNONYMS.get(joined) ?? [];
 }
 
-/** The first way to read one word as two that the catalogue has: "cocacola", "lavatudo". */
-function halvesOf({ postings }: SearchIndex, key: string): string[] | undefined {
-  for (let cut = SHORTEST_HALF; cut <= key.length - SHORTEST_HALF; cut++) {
-    const second = key.slice(cut);
-    const first = postings.has(second) ? stem(key.slice(0, cut)) : '';
-    if (first !== second && postings.has(first)) return [first, second];
-  }
-  return undefined;
-}
-
 function otherForms({ key, connective }: Token, isFirst: boolean): string[] {
   const number = Number(key);
   // A bare number may be a size that lacks its unit: "ovos 12", "água 1,5".
@@ -89,7 +80,9 @@ function clauseForToken(index: SearchIndex, word: Token, isFirst: boolean): Clau
   const { key, connective } = word;
   const halves = halvesOf(index, key);
   const own = [...[key, ...otherForms(word, isFirst)].map(alone), ...(halves ? [{ keys: halves }] : [])];
-  const synonyms = [...synonymsOf(index, halves ?? [key]), ...(isFirst ? [] : mishearings(index, key).map(alone))];
+  // "ovinhos" are eggs, although some sweets are called that.
+  const bases = LEXICON_WORDS.has(key) ? [] : diminutiveBases(key).filter((base) => FOODS.has(base));
+  const synonyms = [...synonymsOf(index, halves ?? [key]), ...(isFirst ? bases : mishearings(index, key)).map(alone)];
   const isPreference = PREFERRED.has(key) || (isNumber(key) && !isFirst) || (connective === 'para' && USES.has(key));
   const alternatives = alternativesOf(index, own, synonyms);
   // What a brand is known for goes before the brand itself: "nutella" is the spread, and not the biscuits.
@@ -146,9 +139,12 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   const { sizes, rest } = takeSizes(text);
   // "sabor a morango" asks only for "morango".
   const typed = tokenize(rest).filter(({ key }, position, { length }) => key !== 'sabor' || position === length - 1);
-  const words = respell(index, typed);
-  const clauses = clausesFor(index, words);
+  const { tokens, corrections } = respell(index, typed);
+  const clauses = clausesFor(index, tokens);
 
+  clauses.forEach((clause, position) => {
+    clause.continuesBrand = index.brandPairs.has(`${clauses[position - 1]?.key} ${clause.key}`);
+  });
   const [first] = clauses;
   if (first?.type === 'optional' && isTheGoods(index, first, clauses.find(isRequired))) first.type = 'required';
   else if (first && WRAPPING.has(first.key)) clauses.shift();
@@ -156,8 +152,5 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   for (const key of sizes.flatMap(marksOf)) {
     clauses.push({ key, connective: 'none', type: 'size', alternatives: alternativesOf(index, [alone(key)]) });
   }
-  const corrections = words
-    .filter((word) => word.key !== word.typed)
-    .map((word) => ({ typed: word.typed, meant: word.key }));
   return { clauses, corrections, isCorrected: corrections.length > 0 };
 }

@@ -1,8 +1,11 @@
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { THINGS } from '@/core/search/language/families';
+import { looksForeign } from '@/core/search/language/loanwords';
+import { LEXICON_WORDS } from '@/core/search/language/synonyms';
 import { isDenial } from '@/core/search/language/tokens';
 import { countNouns, isOfKind, type Hit } from '@/core/search/matching/hits';
 import { namesKind, type Clause } from '@/core/search/matching/query';
+import { LEARNING } from '@/core/search/weights';
 
 interface Opening {
   /** The query's first required clause. */
@@ -15,9 +18,6 @@ export interface Reading {
   name: string;
   accepts: (hit: Hit) => boolean;
 }
-
-/** A word stands for a kind, as "basmati" does for rice, when this many of the products that it describes are of it. */
-const IMPLYING_SHARE = 2 / 3;
 
 const AS_KIND: Reading[] = [
   { name: 'a kind', accepts: (hit) => isOfKind(hit) && (!hit.doc.isOutlier || hit.detailsMatched > 0) },
@@ -33,6 +33,8 @@ const AS_KIND: Reading[] = [
 ];
 const AS_BRAND: Reading = { name: 'a brand', accepts: ({ isBrand }) => isBrand };
 const AS_BRAND_ALONE: Reading = { name: 'a brand alone', accepts: ({ isBrand, opening }) => isBrand && !opening };
+/** Some retailers leave the brand's field empty, and write the brand anywhere in the name. */
+const AS_UNMARKED_BRAND: Reading = { name: 'a brand inside names', accepts: ({ opening }) => opening === 'detail' };
 
 function readingsFor({ lead, isOneWord }: Opening): Reading[] {
   if (!THINGS.has(lead.key)) return [...AS_KIND, AS_BRAND];
@@ -43,9 +45,12 @@ function readingsFor({ lead, isOneWord }: Opening): Reading[] {
 function asImpliedKind(index: SearchIndex, { lead }: Opening, hits: readonly Hit[]): Reading | undefined {
   if (THINGS.has(lead.key) || namesKind(index, lead)) return undefined;
   const nouns = countNouns(hits.filter(({ opening }) => opening === 'detail'));
-  const enough = Math.max(index.fewestCommon, IMPLYING_SHARE * nouns.total);
+  const enough = Math.max(index.fewestCommon, LEARNING.implyingShare * nouns.total);
   const implied = [...nouns.counts].find(([, count]) => count >= enough);
-  return implied && { name: `a variety of "${implied[0]}"`, accepts: ({ doc }) => doc.noun === implied[0] };
+  if (implied) return { name: `a variety of "${implied[0]}"`, accepts: ({ doc }) => doc.noun === implied[0] };
+  return looksForeign(lead.key) && !LEXICON_WORDS.has(lead.key) && hits.some(AS_UNMARKED_BRAND.accepts)
+    ? AS_UNMARKED_BRAND
+    : undefined;
 }
 
 /** The surest reading that some product meets: as a kind, else as a brand, else as a word that implies a kind. */

@@ -3,26 +3,8 @@ import { countNouns, estimatedHits, findHits, type Hit } from '@/core/search/mat
 import { findPartialHits } from '@/core/search/matching/partial';
 import { isRequired, namesKind, parseQuery, type Clause, type Query } from '@/core/search/matching/query';
 import { chooseReading, isWorthShowing } from '@/core/search/matching/reading';
-import { STRONG_SCORE } from '@/core/search/section';
+import { RELEVANCE, TIE_BREAK } from '@/core/search/weights';
 
-/**
- * Relevance has a few levels and is flat within each, so that habit, and not the length of a name, orders the products
- * of one kind. Habit multiplies a score by 1.3 at three purchases, and by about 2 after a year of weekly ones.
- */
-const RELEVANCE = {
-  /** The term names this product and no other. */
-  named: STRONG_SCORE,
-  /** It is what was asked for. Three purchases, or two with one recent, make it a strong match. */
-  kind: 0.7,
-  /** It is that, in another size or without an optional word. */
-  near: 0.25,
-  /** It lacks a word of a term that no product has in full. This is the most that it gets. */
-  partial: 0.25,
-  /** It has the same noun, and is another thing: "Leite de Coco" for "leite". */
-  namesake: 0.15,
-  /** It only mentions what was asked for: "Doce de Leite". */
-  mention: 0.1,
-};
 export type Level = keyof typeof RELEVANCE;
 
 export interface ScoredHit {
@@ -41,11 +23,6 @@ export interface TextRelevance {
   hits: ScoredHit[];
 }
 
-/** Any product with the shopper's own words comes before one with a synonym. */
-const INEXACT_PENALTY = 10;
-/** Where a term finds several nouns, as a brand or a family does, this is the penalty of the rarest. */
-const RARE_NOUN_PENALTY = 5;
-
 /** The products that match every required clause. */
 function findFullHits(index: SearchIndex, clauses: readonly Clause[]): Hit[] {
   const rarest = clauses.filter(isRequired).reduce((a, b) => (estimatedHits(b) < estimatedHits(a) ? b : a));
@@ -59,7 +36,7 @@ function levelOf({ doc, opening, missed, detailsMatched, inexact }: Hit, isAsked
 }
 
 function scored(hit: Hit, level: Level, { closeness = 1, nounShare = 1 }): ScoredHit {
-  const tieBreak = INEXACT_PENALTY * hit.inexact + RARE_NOUN_PENALTY * (1 - nounShare);
+  const tieBreak = TIE_BREAK.inexact * hit.inexact + TIE_BREAK.rareNoun * (1 - nounShare);
   return { hit, level, relevance: RELEVANCE[level] * closeness, tieBreak };
 }
 

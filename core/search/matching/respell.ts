@@ -1,17 +1,15 @@
 import { docFrequency, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS } from '@/core/search/language/families';
+import { loanwordsLike } from '@/core/search/language/loanwords';
 import { corrections, soundAlikes, soundOf } from '@/core/search/language/speller';
+import { diminutiveBases } from '@/core/search/language/stem';
 import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS } from '@/core/search/language/synonyms';
 import { isDenial, isNumber, withoutDenial, type Token } from '@/core/search/language/tokens';
+import { goTogether, rejoin, rejoinPreposition, splitJoined } from '@/core/search/matching/joined';
+import { TYPOS } from '@/core/search/weights';
 
-/** Labels have typos too ("Quejo"). A rare word is taken for one when a word a typo away is this much commoner. */
-const TYPO_RATIO = 30;
-/** How much likelier a spelling by sound is than any one typo. */
-const SOUND_ODDS = 4;
 /** Anything shorter is spelt out: "AAA" is not "AA". */
 const SHORTEST_MISHEARD = 4;
-/** Brands are so many that a shorter word is often a typo from one: "vaso" and "Vasco". */
-const SHORTEST_BRAND_TYPO = 6;
 
 const soundsLike = (a: string, b: string): boolean => soundOf(a) === soundOf(b);
 
@@ -23,45 +21,66 @@ function mayOpen(index: SearchIndex, typed: string, word: string): boolean {
   const isKind = index.heads.has(word);
   const isListed =
     FOODS.has(word) || SYNONYMS.has(word) || BRAND_STAND_INS.has(word) || (isKind && LEXICON_WORDS.has(word));
-  const isBrand = index.brands.has(word) && (typed.length >= SHORTEST_BRAND_TYPO || soundsLike(word, typed));
+  const isBrand = index.brands.has(word) && (typed.length >= TYPOS.inBrand || soundsLike(word, typed));
   if (uses === 0) return isListed || ((isKind || isBrand) && !isRare(index, word));
   const isSameWord = soundsLike(word, typed) && (isListed || !index.heads.has(typed));
-  return isKind && (isSameWord || docFrequency(index, word) >= TYPO_RATIO * uses);
+  return isKind && (isSameWord || docFrequency(index, word) >= TYPOS.commonerBy * uses);
 }
 
-/** The word as typed if it is a real one, or else its likeliest correction. */
-function respellWord(index: SearchIndex, key: string, isFirst: boolean): string {
-  if (isDenial(key)) return `sem ${respellWord(index, withoutDenial(key), false)}`;
-  const isKnown = isFirst ? !isRare(index, key) || index.brands.has(key) : index.speller.words.has(key);
-  if (isKnown || isNumber(key) || LEXICON_WORDS.has(key)) return key;
+/** No more than a few products have the word, and it is no brand and not in the lexicon. */
+const isSuspect = (index: SearchIndex, key: string): boolean =>
+  isRare(index, key) && !index.brands.has(key) && !LEXICON_WORDS.has(key) && !isNumber(key);
 
+function correctTypo(index: SearchIndex, key: string, isFirst: boolean): string | undefined {
   const likely = corrections(index.speller, key, (word) => !isFirst || mayOpen(index, key, word));
-  const odds = (word: string): number => docFrequency(index, word) * (soundsLike(word, key) ? SOUND_ODDS : 1);
-  return likely.sort((a, b) => odds(b) - odds(a))[0] ?? key;
+  const odds = (word: string): number => docFrequency(index, word) * (soundsLike(word, key) ? TYPOS.soundOdds : 1);
+  return likely.sort((a, b) => odds(b) - odds(a))[0];
 }
 
-/** The one word that two were split from, where they are not both common words: "choca pic", "nes quick". */
-function rejoin(index: SearchIndex, first: Token, second: Token | undefined): string | undefined {
-  if (second?.connective !== 'none') return undefined;
-  const isBroken = [first, second].some(
-    ({ key }) => isRare(index, key) && !LEXICON_WORDS.has(key) && !index.brands.has(key),
-  );
-  const joined = first.key + second.key;
-  if (!isBroken || /\d/.test(joined)) return undefined;
-  return index.speller.words.has(joined) ? joined : soundAlikes(index.speller, joined)[0];
+/** A short word sounds like too many brands, unless it follows what the brand makes: "ketchup ainz". */
+function correctLoanword(index: SearchIndex, key: string, before: string | undefined): string[] | undefined {
+  const names = loanwordsLike(index.loanwords, key).map((name) => name.split(' '));
+  if (before) return names.find((keys) => goTogether(index, [before, ...keys]));
+  const isAskedFor = (word: string): boolean => index.heads.has(word) || !isRare(index, word);
+  return key.length >= TYPOS.inLoanword ? names.find((keys) => keys.every(isAskedFor)) : undefined;
 }
 
-export interface Respelt extends Token {
+/** What a token stands for, unless it is a real word. `before` is the key that opens the term, if this one does not. */
+function respellToken(index: SearchIndex, token: Token, before: string | undefined): string[] | undefined {
+  const { key } = token;
+  const isWord = index.speller.words.has(withoutDenial(key));
+  if (!isSuspect(index, key) || (isWord && (before || isDenial(key)))) return undefined;
+  if (isDenial(key)) return [`sem ${correctTypo(index, withoutDenial(key), false) ?? withoutDenial(key)}`];
+
+  const brand = isWord ? undefined : rejoinPreposition(index, token);
+  if (brand) return brand;
+  const isBase = (word: string): boolean => index.speller.words.has(word) && (!!before || mayOpen(index, key, word));
+  const word = diminutiveBases(key).find(isBase) ?? correctTypo(index, key, !before);
+  if (word) return [word];
+  return isWord ? undefined : (correctLoanword(index, key, before) ?? splitJoined(index, key));
+}
+
+export interface Correction {
   typed: string;
+  meant: string;
 }
 
 /** A term's tokens, mended where they were mistyped or misheard. */
-export function respell(index: SearchIndex, [token, ...others]: readonly Token[], isFirst = true): Respelt[] {
-  if (!token) return [];
-  const joined = rejoin(index, token, others[0]);
-  const key = joined ?? respellWord(index, token.key, isFirst);
-  const typed = joined ? `${token.key} ${others[0]?.key}` : token.key;
-  return [{ ...token, key, typed }, ...respell(index, others.slice(joined ? 1 : 0), false)];
+export function respell(index: SearchIndex, typed: readonly Token[]): { tokens: Token[]; corrections: Correction[] } {
+  const tokens: Token[] = [];
+  const made: Correction[] = [];
+  for (let position = 0; position < typed.length; position++) {
+    const [token, next] = [typed[position] as Token, typed[position + 1]];
+    const pair = next && next.connective !== 'de' && next.connective !== 'para' ? [token.key, next.key] : [];
+    const joined = pair.some((key) => isSuspect(index, key)) ? rejoin(index, pair) : undefined;
+    const keys = joined ?? respellToken(index, token, tokens[0]?.key) ?? [token.key];
+    if (joined) position++;
+
+    keys.forEach((key, nth) => tokens.push({ key, connective: nth === 0 ? token.connective : 'none' }));
+    const correction = { typed: joined ? pair.join(' ') : token.key, meant: keys.join(' ') };
+    if (correction.typed !== correction.meant) made.push(correction);
+  }
+  return { tokens, corrections: made };
 }
 
 /** What else a real word may be, since a recogniser writes a brand as it sounds: "dolce gosto". */

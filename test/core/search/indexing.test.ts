@@ -31,7 +31,11 @@ test.each([
     'Fiambre de Peito de Peru',
     { fiambre: 'head', peito: 'detail', peru: 'detail' },
   ],
-  ['a flavour after an opening brand is no noun', 'Frutal Laranja | Frutal', { frutal: 'brand', laranja: 'detail' }],
+  [
+    'a flavour after an opening brand is no noun',
+    'Frutal Laranja | Frutal | 1 L',
+    { frutal: 'brand', laranja: 'detail' },
+  ],
   ['a noun of the category is one', '[Leite]\nPrado Leite Magro | Prado', { prado: 'brand', leite: 'head' }],
   ['a brand is known under another label', 'Frango Duas Encostas | Talho', { frango: 'head', encostas: 'brand' }],
   [
