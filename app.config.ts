@@ -1,8 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { z } from 'zod';
 import palette from './constants/palette.json';
 import { version } from './package.json';
 import { ios as purposes } from './src/i18n/permissions.pt.json';
+
+const page = z.url({ protocol: /^https$/, error: 'Expected an https:// address' }).optional();
+const { data: settings, error } = z
+  .object({
+    // Each upload to a store needs a higher one. Google Play takes none above this maximum.
+    BUILD_NUMBER: z.coerce.number().int().min(1).max(2_100_000_000).default(1),
+    PRIVACY_POLICY_URL: page,
+    ACCOUNT_DELETION_URL: page,
+  })
+  .safeParse(process.env);
+if (error) throw new Error(z.prettifyError(error));
 
 const microphonePermission = purposes.NSMicrophoneUsageDescription;
 
@@ -15,9 +27,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { 'pt-PT': './src/i18n/permissions.pt.json', en: './src/i18n/permissions.en.json' },
-  ios: { bundleIdentifier: 'pt.ditoecesto.app', infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: 'pt.ditoecesto.app',
+    buildNumber: String(settings.BUILD_NUMBER),
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: 'pt.ditoecesto.app',
+    versionCode: settings.BUILD_NUMBER,
     allowBackup: false,
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -43,6 +60,8 @@ const config: ExpoConfig = {
     FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
     FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
     FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+    PRIVACY_POLICY_URL: settings.PRIVACY_POLICY_URL,
+    ACCOUNT_DELETION_URL: settings.ACCOUNT_DELETION_URL,
   },
 };
 

@@ -1,6 +1,14 @@
-const REQUIRED = ['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID', 'FIREBASE_APP_ID'];
+const REQUIRED = [
+  'FIREBASE_API_KEY',
+  'FIREBASE_PROJECT_ID',
+  'FIREBASE_APP_ID',
+  'PRIVACY_POLICY_URL',
+  'ACCOUNT_DELETION_URL',
+] as const;
 
-/** The names of the Firebase settings that a build cannot work without, and does not have. */
-export function missingSettings(settings: Record<string, unknown>): string[] {
+export type BuildSettings = Record<(typeof REQUIRED)[number], string>;
+
+/** The names of the settings that a release cannot do without, and does not have. */
+export function missingSettings(settings: Partial<BuildSettings>): string[] {
   return REQUIRED.filter((name) => !settings[name]);
 }

@@ -1,5 +1,6 @@
 import { App } from '@/src/App';
 import { connectFirebase } from '@/src/firebase';
+import { setPolicyPages } from '@/src/services/policyPages';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
@@ -15,5 +16,8 @@ const ports = portsFrom(Number(port));
 const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: 'emulator' });
 connectAuthEmulator(firebase.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
 connectFunctionsEmulator(firebase.functions, hostname, ports.functions);
+
+const shopUrl = `http://${hostname}:${ports.shop}`;
+setPolicyPages({ privacy: `${shopUrl}/privacy`, deletion: `${shopUrl}/delete-account` });
 
 registerRootComponent(() => createElement(App, { firebase }));

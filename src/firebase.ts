@@ -2,6 +2,7 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { REGION } from '@/core/calls';
+import { keepUserThroughOutages } from '@/src/services/authOutages';
 import { authPersistence } from '@/src/services/authPersistence';
 
 export interface FirebaseConnection {
@@ -11,5 +12,7 @@ export interface FirebaseConnection {
 
 export function connectFirebase(options: FirebaseOptions): FirebaseConnection {
   const app = initializeApp(options);
-  return { auth: initializeAuth(app, { persistence: authPersistence }), functions: getFunctions(app, REGION) };
+  const auth = initializeAuth(app, { persistence: authPersistence });
+  keepUserThroughOutages(auth.config);
+  return { auth, functions: getFunctions(app, REGION) };
 }

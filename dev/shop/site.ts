@@ -5,6 +5,7 @@ import { barcodesPage } from '@/dev/shop/pages/barcodes';
 import { basketPage } from '@/dev/shop/pages/basket';
 import { frontPage } from '@/dev/shop/pages/front';
 import { inboxPage } from '@/dev/shop/pages/inbox';
+import { deletionPage, privacyPage } from '@/dev/shop/pages/policies';
 import { checkOut, type Shop } from '@/dev/shop/shop';
 import type { Mail } from '@/dev/stack/inbox';
 
@@ -16,6 +17,8 @@ export function shopSite(shop: Shop, shopUrl: string, mails: Mail[], apiMiddlewa
     .route('/api', retailerApi(shop, shopUrl))
     .get('/', (c) => c.html(frontPage(shop)))
     .get('/inbox', (c) => c.html(inboxPage(mails)))
+    .get('/privacy', (c) => c.html(privacyPage()))
+    .get('/delete-account', (c) => c.html(deletionPage()))
     .get('/barcodes', (c) => c.html(barcodesPage(shop.products)))
     .get('/basket', (c) => {
       const id = c.req.query('customer');

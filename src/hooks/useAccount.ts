@@ -1,11 +1,12 @@
-import { useIsMutating, useMutation, useMutationState } from '@tanstack/react-query';
+import { useIsMutating } from '@tanstack/react-query';
 import type { Shopper } from '@/core/model';
-import { type Reason } from '@/core/refusal';
 import { useTask, type Task } from '@/src/hooks/useTask';
-import { diagnose } from '@/src/logger';
-import { deleteAccount, linkAccount, signOut } from '@/src/services/account';
+import { present } from '@/src/presenter';
+import { deleteAccount, signOut } from '@/src/services/account';
+import { unansweredCount } from '@/src/services/requests/record';
 import { useCartStore } from '@/src/stores/cart';
 import { hasUnsyncedLists, useListsStore } from '@/src/stores/lists';
+import { useRequestsStore } from '@/src/stores/requests';
 import { useSessionStore } from '@/src/stores/session';
 
 export function useShopper(): Shopper | null {
@@ -24,22 +25,10 @@ export function useIsLinked(): boolean {
   return Boolean(useShopper()?.retailerCustomerId);
 }
 
-/** Linking to the retailer's customer. Every screen sees the same attempt, wherever it was started. */
-export function useLink(): Task & { reason: Reason; attempt: () => Promise<unknown> } {
-  const mutationKey = ['link'];
-  const { mutate, mutateAsync } = useMutation({ mutationKey, mutationFn: linkAccount });
-  const latest = useMutationState({ filters: { mutationKey } }).at(-1);
-  return {
-    run: () => mutate(),
-    attempt: () => Promise.allSettled([mutateAsync()]),
-    busy: latest?.status === 'pending',
-    reason: latest?.error ? diagnose(latest.error) : 'not-linked',
-  };
-}
-
 interface Leaving {
   losesCart: boolean;
   losesEdits: boolean;
+  losesRequests: boolean;
   signOut: Task;
   delete: Task;
 }
@@ -48,7 +37,8 @@ export function useLeaving(): Leaving {
   return {
     losesCart: useCartStore(({ cart }) => cart.lines.length > 0),
     losesEdits: useListsStore(hasUnsyncedLists),
+    losesRequests: useRequestsStore(unansweredCount) > 0,
     signOut: useTask(signOut),
-    delete: useTask(deleteAccount),
+    delete: useTask(() => deleteAccount().then(present)),
   };
 }

@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { CODE_DIGITS } from '@/core/account';
 import { type Reason } from '@/core/refusal';
-import { useLink } from '@/src/hooks/useAccount';
 import { useCountdown } from '@/src/hooks/useCountdown';
 import { useLanguage } from '@/src/hooks/useLanguage';
 import type { Task } from '@/src/hooks/useTask';
 import { diagnose } from '@/src/logger';
 import { goTo } from '@/src/navigation/navigator';
-import { signIn } from '@/src/services/account';
-import { call } from '@/src/services/backend';
+import { present } from '@/src/presenter';
+import { requestCode, signIn } from '@/src/services/account';
+import { resumeDue } from '@/src/services/requests/resume';
 import { useSessionStore } from '@/src/stores/session';
 
 interface SignInForm {
@@ -17,7 +17,10 @@ interface SignInForm {
   setEmail: (email: string) => void;
   code: string;
   setCode: (code: string) => void;
+  digits: number;
   hasExpired: boolean;
+  refusedEmail: string | null;
+  isMailDelayed: boolean;
   wantsCode: boolean;
   secondsToResend: number;
   emailProblem: Reason | null;
@@ -29,42 +32,54 @@ interface SignInForm {
 
 function continueAsGuest(): void {
   if (useSessionStore.getState().isGuest) goTo('Tabs', { screen: 'Home' });
-  else useSessionStore.setState({ isGuest: true });
+  useSessionStore.setState({ isGuest: true, refusedEmail: null });
+}
+
+async function signInAndResume(email: string, code: string): Promise<void> {
+  present(await signIn(email, code));
+  void resumeDue().then((outcomes) => outcomes.forEach(present));
 }
 
 export function useSignIn(): SignInForm {
   const language = useLanguage();
-  const link = useLink();
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [lastMail, setLastMail] = useState<{ to: string; digits: number; isDelayed: boolean } | null>(null);
+  const mail = lastMail?.to === email ? lastMail : null;
+  const digits = mail?.digits ?? CODE_DIGITS;
   const [secondsLeft, startCountdown] = useCountdown();
 
-  const confirmation = useMutation({ mutationKey: ['signIn'], mutationFn: signIn, onSuccess: link.attempt });
+  const confirmation = useMutation({
+    mutationKey: ['signIn'],
+    mutationFn: (typed: string) => signInAndResume(email, typed),
+  });
   const request = useMutation({
-    mutationFn: (address: string) => call('requestCode', { email: address, language }),
-    onSuccess: ({ resendAfterSeconds }, address) => {
-      setSentTo(address);
+    mutationFn: (address: string) => requestCode(address, language),
+    onSuccess: ({ resendAfterSeconds, ...sent }, to) => {
+      setLastMail({ to, ...sent });
       setCode('');
       confirmation.reset();
       startCountdown(resendAfterSeconds);
     },
   });
   const isBusy = request.isPending || confirmation.isPending;
-  const confirm = (digits: string): void => (isBusy ? undefined : confirmation.mutate({ email, code: digits }));
+  const confirm = (typed: string): void => (isBusy ? undefined : confirmation.mutate(typed));
 
   return {
     email,
     setEmail,
     code,
-    setCode: (typed) => {
-      const digits = typed.replace(/\D/g, '').slice(0, CODE_DIGITS);
-      setCode(digits);
-      if (digits.length === CODE_DIGITS && digits !== code) confirm(digits);
+    setCode: (text) => {
+      const typed = text.replace(/\D/g, '').slice(0, digits);
+      setCode(typed);
+      if (typed.length === digits && typed !== code) confirm(typed);
     },
+    digits,
     hasExpired: useSessionStore(({ expired, isGuest }) => expired.length > 0 && !isGuest),
-    wantsCode: sentTo === email || code !== '',
-    secondsToResend: sentTo === email ? secondsLeft : 0,
+    refusedEmail: useSessionStore(({ refusedEmail }) => refusedEmail),
+    isMailDelayed: mail?.isDelayed ?? false,
+    wantsCode: mail !== null || code !== '',
+    secondsToResend: mail ? secondsLeft : 0,
     emailProblem: request.error && request.variables === email ? diagnose(request.error) : null,
     codeProblem: confirmation.error && diagnose(confirmation.error),
     send: { run: () => (isBusy ? undefined : request.mutate(email)), busy: request.isPending },

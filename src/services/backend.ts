@@ -6,9 +6,7 @@ import { z } from 'zod';
 import { CALL_TIMEOUT_MS, calls, type CallName, type CallReply, type CallRequest } from '@/core/calls';
 import { parseOrRefuse, reasonSchema, Refusal, type Reason } from '@/core/refusal';
 import type { FirebaseConnection } from '@/src/firebase';
-import { forgetLink, shopperId } from '@/src/stores/session';
-
-export type SignInEnd = Extract<Reason, 'sign-in-required' | 'account-deleted'>;
+import { shopperId } from '@/src/stores/session';
 
 const FIREBASE_REASONS: Partial<Record<string, Reason>> = {
   'auth/network-request-failed': 'unreachable',
@@ -16,11 +14,12 @@ const FIREBASE_REASONS: Partial<Record<string, Reason>> = {
   'auth/invalid-user-token': 'sign-in-required',
   'auth/invalid-refresh-token': 'sign-in-required',
   'auth/user-disabled': 'sign-in-required',
-  // Our functions give their own faults a reason, so a bare `internal` is a request that got no answer.
+  // Our functions give each of their own refusals a reason. An error with none says that the request did not reach them.
   'functions/internal': 'unreachable',
   'functions/unavailable': 'unreachable',
+  'functions/resource-exhausted': 'unreachable',
+  'functions/unauthenticated': 'unreachable',
   'functions/deadline-exceeded': 'timeout',
-  'functions/unauthenticated': 'sign-in-required',
 };
 
 const failureSchema = z
@@ -28,12 +27,14 @@ const failureSchema = z
   .catch({ code: '', details: null });
 
 let firebase: FirebaseConnection;
-let onSignInEnd: (why: SignInEnd) => void;
+let onRefusal: (reason: Reason) => void;
+/** Firebase knows this shopper a moment before the session does. */
+let arrivingId: string | undefined;
 
-/** Makes calls go to `connection`, and tells `listener` when the shopper's sign-in is no longer good. */
-export function attachBackend(connection: FirebaseConnection, listener: (why: SignInEnd) => void): () => void {
+/** Makes calls go to `connection`, and tells `listener` of each refused call and of a sign-in that ends. */
+export function attachBackend(connection: FirebaseConnection, listener: (reason: Reason) => void): () => void {
   firebase = connection;
-  onSignInEnd = listener;
+  onRefusal = listener;
   return onAuthStateChanged(connection.auth, (user) => {
     if (!user && shopperId()) listener('sign-in-required');
   });
@@ -52,36 +53,47 @@ async function reach<Result>(work: () => Promise<Result>): Promise<Result | Refu
 }
 
 /** Firebase would send a shopper's call as a guest's when it cannot renew their token. Here that fails instead. */
-async function actAs(caller: string | undefined): Promise<void> {
+async function actAs(caller: string | undefined, renewsToken: boolean): Promise<void> {
   await firebase.auth.authStateReady();
   const user = firebase.auth.currentUser;
-  if (user?.uid === caller) await user?.getIdToken();
+  if (user?.uid === caller) await user?.getIdToken(renewsToken);
   else if (caller) throw new Refusal('sign-in-required');
-  else await dropSignIn();
+  else if (user?.uid !== arrivingId) await dropSignIn();
+}
+
+/** A token is also turned away when it merely ran out on its way, or could not be verified. So a new one is tried. */
+async function send(name: CallName, data: unknown, caller: string | undefined, isRetry = false): Promise<unknown> {
+  await actAs(caller, isRetry);
+  try {
+    return (await httpsCallable(firebase.functions, name)(data)).data;
+  } catch (error) {
+    const { code, details } = failureSchema.parse(error);
+    if (isRetry || code !== 'functions/unauthenticated' || details?.reason === 'account-deleted') throw error;
+    return send(name, data, caller, true);
+  }
 }
 
 /** Calls a function as the current shopper or guest. Whatever goes wrong, it fails with a `Refusal`. */
 export async function call<Name extends CallName>(name: Name, request: CallRequest<Name>): Promise<CallReply<Name>> {
   const data = parseOrRefuse(calls[name].request, request);
   const caller = shopperId();
-  const outcome = await reach(async () => {
-    await actAs(caller);
-    const reply = await httpsCallable(firebase.functions, name)(data);
-    return calls[name].reply.parse(reply.data) as CallReply<Name>;
-  });
+  const outcome = await reach(async () => calls[name].reply.parse(await send(name, data, caller)) as CallReply<Name>);
   // An answer that comes after a change of shopper is not for the one who is here now.
   if (shopperId() !== caller) throw new Refusal('interrupted');
   if (!(outcome instanceof Refusal)) return outcome;
-  if (outcome.reason === 'sign-in-required' || outcome.reason === 'account-deleted') onSignInEnd(outcome.reason);
-  if (outcome.reason === 'not-linked') forgetLink();
+  onRefusal(outcome.reason);
   throw outcome;
 }
 
-export async function signInWithToken(token: string): Promise<void> {
+export async function signInWithToken(token: string, id: string): Promise<void> {
+  arrivingId = id;
   const outcome = await reach(() => signInWithCustomToken(firebase.auth, token));
-  if (outcome instanceof Refusal) throw outcome;
+  if (!(outcome instanceof Refusal)) return;
+  arrivingId = undefined;
+  throw outcome;
 }
 
 export function dropSignIn(): Promise<void> {
+  arrivingId = undefined;
   return signOut(firebase.auth);
 }

@@ -1,7 +1,8 @@
 import type { Shopper } from '@/core/model';
-import { announceAddition } from '@/src/services/addition';
-import { putLines } from '@/src/services/cart';
+import { joinCart } from '@/src/services/cart';
+import type { Changed } from '@/src/services/change';
 import { queryClient } from '@/src/services/connection';
+import { carryLists } from '@/src/services/lists';
 import { openQueuedCommands } from '@/src/services/requests/queued';
 import { currentCart, useCartStore } from '@/src/stores/cart';
 import { rememberCommand, useCommandsStore } from '@/src/stores/commands';
@@ -10,7 +11,7 @@ import { useProductsStore } from '@/src/stores/products';
 import { forgetLast } from '@/src/stores/recall';
 import { adoptRequests, currentRequests, useRequestsStore } from '@/src/stores/requests';
 import { eraseOwner, useStorageStore } from '@/src/stores/saved';
-import { useSessionStore } from '@/src/stores/session';
+import { shopperId, useSessionStore } from '@/src/stores/session';
 import { dismissToast } from '@/src/stores/toast';
 
 const GUEST = 'guest';
@@ -21,6 +22,10 @@ export async function saveWhatIsUnsaved(): Promise<void> {
   await Promise.all([useSessionStore, ...ownedStores].map((store) => store.save()));
 }
 
+export function forgetPurchases(): void {
+  queryClient.removeQueries({ queryKey: ['history'] });
+}
+
 /** Reads an owner's data. The function that it returns switches to it in one step, leaving nothing of the last owner. */
 export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
   const switches = await Promise.all(ownedStores.map((store) => store.load(shopper?.id ?? GUEST)));
@@ -28,34 +33,31 @@ export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
     for (const switchStore of switches) switchStore();
     openQueuedCommands();
     forgetLast();
-    queryClient.removeQueries({ queryKey: ['history'] });
+    forgetPurchases();
     dismissToast();
   };
 }
 
-/** Opens the shopper's data, and moves the guest's into it. */
-export async function passToShopper(shopper: Shopper): Promise<void> {
+/** Opens the data of a shopper, or of the guest, and moves the last owner's into it. Says what did not fit in the cart. */
+export async function passTo(shopper: Shopper | null): Promise<Changed | null> {
   const switchOwner = await loadOwner(shopper);
-  const { lines } = currentCart();
+  const lastId = shopperId();
+  if (lastId === shopper?.id) return null;
+  const cart = currentCart();
   const { recent } = useCommandsStore.getState();
   const requests = currentRequests();
-  const lists = useListsStore.getState();
-  const products = useProductsStore.getState();
+  const joinLists = carryLists();
 
   switchOwner();
-  const report = putLines(lines);
-  if (report.unfit.length > 0) announceAddition(report);
+  const joined = joinCart(cart);
+  joinLists();
   adoptRequests(requests);
   [...recent].reverse().forEach(rememberCommand);
-  useListsStore.setState(lists);
-  useProductsStore.setState(products);
-  useSessionStore.setState(({ expired }) => ({
-    shopper,
-    expired: expired.filter((id) => id !== shopper.id),
-  }));
+  useSessionStore.setState(({ expired }) => ({ shopper, expired: expired.filter((id) => id !== shopper?.id) }));
 
   // What could not be read has not moved.
-  if (useStorageStore.getState().fault !== 'unreadable') await eraseOwner(GUEST);
+  if (useStorageStore.getState().fault !== 'unreadable') await eraseOwner(lastId ?? GUEST);
   // On a full device, only now is there room for what moved.
   await saveWhatIsUnsaved();
+  return joined.unfit.length > 0 ? joined : null;
 }

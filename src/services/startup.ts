@@ -1,6 +1,6 @@
 import type { FirebaseConnection } from '@/src/firebase';
 import { deviceLanguage, i18n } from '@/src/i18n';
-import { endSignIn, eraseDeletedAccounts } from '@/src/services/account';
+import { eraseDeletedAccounts, heedRefusal, type AccountDeleted } from '@/src/services/account';
 import { attachBackend } from '@/src/services/backend';
 import { prepareBarcodeReader } from '@/src/services/barcodeReader';
 import type { Changed } from '@/src/services/change';
@@ -19,7 +19,10 @@ export async function restoreSavedData(): Promise<void> {
 }
 
 /** Starts the work that goes on behind the screens. Returns a function that stops it. */
-export function startServices(firebase: FirebaseConnection, onOutcome: (outcome: Changed) => void): () => void {
+export function startServices(
+  firebase: FirebaseConnection,
+  onOutcome: (outcome: Changed | AccountDeleted | null) => void,
+): () => void {
   const resumeRequests = async (): Promise<void> => (await resumeDue()).forEach(onOutcome);
   function catchUp(): void {
     void saveWhatIsUnsaved();
@@ -31,7 +34,7 @@ export function startServices(firebase: FirebaseConnection, onOutcome: (outcome:
   const timer = setInterval(resumeRequests, RESUME_EVERY_MS);
   prepareBarcodeReader();
   const stops = [
-    attachBackend(firebase, (why) => void endSignIn(why)),
+    attachBackend(firebase, (reason) => void heedRefusal(reason).then(onOutcome)),
     watchConnection(catchUp),
     syncAfterEdits(),
     () => clearInterval(timer),

@@ -10,6 +10,10 @@ export const useSessionStore = createSavedStore(
     isGuest: z.boolean().default(false),
     /** Shoppers whose sign-in expired here. Their data waits, unseen, until they sign in again. */
     expired: z.array(idSchema).default([]),
+    /** The address that the retailer knows no customer by. */
+    refusedEmail: z.string().nullable().default(null),
+    /** Saved, since the phone may close the app while the shopper reads their mail. */
+    signInKey: idSchema.nullable().default(null),
     /** Null follows the device. */
     language: languageSchema.nullable().default(null),
   }),
@@ -17,9 +21,4 @@ export const useSessionStore = createSavedStore(
 
 export function shopperId(): string | undefined {
   return useSessionStore.getState().shopper?.id;
-}
-
-/** For when the retailer no longer knows the customer. The screens then offer to link again. */
-export function forgetLink(): void {
-  useSessionStore.setState(({ shopper }) => ({ shopper: shopper && { ...shopper, retailerCustomerId: null } }));
 }

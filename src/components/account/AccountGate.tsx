@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import { useLink, useShopper } from '@/src/hooks/useAccount';
+import { useShopper } from '@/src/hooks/useAccount';
+import { useCustomerLink } from '@/src/hooks/useCustomerLink';
 import { goTo } from '@/src/navigation/navigator';
 
 interface AccountGateProps {
@@ -13,17 +17,23 @@ interface AccountGateProps {
 export function AccountGate({ prompt, children }: AccountGateProps): ReactNode {
   const { t } = useTranslation();
   const shopper = useShopper();
-  const link = useLink();
+  const missing = useCustomerLink();
 
   if (!shopper) {
     const signIn = { label: t('common.signIn'), run: () => goTo('SignIn') };
     return <Placeholder icon="person" title={prompt} detail={t('account.guestKeeps')} action={signIn} />;
   }
-  if (!shopper.retailerCustomerId) {
-    const retry = { label: t('account.link'), ...link };
-    return (
-      <Placeholder icon="unlink" title={t('account.unlinked')} detail={t(`reason.${link.reason}`)} action={retry} />
-    );
-  }
-  return children;
+  if (!missing) return children;
+  if (missing.retry.busy) return <Placeholder icon="progress" title={t('account.linking')} />;
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Placeholder isHeading icon="unlink" title={t('account.unlinked')} detail={missing.why} />
+      <ActionButton {...missing.retry} />
+      {missing.anotherAddress && <ActionButton mode="outlined" {...missing.anotherAddress} />}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xl },
+});

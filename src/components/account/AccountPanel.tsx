@@ -26,7 +26,11 @@ export function AccountPanel(): ReactNode {
     );
   }
 
-  const losses = [leaving.losesCart && t('settings.losesCart'), leaving.losesEdits && t('settings.losesEdits')];
+  const losses = [
+    leaving.losesCart && t('settings.losesCart'),
+    leaving.losesRequests && t('settings.losesRequests'),
+    leaving.losesEdits && t('settings.losesEdits'),
+  ];
   const warnings = { signOut: losses.filter(Boolean).join(' '), delete: t('settings.deleteWarning') };
   const signOut = warnings.signOut ? () => setQuestion('signOut') : leaving.signOut.run;
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
 import { languageSchema } from '@/core/model';
 import { AccountPanel } from '@/src/components/account/AccountPanel';
+import { PolicyPages } from '@/src/components/account/PolicyPages';
 import { PermissionRow } from '@/src/components/settings/PermissionRow';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Caption } from '@/src/components/ui/Caption';
@@ -12,6 +12,7 @@ import { Icon } from '@/src/components/ui/Icon';
 import { Page, pageScroll } from '@/src/components/ui/Page';
 import { Panel } from '@/src/components/ui/Panel';
 import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
 import { useCommandHistory } from '@/src/hooks/useCommandHistory';
 import { useLanguageSetting } from '@/src/hooks/useLanguage';
 
@@ -29,7 +30,7 @@ export function Settings(): ReactNode {
         <Panel>
           <View role="radiogroup" aria-label={t('settings.language')}>
             {languageSchema.options.map((language) => (
-              <TouchableRipple
+              <Touchable
                 key={language}
                 role="radio"
                 aria-checked={language === current}
@@ -39,7 +40,7 @@ export function Settings(): ReactNode {
                   <Icon name={language === current ? 'radio-button-on' : 'radio-button-off'} color={palette.primary} />
                   <Text>{t('languageName', { lng: language })}</Text>
                 </View>
-              </TouchableRipple>
+              </Touchable>
             ))}
           </View>
           <Text variant="bodySmall" tone="muted">
@@ -57,6 +58,7 @@ export function Settings(): ReactNode {
           disabled={recent.length === 0}
           run={clearRecent}
         />
+        <PolicyPages />
       </ScrollView>
     </Page>
   );

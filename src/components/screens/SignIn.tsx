@@ -5,6 +5,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type TextInput } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '@/assets/logo.png';
 import { palette, radius, space, typeface } from '@/constants/theme';
+import { CODE_DIGITS } from '@/core/account';
+import { PolicyPages } from '@/src/components/account/PolicyPages';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Field } from '@/src/components/ui/Field';
 import { Notice } from '@/src/components/ui/Notice';
@@ -20,7 +22,9 @@ export function SignIn(): ReactNode {
   const insets = useSafeAreaInsets();
   const isTyping = useIsTyping();
   const form = useSignIn();
-  const { wantsCode, secondsToResend } = form;
+  const { digits, refusedEmail, wantsCode, secondsToResend } = form;
+  const refusal = refusedEmail && `${t('account.refused', { email: refusedEmail })} ${t('account.guestKeeps')}`;
+  const notice = refusal ?? (form.hasExpired && t('signIn.expired'));
 
   const codeField = useRef<TextInput>(null);
   useEffect(() => {
@@ -46,7 +50,7 @@ export function SignIn(): ReactNode {
             {t('common.signIn')}
           </Text>
           <StorageNotice />
-          {form.hasExpired ? <Notice message={t('signIn.expired')} /> : <Text tone="muted">{t('signIn.intro')}</Text>}
+          {notice ? <Notice message={notice} /> : <Text tone="muted">{t('signIn.intro')}</Text>}
           <Field
             label={t('signIn.email')}
             value={form.email}
@@ -61,18 +65,18 @@ export function SignIn(): ReactNode {
           />
           <Field
             ref={codeField}
-            label={t('signIn.code')}
+            label={t(digits === CODE_DIGITS ? 'signIn.code' : 'signIn.longCode')}
             value={form.code}
             onChangeText={form.setCode}
             onSubmitEditing={form.confirm.run}
             problem={form.codeProblem && t(`reason.${form.codeProblem}`)}
             inputMode="numeric"
             autoComplete="one-time-code"
-            contentStyle={styles.code}
+            contentStyle={[styles.code, digits === CODE_DIGITS && styles.spaced]}
           />
           {secondsToResend > 0 && (
             <Text variant="bodySmall" tone="muted">
-              {t('signIn.sent', { wait: minutesAndSeconds(secondsToResend) })}
+              {t(form.isMailDelayed ? 'signIn.delayed' : 'signIn.sent', { wait: minutesAndSeconds(secondsToResend) })}
             </Text>
           )}
           {!wantsCode && <ActionButton label={t('signIn.send')} {...form.send} />}
@@ -81,6 +85,7 @@ export function SignIn(): ReactNode {
             <ActionButton mode="outlined" label={t('signIn.resend')} {...form.send} />
           )}
           <ActionButton mode="text" label={t('signIn.guest')} disabled={form.confirm.busy} run={form.continueAsGuest} />
+          <PolicyPages />
         </View>
       </ScrollView>
       <View style={{ bottom: insets.bottom }}>
@@ -103,5 +108,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  code: { fontFamily: typeface.bold, fontSize: 20, letterSpacing: 6 },
+  code: { fontFamily: typeface.bold, fontSize: 20 },
+  spaced: { letterSpacing: 6 },
 });
