@@ -1,10 +1,12 @@
 import { readFollowUp, type FollowUp } from '@/core/command/followUps';
 import { isQualifier } from '@/core/command/grammar/amend';
 import { nounPhrases } from '@/core/command/grammar/chunks';
-import { readWords } from '@/core/command/grammar/read';
-import { tagged, tagWords, textOf, type Tagged } from '@/core/command/grammar/tags';
+import { readMentions } from '@/core/command/grammar/read';
+import { tagWords } from '@/core/command/grammar/tagger';
+import { isRequest, isVerb, isWeak, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { withCountFirst } from '@/core/command/quantity';
-import { MAX_TERM_LENGTH, readTerm, type Term } from '@/core/command/term';
+import { cutToLength } from '@/core/command/runOns';
+import { readTerm, type Term } from '@/core/command/term';
 import { normalise } from '@/core/command/written/normalise';
 
 /** Room for a pasted chat of 150 lines, each with its time and sender. */
@@ -25,50 +27,35 @@ export type ParsedCommand =
 
 const PAY = /^[^\p{L}\p{N}]*pagar[^\p{L}\p{N}]*$/iu;
 
-/** Cuts a run-on that is too long for one term: before a count where there is one, or else between noun phrases. */
-function withinLimit(words: readonly Tagged[]): string[] {
-  const whole = textOf(words);
-  if (whole.length <= MAX_TERM_LENGTH) return [nounPhrases(words).length === 2 ? withCountFirst(whole) : whole];
-  const pieces: string[] = [];
-  for (const phrase of nounPhrases(words)) {
-    const last = pieces.at(-1);
-    const room = tagged('number', 'article')(phrase[0])
-      ? MAX_TERM_LENGTH / 2
-      : phrase[0]?.tag === 'and'
-        ? MAX_TERM_LENGTH * 0.75
-        : MAX_TERM_LENGTH;
-    const text = textOf(phrase);
-    if (last && last.length + text.length < room) pieces[pieces.length - 1] = `${last} ${text}`;
-    else pieces.push(...(text.replace(/^e /, '').match(TERM_SIZED) ?? []));
-  }
-  return pieces;
+const isOtherTalk = (word: Tagged): boolean =>
+  (isVerb(word) && !isRequest(word)) || isWeak(word) || tagged('not', 'question', 'noun')(word);
+
+function termsIn(words: Words): Term[] {
+  return cutToLength(words).flatMap((text, at) => {
+    const term = readTerm(nounPhrases(words).length === 2 ? withCountFirst(text) : text);
+    return term && at === 0 && words[0]?.mayBeTalk ? { ...term, mayBeTalk: true } : (term ?? []);
+  });
 }
-const TERM_SIZED = new RegExp(`\\S.{0,${MAX_TERM_LENGTH - 1}}(?= |$)|\\S{${MAX_TERM_LENGTH}}`, 'g');
 
-const toTerms = (goods: readonly Tagged[][]): Term[] =>
-  goods.flatMap(withinLimit).flatMap((words) => readTerm(words) ?? []);
-
-function readCommand(raw: string): ParsedCommand {
+/** Reads what was said, typed or pasted. It needs no catalogue, and never throws. */
+export function parseCommand(raw: string): ParsedCommand {
   if (PAY.test(raw)) return { intent: 'pay' };
   const words = tagWords(normalise(raw));
   const followUp = readFollowUp(words);
   if (followUp) return followUp;
 
-  const { asked, refused, hasOtherTalk } = readWords(words);
-  const terms = toTerms(asked);
-  const [first, second] = asked;
-  if (first && !second && isQualifier(first) && (first[0]?.tag !== 'promotion' || first.length === 1))
-    return { intent: 'refine', qualifier: textOf(first), terms };
+  const { asked, refused } = readMentions(words);
+  const terms = asked.flatMap(termsIn);
+  const [first = [], second] = asked;
+  // "promoções de café" opens as a qualifier does, and names a product.
+  const isLoneQualifier = !second && isQualifier(first) && (first[0]?.tag !== 'promotion' || terms.length === 0);
+  if (isLoneQualifier) return { intent: 'refine', qualifier: textOf(first), terms };
   if (terms.length > 0) return { intent: 'add', terms };
   if (words.some(tagged('pay'))) return { intent: 'pay-hint' };
-  const unwanted = toTerms(refused);
-  if (unwanted.length > 0) return { intent: 'remove', terms: unwanted };
-  return hasOtherTalk ? { intent: 'other' } : { intent: 'add', terms };
-}
 
-/** Reads what was said, typed or pasted. It needs no catalogue, and never throws. */
-export function parseCommand(raw: string): ParsedCommand & { terms: Term[] } {
-  return { terms: [], ...readCommand(raw) };
+  const unwanted = refused.flatMap(termsIn);
+  if (unwanted.length > 0) return { intent: 'remove', terms: unwanted };
+  return words.some(isOtherTalk) ? { intent: 'other' } : { intent: 'add', terms };
 }
 
 /** The terms that a command asks for when nothing came before it. */

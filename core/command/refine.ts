@@ -1,5 +1,6 @@
 import { qualified } from '@/core/command/grammar/amend';
-import { tagWords, textOf } from '@/core/command/grammar/tags';
+import { tagWords } from '@/core/command/grammar/tagger';
+import { textOf } from '@/core/command/grammar/tags';
 import { withoutPromotion } from '@/core/command/promotion';
 import { MAX_TERM_LENGTH, type Term } from '@/core/command/term';
 

@@ -16,6 +16,8 @@ export const termSchema = z.object({
   promoOnly: z.boolean().default(false),
   /** The quantity as written, where not as its digits. Only the catalogue can tell that "duas quintas" is a name. */
   numeral: wordsSchema.optional(),
+  /** Its first words stood where talk could, so they count only if the shop has such a thing. */
+  mayBeTalk: z.boolean().optional(),
   /** Asks for the products most like this one, without it. `text` is then its name. */
   replaces: skuSchema.optional(),
 });

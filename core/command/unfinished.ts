@@ -1,5 +1,6 @@
 import { readFollowUp } from '@/core/command/followUps';
-import { isConnective, tagged, tagWords, textOf } from '@/core/command/grammar/tags';
+import { tagWords } from '@/core/command/grammar/tagger';
+import { isConnective, tagged, textOf } from '@/core/command/grammar/tags';
 import { isAmount } from '@/core/command/quantity';
 import { normalise } from '@/core/command/written/normalise';
 

@@ -1,13 +1,13 @@
 import type { Term } from '@/core/command/term';
 import type { PurchaseStat } from '@/core/purchases';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import { restoreLeadingNumber } from '@/core/search/matching/leadingNumber';
 import { answer, readShopper } from '@/core/search/personal';
 import type { Section } from '@/core/search/section';
+import { segment } from '@/core/search/segmentation';
 
 export { buildIndex, type SearchIndex } from '@/core/search/indexing/buildIndex';
 
-/** Each term's best matches, for a shopper with these purchases. A guest has none. */
+/** A section for each thing that the terms ask for, ranked for a shopper with these purchases. A guest has none. */
 export function search(
   index: SearchIndex,
   terms: readonly Term[],
@@ -15,8 +15,13 @@ export function search(
   today: string,
 ): Section[] {
   const shopper = readShopper(index, purchases, today);
-  return terms.map((asked, termIndex) => {
-    const term = asked.replaces ? asked : restoreLeadingNumber(index, asked);
-    return { termIndex, term, ...answer(index, term, shopper) };
+  return terms.flatMap((asked, termIndex): Section[] => {
+    if (asked.replaces) return [{ termIndex, term: asked, ...answer(index, asked, shopper) }];
+    return segment(index, asked).map(({ term, relevant, leftOut }) => ({
+      termIndex,
+      term,
+      ...answer(index, term, shopper, { relevant, isGuess: leftOut !== undefined }),
+      ...(leftOut && { leftOut }),
+    }));
   });
 }

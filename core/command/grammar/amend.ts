@@ -1,6 +1,15 @@
-import { nounPhrases } from '@/core/command/grammar/chunks';
+import { joinPhrases, nounPhrases } from '@/core/command/grammar/chunks';
 import { decline } from '@/core/command/grammar/inflect';
-import { isConnective, isPreposition, tagged, tagWords, textOf, type Tagged } from '@/core/command/grammar/tags';
+import { tagWords } from '@/core/command/grammar/tagger';
+import {
+  isConnective,
+  isNumber,
+  isPreposition,
+  tagged,
+  textOf,
+  type Tagged,
+  type Words,
+} from '@/core/command/grammar/tags';
 import { CONTRASTS } from '@/core/command/lexicon/varieties';
 import { isAmount, splitAmount, withAmount } from '@/core/command/quantity';
 import { stem } from '@/core/search/language/stem';
@@ -8,105 +17,90 @@ import { fold } from '@/core/text';
 
 // How later words change the goods that were said before them.
 
-type Words = readonly Tagged[];
-
 const CONTRAST = new Map(CONTRASTS.flatMap((list, group) => decline(list).map((word) => [fold(word), group] as const)));
-const keyOf = ({ word }: Tagged): string => stem(fold(word));
-const isNumber = tagged('number');
 
-const trimEnd = (words: Words): Tagged[] => words.slice(0, words.findLastIndex((word) => !isConnective(word)) + 1);
+/** The stem of what a noun phrase counts: "atum" for "e duas latas de atum". */
+const nounOf = (phrase: Words): string =>
+  stem(fold(splitAmount(textOf(joinPhrases([phrase]))).goods.split(' ')[0] ?? ''));
 
 /** Whether the words say only which variety: "sem lactose", "meio gordo", "da mimosa", "em promoção". */
-export function isQualifier(words: Words): boolean {
-  const [first, second] = words;
-  return isPreposition(first) || (tagged('adjective', 'promotion')(first) && second?.tag !== 'of');
+export function isQualifier([first, second]: Words): boolean {
+  return isPreposition(first) || (tagged('adjective', 'promotion', 'grade')(first) && second?.tag !== 'of');
 }
 
-/** Where the goods have what the qualifier rules out, and how many words that is: "magro" for "gordo", "com gás" for "sem gás". */
-function findContrast(goods: Words, [first, second]: Words): [start: number, length: number] | undefined {
+/** The words of the goods that a qualifier rules out: "gordo" for "magro", "com gás" for "sem gás". */
+export function ruledOut(goods: Words, [first, second]: Words): Words {
   const group = first && CONTRAST.get(fold(first.word));
-  const isRival = (word: Tagged, at: number): boolean =>
-    group === undefined
-      ? first?.tag === 'preposition' && word.tag === 'preposition' && goods[at + 1]?.word === second?.word
-      : CONTRAST.get(fold(word.word)) === group;
+  const isRival = ({ word, tag }: Tagged, at: number): boolean => {
+    if (group !== undefined) return CONTRAST.get(fold(word)) === group;
+    return tag === first?.tag && (tag === 'grade' || (tag === 'preposition' && goods[at + 1]?.word === second?.word));
+  };
   const start = goods.findLastIndex(isRival);
-  return start > 0 ? [start, group === undefined ? 2 : 1] : undefined;
+  return start > 0 ? goods.slice(start, start + (group === undefined ? 2 : 1)) : [];
 }
-
-export const contrasts = (goods: Words, qualifier: Words): boolean => findContrast(goods, qualifier) !== undefined;
 
 /** The goods with a qualifier, and without what it rules out. */
-export function qualified(goods: Words, qualifier: Words): Tagged[] {
-  const [start, length] = findContrast(goods, qualifier) ?? [0, 0];
-  return [...goods.slice(0, start), ...goods.slice(start + length), ...qualifier];
+export function qualified(goods: Words, qualifier: Words): Words {
+  const gone = ruledOut(goods, qualifier);
+  return [...goods.filter((word) => !gone.includes(word)), ...qualifier];
 }
 
 /** The goods with an amount that was said after them, in place of the one that they had. */
-export function recounted(goods: Words, amount: Words): Tagged[] {
-  const numberAt = goods.findLastIndex((word, at) => isNumber(word) && !isConnective(goods[at - 1]));
-  const isSeveral = goods.some(tagged('and'));
-  const endsInAmount = numberAt > 0 && goods.length - numberAt > 1 && isAmount(textOf(goods.slice(numberAt)));
-  if (endsInAmount && amount.length > 1 && keyOf(amount.at(-1)!) === keyOf(goods.at(-1)!))
-    return [...goods.slice(0, numberAt), ...amount];
-  // Only the catalogue can tell where the last of several products begins.
-  if (isSeveral) return [...goods, ...(amount.length > 1 ? amount : tagWords(`${textOf(amount)} x`))];
+export function recounted(goods: Words, amount: Words): Words {
+  const phrases = nounPhrases(goods);
+  const last = phrases.at(-1) ?? [];
+  const endsInSameUnit =
+    phrases.length > 1 && isAmount(textOf(last)) && stem(last[1]?.word ?? '') === stem(amount[1]?.word ?? ' ');
+  if (endsInSameUnit) return [...goods.slice(0, -last.length), ...amount];
+  // Only the catalogue can tell where the last of several products begins, so the amount stays behind it.
+  if (goods.some(tagged('and'))) return [...goods, ...amount, ...tagWords(amount.length > 1 ? '' : 'x')];
   return tagWords(withAmount(textOf(goods), textOf(amount)));
 }
 
-/** The goods as the speaker corrected them: "dois leites, não, três", "frango, aliás, coxas de frango". */
-export function corrected(goods: Words, correction: Words): Tagged[][] {
+/** The terms that are left when a speaker corrects these goods: "dois leites, não, três", "frango, aliás, peru". */
+export function corrected(goods: Words, correction: Words): Words[] {
   const phrases = nounPhrases(goods);
-  const last = phrases.at(-1) ?? [];
   if (isAmount(textOf(correction))) {
-    const numberAt = goods.findLastIndex(isNumber);
-    const isInside = correction.length === 1 && numberAt > 0 && !isConnective(goods[numberAt - 1]);
-    return [
-      isInside ? goods.flatMap((word, at) => (at === numberAt ? correction : word)) : recounted(goods, correction),
-    ];
+    const at = goods.findLastIndex(isNumber);
+    const isInside = correction.length === 1 && at > 0 && !isConnective(goods[at - 1]);
+    return [isInside ? [...goods.slice(0, at), ...correction, ...goods.slice(at + 1)] : recounted(goods, correction)];
   }
   if (isQualifier(correction)) {
-    const sameLead = last.findLastIndex(({ tag }) => isPreposition(correction[0]) && tag === correction[0]?.tag);
-    return [qualified(sameLead > 0 ? goods.slice(0, sameLead - last.length) : goods, correction)];
+    // "de morango, não, de banana"
+    const replaced = phrases.at(-1)?.findLast((word) => isPreposition(word) && word.tag === correction[0]?.tag);
+    return [qualified(replaced ? goods.slice(0, goods.indexOf(replaced)) : goods, correction)];
   }
-  // What is corrected begins where the correction's own noun was said, or else is the last noun phrase.
-  const noun = tagWords(splitAmount(textOf(correction)).goods)[0];
-  const repeated = phrases.findLastIndex((phrase) => noun && phrase.some((word) => keyOf(word) === keyOf(noun)));
-  const start = repeated >= 0 && repeated >= phrases.length - 2 ? repeated : phrases.length - 1;
-  return [trimEnd(phrases.slice(0, start).flat()), [...correction]].filter((words) => words.length > 0);
+  // In "leite mimosa, não, leite agros" the correction goes back two noun phrases.
+  const isRepeated = nounOf(phrases.at(-2) ?? []) === nounOf(correction);
+  return [joinPhrases(phrases.slice(0, isRepeated ? -2 : -1)), correction];
 }
 
-/** The goods without their last noun phrase, or without the one that these words name. */
-export function retracted(goods: Words, named?: Words): Tagged[] {
+/** The goods without the noun phrase that some words name, or else without their last. */
+export function retracted(goods: Words, named?: Words): Words {
   const phrases = nounPhrases(goods);
-  const noun = named?.find(tagged('noun'));
-  const gone = noun
-    ? phrases.findLast(
-        (phrase) =>
-          keyOf(tagWords(splitAmount(textOf(phrase.filter(({ tag }) => tag !== 'and'))).goods)[0] ?? noun) ===
-          keyOf(noun),
-      )
+  const gone = named
+    ? phrases.findLast((phrase) => nounOf(phrase) === nounOf(named) && phrase.length >= named.length)
     : phrases.at(-1);
-  const kept = phrases.filter((phrase) => phrase !== gone).flat();
-  return trimEnd(kept[0]?.tag === 'and' ? kept.slice(1) : kept);
+  return gone ? joinPhrases(phrases.filter((phrase) => phrase !== gone)) : goods;
 }
 
 /**
  * Fills in what a speaker does not say twice. After "dois iogurtes de morango", "três de banana" are three yoghurts, and
  * after "uma lata de grão", "outra de feijão" is a tin.
  */
-export function completed(previous: Words, count: Words, qualifier: Words): Tagged[] {
+export function completed(previous: Words, count: Words, qualifier: Words): Words {
   const phrases = nounPhrases(previous);
-  const from = phrases.findLastIndex(([first]) => first?.tag === 'and' || isNumber(first));
-  const last = (count.length > 0 && from >= 0 ? phrases.slice(from).flat() : (phrases.at(-1) ?? [])).filter(
-    ({ tag }, at) => at > 0 || tag !== 'and',
-  );
-  const { unit, goods } = splitAmount(textOf(last));
+  const counted = count.length > 0 ? phrases.findLastIndex(([first]) => tagged('and', 'number')(first)) : -1;
+  const { unit, goods } = splitAmount(textOf(joinPhrases(phrases.slice(counted))));
+  if (unit && qualifier[0]?.tag === 'of' && qualifier[1]?.tag !== 'adjective')
+    return [...count, ...tagWords(unit), ...qualifier];
+
   const words = tagWords(goods);
-  const [contrast] = findContrast(words, qualifier) ?? [];
-  const end = contrast ?? words.findIndex((word, at) => at > 0 && word.tag !== 'noun');
-  const noun =
-    unit && qualifier[0]?.tag === 'of' && qualifier[1]?.tag !== 'adjective'
-      ? []
-      : words.slice(0, end < 0 ? undefined : end);
-  return [...count, ...tagWords(unit && noun.length > 0 ? `${unit} de` : unit), ...noun, ...qualifier];
+  const variety = ruledOut(words, qualifier)[0] ?? words.slice(1).find(({ tag }) => tag !== 'noun');
+  return [
+    ...count,
+    ...tagWords(unit && `${unit} de`),
+    ...words.slice(0, variety && words.indexOf(variety)),
+    ...qualifier,
+  ];
 }

@@ -1,4 +1,7 @@
-import { isConnective, isDeterminer, isRequest, tagged, type Tag, type Tagged } from '@/core/command/grammar/tags';
+import { endsSentence, type Chunk } from '@/core/command/grammar/chunks';
+import { isConnective, isWeak, tagged, type Tag, type Tagged, type Words } from '@/core/command/grammar/tags';
+import { MAKING } from '@/core/command/lexicon/verbs';
+import { isAnyOf } from '@/core/command/pattern';
 
 /**
  * What some talk makes of the goods after it.
@@ -9,8 +12,8 @@ import { isConnective, isDeterminer, isRequest, tagged, type Tag, type Tagged } 
  */
 export type Cue = 'ask' | 'refuse' | 'tell' | 'aside';
 
-/** The cue of each class of verb, as it is and when denied. */
-const VERB_CUES: Partial<Record<Tag, [Cue | undefined, Cue | undefined]>> = {
+/** The cue of each class of word, as it is and when denied. */
+const CUES: Partial<Record<Tag, [Cue, Cue]>> = {
   want: ['ask', 'refuse'],
   need: ['ask', 'refuse'],
   get: ['ask', 'refuse'],
@@ -24,103 +27,74 @@ const VERB_CUES: Partial<Record<Tag, [Cue | undefined, Cue | undefined]>> = {
   do: ['aside', 'aside'],
   pay: ['aside', 'aside'],
   except: ['aside', 'aside'],
-  discourse: [undefined, undefined],
 };
 
-const endsSentence = tagged('stop', 'line');
-const endsClause = tagged('comma', 'and', 'turn', 'rather');
-export const isVerb = (word: Tagged): boolean => word.tag in VERB_CUES || tagged('auxiliary', 'be')(word);
+/** How many words before a verb can change its cue, and how many before the goods can give them one. */
+const VERB_REACH = 3;
+const SENTENCE_REACH = 30;
+
+const isMaking = isAnyOf(MAKING);
+export const endsClause = tagged('comma', 'and', 'turn', 'rather', 'also');
 
 /** The talk since the last full stop or line break. */
-export const lastSentence = (talk: readonly Tagged[]): Tagged[] => talk.slice(talk.findLastIndex(endsSentence) + 1);
+export const lastSentence = (talk: Words): Words =>
+  talk.slice(talk.findLastIndex(endsSentence) + 1).slice(-SENTENCE_REACH);
 
-function cueOfClause(clause: readonly Tagged[], isQuestion: boolean): Cue | undefined {
+function cueOfVerb(verb: Tagged, before: Words, isDenied: boolean, isQuestion: boolean): Cue | undefined {
+  // "para levar" gives a purpose, but "é para levar" asks.
+  const hasPurpose = before.findLast(({ tag }) => tag !== 'pronoun')?.tag === 'for';
+  if (hasPurpose && !tagged('be', 'auxiliary', 'get', 'discourse')(before.at(-2))) return 'aside';
+  if (isQuestion && tagged('have', 'lack', 'need')(verb)) return 'tell';
+  if (verb.tag !== 'have') return CUES[verb.tag]?.[Number(isDenied)];
+
+  // "se houver", "se não houver", "que só tenho"
+  if (before.some(({ word }) => word === 'se' || word === 'caso')) return isDenied ? 'aside' : undefined;
+  if (isDenied) return 'ask';
+  return before.some(tagged('because', 'only')) ? 'aside' : 'tell';
+}
+
+/** Whether the clause's last verb is complete without the goods: "tenho visitas", "para levar para a escola". */
+function isComplete(clause: Words, opensSentence: boolean): boolean {
+  const last = clause.at(-1);
+  if (isConnective(last) || clause.some(tagged('still', 'question'))) return false;
+  // "e para acompanhar vinho"
+  if (opensSentence && clause[0]?.tag === 'for' && clause.length === 2) return !isMaking(last?.word ?? '');
+  return isWeak(last) || tagged('setting', 'hesitation', 'plus')(last);
+}
+
+export function cueOfClause(clause: Words, isQuestion = false): Cue | undefined {
   let cue: Cue | undefined;
   let isDenied = false;
-  clause.forEach(({ tag }, at) => {
-    const before = clause.slice(Math.max(0, at - 3), at);
-    const cues = VERB_CUES[tag];
-    if (tag === 'not') isDenied = true;
-    if (!cues) return;
-    // "para levar", "se houver", "que só tenho": such a verb is about the product before it.
-    if (before.findLast((word) => word.tag !== 'pronoun')?.tag === 'for' && !tagged('be', 'auxiliary')(before.at(-2)))
-      cue = 'aside';
-    else if (tag === 'have' && before.some(({ word }) => word === 'se')) cue = isDenied ? 'aside' : cue;
-    else if (tag === 'have' && !isDenied && before.some(tagged('because', 'only'))) cue = 'aside';
-    else if (isQuestion && tagged('have', 'lack', 'need')(clause[at])) cue = 'tell';
-    else if (tag !== 'discourse' || cue === 'aside') cue = cues[Number(isDenied)];
-    // "não quero comprar" is one refusal.
-    isDenied &&= cue === 'refuse' || tag === 'state';
+  clause.forEach((word, at) => {
+    if (word.tag === 'not') isDenied = true;
+    else if (word.tag === 'vague') isDenied = false;
+    else if (word.tag === 'discourse') {
+      isDenied = false;
+      if (cue === 'aside') cue = undefined;
+    } else if (word.tag in CUES) {
+      cue = cueOfVerb(word, clause.slice(Math.max(0, at - VERB_REACH), at), isDenied, isQuestion) ?? cue;
+      // "não quero comprar" is one refusal.
+      isDenied &&= cue === 'refuse' || word.tag === 'state';
+    }
   });
-  if (clause.some(tagged('question')) && cue !== 'ask') return 'tell';
-  return cue;
+  return clause.some(tagged('question')) && cue !== 'ask' ? 'tell' : cue;
 }
 
 /** The cue of the talk's last clause that has one. With none, the goods are taken as those before them were. */
-export function cueOf(talk: readonly Tagged[], isQuestion: boolean): Cue | undefined {
+export function cueOf({ talk, isQuestion }: Pick<Chunk, 'talk' | 'isQuestion'>, followsGoods = false): Cue | undefined {
   const sentence = lastSentence(talk);
   const start = sentence.findLastIndex(endsClause) + 1;
-  const cue = cueOfClause(sentence.slice(start), isQuestion);
+  const clause = sentence.slice(start);
+  const cue = cueOfClause(clause, isQuestion);
+  if ((cue === 'aside' || cue === 'tell') && isComplete(clause, !followsGoods || clause.length < talk.length))
+    return undefined;
   if (cue || start === 0) return cue;
-  // A verb reaches past a comma, as in "tira, por favor, o leite", but not past an "e".
-  const earlier = cueOf(sentence.slice(Math.max(0, start - 20), start - 1), isQuestion);
-  return earlier === 'ask' || (earlier === 'refuse' && sentence.some(tagged('remove'))) ? earlier : undefined;
-}
 
-/** Whether the talk ends a refusal or a telling, so that the goods after it are wanted again. */
-export const startsAfresh = (talk: readonly Tagged[]): boolean => talk.some(tagged('stop', 'line', 'turn', 'only'));
-
-/** The preposition that ties the goods to the talk before them: the "para" of "para o gato". */
-export function leadOf(talk: readonly Tagged[]): Tagged[] {
-  const start = talk.findLastIndex((word) => !isDeterminer(word));
-  return isConnective(talk[start]) && talk[start]?.tag !== 'and' ? talk.slice(start) : [];
-}
-
-const THIRD_PERSON = /(?:[aeêéá]m?|ou|[ei]u|ão|quer|vai|foi|z)(?:-\p{L}+)?$/u;
-
-/** The verb that opens this talk, if the goods before it can be its subject: "o café | já está frio". */
-export function verbOfSubject(talk: readonly Tagged[]): Tagged | undefined {
-  const verb = talk.find(
-    ({ tag, word }) => !['still', 'not', 'only'].includes(tag) && !/^(?:se|me|também)$/.test(word),
-  );
-  const hasSubject =
-    verb && (tagged('want', 'need', 'have', 'be', 'state', 'do', 'auxiliary')(verb) || /^pedi| sem$/.test(verb.word));
-  return hasSubject && THIRD_PERSON.test(verb.word.split(' ')[0] ?? '') && !/^(?:v|est|s|t)ou\b/.test(verb.word)
-    ? verb
-    : undefined;
-}
-
-/** Whether the talk takes back the product before it: "não, esquece", "afinal ainda tenho". */
-export function retracts(talk: readonly Tagged[], hasGoods: boolean): boolean {
-  const line = talk.slice(0, Math.max(0, talk.findIndex(tagged('line'))) || talk.length);
-  if (talk[0]?.tag === 'line') return false;
-  const at = line.findIndex((word) => tagged('cancel', 'remove', 'have')(word) || isRequest(word));
-  const verb = line[at];
-  if (!verb) return !hasGoods && line.some(tagged('not')) && !line.some(isVerb);
-
-  const [before, after] = [line.slice(0, at), line.slice(at + 1)];
-  const hasObject =
-    hasGoods &&
-    line.length === talk.length &&
-    !after.some((word) => endsClause(word) || endsSentence(word) || isVerb(word));
-  if (hasObject || before.some(({ tag, word }) => tag === 'because' || word === 'se')) return false;
-  if (tagged('cancel', 'remove')(verb)) return !after.some(tagged('of')) && verb.word !== 'esquecer';
-  if (verb.tag === 'have') return before.at(-1)?.tag === 'still' && !after.some(tagged('vague', 'few'));
-  return (
-    cueOfClause(line.slice(0, at + 1), false) === 'refuse' &&
-    !after.some(({ word }) => /nada|mais/.test(word)) &&
-    before.at(-1)?.tag !== 'comma'
-  );
-}
-
-/** Whether the talk puts the goods after it in place of those before: "não", "aliás", "afinal quero antes". */
-export function corrects(talk: readonly Tagged[]): boolean {
-  if (talk.some(tagged('also', 'line', 'plus', 'forget', 'lack', 'because'))) return false;
-  const isBareDenial = (word: Tagged, at: number): boolean => {
-    const next = talk.slice(at + 1).find(({ tag }) => tag !== 'pronoun');
-    return word.tag === 'not' && word.word !== 'nem' && (!next || !isVerb(next) || /^espera/.test(next.word));
-  };
-  return talk.some(isBareDenial)
-    ? !tagged('and', 'turn')(talk[0])
-    : talk.some(tagged('rather')) && !talk.some(tagged('and'));
+  // A verb reaches past a comma, as in "tira, por favor, o leite".
+  const earlier = cueOf({ talk: sentence.slice(0, start - 1), isQuestion });
+  const reaches =
+    earlier === 'ask' ||
+    sentence.some(tagged('remove')) ||
+    (sentence[start - 1]?.word === 'também' && sentence[start - 2]?.tag !== 'and');
+  return reaches ? earlier : undefined;
 }

@@ -1,220 +1,186 @@
+import { isQualifier, retracted } from '@/core/command/grammar/amend';
 import {
-  completed,
-  contrasts,
-  corrected,
-  isQualifier,
-  qualified,
-  recounted,
-  retracted,
-} from '@/core/command/grammar/amend';
-import { chunksOf, nounPhrases, type Chunk } from '@/core/command/grammar/chunks';
-import {
-  corrects,
-  cueOf,
-  isVerb,
-  lastSentence,
+  chunksOf,
+  endsSentence,
+  isAdverbial,
+  joinPhrases,
   leadOf,
-  retracts,
-  startsAfresh,
-  verbOfSubject,
-  type Cue,
-} from '@/core/command/grammar/cues';
-import { isDeterminer, isRequest, tagged, tagWords, textOf, type Tagged } from '@/core/command/grammar/tags';
+  nounPhrases,
+  type Chunk,
+} from '@/core/command/grammar/chunks';
+import { excludes, retracts } from '@/core/command/grammar/corrections';
+import { cueOf, cueOfClause, lastSentence, type Cue } from '@/core/command/grammar/cues';
+import { readSequel } from '@/core/command/grammar/sequels';
+import { isSubject, mayBeTalk } from '@/core/command/grammar/subjects';
+import { tagWords } from '@/core/command/grammar/tagger';
+import { isRequest, isVerb, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { HOME_PLACES } from '@/core/command/lexicon/followUps';
 import { PETS } from '@/core/command/lexicon/talk';
 import { anyOf, isAnyOf } from '@/core/command/pattern';
 import { isAmount } from '@/core/command/quantity';
 
 /** What a command says of products. Each entry is the words of one term. */
-export interface Reading {
-  asked: Tagged[][];
-  refused: Tagged[][];
-  /** It tells, refuses or asks about something, where a mere "olá" does not. */
-  hasOtherTalk: boolean;
+export interface Mentions {
+  asked: Words[];
+  refused: Words[];
 }
 
 /** What the chunks so far pass on to the next. */
-interface Context extends Reading {
+interface Context extends Mentions {
+  /** It holds for a list of goods until other talk changes it. */
   cue: Exclude<Cue, 'aside'>;
   /** The last verb that asked. */
   request?: Tagged;
-  /** The chunk before this one gave the last of `asked`, so this one may change it. */
+  /** The chunk before gave the last of `asked`, so the next may amend it. */
   followsGoods: boolean;
-  /** "para o gato", where that came before the product. */
-  pet: Tagged[];
+  /** The sentence has a verb that is about something else. */
+  isRemark: boolean;
+  /** "para gato", where a pet came up before its product. */
+  pet: Words;
 }
 
 const isPet = isAnyOf(PETS);
+const isHomePlace = isAnyOf(HOME_PLACES);
 const AT_HOME = new RegExp(` (?:em cima |dentro )?[dn][oa] ${anyOf(HOME_PLACES)}$`);
-const isCount = tagged('number');
-const isAnother = ({ word }: Tagged): boolean => /^outr[oa]s?$/.test(word);
+/** A refusal looks for its product among this many of the terms before it. */
+const REFUSAL_REACH = 5;
 
-function replaceLast({ asked }: Context, ...terms: Tagged[][]): void {
-  asked.splice(-1, 1, ...terms.filter((words) => words.length > 0));
+const isListing = ({ request, asked }: Context): boolean => request !== undefined || asked.length > 0;
+
+function replaceLast({ asked }: Context, count: number, terms: readonly Words[]): void {
+  asked.splice(-count, count, ...terms.filter((words) => words.length > 0));
 }
 
-function passOver(context: Context, words: readonly Tagged[]): void {
+function passOver(context: Context, words: Words): void {
   const pet = words.find(({ word }) => isPet(word));
   if (pet) context.pet = tagWords(`para ${pet.word}`);
-  context.hasOtherTalk = true;
 }
 
-/** "o café" in "o café está frio", and "a Rita" in "a Rita quer cereais". */
-function isSubject({ request, asked }: Context, { talk, goods }: Chunk, next: Chunk | undefined): boolean {
-  const verb = next && verbOfSubject(next.talk);
-  if (!verb || lastSentence(talk).slice(-3).some(isRequest) || nounPhrases(goods).length > 2) return false;
-  if (isRequest(verb)) return isDeterminer(talk.at(-1)) && next.goods.length > 0 && !isAmount(textOf(next.goods));
-  if (next.talk.slice(0, 5).some(({ tag, word }) => tag === 'lack' && !word.endsWith(' sem'))) return false;
-  const isListing = request !== undefined || asked.length > 0;
-  return isDeterminer(talk.at(-1)) && !(isListing && tagged('be', 'auxiliary')(verb));
-}
-
-/** The goods after the noun phrase that belongs to the talk. Outside a request, "e" goes on with that phrase. */
-function afterAside(context: Context, goods: readonly Tagged[]): Tagged[] {
+/** The goods after the noun phrase that belongs to the talk. Outside a list, "e" goes on with that phrase. */
+function afterAside(context: Context, goods: Words): Words {
   const phrases = nounPhrases(goods);
-  const isListing = context.request !== undefined || context.asked.length > 0;
-  const end = phrases.findIndex(([first], at) => at > 0 && (isListing || first?.tag !== 'and'));
+  const end = phrases.findIndex(([first], at) => at > 0 && (isListing(context) || first?.tag !== 'and'));
   passOver(context, phrases[0] ?? []);
-  return end < 0
-    ? []
-    : phrases
-        .slice(end)
-        .flat()
-        .filter(({ tag }, at) => at > 0 || tag !== 'and');
+  return end < 0 ? [] : joinPhrases(phrases.slice(end));
 }
 
-/** Takes goods that only amend or continue the term before them. False if they are a term of their own. */
-function continuesLast(context: Context, { talk, goods }: Chunk): boolean {
-  const last = context.asked.at(-1);
-  if (!last || !context.followsGoods) return false;
-  const lead = leadOf(talk);
-  const isAdded = talk.some((word) => tagged('and', 'plus', 'also', 'line')(word) || word.word === 'nem');
-  // The "de" of "preciso de leite e de ovos" belongs to the verb.
-  const isOfVerb =
-    lead[0]?.tag === 'of'
-      ? tagged('need', 'forget')(context.request)
-      : context.request?.word.endsWith(` ${lead[0]?.word}`);
-  const isGoverned =
-    isOfVerb && (talk.some(isRequest) || ((isAdded || lead[0]?.word === 'de') && !sharesLead(last, lead)));
-  const words = isGoverned ? goods : [...lead, ...goods];
-  const count = isCount(words[0]) ? words.slice(0, 1) : talk.some(isAnother) ? tagWords('1') : [];
-  const qualifier = isCount(words[0]) ? words.slice(1) : words;
-
-  if (corrects(talk)) replaceLast(context, ...corrected(last, words));
-  else if (isAmount(textOf(goods)) && (!isAdded || goods.length === 1)) replaceLast(context, recounted(last, goods));
-  else if (talk.some(tagged('namely')) && !isAdded && !talk.some(isRequest) && count.length === 0)
-    replaceLast(context, qualified(last, words));
-  else if (!isQualifier(qualifier) || (lead.length > 0 && goods.length > 0 && talk.some(tagged('line')))) return false;
-  else if (
-    count.length > 0 ||
-    (isAdded && (tagged('of', 'for')(qualifier[0]) || contrasts(last, qualifier) || !talk.some(tagged('and'))))
-  ) {
-    context.asked.push(completed(last, count, qualifier));
-  } else replaceLast(context, isAdded ? [...last, ...talk.filter(tagged('and')), ...words] : qualified(last, words));
-  return true;
+/** Whether the goods open with what the others are for, or where: "para a sopa, cenouras", "vou ao talho". */
+function isFronted({ followsGoods, asked }: Context, chunk: Chunk): boolean {
+  const [lead] = leadOf(chunk);
+  if (!isAdverbial(lead) || (lead?.word === 'em' && chunk.talk.some(isVerb))) return false;
+  const opensClause =
+    chunk.talk.some(tagged('and')) && nounPhrases(chunk.goods).length > 1 && !asked.at(-1)?.some(tagged('for'));
+  return (
+    !followsGoods ||
+    opensClause ||
+    chunk.talk.some(endsSentence) ||
+    isRequest(chunk.next?.talk.find(({ tag }) => tag !== 'pronoun'))
+  );
 }
 
-const sharesLead = (last: readonly Tagged[], [lead]: readonly Tagged[]): boolean =>
-  lead?.word !== 'de' && last.some(({ word }) => word === lead?.word);
-
-function ask(context: Context, chunk: Chunk, next: Chunk | undefined): boolean {
-  const lead = leadOf(chunk.talk);
-  // "para a sopa preciso de cenouras", "vou ao talho"
-  const isSeveral = nounPhrases(chunk.goods).length > 1;
-  const opensClause = chunk.talk.some(tagged('and')) && isSeveral && !context.asked.at(-1)?.some(tagged('for'));
-  const isFronted =
-    tagged('for', 'at')(lead[0]) &&
-    (!context.followsGoods || opensClause || isRequest(next?.talk.find(({ tag }) => tag !== 'pronoun')));
-  if (!isFronted && continuesLast(context, chunk)) return true;
-
+/** A qualifier that is the whole command keeps its preposition: "afinal sem lactose". */
+function loneQualifier({ asked }: Context, chunk: Chunk): Words | undefined {
+  const words = [...leadOf(chunk), ...chunk.goods];
   const isAlone =
-    context.asked.length === 0 &&
-    next?.goods.length === 0 &&
-    !chunk.talk.some(tagged('and', 'need', 'forget', 'auxiliary'));
-  const isRefinement = isAlone && isQualifier([...lead, ...chunk.goods]) && !(isFronted && isSeveral);
-  const goods = isRefinement ? [...lead, ...chunk.goods] : isFronted ? afterAside(context, chunk.goods) : chunk.goods;
-  if (goods.length === 0) return false;
-  context.asked.push(goods.some(tagged('for', 'and')) ? goods : [...goods, ...context.pet]);
+    asked.length === 0 &&
+    !chunk.next?.next &&
+    !chunk.talk.some(tagged('and', 'need', 'forget', 'auxiliary', 'discourse', 'setting'));
+  return isAlone && isQualifier(words) && (!isAdverbial(words[0]) || nounPhrases(words).length === 1)
+    ? words
+    : undefined;
+}
+
+/** Makes a term of the goods. False if there are none, or if they are one noun left over from a remark. */
+function ask(context: Context, chunk: Chunk, goods: Words): boolean {
+  const [first, ...others] = goods;
+  const isLeftOver = context.isRemark && !isListing(context) && !chunk.next?.next && nounPhrases(goods).length === 1;
+  if (!first || isLeftOver) return false;
+  const isUnsure = first !== chunk.goods[0] || mayBeTalk(chunk);
+  if (isUnsure && isHomePlace(textOf(goods))) return false;
+  context.asked.push([
+    { ...first, mayBeTalk: isUnsure },
+    ...others,
+    ...(goods.some(tagged('for', 'and')) ? [] : context.pet),
+  ]);
   context.pet = [];
   return true;
 }
 
-function refuse(context: Context, goods: Tagged[]): void {
-  context.asked = context.asked.map((words) => retracted(words, goods)).filter((words) => words.length > 0);
-  if (isAmount(textOf(goods))) passOver(context, goods);
-  else context.refused.push(goods);
+function askOrAmend(context: Context, chunk: Chunk): boolean {
+  const qualifier = loneQualifier(context, chunk);
+  if (qualifier) return context.asked.push(qualifier) > 0;
+  if (isFronted(context, chunk)) return ask(context, chunk, afterAside(context, chunk.goods));
+
+  const last = context.followsGoods ? context.asked.at(-1) : undefined;
+  const sequel = last && readSequel(last, chunk, context.request);
+  if (sequel) replaceLast(context, 1, sequel);
+  return sequel !== undefined || ask(context, chunk, chunk.goods);
 }
 
-/** Whether the chunk's goods ended up as the last term asked for. */
-function readChunk(context: Context, chunk: Chunk, next: Chunk | undefined, isQuestion: boolean): boolean {
-  const { talk } = chunk;
-  if (context.followsGoods && retracts(talk, chunk.goods.length > 0)) {
-    replaceLast(context, retracted(context.asked.at(-1) ?? []));
+function refuse(context: Context, goods: Words): void {
+  replaceLast(
+    context,
+    REFUSAL_REACH,
+    context.asked.slice(-REFUSAL_REACH).map((words) => retracted(words, goods)),
+  );
+  if (!isAmount(textOf(goods))) context.refused.push(goods);
+}
+
+/** "o leite já não quero" */
+function isRefusedAfter(context: Context, { talk, next }: Chunk): boolean {
+  return (
+    !isListing(context) && talk.at(-1)?.tag === 'article' && !next?.next && cueOfClause(next?.talk ?? []) === 'refuse'
+  );
+}
+
+/** Lets the chunk's talk act on the context, and gives the cue for its goods. */
+function readTalk(context: Context, chunk: Chunk): Cue {
+  const { talk, goods } = chunk;
+  if (context.followsGoods && retracts(chunk)) {
+    replaceLast(context, 1, [retracted(context.asked.at(-1) ?? [])]);
     context.followsGoods = false;
-    context.hasOtherTalk = true;
   }
-  const cue = cueOf(talk, isQuestion);
-  if (cue && cue !== 'aside') context.cue = cue;
-  else if (startsAfresh(talk)) context.cue = 'ask';
+  context.isRemark =
+    lastSentence(talk).some(tagged('do', 'state', 'have')) || (context.isRemark && !talk.some(endsSentence));
+
+  const cue = context.followsGoods && excludes(chunk) ? 'aside' : cueOf(chunk, context.followsGoods);
+  // With no commas, "dois leites, não, quero três" reads as a refusal.
+  if (cue === 'refuse' && context.followsGoods && isAmount(textOf(goods))) return 'ask';
   if (cue === 'ask') context.request = talk.findLast(isVerb);
-  if (chunk.goods.length === 0) return false;
+  if (cue && cue !== 'aside') context.cue = cue;
+  else if (talk.some(tagged('stop', 'line', 'turn', 'only'))) context.cue = 'ask';
+  return cue === 'aside' && context.cue === 'ask' ? cue : cue === 'aside' ? 'tell' : context.cue;
+}
 
-  const [place] = talk.some(isVerb) ? (AT_HOME.exec(textOf(chunk.goods)) ?? []) : [];
-  const isAtHome = place !== undefined && (cue === 'refuse' || !place.startsWith(' d'));
-  const goods = isAtHome ? chunk.goods.slice(0, -tagWords(place).length) : chunk.goods;
-  const isRecount = context.followsGoods && cue !== 'aside' && cue !== 'tell' && isAmount(textOf(goods));
-  if (isRecount) context.cue = 'ask';
+/** Whether the chunk's goods ended up in the last term asked for. */
+function readGoods(context: Context, chunk: Chunk, cue: Cue): boolean {
+  const [place = ''] = chunk.talk.some(isVerb) ? (AT_HOME.exec(textOf(chunk.goods)) ?? []) : [];
+  // "tira o leite do frigorífico" and "põe o leite na mesa" are said to someone in the kitchen.
+  const isErrand =
+    cue === 'refuse'
+      ? place !== ''
+      : /^ [ne]/.test(place) && chunk.talk.some(tagged('get')) && chunk.talk.at(-1)?.tag === 'article';
+  const goods =
+    place.startsWith(' n') && chunk.talk.some(tagged('have', 'lack'))
+      ? chunk.goods.slice(0, -tagWords(place).length)
+      : chunk.goods;
 
-  // "o leite já não quero"
-  const isTopic = !cue && talk.at(-1)?.tag === 'article' && context.asked.length === 0 && next?.goods.length === 0;
-  if (
-    isTopic &&
-    cueOf(
-      next.talk.filter(({ tag }) => tag !== 'stop'),
-      false,
-    ) === 'refuse'
-  )
-    refuse(context, goods);
-  else if (isSubject(context, chunk, next)) {
+  if (isErrand) return false;
+  if (cue === 'refuse' || (cue === 'ask' && isRefusedAfter(context, chunk))) refuse(context, goods);
+  else if (cue === 'tell' || isSubject(chunk, isListing(context))) {
     passOver(context, goods);
-    if (!context.request && context.asked.length === 0) context.cue = 'tell';
-  } else if (context.cue === 'tell' || (isAtHome && (cue === 'refuse' || talk.some(tagged('get')))))
-    passOver(context, goods);
-  else if (cue === 'aside') {
-    const rest = afterAside(context, goods);
-    return context.cue === 'ask' && rest.length > 0 && context.asked.push(rest) > 0;
-  } else if (context.cue === 'refuse') refuse(context, goods);
-  else return ask(context, { talk, goods }, next);
+    context.isRemark = true;
+  } else
+    return cue === 'aside' ? ask(context, chunk, afterAside(context, goods)) : askOrAmend(context, { ...chunk, goods });
   return false;
 }
 
 /** Finds what a command's words ask for and what they refuse, by the classes of the words around the products. */
-export function readWords(words: readonly Tagged[]): Reading {
-  const context: Context = { asked: [], refused: [], hasOtherTalk: false, cue: 'ask', followsGoods: false, pet: [] };
-  const chunks = chunksOf(words);
-  const questions: boolean[] = [];
-  for (let at = chunks.length - 2; at >= 0; at--) {
-    const end = chunks[at + 1]?.talk.find(tagged('stop', 'line'));
-    questions[at] = end ? end.word === '?' : (questions[at + 1] ?? false);
+export function readMentions(words: Words): Mentions {
+  const context: Context = { asked: [], refused: [], cue: 'ask', followsGoods: false, isRemark: false, pet: [] };
+  for (const chunk of chunksOf(words)) {
+    const cue = readTalk(context, chunk);
+    context.followsGoods = chunk.goods.length > 0 && readGoods(context, chunk, cue);
   }
-  chunks.forEach((chunk, at) => {
-    context.followsGoods = readChunk(context, chunk, chunks[at + 1], questions[at] ?? false);
-  });
-
-  const { asked, refused, request } = context;
-  // One noun left over from a sentence about something else is no request.
-  const isLeftOver =
-    context.hasOtherTalk &&
-    !request &&
-    asked.flatMap(nounPhrases).length === 1 &&
-    asked[0]?.[0] !== chunks[0]?.goods[0];
-  return {
-    asked: isLeftOver ? [] : asked,
-    refused,
-    hasOtherTalk:
-      context.hasOtherTalk ||
-      words.some(
-        (word) => (isVerb(word) && !isRequest(word)) || tagged('app', 'occasion', 'vague', 'not', 'question')(word),
-      ),
-  };
+  return context;
 }

@@ -2,7 +2,7 @@
 
 /** Alone they undo, and with a product they remove it. */
 export const CANCELLING = `
-  anula, anule, anular, cancela, cancele, cancelar, esquece, esqueça, esquecer, desfaz, desfaça, desfazer, deixa estar,
+  anula, anule, anular, cancela, cancele, cancelar, esquece, esqueça, desfaz, desfaça, desfazer, deixa estar,
   deixe estar, deixa lá, deixa para lá, deixa pra lá`;
 
 export const REMOVING = `

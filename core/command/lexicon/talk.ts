@@ -1,7 +1,6 @@
 /** What people say around the products. Each list has commas between its entries, and accents make no difference. */
 
-export const HESITATIONS =
-  'hum, humm, hm, hmm, hmmm, mm, mmm, ahm, ahn, ãh, hã, hem, eh, ehm, uh, uhm, tipo assim, sei lá';
+export const HESITATIONS = 'hum, humm, hm, hmm, hmmm, mmm, ahm, ahn, ãh, hã, hem, eh, ehm, uh, uhm, tipo assim, sei lá';
 
 export const COURTESIES = `
   bom dia, boa tarde, boa noite, oi, ei, hey, por favor, se faz favor, faz favor, faz o favor, faça o favor, faz-me um favor,
@@ -13,7 +12,7 @@ export const COURTESIES = `
 export const INTERJECTIONS = `
   ah, ahh, oh, ó, ai, ui, ups, ok, okay, oquei, ora, ora bem, ora bom, ora então, pois, pois é, pois bem, é pá, eh pá, ó pá,
   opá, ora bolas, penso que, penso eu, enfim, prontos, vá lá, bora, caramba, puxa, raios, credo, meu deus, exato, exatamente, sim, está bem,
-  tá bem, tá bom, muito bem, tudo bem, é verdade, não é, né, não faz mal, tanto faz, já está, está feito, está tudo,
+  tá bem, tá bom, muito bem, tudo bem, é verdade, né, e afins, e por aí fora, e companhia, antes de mais, antes de tudo, não menos importante, ainda bem, não faz mal, tanto faz, já está, está feito, está tudo,
   mais nada, nada mais, mais ou menos, mais logo, mais tarde, mais uma vez, mais uma coisa, mais alguma coisa,
   uma coisa, outra coisa, mais barato, mais barata, mais baratos, mais baratas, mais em conta, se calhar, talvez,
   possível, de certeza, com certeza, claro que, de novo, outra vez, novamente, assim, aí, aqui, ali, cá, mesmo, quase,
@@ -46,7 +45,7 @@ export const CORRECTIONS = `
 /** What follows them is what is not wanted. */
 export const EXCLUSIONS = `
   em vez de, em vez do, em vez da, em vez dos, em vez das, no lugar de, no lugar do, no lugar da, ao invés de, exceto,
-  senão, ou então, caso contrário`;
+  senão, por causa de, por causa do, por causa da, por causa dos, por causa das, ou então, caso contrário`;
 
 /** What follows them says more about the product before: "azeite, de preferência gallo". */
 export const SPECIFIERS = `
@@ -54,10 +53,10 @@ export const SPECIFIERS = `
   que sejam, que esteja, que estejam, daquele, daquela, daqueles, daquelas, por exemplo`;
 
 /** They open a clause that gives a reason, a time or a condition. */
-export const SUBORDINATORS = 'que, porque, pq, já que, visto que, uma vez que, antes que, enquanto, caso';
+export const SUBORDINATORS = 'que, porque, pq, já que, visto que, uma vez que, antes que, enquanto, caso, quando, como';
 
 export const QUESTIONS = `
-  quanto, quanta, quantos, quantas, qual, quais, onde, aonde, cadê, quem, quando, como, porquê, será, será que, sei se,
+  quanto, quanta, quantos, quantas, qual, quais, onde, aonde, cadê, quem, porquê, será, será que, sei se,
   sabes se, sabe se, saber se, diz-me se, verifica se, confirma se`;
 
 export const PRONOUNS = `
@@ -98,7 +97,11 @@ export const VAGUE = `
   fim, feira, teste, mãe, mamã, pai, pais, filho, filha, filhos, filhas, marido, mulher, esposa, avó, avô, avós, neto, neta,
   netos, sogra, sogro, sogros, irmão, irmã, tio, tia, primos, vizinha, vizinho, amigo, amiga, amigos, família, gente,
   pessoal, pessoas, malta, miúdo, miúda, miúdos, miúdas, menino, menina, meninos, meninas, putos, crianças, amor, querido,
-  querida, senhor, senhora`;
+  querida, senhor, senhora, pena, sorte, jeito, pressa, fome, sede, incómodo, certeza, dúvida, maneira, parte,
+  lado, sítio, altura, ano, anos, vida, assunto, questão, pergunta, mensagem, nome, stock, principal,
+  essencial, essenciais, básico, básicos, habitual, habituais, último, última, últimos, últimas, mesma, mesmos, mesmas,
+  vazio, vazia, cheio, cheia, fácil, difícil, ideal, impecável, porreiro, beleza, combinado, feito, entendido, okey,
+  chefe, mano, mana, moça, moço, rapaz, rapariga, fofo, fofa, linda, lindo, atenção, calma, cá por casa`;
 
 /** Whoever has products of their own: "o gato já não tem comida" asks for cat food. */
 export const PETS = 'cão, cães, cadela, cachorro, gato, gata, gatos, gatinho';
@@ -106,7 +109,7 @@ export const PETS = 'cão, cães, cadela, cachorro, gato, gata, gatos, gatinho';
 /** Names that hold a word of the other lists. */
 export const NAMES = `
   vaca que ri, bom petisco, dolce gosto, tudo em um, tudo em 1, pronto a comer, prontos a comer, pronta a comer,
-  pronto a beber, de beber, para beber, bem me quer, bebe, bebes, são jorge, são miguel, são braz, leve,
+  pronto a beber, bem me quer, são jorge, são miguel, são braz, leve,
   cesto da roupa, cesto de roupa, carrinho de bebé, produto para, produtos para, saco de compras, sacos de compras, penso,
   caras de bacalhau, miúdos de frango, castanha, castanhas, tinta, tintas, líquido da, líquido para, líquido de,
   branca de neve, cozido à, dum dum, litro e meio, litros e meio, quilo e meio, quilos e meio, kilo e meio, kg e meio,
@@ -114,7 +117,11 @@ export const NAMES = `
 
 /** Talk that is part of a name when it stands beside a noun: "amaciador quanto", "sacos com fecho", "guarda chuva". */
 export const HOMONYMS = `
-  são, quanto, poder, cuidado, repara, for, so, to, ha, mm, sobre, trás, guarda, fecho, prova, muda, uso, pega, risca, ali`;
+  são, quanto, poder, cuidado, repara, for, so, to, ha, sobre, trás, guarda, fecho, prova, muda, uso, pega, risca, ali,
+  bebe, bebes, beber, vinha`;
 
 /** The number after one of these is no count: "fraldas tamanho 4". */
 export const GRADES = 'tamanho, tam, número, nº, n.º, nr, fator, factor, fps, spf, intensidade, etapa, calibre, nível';
+
+/** After "não" these describe a product, and correct nothing: "bananas não muito maduras". */
+export const DENIED_QUALITIES = 'muito, tão, demasiado, açucarado, alcoólico, refinado, perfumado, picante';

@@ -11,7 +11,7 @@ export const GETTING = {
   present: `
     põe, pões, põem, ponha, ponhas, ponham, ponho, pomos, pôr, pores, punha, punhas, repõe, repor, traz, trás, trazes,
     trazem, traga, tragas, tragam, trazer, trazeres, trazias, inclui, inclua, incluir, insere, insira, inserir, dá, dás,
-    dê, dar, pede, peço, pedir, pediu, pediram, toma nota, tome nota, tomar nota, pega, marca aí, venha, venham`,
+    dê, dar, pede, peço, pedir, pediu, pediram, toma nota, tome nota, tomar nota, pega, marca aí, manda vir, mande vir, mandar vir, venha, venham`,
   past: 'pus, puseste, pôs, pusemos, puseram, trouxe, trouxeste, trouxemos, pedi, pediste, pedimos, incluí',
 };
 
@@ -40,7 +40,8 @@ export const RUNNING_OUT = {
 /** With "sem" they too say that something ran out: "ficámos sem café". */
 export const STATES = {
   regular: 'ficar',
-  forms: 'estou, estás, está, estamos, estão, estava, estávamos, estavam, estar, tou, tô, tá, tamos, tava',
+  forms:
+    'estou, estás, está, estamos, estão, estava, estávamos, estavam, estar, estiver, estiverem, esteve, tou, tô, tá, tamos, tava',
 };
 
 /** Denied, they ask: "não te esqueças do pão". So does having forgotten. */
@@ -50,7 +51,7 @@ export const FORGETTING = 'esquecer';
 export const HAVING = {
   regular: 'sobrar, restar, existir',
   forms: `
-    há, havia, haver, haja, houver, houvesse, haverá, tenho, tens, tem, temos, têm, tinha, tinhas, tínhamos, tinham, ter,
+    há, havia, haver, haja, houver, houvesse, haverá, tenho, tens, tem, temos, têm, tinha, tinhas, tínhamos, tinham,
     tenha, tenham, tiver, tiveres, tiverem, vejo, encontro, encontrei`,
 };
 
@@ -59,7 +60,7 @@ export const AUXILIARIES = {
   regular: 'dever, conseguir, costumar, tentar, aproveitar, continuar, começar, andar',
   forms: `
     vou, vais, vai, vamos, vão, ia, ias, íamos, ir, vá, posso, podes, pode, podemos, podem, podia, podias, podiam,
-    podíamos, poderia, poderias, poder, puder, puderes, puderem, pudesse, pudesses, ser, tenho de, tenho que, tens de,
+    podíamos, poderia, poderias, poder, puder, puderes, puderem, pudesse, pudesses, ser, ter, tenho de, tenho que, tens de,
     tens que, tem de, tem que, temos de, temos que, têm de, têm que, tinha de, tinha que, ter de, ter que, há que,
     vale a pena, consigo, dá para, dá pra`,
 };
@@ -81,12 +82,16 @@ export const DOING = {
   regular: `
     comer, beber, tomar, usar, gostar, adorar, detestar, preparar, acompanhar, chegar, custar, ligar, desligar, fechar,
     abrir, arrumar, guardar, falar, trabalhar, estudar, receber, convidar, oferecer, provar, experimentar,
-    trocar, mudar, voltar, chover, acordar, despachar, sentar, calar, aquecer, acender, entornar, devolver`,
+    trocar, mudar, voltar, chover, acordar, despachar, sentar, calar, aquecer, acender, entornar, devolver,
+    funcionar, acontecer, demorar, explicar, perguntar, responder, atender, aparecer, perder, visitar, avariar, sujar`,
   forms: `
     faço, fazes, faz, fazemos, fazem, fazia, fazer, fazermos, fiz, fizeste, fez, fizeram, venho, vens, vem, vêm, vir, veio,
-    vieram, fui, foste, fomos, sai, sair, saiu, dorme, queres, querias, odeio, odeia, serve, servir, cheira, cuidado,
+    vieram, vinha, vier, vieres, vierem, viste, viu, fui, foste, fomos, sai, sair, saiu, dorme, queres, querias, odeio, odeia, serve, servir, cheira, cuidado,
     substitui, substituir, dei, deu, caiu, dói`,
 };
+
+/** A bare noun after one of these is its object: "para fazer sopa", but "para beber, água". */
+export const MAKING = 'fazer, preparar';
 
 /** Verbs of doing whose present and infinitive are words of labels too: "lava tudo", "batatas para fritar". */
 export const CHORES = `

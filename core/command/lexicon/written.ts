@@ -40,8 +40,7 @@ export const SPOONS =
   'colher, colheres, colherzinha, colherada, colheradas, col, c, chávena, chávenas, cháv, xícara, xícaras';
 export const SPOON_SIZES = 'sopa, chá, café, sobremesa, almoçadeira';
 export const PINCHES = `
-  pitada, pitadas, fio, fiozinho, punhado, punhados, mão-cheia, mão cheia, cálice, cálices, gota, gotas, noz, dente, dentes,
-  folha, folhas, folhinha, folhinhas, raminho, raminhos, pé, pés, haste, hastes, talo, talos, pau, paus, rodela, rodelas,
+  pitada, pitadas, fio, fiozinho, punhado, punhados, mão-cheia, mão cheia, cálice, cálices, gota, gotas, noz, haste, hastes,
   copo, copos, concha, conchas, cs, cc`;
 /** What a recipe takes of a fruit or an egg: "sumo de 1 limão". */
 export const PARTS = 'sumo, suco, raspa, raspas, casca, gema, gemas, clara, claras';

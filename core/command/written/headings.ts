@@ -1,4 +1,5 @@
-import { isConnective, isContent, isTalk, tagWords } from '@/core/command/grammar/tags';
+import { tagWords } from '@/core/command/grammar/tagger';
+import { isConnective, isContent, isTalk } from '@/core/command/grammar/tags';
 import { DEPARTMENTS, HEADINGS, VARIED_GOODS } from '@/core/command/lexicon/written';
 import { bareWords, entriesOf, isAnyOf } from '@/core/command/pattern';
 import { splitAmount } from '@/core/command/quantity';

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { MAX_COMMAND_LENGTH, parseCommand } from '@/core/command/parse';
+import { MAX_COMMAND_LENGTH, parseCommand, termsOf } from '@/core/command/parse';
 import { termSchema, wordsOf } from '@/core/command/term';
 
 /** Each term as "quantity text", with a "%" if it is for promotions only. */
@@ -106,7 +106,7 @@ test.each([
 
 describe('paying', () => {
   test.each(['pagar', 'Pagar.', ' PAGAR! ', '“Pagar”'])('%j pays', (raw) => {
-    expect(parseCommand(raw)).toMatchObject({ intent: 'pay', terms: [] });
+    expect(parseCommand(raw)).toEqual({ intent: 'pay' });
   });
 
   test.each(['quero pagar', 'não pagar', 'a fazer: pagar'])('"%s" only mentions it', (raw) => {
@@ -127,7 +127,7 @@ describe('for any input', () => {
     );
     const raw = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: part }));
     const parses = fc.property(raw, (raw) => {
-      const { terms } = parseCommand(raw);
+      const terms = termsOf(raw);
       expect(terms.map((term) => termSchema.parse(term))).toEqual(terms);
     });
     fc.assert(parses, { seed: 1, numRuns: 3000 });

@@ -1,0 +1,51 @@
+import { endsSentence, type Chunk } from '@/core/command/grammar/chunks';
+import { cueOfClause, endsClause } from '@/core/command/grammar/cues';
+import { isRequest, isVerb, isWeak, tagged, type Tagged, type Words } from '@/core/command/grammar/tags';
+
+// What some talk makes of the goods before it.
+
+const decides = (word: Tagged): boolean => isRequest(word) || tagged('cancel', 'remove', 'have')(word);
+
+/** Whether the talk takes back the product before it: "não, esquece", "afinal ainda tenho", a closing "não". */
+export function retracts({ talk, goods }: Chunk): boolean {
+  const lineEnd = talk.findIndex(tagged('line'));
+  const line = lineEnd < 0 ? talk : talk.slice(0, lineEnd);
+  const hasGoods = goods.length > 0 && lineEnd < 0;
+  const at = line.findIndex(decides);
+  const verb = line[at];
+  if (!verb) return !hasGoods && line.some(tagged('not')) && !line.some((word) => isVerb(word) || word.word === '?');
+
+  const [before, after] = [line.slice(0, at), line.slice(at + 1)];
+  const isAboutNext =
+    hasGoods &&
+    !after.some(
+      (word) =>
+        endsClause(word) || endsSentence(word) || (tagged('want', 'need', 'get')(word) && !word.word.endsWith('r')),
+    );
+  const isAboutOther = after.some((word) => isWeak(word) || tagged('of', 'few')(word) || word.word.includes('nada'));
+  const givesReason = before.some(({ tag, word }) => tag === 'because' || word === 'se');
+  if (isAboutNext || isAboutOther || givesReason) return false;
+  if (verb.tag === 'have') return before.at(-1)?.tag === 'still';
+  return (
+    tagged('cancel', 'remove')(verb) || (cueOfClause([...before, verb]) === 'refuse' && before.at(-1)?.tag !== 'comma')
+  );
+}
+
+/** A "não" that denies no verb. */
+function isBareDenial({ tag, word }: Tagged, at: number, talk: Words): boolean {
+  if (tag !== 'not' || word === 'nem') return false;
+  const next = talk.slice(at + 1, at + 4).find((each) => each.tag !== 'pronoun');
+  return !isVerb(next) || next?.word.startsWith('esper') === true;
+}
+
+/** Whether the talk puts the goods after it in place of those before: "não", "aliás", "afinal quero antes". */
+export function corrects({ talk }: Chunk): boolean {
+  if (talk.some(tagged('also', 'line', 'plus', 'forget', 'lack', 'because'))) return false;
+  // "leite e não ovos" keeps the milk.
+  if (talk.some(isBareDenial)) return !tagged('and', 'turn')(talk[0]);
+  return talk.some(tagged('rather')) && !talk.some(tagged('and'));
+}
+
+/** "leite, mas não o magro" */
+export const excludes = ({ talk }: Chunk): boolean =>
+  talk.some(tagged('and', 'turn')) && talk.findLast(({ tag }) => !['article', 'of'].includes(tag))?.word === 'não';

@@ -1,0 +1,107 @@
+import { conjugate, decline } from '@/core/command/grammar/inflect';
+import {
+  isConnective,
+  isContent,
+  isDeterminer,
+  isNumber,
+  isPreposition,
+  isTalk,
+  tagged,
+  type Tag,
+  type Tagged,
+  type Words,
+} from '@/core/command/grammar/tags';
+import { STAINS } from '@/core/command/lexicon/followUps';
+import { DENIED_QUALITIES, HOMONYMS } from '@/core/command/lexicon/talk';
+import { CHORES } from '@/core/command/lexicon/verbs';
+import { entriesOf, isAnyOf } from '@/core/command/pattern';
+
+/** A word, the two before it and the two after it. */
+interface Window extends Tagged {
+  earlier?: Tagged;
+  before?: Tagged;
+  after?: Tagged;
+  later?: Tagged;
+}
+
+const NAME_PARTS = new Set(entriesOf(HOMONYMS));
+const CHORE_FORMS = new Set(conjugate(CHORES, 'present'));
+const isStain = isAnyOf(STAINS);
+const isDeniedQuality = isAnyOf(decline(DENIED_QUALITIES).join());
+const takesInfinitive = tagged('auxiliary', 'state', 'want', 'need');
+
+const followsVerb = ({ before, earlier }: Window): boolean => takesInfinitive(isConnective(before) ? earlier : before);
+const followsNoun = ({ before, earlier }: Window): boolean => isContent(isPreposition(before) ? earlier : before);
+
+function isInName(window: Window): boolean {
+  const { word, tag, before, after } = window;
+  if (!NAME_PARTS.has(word)) return false;
+  if (tag === 'do' && isDeterminer(before)) return true;
+  const opensClause =
+    isDeterminer(after) ||
+    isNumber(after) ||
+    (isTalk(after) && !tagged('comma', 'stop', 'line', 'plus', 'filler')(after));
+  return (
+    !opensClause && (followsNoun(window) || isNumber(before) || (tag === 'do' && after?.tag === 'noun' && !before))
+  );
+}
+
+function isChore(window: Window): boolean {
+  const { word, before, after } = window;
+  return (
+    CHORE_FORMS.has(word) &&
+    (word.endsWith('r') ? followsVerb(window) : isDeterminer(after) && (!before || isTalk(before)))
+  );
+}
+
+/** Each rule gives a word another class where its neighbours call for it. The first that holds applies. */
+const RULES: [Tag, (window: Window) => boolean][] = [
+  ['noun', isInName],
+  // "tira nódoas", "uma tira de entrecosto"
+  [
+    'noun',
+    ({ word, tag, after }) =>
+      tag === 'remove' && (isStain(after?.word ?? '') || `${word} ${after?.word}` === 'tira de'),
+  ],
+  // "pá de porco"
+  [
+    'noun',
+    ({ word, before, after }) => word === 'pá' && ((!before && !after) || isNumber(before) || after?.tag === 'of'),
+  ],
+  ['preposition', ({ tag, after }) => tag === 'not' && isDeniedQuality(after?.word ?? '')],
+  // "com pouco sal"
+  ['adjective', (window) => window.tag === 'few' && followsNoun(window)],
+  // A recogniser writes "é" for "e", and "por" for "pôr".
+  [
+    'and',
+    ({ word, earlier, before, after }) =>
+      word === 'é' && isContent(before) && after?.tag === 'noun' && !isDeterminer(earlier),
+  ],
+  ['get', (window) => window.word === 'por' && followsVerb(window)],
+  ['do', isChore],
+  // "ele detesta"
+  [
+    'do',
+    ({ tag, earlier, before }) =>
+      tag === 'noun' && /^(?:tu|el[ea]s?)$/.test(before?.word ?? '') && !isPreposition(earlier),
+  ],
+  // "umas seis", "ó Maria, põe"
+  ['filler', ({ word, after }) => (word === 'uns' || word === 'umas') && isNumber(after)],
+  [
+    'filler',
+    ({ tag, before, later, after }) => tag === 'noun' && before?.word === 'ó' && isTalk(after) && later !== undefined,
+  ],
+];
+
+/** The word with the class that it has among its neighbours. */
+export function inContext({ word, tag }: Tagged, at: number, words: Words): Tagged {
+  const window = {
+    word,
+    tag,
+    earlier: words[at - 2],
+    before: words[at - 1],
+    after: words[at + 1],
+    later: words[at + 2],
+  };
+  return { word, tag: RULES.find(([, holds]) => holds(window))?.[0] ?? tag };
+}

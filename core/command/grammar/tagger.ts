@@ -1,0 +1,56 @@
+import { inContext } from '@/core/command/grammar/homonyms';
+import { NAME_WORDS, TALK_WORDS, type Tag, type Tagged } from '@/core/command/grammar/tags';
+import { NUMBER_IN_WORDS } from '@/core/command/numbers';
+import { fold } from '@/core/text';
+
+/** The first list that has a spelling keeps it, and one with its accents comes before one without: "é" and "e". */
+function buildDictionary(): Map<string, Tag> {
+  const written = Object.entries({ ...NAME_WORDS, ...TALK_WORDS }).flatMap(([tag, words]) =>
+    words.map((word) => [word, tag as Tag] as const),
+  );
+  const spaced = written.map(([word, tag]) => [word.replaceAll('-', ' '), tag] as const);
+  const unaccented = spaced.filter(([word]) => /[à-ú]/.test(word)).map(([word, tag]) => [fold(word), tag] as const);
+  return new Map([...spaced, ...unaccented].reverse());
+}
+
+const DICTIONARY = buildDictionary();
+const PHRASE_OPENERS = new Set([...DICTIONARY.keys()].flatMap((entry) => /^\S+ \S+/.exec(entry) ?? []));
+const LONGEST_PHRASE = 6;
+
+const WORD = new RegExp(`${NUMBER_IN_WORDS}(?= |$)|[^ ]+`, 'g');
+const NUMBER = new RegExp(`^(?:\\d[\\d.,/]*x?|${NUMBER_IN_WORDS})$`);
+const CLITIC = /-(?:me|te|se|nos|lhes?|[lnm]?[oa]s?)$/;
+/** Endings that only verbs have. */
+const VERB_ENDING = /^\p{L}{3,}(?:ou|[aei]ram|[áí]vamos|ámos|avam|[aei]rmos|[aei]ssem)$/u;
+
+function tagOf(word: string): Tag {
+  if (NUMBER.test(word)) return 'number';
+  const known = DICTIONARY.get(word.replaceAll('-', ' '));
+  if (known) return known;
+  if (!CLITIC.test(word)) return VERB_ENDING.test(word) ? 'do' : 'noun';
+  const verb = DICTIONARY.get(word.replace(CLITIC, ''));
+  return verb && verb in TALK_WORDS ? verb : 'do';
+}
+
+function phraseAt(words: readonly string[], start: number): Tagged | undefined {
+  const opener = `${words[start]} ${words[start + 1]}`.split(/[- ]/, 2).join(' ');
+  for (let length = PHRASE_OPENERS.has(opener) ? LONGEST_PHRASE : 0; length > 1; length--) {
+    const word = words.slice(start, start + length).join(' ');
+    const tag = DICTIONARY.get(word.replaceAll('-', ' '));
+    if (tag) return { word, tag };
+  }
+  return undefined;
+}
+
+/** The words of a normalised text, each with its class. Punctuation stands between spaces. */
+export function tagWords(text: string): Tagged[] {
+  const words = text.match(WORD) ?? [];
+  const found: Tagged[] = [];
+  for (let at = 0; at < words.length;) {
+    const word = words[at] ?? '';
+    const phrase = phraseAt(words, at);
+    found.push(phrase ?? { word, tag: tagOf(word) });
+    at += phrase ? phrase.word.split(' ').length : 1;
+  }
+  return found.map(inContext);
+}

@@ -1,0 +1,61 @@
+import { textOf, type Words } from '@/core/command/grammar/tags';
+import { isAmount } from '@/core/command/quantity';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import { beginsProduct, joinsIn, type Join } from '@/core/search/segmentation/joins';
+import { isGoods, nounKeyOf, standsAlone } from '@/core/search/segmentation/nouns';
+import { isAnswered, type Span, type SpanReader } from '@/core/search/segmentation/spans';
+
+/** A division costs the sum of its spans. */
+const COSTS = {
+  /** So the fewest spans win. */
+  answered: 1,
+  /** A thing that the shop does not sell. */
+  unsold: 1.2,
+  /** A word is left alone only if no neighbour's products have it. */
+  unknown: 3,
+  /** These only settle ties: a word was corrected, a size is missed, or a brand or an amount opens the span. */
+  blemish: 0.1,
+};
+/** A doubtful join costs more than a further thing, and less than an unknown word. */
+const JOIN_COSTS: Record<Join, number> = { sure: 0, doubtful: 1.5, never: Infinity };
+
+const MOST_PHRASES = 6;
+
+function costOf(index: SearchIndex, span: Span, phrases: readonly Words[]): number {
+  const [first = [], second] = phrases;
+  const opensWithAmount = isAmount(textOf(first));
+  if (second && !isAnswered(span)) return Infinity;
+  if (!second && opensWithAmount) return COSTS.unknown;
+  if (!isAnswered(span)) return isGoods(nounKeyOf(first)) ? COSTS.unsold : COSTS.unknown;
+
+  const blemishes = [
+    span.relevant.query.isCorrected,
+    span.answers[0]?.level === 'near',
+    second && (opensWithAmount || index.brands.has(nounKeyOf(first))),
+  ];
+  const joins = joinsIn(index, span, phrases).reduce((sum, join) => sum + JOIN_COSTS[join], 0);
+  return COSTS.answered + COSTS.blemish * blemishes.filter(Boolean).length + joins;
+}
+
+/** The cheapest way to cover the noun phrases with spans, as in Viterbi word segmentation. No word is left out. */
+export function divide(index: SearchIndex, phrases: readonly Words[], read: SpanReader): Span[] {
+  const isBoundary = phrases.map((phrase, at) => beginsProduct(index, phrases[at - 1] ?? [], phrase));
+  const best = [{ cost: 0, spans: [] as Span[] }];
+  for (let start = 0; start < phrases.length; start++) {
+    const { cost: soFar = 0, spans = [] } = best[start] ?? {};
+    let misses = 0;
+    for (let end = start + 1; end <= Math.min(phrases.length, start + MOST_PHRASES); end++) {
+      const covered = phrases.slice(start, end);
+      const span = read(covered.flat());
+      const cost = soFar + costOf(index, span, covered);
+      if (cost < (best[end]?.cost ?? Infinity)) best[end] = { cost, spans: [...spans, span] };
+
+      // More words find no more products. But the last may be half of a name: "choca pic", "cápsulas dolce gusto".
+      misses = span.relevant.hits.length > 0 ? 0 : misses + 1;
+      const isDeadEnd =
+        misses > 1 || (misses > 0 && covered.length > 1 && standsAlone(index, nounKeyOf(covered.at(-1) ?? [])));
+      if (isDeadEnd || isBoundary[end]) break;
+    }
+  }
+  return best.at(-1)?.spans ?? [];
+}

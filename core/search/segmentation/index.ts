@@ -1,0 +1,63 @@
+import { nounPhrases } from '@/core/command/grammar/chunks';
+import { tagWords } from '@/core/command/grammar/tagger';
+import { isPreposition, textOf, type Words } from '@/core/command/grammar/tags';
+import type { Term } from '@/core/command/term';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import { familyOf } from '@/core/search/language/families';
+import { divide } from '@/core/search/segmentation/divide';
+import { isSurelyGoods, itemsOf } from '@/core/search/segmentation/items';
+import { beginsProduct, joinsIn } from '@/core/search/segmentation/joins';
+import { nounKeyOf } from '@/core/search/segmentation/nouns';
+import { answered, partOf, type Part } from '@/core/search/segmentation/parts';
+import { asOneName, endsInSize, mayBeOneName } from '@/core/search/segmentation/productNames';
+import { isAnswered, makeSpanReader, type SpanReader } from '@/core/search/segmentation/spans';
+
+/** The words as one part, if some product answers them all and not by chance. */
+function asWhole(index: SearchIndex, phrases: readonly Words[], read: SpanReader): Part | undefined {
+  if (phrases.slice(1).some((phrase, at) => beginsProduct(index, phrases[at] ?? [], phrase))) return undefined;
+  const whole = read(phrases.flat());
+  if (!isAnswered(whole)) return undefined;
+  const isBrand = whole.answers[0]?.hit.isBrand;
+  const isFullName = (isBrand || whole.answers[0]?.level === 'named') && endsInSize(whole.term.text);
+  const joins = isFullName ? [] : joinsIn(index, whole, phrases);
+  // Whoever says one preposition does not leave out another: "atum em lata tomates".
+  const isChance =
+    joins.includes('never') || (joins.includes('doubtful') && whole.words.some(isPreposition) && !isBrand);
+  return isChance ? undefined : answered(index, whole);
+}
+
+/** "iogurtes: kiwi" asks for a yoghurt even where none is of kiwi, and "ana: leite" asks for milk. */
+function partsUnderLabel(index: SearchIndex, words: Words, rest: Words, read: SpanReader): Part[] {
+  const label = read(words);
+  const isProduct = !label.relevant.query.isCorrected && label.answers.some(({ hit }) => hit.opening === 'head');
+  if (!isProduct) return partsOf(index, rest, read);
+  const { term } = read([...words, ...rest]);
+  const variety = read(rest);
+  return isAnswered(variety) && familyOf(nounKeyOf(rest)) !== 'fruta'
+    ? [{ term, relevant: variety.relevant, leftOut: textOf(words).slice(0, -1) }]
+    : [{ term, relevant: label.relevant, leftOut: textOf(rest) }];
+}
+
+function partsOf(index: SearchIndex, words: Words, read: SpanReader): Part[] {
+  const phrases = nounPhrases(words);
+  const whole = asWhole(index, phrases, read);
+  if (whole) return [whole];
+
+  const afterLabel = words.slice(0, -1).findIndex(({ word }) => word.endsWith(':')) + 1;
+  if (afterLabel > 0) return partsUnderLabel(index, words.slice(0, afterLabel), words.slice(afterLabel), read);
+
+  const items = itemsOf(index, divide(index, phrases, read));
+  const name = mayBeOneName(index, textOf(words), items) && asOneName(index, read(words), items);
+  return name ? [name] : items.map((item) => partOf(index, item, read));
+}
+
+/** The things that a term asks for: itself if some product answers all of it, and else its best division. */
+export function segment(index: SearchIndex, whole: Term): Part[] {
+  const words = tagWords(whole.text);
+  const parts = partsOf(index, words, makeSpanReader(index, whole, words));
+  return parts.flatMap(({ term: { mayBeTalk, ...term }, ...part }, at) => {
+    if (mayBeTalk && !isSurelyGoods(index, part.relevant)) return [];
+    // "em promoção" ends a term, so it was said of the last part.
+    return { ...part, term: { ...term, promoOnly: whole.promoOnly && at === parts.length - 1 } };
+  });
+}

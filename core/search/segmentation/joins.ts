@@ -1,0 +1,75 @@
+import { isContent, isDeterminer, isNumber, tagged, textOf, type Words } from '@/core/command/grammar/tags';
+import { isAmount, splitAmount } from '@/core/command/quantity';
+import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { familyOf, PERISHABLES, THINGS } from '@/core/search/language/families';
+import { keysOf, tokensOf, type Token } from '@/core/search/language/tokens';
+import { nounKeyOf, standsAlone } from '@/core/search/segmentation/nouns';
+import type { Span } from '@/core/search/segmentation/spans';
+
+// Some product has all the words of "pão leite" and of "iogurtes 4 bananas". These rules tell whether that is chance.
+
+/** How well a noun phrase goes on with the one before it. */
+export type Join = 'sure' | 'doubtful' | 'never';
+
+/** How many of a span's products are read to see how names write its words. */
+const SAMPLE = 6;
+
+/** Whether a noun phrase begins another product, whatever the shop sells: "e ovos", "os ovos", "4 bananas". */
+export function beginsProduct(index: SearchIndex, before: Words, phrase: Words): boolean {
+  const [opening] = phrase;
+  if (isNumber(opening)) {
+    const text = textOf(phrase);
+    if (isAmount(text) || index.numberedNames.has(keysOf(text).slice(0, 2).join(' '))) return false;
+    return phrase.some(tagged('of')) || index.heads.has(keysOf(splitAmount(text).goods)[0] ?? '');
+  }
+  const isListed = isDeterminer(opening) || (opening?.tag === 'and' && before[0]?.tag === 'and' && before.length === 2);
+  return isListed && standsAlone(index, nounKeyOf(phrase));
+}
+
+/** The share of the span's products whose names have two such words side by side. */
+function shareWithPair(
+  index: SearchIndex,
+  { answers }: Span,
+  isPair: (first: Token, second: Token) => boolean,
+): number {
+  const sample = answers.flatMap(({ hit }) => hit.docIds.slice(0, SAMPLE / 2)).slice(0, SAMPLE);
+  const names = sample.map((docId) => tokensOf(docAt(index, docId).product.name));
+  return (
+    names.filter((name) => name.slice(1).some((token, at) => isPair(name[at] ?? token, token))).length / names.length
+  );
+}
+
+function joinOf(index: SearchIndex, span: Span, before: Words, phrase: Words): Join {
+  const [opening] = phrase;
+  const key = nounKeyOf(phrase);
+  const { clauses } = span.relevant.query;
+  const missed = span.answers[0]?.hit.missed.map((clause) => clause.key) ?? [];
+  if (beginsProduct(index, before, phrase) || (THINGS.has(key) && missed.includes(key))) return 'never';
+  // The number of "fraldas 4 dodot" is the product's, and that of "cerveja 2 sagres" is not.
+  if (isNumber(opening)) return index.brands.has(key) && missed.length > 0 ? 'never' : 'sure';
+  if (!standsAlone(index, key) && !(opening?.tag === 'and' && index.brands.has(key))) return 'sure';
+
+  const last = keysOf(textOf(before)).at(-1);
+  if (opening?.tag === 'and') {
+    // "bolachas de água e sal"
+    const isPair = (first: Token, second: Token): boolean =>
+      [key, last].every((each) => each === first.key || each === second.key);
+    return last !== clauses[0]?.key && shareWithPair(index, span, isPair) > 0 ? 'sure' : 'never';
+  }
+
+  const isFruit = familyOf(key) === 'fruta';
+  // A flavour is in the singular: "sumo laranja".
+  if (isFruit && opening?.word.endsWith('s')) return 'doubtful';
+  const isFlavour = isFruit && isContent(before.at(-1)) && !PERISHABLES.has(last ?? '') && !before.some(tagged('of'));
+  const isSetPhrase = clauses.some((clause) => clause.key.includes(`${last} ${key}`));
+  if (isFlavour || isSetPhrase || (index.brands.has(last ?? '') && last === clauses[0]?.key)) return 'sure';
+  // "feijão manteiga", but not "bolachas manteiga", which names write with "de".
+  const isCompound = (first: Token, second: Token): boolean =>
+    first.key === last && second.key === key && second.connective === 'none';
+  return shareWithPair(index, span, isCompound) >= 1 / 2 ? 'sure' : 'doubtful';
+}
+
+/** How each of an answered span's noun phrases joins the one before it. */
+export function joinsIn(index: SearchIndex, span: Span, phrases: readonly Words[]): Join[] {
+  return phrases.slice(1).map((phrase, at) => joinOf(index, span, phrases[at] ?? [], phrase));
+}
