@@ -29,7 +29,8 @@ export const CLOSENESS = {
   /** A word weighs its inverse document frequency up to this, which one product in 150 gives. */
   rareWord: 5,
   brand: 10,
-  size: 5,
+  /** Less than any word, so that a size never outweighs one. */
+  size: 1.5,
   /** A word that no product has is more often another shop's flourish than the point of the request. */
   unknownWord: 3,
   /** The cost of each detail of a name that the query does not give. */
@@ -40,8 +41,10 @@ export const CLOSENESS = {
 
 /** Penalties that order equal scores, the lowest sum first. */
 export const TIE_BREAK = {
-  /** For each clause that is matched by a synonym, a flavour or the category, and not as the shopper put it. */
+  /** For each clause that is matched by a synonym, a flavour or the category, or is not matched at all. */
   inexact: 10,
+  /** On top of that, for each size that is not matched. */
+  otherSize: 10,
   /** Where a term finds several nouns, as a brand or a family does, for the rarest of them. */
   rareNoun: 5,
   /** Not fresh: "ananás" is the fruit before the tin. */

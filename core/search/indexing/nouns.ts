@@ -75,8 +75,12 @@ function laterNoun({ category, inCatalogue, inCategory }: Evidence, name: BareNa
 }
 
 /** The noun of a name that has none, going by its neighbours: "Pringles Original". */
-function impliedNoun({ inCatalogue, mainstay, ofBrand }: Evidence, { opening }: BareName): string | undefined {
-  return opening && [ofBrand.get(opening[0]), mainstay].find((key) => key && isNoun(inCatalogue, key));
+function impliedNoun(
+  { inCatalogue, mainstay, ofBrand }: Evidence,
+  { opening }: BareName,
+  first: string,
+): string | undefined {
+  return opening && [ofBrand.get(opening[0]), mainstay].find((key) => key && key !== first && isNoun(inCatalogue, key));
 }
 
 function putNounFirst(evidence: Evidence, name: BareName): NounFirst {
@@ -96,7 +100,7 @@ function putNounFirst(evidence: Evidence, name: BareName): NounFirst {
   const isRareNoun = !isMereFlavour && opensOften(inCatalogue, first);
   const [standIn] = BRAND_STAND_INS.get(opening.join('')) ?? BRAND_STAND_INS.get(brandWord || first) ?? [];
   if (standIn && !(name.opening && isRareNoun && LEXICON_WORDS.has(first))) return withNoun(name, ...standIn.keys);
-  const implied = isRareNoun ? undefined : impliedNoun(evidence, name);
+  const implied = isRareNoun ? undefined : impliedNoun(evidence, name, first);
   if (implied) return withNoun(name, implied);
 
   if (isMereFlavour && name.fields.sizes.some(({ isLiquid }) => isLiquid)) return withNoun(name, IMPLIED.drink);

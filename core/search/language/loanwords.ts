@@ -14,7 +14,7 @@ const SOUNDS: [RegExp, string][] = [
   [/^[ei](?=s[cklmnpqt])/, ''],
   [/[st]?ch|sh/g, 'x'],
   [/ph/g, 'f'],
-  [/h/g, ''],
+  [/(?<![ln])h/g, ''],
   [/y/g, 'i'],
   [/c(?=[ei])|z/g, 's'],
   [/qu(?=[ei])|[cq]/g, 'k'],
@@ -23,17 +23,15 @@ const SOUNDS: [RegExp, string][] = [
   [/m(?![aeiou])/g, 'n'],
   [/([^aeiou])\1+/g, '$1'],
   // Stemming has already taken the last "s" off some.
-  [/se?$/, ''],
+  [/s$/, ''],
 ];
 
-/** How a Portuguese ear writes the vowels of a foreign word. It also hears a vowel where there is none. */
+/** How a Portuguese ear writes the vowels of a foreign word. It also hears an "e" where there is none. */
 const HEARD_AS: Record<string, string[]> = {
-  '': ['e', 'i'],
-  a: ['e', 'ei'],
-  e: ['', 'i'],
-  i: ['e', 'ai'],
-  o: ['a', 'u', 'ou'],
-  u: ['a', 'o', 'iu'],
+  '': ['e'],
+  a: ['ei'],
+  e: [''],
+  i: ['ai'],
   ai: ['e', 'ei'],
   au: ['o'],
   ea: ['e', 'i'],
@@ -43,11 +41,22 @@ const HEARD_AS: Record<string, string[]> = {
   oo: ['o', 'u'],
   ou: ['o', 'u', 'au'],
 };
+/** These also turn real words into brands, "esquina" into "Skino". So a name needs many consonants to allow them. */
+const LOOSELY_HEARD_AS: Record<string, string[]> = {
+  '': ['i'],
+  a: ['e'],
+  e: ['i'],
+  o: ['a', 'u', 'ou'],
+  u: ['a', 'iu'],
+};
+const MANY_CONSONANTS = 5;
 
 const soundOf = (word: string): string => SOUNDS.reduce((sound, rule) => sound.replace(...rule), word);
 /** A foreign "x" is "ks", and a Portuguese one "sh". */
 const foreignSoundOf = (word: string): string => soundOf(word.replace(/x/g, 'ks'));
 const consonantsOf = (sound: string): string => sound.replace(/[aeiou]/g, '');
+/** What stands before, between and after the consonants. */
+const vowelsOf = (sound: string): string[] => sound.split(/[^aeiou]/);
 
 /** Each of the `names` is one key, or the keys of a brand with spaces between them. */
 export function indexLoanwords(names: Iterable<string>): Loanwords {
@@ -57,10 +66,9 @@ export function indexLoanwords(names: Iterable<string>): Loanwords {
 /** The foreign words and brands that a Portuguese speaker says as `heard`. */
 export function loanwordsLike(loanwords: Loanwords, heard: string): string[] {
   const sound = soundOf(heard);
-  const vowels = sound.split(/[^aeiou]/);
-  return (loanwords.get(consonantsOf(sound)) ?? []).filter((name) =>
-    foreignSoundOf(name)
-      .split(/[^aeiou]/)
-      .every((written, position) => [written, ...(HEARD_AS[written] ?? [])].includes(vowels[position] ?? '')),
-  );
+  const [consonants, vowels] = [consonantsOf(sound), vowelsOf(sound)];
+  const tables = consonants.length >= MANY_CONSONANTS ? [HEARD_AS, LOOSELY_HEARD_AS] : [HEARD_AS];
+  const isHeard = (written: string, position: number): boolean =>
+    written === vowels[position] || tables.some((table) => table[written]?.includes(vowels[position] ?? ''));
+  return (loanwords.get(consonants) ?? []).filter((name) => vowelsOf(foreignSoundOf(name)).every(isHeard));
 }

@@ -49,8 +49,19 @@ const SHORTHAND: Record<string, string> = {
   '1/2': 'meio',
   ',': '.',
 };
-/** The shorthand, a decimal comma, milligrams (which are not "meio gordo"), and the marks inside one word: "Lay's", "O.B.". */
-const SIGNS = /(?<=\d) ?mg\b|\b[scp]\/|\b1\/2\b|(?<![\d.,])0%|(?<=\d),(?=\d)|['´’`]|(?<=\b[a-z])\.(?=[a-z]\b)/g;
+/** The shorthand and a decimal comma, which are rewritten, and what is dropped. */
+const SIGNS = new RegExp(
+  [
+    /\b[scp]\/|\b1\/2\b|(?<![\d.,])0%|(?<=\d),(?=\d)/,
+    // The marks inside one word: "Lay's", "O.B.".
+    /['´’`]|(?<=\b[a-z])\.(?=[a-z]\b)/,
+    // "4 a 7 anos" is no nappy size, and "200 mg" no "meio gordo".
+    /\d+(?: a |-)\d+(?= anos| meses)|(?<=\d) ?mg\b/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
 
 function keysIn(folded: string): string[] {
   const stems = stemsOf(folded.replace(SIGNS, (sign) => SHORTHAND[sign] ?? ''));

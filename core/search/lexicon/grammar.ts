@@ -59,7 +59,7 @@ export const ABSENCES = 'lactose, açúcar, glúten, gordura, álcool, cafeína,
 
 /** Words that say nothing about a product. */
 export const STOP_WORDS = `
-  a, o, as, os, ao, aos, em, na, no, nas, nos, por, que, ou, uns, umas, the, of, for, adição, adicionado, adicionados,
+  a, o, as, os, ao, aos, em, na, no, nas, nos, por, que, ou, uns, umas, the, of, for, in, adição, adicionado, adicionados,
   tamanho, tam, t, número, num, nr, n, classe, tipo, marca, costume, habitual, habituais, sempre, meu, minha, meus,
   minhas, qualquer`;
 

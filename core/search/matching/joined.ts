@@ -26,7 +26,7 @@ function cutsOf(key: string): [string, string][] {
 /** The first way to read one word as two that the catalogue has: "cocacola", "lavatudo". */
 export function halvesOf({ postings }: SearchIndex, key: string): string[] | undefined {
   for (const [start, second] of cutsOf(key)) {
-    const first = postings.has(second) ? stem(start) : '';
+    const first = (postings.has(second) && keysOf(start)[0]) || '';
     if (first !== second && postings.has(first)) return [first, second];
   }
   return undefined;

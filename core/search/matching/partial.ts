@@ -62,5 +62,7 @@ export function findPartialHits(index: SearchIndex, exact: readonly Clause[]): P
 
   // Where the shop does name that kind "sem lactose", a name that does not say so is no oversight.
   const freeOf = partial.filter(({ hit }) => !hit.missed.some(({ key }) => isDenial(key)));
-  return freeOf.some(({ hit }) => isOfKind(hit)) ? freeOf : partial;
+  return freeOf.some(({ hit }) => isOfKind(hit) && !hit.missed.some((clause) => namesKind(index, clause)))
+    ? freeOf
+    : partial;
 }

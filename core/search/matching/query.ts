@@ -8,7 +8,7 @@ import { isNumber, tokenize, setOf, type Token } from '@/core/search/language/to
 import { COOKING, PREFERENCES } from '@/core/search/lexicon/grammar';
 import { TELLING_PACKAGING } from '@/core/search/lexicon/packaging';
 import { halvesOf } from '@/core/search/matching/joined';
-import { mishearings, respell } from '@/core/search/matching/respell';
+import { mishearings, respell, type Correction } from '@/core/search/matching/respell';
 import { marksOf, takeSizes } from '@/core/size';
 
 /** One way to match a clause: its own tokens, another form of them, or a synonym. */
@@ -32,8 +32,7 @@ export interface Query {
   /** In the order of the text, with the sizes last. */
   clauses: Clause[];
   /** The tokens that were taken for a typo or a mishearing. */
-  corrections: { typed: string; meant: string }[];
-  isCorrected: boolean;
+  corrections: Correction[];
 }
 
 export const isRequired = ({ type }: Clause): boolean => type === 'required';
@@ -115,7 +114,12 @@ function clausesFor(index: SearchIndex, words: readonly Token[], isFirst = true)
 
 /** The clause, matched also by the relatives of its word. */
 export function loosen(index: SearchIndex, clause: Clause): Clause {
-  const phrases = clause.type === 'size' ? [] : relatives(index.speller, clause.key).map(alone);
+  const phrases =
+    clause.type === 'size'
+      ? []
+      : relatives(index.speller, clause.key)
+          .filter((word) => !index.brands.has(word))
+          .map(alone);
   return { ...clause, alternatives: [...clause.alternatives, ...alternativesOf(index, [], phrases)] };
 }
 
@@ -152,5 +156,5 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   for (const key of sizes.flatMap(marksOf)) {
     clauses.push({ key, connective: 'none', type: 'size', alternatives: alternativesOf(index, [alone(key)]) });
   }
-  return { clauses, corrections, isCorrected: corrections.length > 0 };
+  return { clauses, corrections };
 }

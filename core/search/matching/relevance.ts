@@ -36,13 +36,17 @@ function levelOf({ doc, opening, missed, detailsMatched, inexact }: Hit, isAsked
 }
 
 function scored(hit: Hit, level: Level, { closeness = 1, nounShare = 1 }): ScoredHit {
-  const tieBreak = TIE_BREAK.inexact * hit.inexact + TIE_BREAK.rareNoun * (1 - nounShare);
+  const sizesMissed = hit.missed.filter(({ type }) => type === 'size').length;
+  const tieBreak =
+    TIE_BREAK.inexact * (hit.inexact + hit.missed.length) +
+    TIE_BREAK.otherSize * sizesMissed +
+    TIE_BREAK.rareNoun * (1 - nounShare);
   return { hit, level, relevance: RELEVANCE[level] * closeness, tieBreak };
 }
 
 function scoreHits(
   index: SearchIndex,
-  { clauses, isCorrected }: Query,
+  { clauses, corrections }: Query,
   allWords: boolean,
 ): Omit<TextRelevance, 'query'> {
   const [lead, next] = clauses.filter(isRequired);
@@ -55,25 +59,19 @@ function scoreHits(
   const isAsked = (hit: Hit): boolean => reading?.accepts(hit) ?? false;
   const exact = hits.filter((hit) => hit.missed.length === 0 && isAsked(hit));
 
-  if (exact.length === 0) {
-    const partial = allWords ? [] : findPartialHits(index, clauses);
-    if (partial.length > 0 || !hits.some((hit) => isAsked(hit) || isWorthShowing(opening, hit))) {
-      return {
-        reading: reading?.name,
-        hits: partial.map(({ hit, closeness }) => scored(hit, 'partial', { closeness })),
-      };
-    }
-  }
-
   const nouns = countNouns(exact);
-  const isOnlyOne = nouns.total === 1 && !isCorrected;
-  return {
-    reading: reading?.name,
-    hits: hits.map((hit) => {
-      const nounShare = (nouns.counts.get(hit.doc.noun) ?? 0) / (nouns.total || 1);
-      return scored(hit, levelOf(hit, isAsked(hit), isOnlyOne), { nounShare });
-    }),
-  };
+  const isOnlyOne = nouns.total === 1 && corrections.length === 0;
+  const full = hits.map((hit) => {
+    const nounShare = (nouns.counts.get(hit.doc.noun) ?? 0) / (nouns.total || 1);
+    return scored(hit, levelOf(hit, isAsked(hit), isOnlyOne), { nounShare });
+  });
+
+  // A product with all the words comes first even in another size, so a size never outweighs a word.
+  if (reading) return { reading: reading.name, hits: full };
+
+  const partial = allWords ? [] : findPartialHits(index, clauses);
+  if (partial.length === 0 && hits.some((hit) => isWorthShowing(opening, hit))) return { hits: full };
+  return { hits: partial.map(({ hit, closeness }) => scored(hit, 'partial', { closeness })) };
 }
 
 /**
