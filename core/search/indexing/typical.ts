@@ -15,8 +15,8 @@ const TRAITS: [keyof typeof TIE_BREAK, (doc: ProductDoc) => readonly unknown[]][
 
 const SPECIAL = [...setOf(SPECIAL_VARIETIES)];
 const ORDINARY = groupBy(ORDINARY_VARIETIES.split(',').map(keysOf), ([noun]) => noun);
-/** A product is bulk at this many times the median amount of its noun. */
-const BULK_TIMES = 4;
+/** A product is bulk at this many times the median amount of its noun, and at least this many grams. */
+const BULK = { times: 4, least: 2000 };
 
 function varietyPenalty({ noun, roles, isFresh }: ProductDoc): number {
   const has = (key: string): boolean => roles.has(key);
@@ -34,7 +34,7 @@ export function rateAtypicality(namesakes: readonly ProductDoc[]): void {
     .map(({ amount = 0 }) => amount)
     .filter(Boolean)
     .sort((a, b) => a - b);
-  const bulk = BULK_TIMES * (amounts[Math.floor((amounts.length - 1) / 2)] ?? Infinity);
+  const bulk = Math.max(BULK.least, BULK.times * (amounts[Math.floor((amounts.length - 1) / 2)] ?? 0));
   for (const doc of namesakes) doc.atypicality = varietyPenalty(doc) + ((doc.amount ?? 0) >= bulk ? TIE_BREAK.bulk : 0);
 
   for (const [penalty, traitsOf] of TRAITS) {

@@ -33,6 +33,7 @@ export interface Query {
   clauses: Clause[];
   /** The tokens that were taken for a typo or a mishearing. */
   corrections: Correction[];
+  isCorrected: boolean;
 }
 
 export const isRequired = ({ type }: Clause): boolean => type === 'required';
@@ -156,5 +157,5 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   for (const key of sizes.flatMap(marksOf)) {
     clauses.push({ key, connective: 'none', type: 'size', alternatives: alternativesOf(index, [alone(key)]) });
   }
-  return { clauses, corrections };
+  return { clauses, corrections, isCorrected: corrections.length > 0 };
 }
