@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { missingSettings } from '@/constants/settings';
-import { bundleFunctions } from '@/scripts/bundleFunctions';
+import { bundleFunctions, lockFunctions } from '@/scripts/bundleFunctions';
 import { DIST, PLATFORMS } from '@/scripts/dist';
 import { expo } from '@/scripts/expo';
 import { ROOT } from '@/scripts/root';
@@ -30,6 +30,7 @@ run(async () => {
   await rm(DIST, { recursive: true, force: true });
   console.log('Building dist/functions');
   await bundleFunctions(path.join(DIST, 'functions'));
+  await lockFunctions(path.join(DIST, 'functions'));
   for (const platform of PLATFORMS) {
     console.log(`Building dist/${platform}`);
     await exportApp(platform);
