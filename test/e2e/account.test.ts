@@ -33,14 +33,101 @@ test('a shopper whom the retailer refuses stays signed in, sees why and can try 
   await expect(app.text('1 accepted')).toBeVisible();
 });
 
-test("a guest's cart and lists join the account", async ({ guest: app, anotherPhone, stack }) => {
+test('a refused shopper takes the cart, lists and requests to another address', async ({
+  app,
+  anotherPhone,
+  stack,
+}) => {
+  const [refused, { email }] = [freshEmail(), stack.newCustomer()];
+  await app.signIn(refused);
+  await app.add(`2 ${MILK}`);
+  await app.type('arroz mais esparguete');
+  await expect(app.cards('arroz').first()).toBeVisible();
+  await app.createList('Semana');
+  const synced = app.page.waitForResponse(
+    (reply) => reply.url().endsWith('/syncLists') && !!reply.request().postData()?.includes(BREAD),
+  );
+  await app.add(BREAD);
+  await synced;
+
+  await app.restart();
+  await expect(app.alert(refused)).toContainText('The shop has no customer');
+  await app.button('Use another address').dblclick();
+  await expect(app.alert('Your cart and lists come with you')).toBeVisible();
+  await app.restart();
+  await expect(app.alert(refused)).toBeVisible();
+  await app.signIn(email);
+  await expect(app.text('2 to choose')).toBeVisible();
+  await app.expectCart({ [MILK]: 2 });
+  expect(await app.saved()).not.toContain(refused);
+
+  const other = await anotherPhone();
+  await other.signIn(email);
+  await other.openList('Semana');
+  await other.expectItems(BREAD);
+});
+
+test("an address that the retailer has come to refuse sees and fills no customer's account", async ({ app, stack }) => {
+  const customer = stack.newCustomer(bought(stack.product(BUTTER), 5));
+  await app.signIn(customer.email);
+  await app.open('Purchases');
+  await app.tap(`Add ${BUTTER}`);
+
+  stack.shop.customers.find(({ id }) => id === customer.customerId)!.email = freshEmail();
+  await app.open('Cart');
+  await app.tap('Send to retailer cart');
+  await expect(app.text('Not linked to a shop account')).toBeVisible();
+  expect(customer.basket()).toEqual({});
+  await app.open('Purchases');
+  await expect(app.button('Use another address')).toBeVisible();
+  await expect(app.text(BUTTER)).toBeHidden();
+});
+
+test('the right code works again when its reply was lost', async ({ app, stack }) => {
+  const { email } = stack.newCustomer();
+  await app.askForCode(email);
+  const restore = await app.intercept('confirmCode', (route) => route.fetch().then(() => route.abort()));
+  await app.enterCode(stack.inbox.codeFor(email));
+  await expect(app.alert('The server could not be reached')).toBeVisible();
+  await restore();
+  await app.tap('Confirm');
+  await expect(app.tab('Home')).toBeVisible();
+});
+
+test('after many requests by strangers, the owner signs in with a long code', async ({ app, stack }) => {
+  const { email } = stack.newCustomer();
+  for (let host = 0; host < 20; host++) {
+    await stack.call('requestCode', { email, language: 'pt-PT' }, undefined, {
+      'X-Forwarded-For': `198.51.100.${host}`,
+    });
+  }
+  await app.askForCode(email);
+  await app.page.getByRole('textbox', { name: '16-digit code' }).pressSequentially(stack.inbox.codeFor(email));
+  await expect(app.tab('Home')).toBeVisible();
+});
+
+test('the privacy policy and the page on deleting open from Sign-in', async ({ app }) => {
+  for (const [label, title] of [
+    ['Privacy policy', 'Privacy policy'],
+    ['About deleting an account', 'Deleting an account'],
+  ]) {
+    const [page] = await Promise.all([app.page.waitForEvent('popup'), app.tap(label)]);
+    await expect(page.getByRole('heading')).toHaveText(title);
+    await page.close();
+  }
+});
+
+test("a guest's cart, lists and requests join the account", async ({ guest: app, anotherPhone, stack }) => {
   const { email } = stack.newCustomer();
   await app.add(`2 ${MILK}`);
+  await app.type('arroz mais esparguete');
+  await expect(app.cards('arroz').first()).toBeVisible();
   await app.createList('Semana');
   await app.add(BREAD);
   await app.openSettings();
   await app.tap('Sign in');
   await app.signIn(email);
+  await expect(app.text('2 to choose')).toBeVisible();
   await app.expectCart({ [MILK]: 2 });
   expect(await app.saved()).not.toContain('guest/');
 

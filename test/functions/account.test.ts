@@ -9,6 +9,7 @@ const SHOPPER_CALLS = {
   linkCustomer: {},
   getPurchases: { refresh: true },
   getPromotions: { refresh: true },
+  syncPurchases: {},
   handoff: cart,
   deleteAccount: {},
 };
@@ -51,7 +52,7 @@ test.describe('linking', () => {
     expect(await outcome(stack.call('linkCustomer', {}, token))).toBe('ok');
   });
 
-  for (const name of ['linkCustomer']) {
+  for (const name of ['linkCustomer', 'getPurchases', 'handoff']) {
     test(`ends at ${name} once the retailer refuses the address, and its purchases go`, async ({ stack }) => {
       const shopper = await stack.newShopper(bought(stack.product('Leite Magro Vale Claro'), 5));
       const search = (token) => stack.call('searchProducts', OPEN_CALLS.searchProducts, token);

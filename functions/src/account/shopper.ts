@@ -28,11 +28,6 @@ export async function findShopper(shopperId: string): Promise<Shopper | null> {
   return user.exists && inAuth ? shopperIn(user) : null;
 }
 
-export function customerIdOf({ retailerCustomerId }: Shopper): string {
-  if (retailerCustomerId === null) throw new Refusal('not-linked');
-  return retailerCustomerId;
-}
-
 /**
  * Runs `work` in a transaction that has read the shopper's user document. Deleting an account removes that document
  * first, so a racing write either lands before the sweep or is refused, and nothing is left behind.
