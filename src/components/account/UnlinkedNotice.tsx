@@ -9,8 +9,8 @@ export function UnlinkedNotice(): ReactNode {
   if (!missing) return null;
   return (
     <>
-      <Notice icon="unlink" message={missing.why} action={missing.retry} />
-      {missing.anotherAddress && <ActionButton mode="outlined" {...missing.anotherAddress} />}
+      <Notice icon="unlink" message={missing.why} action={missing.anotherAddress ?? missing.retry} />
+      {missing.anotherAddress && <ActionButton mode="outlined" {...missing.retry} />}
     </>
   );
 }
