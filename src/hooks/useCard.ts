@@ -2,6 +2,7 @@ import { rejectionOf, unitsOf } from '@/core/cart';
 import type { Destination } from '@/core/destination';
 import { answersOf } from '@/core/requests/states';
 import { unitsInSwap, unitsPerTap, type Card } from '@/core/requests/steps';
+import { goBack } from '@/src/navigation/navigator';
 import { present } from '@/src/presenter';
 import { contentsOf, unitsHeld, type Held } from '@/src/services/destination';
 import { addCards, answerOf, stepRow, swapFor, takeOneBack, takeUsualQuantities } from '@/src/services/requests/answer';
@@ -50,9 +51,12 @@ export function useCard(card: Card): CardView {
   const held = useHeld(card);
 
   function add(): void {
+    // "Choose another" leads back to where the line was, which offers to send again.
+    const leadsBack = request.term.replaces && useVisitStore.getState().look === request.id;
     if (swapped) useVisitStore.setState({ swapping: null });
     else keepUnfolded(card);
     present(swapped ? swapFor(card, swapped) : addCards([card]));
+    if (leadsBack) goBack();
   }
 
   function takeOne(): void {

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { dismissRequests } from '@/src/services/requests/answer';
 import { currentRequests } from '@/src/stores/requests';
+import { noteShift } from '@/src/stores/tap';
 import { useVisitStore } from '@/src/stores/visit';
 
 /** A section that the shopper has moved on from folds after this long with no finger on the screen. */
@@ -31,7 +32,10 @@ export function useVisit(): { turn: number; setIsTouching: (isTouching: boolean)
   );
   useEffect(() => {
     if (isTouching || unfolded.length < 2) return;
-    const timer = setTimeout(() => useVisitStore.setState({ unfolded: unfolded.slice(-1) }), FOLD_AFTER_MS);
+    const timer = setTimeout(() => {
+      noteShift();
+      useVisitStore.setState({ unfolded: unfolded.slice(-1) });
+    }, FOLD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [isTouching, unfolded]);
 

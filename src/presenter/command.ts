@@ -55,8 +55,8 @@ function keptAsText({ changed }: Outcome.KeptAsText): void {
 
 /** A shopper who went on to something else while the search ran is offered the results, and not taken to them. */
 function isAwaited({ destination, via }: Origin): boolean {
-  const screen = navigationRef.getCurrentRoute()?.name as string | undefined;
   if (shownVisit(destination)) return true;
+  const screen: string | undefined = navigationRef.getCurrentRoute()?.name;
   return destination.kind === 'list'
     ? screen === 'ListDetail'
     : screen === 'Home' || (screen === 'Cart' && via === 'voice');

@@ -1,34 +1,31 @@
 import * as fc from 'fast-check';
-import { deleteApp, getApps } from 'firebase/app';
 import { CART } from '@/core/destination';
-import { connectFirebase } from '@/src/firebase';
+import { Refusal } from '@/core/refusal';
+import * as backend from '@/src/services/backend';
 import { runCommand } from '@/src/services/command';
 import { addCards, dismissRequests } from '@/src/services/requests/answer';
 import { unansweredIn } from '@/src/services/requests/record';
-import { resume } from '@/src/services/requests/resume';
+import { resume, resumeDue } from '@/src/services/requests/resume';
 import { scan } from '@/src/services/requests/scans';
-import { restoreSavedData, startServices } from '@/src/services/startup';
+import { restoreSavedData } from '@/src/services/startup';
 import { currentCart } from '@/src/stores/cart';
 import { usePendingStore } from '@/src/stores/requests';
 import { disk } from '@/test/app/fakes/disk';
-import { MILK, server } from '@/test/app/fakes/server';
-import { system } from '@/test/app/fakes/system';
-
-const SLOW_MS = 5_000;
-const pass = (milliseconds) => jest.advanceTimersByTimeAsync(milliseconds);
+import { MILK } from '@/test/app/fakes/server';
 
 /** Every word and code is asked for once, and has products of its own, whose skus start with it. */
 class Shopping {
   asked = new Map();
   dismissed = new Set();
   network = 'fine';
+  underWay = [];
   lastChange = null;
 
   constructor() {
     const product = (sku) => ({ ...MILK, sku, name: sku });
     const reply = async (work) => {
-      if (this.network === 'unreachable') throw new TypeError('Network request failed');
-      if (this.network === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
+      if (this.network === 'slow') await new Promise((resolve, reject) => this.underWay.push({ resolve, reject }));
+      else if (this.network !== 'fine') throw new Refusal(this.network);
       return work();
     };
     const section = (term, termIndex) => {
@@ -38,26 +35,24 @@ class Shopping {
         finds === 'nothing' ? [] : ['a', 'b'].map((end) => ({ ...match, product: product(`${term.text}-${end}`) }));
       return { termIndex, term, matches, usual: finds === 'usual' ? `${term.text}-b` : null };
     };
-    server.functions = {
+    const functions = {
       searchProducts: ({ terms }) => reply(() => ({ sections: terms.map(section) })),
       lookupBarcode: ({ ean }) =>
         reply(() => ({ product: this.asked.get(ean).finds === 'nothing' ? null : product(`${ean}-a`) })),
     };
-  }
-
-  async open() {
-    await restoreSavedData();
-    const firebase = connectFirebase({ projectId: 'demo-phone', apiKey: 'key' });
-    this.stop = startServices(firebase, (outcome) => this.noteScans(outcome));
+    jest.spyOn(backend, 'call').mockImplementation((name, request) => functions[name](request));
   }
 
   /** Whatever was under way dies with the process. */
-  async close() {
-    this.stop();
-    jest.clearAllTimers();
+  async restart() {
+    Object.assign(this, { underWay: [], lastChange: null });
     usePendingStore.setState({ ids: [] });
-    this.lastChange = null;
-    await Promise.all(getApps().map(deleteApp));
+    await restoreSavedData();
+    this.catchUp();
+  }
+
+  catchUp() {
+    void resumeDue().then(([outcome]) => this.noteScans(outcome));
   }
 
   /** Undoing a command or a scan dismisses what it asked for. */
@@ -109,16 +104,23 @@ class Shopping {
       void resume(unanswered.filter(({ state }) => state === 'waiting')).then(([outcome]) => this.noteScans(outcome));
     } else if (action === 'network') {
       this.network = value;
-      system.setConnected(value !== 'offline');
+      this.catchUp();
+    } else if (action === 'reply') {
+      this.underWay
+        .splice(-value)
+        .reverse()
+        .forEach(({ resolve }) => resolve());
+    } else if (action === 'time out') {
+      this.underWay.shift()?.reject(new Refusal('timeout'));
     } else if (action === 'restart') {
-      await this.close();
-      await this.open();
+      await this.restart();
     }
-    await pass(action === 'wait' ? value : 50);
+    await jest.advanceTimersByTimeAsync(0);
   }
 
   expectNothingLost() {
     const shown = unansweredIn(CART).map(({ term }) => term.text);
+    const wrong = [];
     for (const [word, { quantity }] of this.asked) {
       const lines = currentCart().lines.filter(({ sku }) => sku.startsWith(`${word}-`));
       const fates = [
@@ -126,8 +128,9 @@ class Shopping {
         ...shown.filter((text) => text === word).map(() => 'shown'),
         ...(this.dismissed.has(word) ? ['dismissed'] : []),
       ];
-      expect([[`added ${quantity}`], ['shown'], ['dismissed']]).toContainEqual(fates);
+      if (![`added ${quantity}`, 'shown', 'dismissed'].includes(fates.join())) wrong.push({ word, quantity, fates });
     }
+    expect(wrong).toEqual([]);
   }
 }
 
@@ -144,7 +147,8 @@ const action = fc.oneof(
     ['choose', few],
     ['dismiss', few],
     ['network', fc.constantFrom('fine', 'slow', 'slow', 'unreachable', 'offline')],
-    ['wait', fc.constantFrom(SLOW_MS, 20_000)],
+    ['reply', few],
+    ['time out'],
     ['undo'],
     ['retry'],
     ['restart'],
@@ -153,18 +157,13 @@ const action = fc.oneof(
 
 test('all that is asked for is added once, still shown, or dismissed by the shopper', async () => {
   const property = fc.asyncProperty(fc.array(action, { maxLength: 25, size: 'max' }), async (actions) => {
-    for (const fake of [disk, system]) fake.reset();
+    disk.reset();
     const shopping = new Shopping();
-    await shopping.open();
-    try {
-      for (const next of [['network', 'fine'], ...actions, ['network', 'fine'], ['retry'], ['wait', 20_000]]) {
-        await shopping.step(next);
-        shopping.expectNothingLost();
-      }
-      expect(unansweredIn(CART).filter(({ state }) => state === 'waiting')).toEqual([]);
-    } finally {
-      await shopping.close();
+    for (const next of [['restart'], ...actions, ['network', 'fine'], ['retry'], ['reply', Infinity]]) {
+      await shopping.step(next);
+      shopping.expectNothingLost();
     }
+    expect(unansweredIn(CART).filter(({ state }) => state === 'waiting')).toEqual([]);
   });
   await fc.assert(property, { seed: 9, numRuns: 150 });
 });

@@ -49,7 +49,7 @@ test('a command that cannot be run says why, and its text is kept', async ({ gue
 
   for (const [command, answer] of [
     ['?!', 'Name a product'],
-    ['a'.repeat(10_000), 'That is too long'],
+    ['a'.repeat(10_001), 'That is too long'],
   ]) {
     await app.type(command);
     await expect(app.alert(answer)).toBeVisible();

@@ -5,6 +5,7 @@ import { space } from '@/constants/theme';
 import { UnlinkedNotice } from '@/src/components/account/UnlinkedNotice';
 import { CommandBar } from '@/src/components/command/CommandBar';
 import { CommandChips } from '@/src/components/command/CommandChips';
+import { HandoffNotice } from '@/src/components/handoff/HandoffNotice';
 import { ListeningBar } from '@/src/components/listening/ListeningBar';
 import { MicButton } from '@/src/components/listening/MicButton';
 import { ToChooseCard } from '@/src/components/requests/ToChooseCard';
@@ -13,8 +14,9 @@ import { Page, pageScroll } from '@/src/components/ui/Page';
 import { Text } from '@/src/components/ui/Text';
 import { useCommandHistory } from '@/src/hooks/useCommandHistory';
 import { useIsShortPhone, useIsTyping } from '@/src/hooks/useDeviceState';
-import { usePromotions } from '@/src/hooks/useHistory';
 import { useIsListening } from '@/src/hooks/useMicrophone';
+import { usePromotionCount } from '@/src/hooks/usePurchases';
+import { useWarmSearch } from '@/src/hooks/useWarmSearch';
 import { goTo } from '@/src/navigation/navigator';
 import { CART } from '@/src/types';
 
@@ -22,9 +24,10 @@ export function Home(): ReactNode {
   const { t } = useTranslation();
   const isListening = useIsListening();
   const { recent, repeat } = useCommandHistory();
-  const count = usePromotions().purchases?.length;
+  const count = usePromotionCount();
   const isTyping = useIsTyping();
   const isShort = useIsShortPhone();
+  useWarmSearch();
 
   return (
     <Page isTab title={t('appName')} footer={isListening && <ListeningBar destination={CART} />}>
@@ -37,6 +40,7 @@ export function Home(): ReactNode {
         {!isTyping && <MicButton destination={CART} size="large" />}
         <CommandBar destination={CART} placeholder={t('home.field')} />
         <UnlinkedNotice />
+        <HandoffNotice onlyTrouble />
         <ToChooseCard destination={CART} />
         <CommandChips title={t('home.recent')} commands={recent} onRun={repeat} />
         <NavigationCard

@@ -63,7 +63,8 @@ export async function recountLast(
   const { request, product } = lastIn(destination);
   const from = (quantity: number): number => clampQuantity('to' in change ? change.to : quantity + change.by);
   if (request && (request.state !== 'answered' || ('to' in change && countsPieces(request)))) {
-    return askInstead(request, { ...request.term, quantity: from(request.term.quantity), numeral: undefined });
+    const { numeral: _, ...term } = request.term;
+    return askInstead(request, { ...term, quantity: from(term.quantity) });
   }
 
   const held = product ? unitsHeld(contentsOf(destination), product.sku) : 0;

@@ -24,12 +24,6 @@ function changeDestination({ destination, via, add = [], take = [], texts = [] }
 /** Makes a step happen. A request whose product or text found no room stays as it was. */
 export function commit(step: Step): Committed {
   const changed = changeDestination(step);
-  if (changed.unfit.length > 0 && changed.added.length === 0) {
-    // Half a swap would only lose the old product.
-    changed.undo();
-    return { ...changed, taken: [], undo: undoAll([]) };
-  }
-
   const { destination, add, texts, put = [], drop = [] } = step;
   const contents = contentsOf(destination);
   const edit = {

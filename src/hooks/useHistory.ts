@@ -1,1 +1,0 @@
-export { usePromotions } from '@/src/hooks/usePurchases';
