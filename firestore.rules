@@ -27,21 +27,24 @@ service cloud.firestore {
       }
     }
 
-    // Mirrors core/lists/stored.ts. Rules cannot loop, so syncLists checks what the arrays hold when it reads them.
+    // Mirrors core/lists/server/stored.ts. Rules cannot loop, so syncLists checks what the arrays hold.
     function isList(data, listId) {
       return data.keys().hasOnly([
-          'format', 'id', 'name', 'deleted', 'createdAt', 'updatedAt', 'revision', 'items', 'removals', 'receipts'
+          'format', 'id', 'name', 'deleted', 'createdAt', 'updatedAt', 'revision', 'trackedSince',
+          'items', 'removals', 'watermarks'
         ])
-        && data.format == 1
+        && data.format == 2
         && data.id == listId && listId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
         && data.name is string && data.name.matches('.{1,40}') && data.name.trim() != ''
         && data.deleted is bool
         && data.createdAt is int
         && data.updatedAt is int
-        && data.revision is int
+        // The account's next revision is later than this one, so it cannot lie in the future.
+        && data.revision is int && data.revision > 0 && data.revision <= request.time.toMillis()
+        && data.trackedSince is int
         && data.items is list && data.items.size() <= 500
         && data.removals is list && data.removals.size() <= 500
-        && data.receipts is list && data.receipts.size() <= 50;
+        && data.watermarks is list && data.watermarks.size() <= 50;
     }
   }
 }

@@ -1,16 +1,23 @@
-import { useEffect } from 'react';
-import { amendItem, moveItem, removeItem, restoreItem } from '@/core/lists/items';
-import { liveList } from '@/core/lists/read';
-import type { DeviceList, ListItem } from '@/core/lists/schema';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { moveItem, recountItem, rewordItem, setTicks } from '@/core/lists/device/items';
+import { liveList } from '@/core/lists/device/read';
+import type { DeviceList } from '@/core/lists/device/saved';
+import { asName } from '@/core/lists/names';
+import type { ListItem } from '@/core/lists/schema';
 import type { Product } from '@/core/model';
-import { syncLists } from '@/src/services/listSync';
-import { editLists, useListsStore } from '@/src/stores/lists';
-import { useProductsStore } from '@/src/stores/products';
-import { showRemoval } from '@/src/stores/toast';
+import { t } from '@/src/i18n';
+import { present } from '@/src/presenter';
+import { editLists, removeFromList } from '@/src/services/lists';
+import { watchLists } from '@/src/services/listSync';
+import { useListsStore } from '@/src/stores/lists';
+import { listedProduct, useProductsStore } from '@/src/stores/products';
 
 export interface ItemActions {
   tick: (item: ListItem) => void;
   recount: (item: ListItem, quantity: number) => void;
+  /** Returns why not, if it cannot. */
+  reword: (item: ListItem, words: string) => string | null;
   move: (item: ListItem, index: number) => void;
   /** Moves by one place, for shoppers who cannot drag. */
   nudge: (item: ListItem, by: 1 | -1) => void;
@@ -20,33 +27,37 @@ export interface ItemActions {
 interface ListDetail {
   /** Undefined once it is deleted, which another phone can do at any time. */
   list: DeviceList | undefined;
+  /** The list as it was, if another phone did. */
+  deletedElsewhere: DeviceList | undefined;
   actions: ItemActions;
 }
 
 function actionsFor(listId: string): ItemActions {
   return {
-    tick: ({ id, checked }) => editLists((lists, now) => amendItem(lists, listId, id, { checked: !checked }, now)),
-    recount: ({ id }, quantity) => editLists((lists, now) => amendItem(lists, listId, id, { quantity }, now)),
+    tick: ({ id, checked }) => editLists((lists, now) => setTicks(lists, listId, [id], !checked, now)),
+    recount: ({ id }, quantity) => editLists((lists, now) => recountItem(lists, listId, id, quantity, now)),
+    reword: ({ id }, words) => {
+      editLists((lists, now) => rewordItem(lists, listId, id, words, now));
+      return asName(words) ? null : t('list.noWords');
+    },
     move: ({ id }, index) => editLists((lists, now) => moveItem(lists, listId, id, index, now)),
     nudge: ({ id }, by) =>
       editLists((lists, now) => {
         const index = liveList(lists, listId)?.items.findIndex((item) => item.id === id) ?? 0;
         return moveItem(lists, listId, id, index + by, now);
       }),
-    remove: (item) => {
-      editLists((lists, now) => removeItem(lists, listId, item.id, now));
-      showRemoval(item.name, () => editLists((lists, now) => restoreItem(lists, listId, item, now)));
-    },
+    remove: (item) => present(removeFromList(listId, item)),
   };
 }
 
 export function useListDetail(listId: string): ListDetail {
   const list = useListsStore((lists) => liveList(lists, listId));
-  useEffect(() => void syncLists(listId), [listId]);
-  return { list, actions: actionsFor(listId) };
+  const deletedElsewhere = useListsStore(({ [listId]: held }) => (held?.isDeletedElsewhere ? held : undefined));
+  useFocusEffect(useCallback(() => watchLists(listId), [listId]));
+  return { list, deletedElsewhere, actions: actionsFor(listId) };
 }
 
 /** Null if the shop no longer sells it, and undefined for free text or a product not yet looked up. */
 export function useListedProduct({ sku }: ListItem): Product | null | undefined {
-  return useProductsStore((products) => (sku === null ? undefined : products[sku]));
+  return useProductsStore(() => (sku === null ? undefined : listedProduct(sku)));
 }

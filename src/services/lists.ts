@@ -1,46 +1,14 @@
-import { addEntries, undoAddition, type Entry } from '@/core/lists/add';
-import { changeUnits, undoUnits, type ItemUnits, type UnitsChange } from '@/core/lists/change';
-import { adoptLists, createList, renameList } from '@/core/lists/manage';
-import { liveList, liveLists, nameProblem, type NameProblem } from '@/core/lists/read';
-import { MAX_LIST_ITEMS, MAX_LIST_NAME, MAX_LISTS, type DeviceLists, type ListRefusal } from '@/core/lists/schema';
-import type { Choice } from '@/core/model';
-import { t } from '@/src/i18n';
-import { namesOf, type AdditionReport } from '@/src/services/addition';
+import { changeUnits, undoUnits, type UnitsChange } from '@/core/lists/device/change';
+import { momentsOf, type Moment } from '@/core/lists/device/edits';
+import { removeItem, restoreItem, setTicks } from '@/core/lists/device/items';
+import { adoptList, createList, forgetDeletedElsewhere, renameList } from '@/core/lists/device/manage';
+import { liveList, liveLists, nameProblem, type NameProblem } from '@/core/lists/device/read';
+import type { DeviceLists } from '@/core/lists/device/saved';
+import { MAX_LISTS, type ItemUnits, type ListItem, type ListRefusal } from '@/core/lists/schema';
 import type { Change, Changed, NamedUnits } from '@/src/services/change';
 import { newId } from '@/src/services/ids';
-import { editLists, useListsStore } from '@/src/stores/lists';
-import { rememberProducts, useProductsStore } from '@/src/stores/products';
-
-export function describeListProblem(problem: NameProblem | ListRefusal): string {
-  return t(`lists.problem.${problem}`, { name: MAX_LIST_NAME, lists: MAX_LISTS, items: MAX_LIST_ITEMS });
-}
-
-/** Names a list, making it if it is new. Returns why not, if it cannot. */
-export function nameList(listId: string, name: string): string | null {
-  const held = useListsStore.getState();
-  const isNew = !liveList(held, listId);
-  const problem = isNew && liveLists(held).length >= MAX_LISTS ? 'too-many-lists' : nameProblem(name, held, listId);
-  if (problem) return describeListProblem(problem);
-  editLists((lists, now) => (isNew ? createList : renameList)(lists, listId, name, now));
-  return null;
-}
-
-export function putEntries(listId: string, entries: readonly Entry[]): AdditionReport {
-  const { lists, ...report } = addEntries(useListsStore.getState(), listId, entries, Date.now());
-  editLists(() => lists);
-
-  let note;
-  if (!liveList(lists, listId)) note = t('list.gone');
-  else if (report.unfit[0]) note = t('added.listFull', { limit: MAX_LIST_ITEMS, names: namesOf(report.unfit) });
-  return { ...report, note, undo: () => editLists((held, now) => undoAddition(held, listId, report.added, now)) };
-}
-
-export function putOnList(listId: string, choices: readonly Choice[]): AdditionReport {
-  const entries = choices.map(({ product: { sku, name }, quantity }) => ({ sku, name, quantity }));
-  const report = putEntries(listId, entries);
-  rememberProducts(choices.map(({ product }) => product));
-  return report;
-}
+import { useLastAddedStore, useListsStore } from '@/src/stores/lists';
+import { forgetUnlistedProducts, keepListedProducts, useProductsStore } from '@/src/stores/products';
 
 export type ListProblem = NameProblem | ListRefusal;
 
@@ -55,6 +23,18 @@ export interface NameRefused {
   problem: ListProblem;
 }
 
+export interface Unticked {
+  kind: 'unticked';
+  count: number;
+  undo: () => void;
+}
+
+const nextMoment = momentsOf(newId());
+
+export function editLists(edit: (lists: DeviceLists, now: Moment) => DeviceLists): void {
+  useListsStore.setState((lists) => edit(lists, nextMoment()), true);
+}
+
 export function makeList(name: string): ListMade | NameRefused {
   const held = useListsStore.getState();
   const problem = liveLists(held).length >= MAX_LISTS ? 'too-many-lists' : nameProblem(name, held);
@@ -64,9 +44,18 @@ export function makeList(name: string): ListMade | NameRefused {
   return { kind: 'list-made', listId };
 }
 
+export function changeListName(listId: string, name: string): NameRefused | null {
+  const problem = nameProblem(name, useListsStore.getState(), listId);
+  if (problem) return { kind: 'name-refused', problem };
+  editLists((lists, now) => renameList(lists, listId, name, now));
+  return null;
+}
+
 function applyChange(listId: string, change: UnitsChange): Changed {
-  const { lists, ...changed } = changeUnits(useListsStore.getState(), listId, change, Date.now());
-  editLists(() => lists);
+  const { lists, ...changed } = changeUnits(useListsStore.getState(), listId, change, nextMoment());
+  useListsStore.setState(lists, true);
+  const [first] = changed.added;
+  if (first) useLastAddedStore.setState({ lastAdded: { listId, itemId: first.itemId } });
   const fullness = changed.unfit.length > 0 ? 'list-full' : undefined;
   return {
     kind: 'changed',
@@ -77,12 +66,11 @@ function applyChange(listId: string, change: UnitsChange): Changed {
 }
 
 export function changeList(listId: string, { add = [], take = [] }: Change): Changed {
-  const changed = applyChange(listId, {
+  keepListedProducts(add.map(({ product }) => [product.sku, product]));
+  return applyChange(listId, {
     add: add.map(({ product: { sku, name }, quantity }) => ({ sku, name, quantity })),
     take: take.map((line) => ({ ...line, name: '' })),
   });
-  rememberProducts(add.map(({ product }) => product));
-  return changed;
 }
 
 export function putTextOnList(listId: string, texts: readonly NamedUnits[]): Changed {
@@ -94,6 +82,20 @@ export function takeOffList(listId: string, items: readonly ItemUnits[]): Change
   return applyChange(listId, { take: items });
 }
 
+export function removeFromList(listId: string, item: ListItem): Changed {
+  editLists((lists, now) => removeItem(lists, listId, item.id, now));
+  const undo = (): void => editLists((lists, now) => restoreItem(lists, listId, item, now));
+  return { kind: 'changed', added: [], taken: [item], capped: [], unfit: [], undo };
+}
+
+export function untickAll(listId: string): Unticked {
+  const items = liveList(useListsStore.getState(), listId)?.items ?? [];
+  const ticked = items.flatMap(({ id, checked }) => (checked ? id : []));
+  const setAll = (checked: boolean): void => editLists((lists, now) => setTicks(lists, listId, ticked, checked, now));
+  setAll(false);
+  return { kind: 'unticked', count: ticked.length, undo: () => setAll(true) };
+}
+
 /** Undefined for a list that is gone. */
 export function untickedItems(lists: DeviceLists, listId: string): ItemUnits[] | undefined {
   return liveList(lists, listId)?.items.filter(({ checked }) => !checked);
@@ -101,10 +103,16 @@ export function untickedItems(lists: DeviceLists, listId: string): ItemUnits[] |
 
 /** Picks up the open owner's lists and their products. The function that it returns adds them to the next owner's. */
 export function carryLists(): () => void {
-  const carried = useListsStore.getState();
-  const products = useProductsStore.getState();
+  const carried = liveLists(useListsStore.getState());
+  const products = Object.entries(useProductsStore.getState());
   return () => {
-    editLists((lists, now) => adoptLists(lists, carried, now));
-    useProductsStore.setState(products);
+    editLists((lists, now) => carried.reduce((held, list) => adoptList(held, list, now), lists));
+    keepListedProducts(products);
   };
+}
+
+/** Lets go of the lists that other phones deleted, and of the products that no list holds any more. */
+export function forgetWhatIsGone(): void {
+  editLists(forgetDeletedElsewhere);
+  forgetUnlistedProducts();
 }

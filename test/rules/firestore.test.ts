@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
+import { DAY_MS } from '@/core/durations';
 import { MAX_LIST_ITEMS, MAX_LIST_NAME, MAX_REMOVALS } from '@/core/lists/schema';
-import { MAX_RECEIPTS, storedListSchema } from '@/core/lists/stored';
+import { MAX_WATERMARKS, storedListSchema } from '@/core/lists/server/stored';
 import { LOOPBACK, PROJECT_ID } from '@/dev/addresses';
 import { test as base, expect } from '@/test/support/stack';
 
@@ -10,16 +11,17 @@ import { test as base, expect } from '@/test/support/stack';
 setLogLevel('silent');
 
 const list = storedListSchema.parse({
-  format: 1,
+  format: 2,
   id: 'semana',
   name: 'Semana',
   deleted: false,
   createdAt: 1,
   updatedAt: 1,
   revision: 1,
-  items: [{ id: 'pao', sku: null, name: 'pão', quantity: 1, checked: false, position: 0, updatedAt: 1, movedAt: 1 }],
+  trackedSince: 1,
+  items: [],
   removals: [],
-  receipts: [],
+  watermarks: [],
 });
 
 const test = base.extend({
@@ -126,9 +128,9 @@ test("a list's fields are checked, up to the same limits as in the app", async (
   const mayWrite = (data) => isAllowed(owner.doc(`${user}/lists/${list.id}`).set(data));
   const fullest = {
     name: '🥕'.repeat(MAX_LIST_NAME),
-    items: Array(MAX_LIST_ITEMS).fill(list.items[0]),
+    items: Array(MAX_LIST_ITEMS).fill({}),
     removals: Array(MAX_REMOVALS).fill({}),
-    receipts: Array(MAX_RECEIPTS).fill({}),
+    watermarks: Array(MAX_WATERMARKS).fill({}),
   };
   expect(await mayWrite({ ...list, ...fullest })).toBe(true);
 
@@ -140,7 +142,14 @@ test("a list's fields are checked, up to the same limits as in the app", async (
     expect(await mayWrite(rest), `${field} missing`).toBe(false);
     expect(await mayWrite({ ...rest, [field]: { value } }), `${field} of another type`).toBe(false);
   }
-  for (const change of [{ name: '' }, { name: '  ' }, { id: 'outra' }, { format: 2 }]) {
+  for (const change of [
+    { name: '' },
+    { name: '  ' },
+    { id: 'outra' },
+    { format: 1 },
+    { revision: 0 },
+    { revision: Date.now() + DAY_MS },
+  ]) {
     expect(await mayWrite({ ...list, ...change }), JSON.stringify(change)).toBe(false);
   }
 });

@@ -1,15 +1,21 @@
-import type { ListStore } from '@/core/lists/answer';
-import { listHeadSchema, storedListSchema } from '@/core/lists/stored';
+import type { ListStore } from '@/core/lists/server/answer';
+import { listDocumentSchema, listHeadSchema } from '@/core/lists/server/stored';
 import type { CollectionReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 
-export async function openListStore(transaction: Transaction, lists: CollectionReference): Promise<ListStore> {
-  const live = await transaction.get(lists.where('deleted', '==', false).select('name', 'revision'));
+export function listStore(transaction: Transaction, lists: CollectionReference): ListStore {
   return {
-    heads: wellFormed(listHeadSchema, live.docs),
-    read: async (ids) =>
-      ids.length === 0 ? [] : wellFormed(storedListSchema, await transaction.getAll(...ids.map((id) => lists.doc(id)))),
+    async headsAfter(revision) {
+      const { docs } = await transaction.get(
+        lists.where('revision', '>', revision).select('name', 'revision', 'deleted'),
+      );
+      return wellFormed(listHeadSchema, docs);
+    },
+    async read(ids) {
+      if (ids.length === 0) return [];
+      return wellFormed(listDocumentSchema, await transaction.getAll(...ids.map((id) => lists.doc(id))));
+    },
   };
 }
 

@@ -1,25 +1,22 @@
-import { randomUUID } from 'node:crypto';
-import { answerSync } from '@/core/lists/answer';
-import { skusOf } from '@/core/lists/read';
 import type { SyncReply } from '@/core/lists/schema';
+import { answerSync } from '@/core/lists/server/answer';
 import * as logger from 'firebase-functions/logger';
 import { whileShopperExists } from '@/functions/src/account/shopper';
 import type { ShopperHandler } from '@/functions/src/callable';
 import { currentProductsBySku } from '@/functions/src/catalogue/currentCatalogue';
 import { listsRef } from '@/functions/src/firestore';
-import { openListStore } from '@/functions/src/lists/listStore';
+import { listStore } from '@/functions/src/lists/listStore';
 
 export const syncLists: ShopperHandler<'syncLists'> = async (request, shopperId) => {
   // Read before any waiting, since it stands for the same moment as the phone's `sentAt`.
   const now = Date.now();
   const lists = listsRef(shopperId);
   const reply = await whileShopperExists(shopperId, async (transaction) => {
-    const { writes, ...answer } = await answerSync(request, await openListStore(transaction, lists), now);
+    const { writes, ...answer } = await answerSync(request, listStore(transaction, lists), now);
     for (const list of writes) transaction.set(lists.doc(list.id), list);
     return answer;
   });
-  const skus = new Set([...request.skus, ...reply.lists.flatMap(skusOf)]);
-  return { ...reply, ...(await lookUp([...skus])), copyId: randomUUID() };
+  return { ...reply, ...(await lookUp(request.skus)) };
 };
 
 async function lookUp(skus: readonly string[]): Promise<Pick<SyncReply, 'products' | 'droppedSkus'>> {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { cardStyle, palette, space } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { RowControl } from '@/src/components/ui/RowControl';
 import { SwipeToRemove } from '@/src/components/ui/SwipeToRemove';
 import { Text } from '@/src/components/ui/Text';
 import { useListedProduct, type ItemActions } from '@/src/hooks/useListDetail';
+import { brandAndSize } from '@/src/i18n/formats';
 
 interface ListItemRowProps extends Grip {
   item: ListItem;
@@ -16,19 +17,44 @@ interface ListItemRowProps extends Grip {
   onOptions: (item: ListItem) => void;
 }
 
+/** In a browser, Space presses a Pressable only if its role is "button". Phones send no such event. */
+function onSpace(run: () => void): { onKeyDown: (event: KeyboardEvent) => void } {
+  return {
+    onKeyDown(event) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) run();
+    },
+  };
+}
+
 export function ListItemRow({ item, actions, isDragged, handle, onOptions }: ListItemRowProps): ReactNode {
   const { t } = useTranslation();
   const product = useListedProduct(item);
   const name = product?.name ?? item.name;
+  const detail = item.sku === null ? t('list.freeText') : product && brandAndSize(product);
+  const tick = (): void => actions.tick(item);
   return (
     <SwipeToRemove onRemove={() => actions.remove(item)}>
       <View style={[styles.row, isDragged && styles.dragged]}>
-        <RowControl role="checkbox" aria-checked={item.checked} onPress={() => actions.tick(item)} style={styles.tick}>
+        <RowControl
+          role="checkbox"
+          aria-checked={item.checked}
+          repeats
+          onPress={tick}
+          {...onSpace(tick)}
+          style={styles.tick}
+        >
           <Icon name={item.checked ? 'checkbox' : 'square-outline'} size={28} color={palette.primary} />
           <View style={styles.words}>
             <Text tone={item.checked ? 'muted' : 'text'} style={item.checked && styles.struck}>
               {name}
             </Text>
+            {detail ? (
+              <Text variant="bodySmall" tone="muted">
+                {detail}
+              </Text>
+            ) : null}
             {product === null && (
               <Text variant="bodySmall" tone="danger">
                 {t('product.dropped')}

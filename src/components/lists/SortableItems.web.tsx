@@ -6,6 +6,7 @@ import { space } from '@/constants/theme';
 import type { ListItem } from '@/core/lists/schema';
 import type { Grip, SortableItemsProps } from '@/src/components/lists/sortable';
 import { pageScroll } from '@/src/components/ui/Page';
+import { useScrollToAdded } from '@/src/hooks/useScrollToAdded';
 
 interface RowProps extends Pick<SortableItemsProps, 'renderRow'> {
   item: ListItem;
@@ -15,7 +16,8 @@ const AFTER_A_SHORT_PULL = { activationConstraint: { distance: 5 } };
 const NO_SCROLLING = { touchAction: 'none' };
 
 /** In a browser, react-native-draggable-flatlist misplaces the rows of a scrolled list. */
-export function SortableItems({ items, header, empty, renderRow, onMove }: SortableItemsProps): ReactNode {
+export function SortableItems({ listId, items, header, empty, renderRow, onMove }: SortableItemsProps): ReactNode {
+  const scrolling = useScrollToAdded(listId, items);
   const sensors = useSensors(useSensor(PointerSensor, AFTER_A_SHORT_PULL));
   return (
     <DndContext
@@ -31,10 +33,12 @@ export function SortableItems({ items, header, empty, renderRow, onMove }: Sorta
       <SortableContext items={items} strategy={verticalListSortingStrategy}>
         <FlatList
           {...pageScroll}
+          {...scrolling}
           contentContainerStyle={[pageScroll.contentContainerStyle, { gap: space.sm }]}
           data={items}
           windowSize={5}
           ListHeaderComponent={header}
+          ListHeaderComponentStyle={{ gap: space.sm }}
           ListEmptyComponent={empty}
           CellRendererComponent={Cell}
           renderItem={({ item }) => <Row item={item} renderRow={renderRow} />}

@@ -9,8 +9,9 @@ export interface Grip {
 }
 
 export interface SortableItemsProps {
+  listId: string;
   items: ListItem[];
-  header: ReactElement | null;
+  header: ReactElement;
   empty: ReactElement;
   renderRow: (item: ListItem, grip: Grip) => ReactElement;
   onMove: (item: ListItem, index: number) => void;

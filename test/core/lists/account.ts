@@ -1,6 +1,6 @@
-import { answerSync } from '@/core/lists/answer';
 import { syncReplySchema, syncRequestSchema } from '@/core/lists/schema';
-import { storedListSchema } from '@/core/lists/stored';
+import { answerSync } from '@/core/lists/server/answer';
+import { listDocumentSchema, storedListSchema } from '@/core/lists/server/stored';
 import { Phone, syncAll } from '@/test/core/lists/phone';
 
 export const YEAR = 365 * 24 * 3_600_000;
@@ -11,16 +11,21 @@ export class Account {
   now = Date.UTC(2027, 0, 1);
   /** How long a request takes to arrive. */
   delay = 0;
+  reads = 0;
 
   call = async (request) => {
     this.now += this.delay;
+    const counted = (documents) => {
+      this.reads += documents.length;
+      return documents.map((document) => listDocumentSchema.parse(document));
+    };
     const store = {
-      heads: [...this.documents.values()].filter(({ deleted }) => !deleted),
-      read: async (ids) => ids.flatMap((id) => this.documents.get(id) ?? []),
+      headsAfter: async (after) => counted([...this.documents.values()].filter(({ revision }) => revision > after)),
+      read: async (ids) => counted(ids.flatMap((id) => this.documents.get(id) ?? [])),
     };
     const { writes, ...answer } = await answerSync(syncRequestSchema.parse(request), store, this.now);
     for (const list of writes) this.documents.set(list.id, storedListSchema.parse(list));
-    return syncReplySchema.parse({ ...answer, copyId: `copy-${this.now}`, products: [], droppedSkus: [] });
+    return syncReplySchema.parse({ ...answer, products: [], droppedSkus: [] });
   };
 
   /** `skew` is how far ahead its clock runs, and can be changed later. */

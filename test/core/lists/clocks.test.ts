@@ -1,5 +1,5 @@
 import { sharedList, YEAR } from '@/test/core/lists/account';
-import { syncAll } from '@/test/core/lists/phone';
+import { syncAll, text } from '@/test/core/lists/phone';
 
 let account, ana, rui;
 
@@ -85,20 +85,43 @@ test('a request that arrives again much later changes nothing', async () => {
   expect(ana.names()).toEqual(['leite', 'pão', 'ovos']);
 });
 
-test('an item removed after a lost reply to its addition stays removed', async () => {
-  ana.add(['sal']);
-  await ana.send();
-  ana.remove('sal');
-  await ana.sync();
-  expect(ana.names()).toEqual(['leite', 'pão', 'ovos']);
-});
+test.each([false, true])(
+  'an item removed after a lost reply to its addition stays removed (restart: %s)',
+  async (restarts) => {
+    ana.add(['sal']);
+    await ana.send();
+    if (restarts) ana.launch(ana.lists);
+    ana.remove('sal');
+    await ana.sync();
+    expect(ana.names()).toEqual(['leite', 'pão', 'ovos']);
+  },
+);
 
 test('edits count after the app died with an edit sent but not saved', async () => {
   const saved = ana.lists;
   ana.tick('leite');
   await ana.send();
-  ana.lists = saved;
+  ana.launch(saved);
   ana.tick('pão');
   await ana.sync();
   expect(ana.ticked()).toEqual(['leite', 'pão']);
+});
+
+describe('a phone and its copy', () => {
+  test('both keep their edits, though the earlier ones arrive later', async () => {
+    rui.launch(ana.lists);
+    rui.tick('leite');
+    ana.tick('pão');
+    await syncAll(ana, rui);
+    expect(ana.ticked()).toEqual(['leite', 'pão']);
+  });
+
+  test('make an edit that was copied with them count once', async () => {
+    ana.add([text('sal', 6)]);
+    rui.launch(ana.lists);
+    await ana.sync();
+    ana.recount('sal', 2);
+    await syncAll(ana, rui);
+    expect(rui.item('sal').quantity).toBe(2);
+  });
 });

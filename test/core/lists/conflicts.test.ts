@@ -1,3 +1,4 @@
+import { liveLists } from '@/core/lists/device/read';
 import { Account, sharedList } from '@/test/core/lists/account';
 import { syncAll, text } from '@/test/core/lists/phone';
 
@@ -11,7 +12,7 @@ describe.each(['Ana', 'Rui'])('when %s reconnects first', (first) => {
   const reconnect = async () => {
     await (first === 'Ana' ? syncAll(ana, rui) : syncAll(rui, ana));
     expect(rui.listNames()).toEqual(ana.listNames());
-    expect(rui.lists.week?.items).toEqual(ana.lists.week?.items);
+    expect(rui.items()).toEqual(ana.items());
   };
 
   test('a deleted item does not come back with an edit to another', async () => {
@@ -66,6 +67,39 @@ describe.each(['Ana', 'Rui'])('when %s reconnects first', (first) => {
     expect(ana.items()).toMatchObject([text('pão'), text('ovos'), text('leite', 4)]);
   });
 
+  test('a quantity, a tick and the words of one item each stand', async () => {
+    ana.recount('leite', 6);
+    rui.tick('leite');
+    ana.reword('leite', 'leite magro');
+    await reconnect();
+    expect(ana.items()[0]).toMatchObject({ name: 'leite magro', quantity: 6, checked: true });
+  });
+
+  test('of two quantities set for one item, the later stands though it is smaller', async () => {
+    ana.recount('leite', 6);
+    rui.recount('leite', 2);
+    await reconnect();
+    expect(ana.item('leite').quantity).toBe(2);
+  });
+
+  test('the same words added on both phones keep the larger quantity', async () => {
+    ana.add([text('cenouras', 6)]);
+    rui.add(['cenouras']);
+    rui.add(['cenoura']);
+    await reconnect();
+    expect(ana.items().slice(3)).toMatchObject([text('cenouras', 6)]);
+  });
+
+  test('an addition does not overwrite a row that was corrected to other words', async () => {
+    ana.add(['sal']);
+    await ana.sync();
+    ana.reword('sal', 'salsa');
+    await ana.sync();
+    rui.add(['sal', text('salsa', 2)]);
+    await reconnect();
+    expect(ana.items().slice(3)).toMatchObject([text('salsa', 2), text('sal')]);
+  });
+
   test('one product added on both phones is one row', async () => {
     ana.add([{ sku: '7', name: 'Arroz', quantity: 1 }]);
     rui.add([{ sku: '7', name: 'Arroz Agulha', quantity: 3 }]);
@@ -96,7 +130,8 @@ describe.each(['Ana', 'Rui'])('when %s reconnects first', (first) => {
     rui.move('ovos', 0);
     rui.remove('pão');
     await reconnect();
-    expect([ana.lists, rui.lists]).toEqual([{}, {}]);
+    expect(ana.lists).toEqual({});
+    expect(rui.lists.week.isDeletedElsewhere).toBe(true);
   });
 
   test('an old deletion leaves a list that was added to later', async () => {
@@ -128,6 +163,18 @@ describe('an edit made while a sync is under way', () => {
     await syncAll(ana, rui);
     expect(rui.items()).toEqual(shown);
     expect(rui.listNames()).toEqual(['Sábado']);
+  });
+
+  test('can be an addition that meets the same one in the reply, and is then edited like any item', async () => {
+    rui.add([text('sal', 6)]);
+    await rui.sync();
+    const { receive } = await ana.send();
+    ana.add(['sal']);
+    receive();
+    expect(ana.item('sal').quantity).toBe(6);
+    ana.recount('sal', 3);
+    await syncAll(ana, rui);
+    expect(rui.item('sal').quantity).toBe(3);
   });
 
   test('can be the deletion of the list being created', async () => {
@@ -181,15 +228,34 @@ describe('names', () => {
   });
 });
 
-test("a guest's lists join an account by being put among its own", async () => {
+test("a guest's lists join an account", async () => {
   const guest = new Account().phone(60_000);
   guest.create('Semana', 'guest');
   guest.add(['sal', 'mel'], 'guest');
   guest.move('mel', 0, 'guest');
   guest.create('Apagada', 'gone');
   guest.delete('gone');
-  ana.lists = { ...ana.lists, ...guest.lists };
+  liveLists(guest.lists).forEach(ana.adopt);
   await syncAll(ana, rui);
   expect(rui.listNames()).toEqual(['Semana', 'Semana (2)']);
   expect(rui.names('guest')).toEqual(['mel', 'sal']);
+});
+
+test('a synced list can be taken whole to another account', async () => {
+  const other = new Account();
+  const [phone, tablet] = [other.phone(), other.phone()];
+  phone.adopt(ana.lists.week);
+  await syncAll(phone, tablet);
+  expect(tablet.items()).toEqual(ana.items());
+});
+
+test('a list deleted on another phone can be brought back', async () => {
+  const items = rui.items();
+  ana.delete();
+  await syncAll(ana, rui);
+  rui.rename('Outra');
+  expect(rui.listNames()).toEqual([]);
+  rui.adopt(rui.lists.week);
+  await syncAll(rui, ana);
+  expect(ana.items()).toEqual(items);
 });

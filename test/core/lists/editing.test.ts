@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { hasUnsynced, nameProblem } from '@/core/lists/read';
-import { deviceListSchema, MAX_LIST_ITEMS, MAX_LISTS } from '@/core/lists/schema';
+import { hasUnsynced, nameProblem } from '@/core/lists/device/read';
+import { listSchema, MAX_LIST_ITEMS, MAX_LISTS } from '@/core/lists/schema';
 import { Account } from '@/test/core/lists/account';
 import { numbered, text } from '@/test/core/lists/phone';
 
@@ -24,6 +24,8 @@ describe('lists', () => {
     ['verão'.normalize('NFD'), 'taken'],
     ['Ｖerão', 'taken'],
     ['constructor', null],
+    ['\ud83c', 'empty'],
+    ['Verão \ud83c', 'taken'],
   ])('the name %j has the problem %s', (name, problem) => {
     expect(nameProblem(name, phone.lists)).toBe(problem);
   });
@@ -59,6 +61,36 @@ describe('adding', () => {
     expect(phone.items().map(({ quantity }) => quantity)).toEqual([5, 2, 1]);
   });
 
+  test.each([
+    ['ovos', 'ovo', 1],
+    ['Limões', 'limao', 1],
+    ['pães de leite', 'pão de leite', 1],
+    ['pimento', 'pimenta', 2],
+    ['🍎', '🍐', 2],
+  ])('%s and %s make %i rows', (first, second, rows) => {
+    phone.add([text(first, 5)]);
+    phone.add([second]);
+    expect(phone.items().map(({ quantity }) => quantity)).toEqual(rows === 1 ? [6] : [5, 1]);
+    expect(phone.names()[0]).toBe(first);
+  });
+
+  test('a swap keeps the place of the item that it takes, and undoes as one', () => {
+    phone.add([milk(6), 'pão']);
+    const before = phone.items();
+    const swap = phone.change({ take: [milk(6)], add: [{ sku: '101', name: 'Leite Magro', quantity: 6 }] });
+    expect(phone.names()).toEqual(['Leite Magro', 'pão']);
+    phone.undo(swap);
+    expect(phone.items()).toEqual(before);
+  });
+
+  test('any name and any SKU can be synced', async () => {
+    phone.rename('Festa \ud83c');
+    phone.add(['velas \udf82', ...['__proto__', '41043\r'].map((sku) => ({ sku, name: '', quantity: 1 }))]);
+    await phone.sync();
+    expect(hasUnsynced(phone.lists)).toBe(false);
+    expect([...phone.listNames(), ...phone.names()]).toEqual(['Festa', 'velas', '__proto__', '41043\r']);
+  });
+
   test('unticks a ticked item, which takes the new quantity in its old place', () => {
     phone.add([text('leite', 6), 'pão']);
     phone.tick('leite');
@@ -82,7 +114,34 @@ describe('adding', () => {
 
   test('keeps long texts apart, and within what can be stored', () => {
     phone.add([`${'a'.repeat(150)} x`, `${'a'.repeat(150)} y`, '🍎'.repeat(300), 'duas\nlinhas']);
-    expect(deviceListSchema.parse(phone.lists.week).items).toHaveLength(4);
+    expect(listSchema.parse(phone.lists.week).items).toHaveLength(4);
+  });
+});
+
+describe('correcting free text', () => {
+  beforeEach(() => phone.add([text('leit', 2), 'pão']));
+
+  test('keeps the row, which then answers to its new words alone', () => {
+    phone.reword('leit', ' leite ');
+    phone.add(['leite', 'leit']);
+    expect(phone.items()).toMatchObject([text('leite', 3), text('pão'), text('leit')]);
+  });
+
+  test.each([
+    [[], 3],
+    [['pão'], 2],
+    [['leit'], 1],
+  ])("to another row's words joins the two (ticked: %j)", (ticked, quantity) => {
+    for (const name of ticked) phone.tick(name);
+    phone.reword('leit', 'pães');
+    expect(phone.items()).toMatchObject([{ name: 'pão', quantity, checked: false }]);
+  });
+
+  test('changes neither a product nor a row to nothing', () => {
+    const { lists } = phone.add([milk(1)]);
+    phone.reword('leit', ' ');
+    phone.reword(milk(1).name, 'natas');
+    expect(phone.lists).toBe(lists);
   });
 });
 

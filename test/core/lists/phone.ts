@@ -1,13 +1,14 @@
-import { addEntries, undoAddition } from '@/core/lists/add';
-import { amendItem, moveItem, removeItem, restoreItem } from '@/core/lists/items';
-import { createList, deleteList, renameList } from '@/core/lists/manage';
-import { itemIdOf } from '@/core/lists/names';
-import { liveList, liveLists } from '@/core/lists/read';
-import { applyReply, needsAnotherCall, syncRequest } from '@/core/lists/sync';
+import { changeUnits, undoUnits } from '@/core/lists/device/change';
+import { momentsOf } from '@/core/lists/device/edits';
+import { moveItem, recountItem, removeItem, restoreItem, rewordItem, setTicks } from '@/core/lists/device/items';
+import { adoptList, createList, deleteList, renameList } from '@/core/lists/device/manage';
+import { liveList, liveLists } from '@/core/lists/device/read';
+import { applyReply, hasEditsToSend, syncRequest } from '@/core/lists/device/sync';
 
 export const text = (name, quantity = 1) => ({ sku: null, name, quantity });
 export const numbered = (prefix, count) => Array.from({ length: count }, (_, index) => `${prefix}${index}`);
-const idOf = (name) => itemIdOf(text(name));
+
+let launches = 0;
 
 /** Drives the rules as the app does. Items are free text, and belong to the list "week" unless another is named. */
 export class Phone {
@@ -16,41 +17,52 @@ export class Phone {
   constructor(call, clock) {
     this.call = call;
     this.clock = clock;
+    this.launch(this.lists);
+  }
+
+  /** Starts the app on what is stored. */
+  launch(lists) {
+    this.lists = lists;
+    this.cursor = 0;
+    this.moment = momentsOf(`launch${++launches}`, this.clock);
   }
 
   edit(change, ...values) {
-    this.lists = change(this.lists, ...values, this.clock());
+    this.lists = change(this.lists, ...values, this.moment());
   }
 
   create = (name, listId = 'week') => this.edit(createList, listId, name);
   rename = (name, listId = 'week') => this.edit(renameList, listId, name);
   delete = (listId = 'week') => this.edit(deleteList, listId);
-  tick = (name, checked = true, listId = 'week') => this.edit(amendItem, listId, idOf(name), { checked });
-  recount = (name, quantity, listId = 'week') => this.edit(amendItem, listId, idOf(name), { quantity });
-  move = (name, index, listId = 'week') => this.edit(moveItem, listId, idOf(name), index);
-  remove = (name, listId = 'week') => this.edit(removeItem, listId, idOf(name));
+  adopt = (list) => this.edit(adoptList, list);
+  tick = (name, checked = true, listId = 'week') => this.edit(setTicks, listId, [this.item(name, listId)?.id], checked);
+  recount = (name, quantity, listId = 'week') => this.edit(recountItem, listId, this.item(name, listId)?.id, quantity);
+  reword = (name, words, listId = 'week') => this.edit(rewordItem, listId, this.item(name, listId)?.id, words);
+  move = (name, index, listId = 'week') => this.edit(moveItem, listId, this.item(name, listId)?.id, index);
+  remove = (name, listId = 'week') => this.edit(removeItem, listId, this.item(name, listId)?.id);
   restore = (item, listId = 'week') => this.edit(restoreItem, listId, item);
-  undo = ({ added }, listId = 'week') => this.edit(undoAddition, listId, added);
+  undo = (changed, listId = 'week') => this.edit(undoUnits, listId, changed);
+  add = (wanted, listId) => this.change({ add: wanted.map((each) => (each.quantity ? each : text(each))) }, listId);
 
-  add(wanted, listId = 'week') {
-    const entries = wanted.map((entry) => (typeof entry === 'string' ? text(entry) : entry));
-    const addition = addEntries(this.lists, listId, entries, this.clock());
-    this.lists = addition.lists;
-    return addition;
+  change(units, listId = 'week') {
+    const changed = changeUnits(this.lists, listId, units, this.moment());
+    this.lists = changed.lists;
+    return changed;
   }
 
   listNames = () => liveLists(this.lists).map(({ name }) => name);
-  items = (listId = 'week') => liveList(this.lists, listId).items;
-  item = (name) => this.items().find((item) => item.name === name);
+  items = (listId = 'week') => liveList(this.lists, listId)?.items;
+  item = (name, listId) => this.items(listId)?.find((item) => item.name === name);
   names = (listId = 'week') => this.items(listId).map(({ name }) => name);
   ticked = () => this.items().flatMap(({ name, checked }) => (checked ? name : []));
 
   /** Makes one call. Its reply is lost unless `receive` is called. */
-  async send(openListId) {
-    const request = syncRequest(this.lists, this.clock(), openListId);
+  async send(skus = []) {
+    const request = { ...syncRequest(this.lists, this.cursor, this.clock()), skus };
     const reply = await this.call(request);
     const receive = () => {
       this.lists = applyReply(this.lists, request, reply);
+      this.cursor = reply.cursor;
     };
     return { request, reply, receive };
   }
@@ -62,7 +74,7 @@ export class Phone {
       if (calls.length === 50) throw new Error('The sync does not end');
       calls.push(await this.send());
       calls.at(-1).receive();
-    } while (needsAnotherCall(this.lists, calls.at(-1).reply));
+    } while (calls.at(-1).reply.more || hasEditsToSend(this.lists));
     return calls;
   }
 }

@@ -1,11 +1,10 @@
-import { changeItems, POSITION_GAP } from '@/core/lists/items';
-import { cut, itemIdOf, tidy } from '@/core/lists/names';
-import { liveList } from '@/core/lists/read';
-import { type DeviceLists, type ListItem, MAX_ITEM_NAME, MAX_LIST_ITEMS } from '@/core/lists/schema';
+import type { Moment } from '@/core/lists/device/edits';
+import { changeItems, POSITION_GAP } from '@/core/lists/device/items';
+import { liveList } from '@/core/lists/device/read';
+import type { DeviceLists } from '@/core/lists/device/saved';
+import { asName, cut, idFinder } from '@/core/lists/names';
+import { type ItemUnits, type ListItem, MAX_ITEM_NAME, MAX_LIST_ITEMS } from '@/core/lists/schema';
 import { clampQuantity, MAX_QUANTITY } from '@/core/model';
-
-/** So many of a product, or of free text, which has a null `sku`. */
-export type ItemUnits = Pick<ListItem, 'sku' | 'name' | 'quantity'>;
 
 export interface UnitsChange {
   add?: readonly ItemUnits[];
@@ -35,7 +34,7 @@ export function changeUnits(
   lists: DeviceLists,
   listId: string,
   { add = [], take = [] }: UnitsChange,
-  now: number,
+  now: Moment,
 ): UnitsChanged & { lists: DeviceLists } {
   const report: UnitsChanged = { added: [], taken: [], capped: [], unfit: [] };
   if (!liveList(lists, listId)) return { ...report, lists, unfit: [...add] };
@@ -43,8 +42,9 @@ export function changeUnits(
   const next = changeItems(lists, listId, now, (items) => {
     let end = [...items.values()].at(-1)?.position ?? 0;
     const freed: number[] = [];
+    const idFor = idFinder(items);
     for (const units of take) {
-      const before = items.get(itemIdOf(units));
+      const before = items.get(idFor(units));
       if (!before) continue;
       const quantity = Math.min(units.quantity, before.quantity);
       if (quantity < before.quantity) items.set(before.id, { ...before, quantity: before.quantity - quantity });
@@ -53,9 +53,9 @@ export function changeUnits(
     }
     for (const units of add) {
       const { sku } = units;
-      const name = cut(tidy(units.name), MAX_ITEM_NAME) || sku;
+      const name = cut(asName(units.name), MAX_ITEM_NAME) || sku;
       if (!name) continue;
-      const id = itemIdOf({ sku, name });
+      const id = idFor({ sku, name });
       const before = items.get(id);
       if (!before && items.size >= MAX_LIST_ITEMS) {
         report.unfit.push(units);
@@ -66,7 +66,9 @@ export function changeUnits(
       if (quantity < units.quantity) report.capped.push(units);
       if (quantity < 1) continue;
       const position = before?.position ?? freed.shift() ?? (end += POSITION_GAP);
-      items.set(id, { id, sku, name, quantity: wanted + quantity, checked: false, position });
+      // A product takes today's name. Free text keeps its words, so that one more "ovo" leaves "ovos".
+      const words = before && sku === null ? before.name : name;
+      items.set(id, { id, sku, name: words, quantity: wanted + quantity, checked: false, position });
       report.added.push({ itemId: id, sku, name, quantity, before });
     }
   });
@@ -74,7 +76,7 @@ export function changeUnits(
 }
 
 /** Takes back what `changeUnits` added and puts back what it took, and leaves whatever was done since. */
-export function undoUnits(lists: DeviceLists, listId: string, changed: UnitsChanged, now: number): DeviceLists {
+export function undoUnits(lists: DeviceLists, listId: string, changed: UnitsChanged, now: Moment): DeviceLists {
   return changeItems(lists, listId, now, (items) => {
     for (const { itemId, quantity, before } of [...changed.added].reverse()) {
       const item = items.get(itemId);

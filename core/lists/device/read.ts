@@ -1,30 +1,27 @@
-import { cut, isNameTaken, tidy } from '@/core/lists/names';
-import {
-  type DeviceList,
-  type DeviceLists,
-  type List,
-  type ListRefusal,
-  MAX_LIST_ITEMS,
-  MAX_LIST_NAME,
-} from '@/core/lists/schema';
+import type { DeviceList, DeviceLists } from '@/core/lists/device/saved';
+import { editOfKind } from '@/core/lists/merge';
+import { asName, cut, isNameTaken } from '@/core/lists/names';
+import { type List, type ListRefusal, MAX_LIST_ITEMS, MAX_LIST_NAME } from '@/core/lists/schema';
 import { compareText } from '@/core/text';
 
 export type NameProblem = 'empty' | 'too-long' | 'taken';
 
 /** A deleted list stays on the phone, empty and hidden, until the server confirms. */
-export function isDeleted(list: DeviceList): boolean {
-  return list.edits.some(({ kind }) => kind === 'deletion');
+export function isDeletedHere({ edits }: Pick<DeviceList, 'edits'>): boolean {
+  return Boolean(editOfKind(edits, 'deletion'));
 }
+
+const isLive = (list: DeviceList): boolean => !list.isDeletedElsewhere && !isDeletedHere(list);
 
 /** Oldest first. */
 export function liveLists(lists: DeviceLists): DeviceList[] {
   return Object.values(lists)
-    .filter((list) => !isDeleted(list))
+    .filter(isLive)
     .sort((first, second) => first.createdAt - second.createdAt || compareText(first.id, second.id));
 }
 
 export function liveList(lists: DeviceLists, listId: string): DeviceList | undefined {
-  return Object.values(lists).find((list) => list.id === listId && !isDeleted(list));
+  return Object.values(lists).find((list) => list.id === listId && isLive(list));
 }
 
 export function skusOf(list: List): string[] {
@@ -32,11 +29,11 @@ export function skusOf(list: List): string[] {
 }
 
 export function nameProblem(name: string, lists: DeviceLists, ownId?: string): NameProblem | null {
-  const tidied = tidy(name);
-  if (tidied === '') return 'empty';
-  if (cut(tidied, MAX_LIST_NAME) !== tidied) return 'too-long';
+  const kept = asName(name);
+  if (kept === '') return 'empty';
+  if (cut(kept, MAX_LIST_NAME) !== kept) return 'too-long';
   const names = liveLists(lists).flatMap((list) => (list.id === ownId ? [] : list.name));
-  return isNameTaken(tidied, names) ? 'taken' : null;
+  return isNameTaken(kept, names) ? 'taken' : null;
 }
 
 export function hasUnsynced(lists: DeviceLists): boolean {
