@@ -3,6 +3,7 @@ import { isRequest, tagged, textOf, type Tagged } from '@/core/command/grammar/t
 import * as lexicon from '@/core/command/lexicon/followUps';
 import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
 import { anyOf, bareWords } from '@/core/command/pattern';
+import { takeQuantity } from '@/core/command/quantity';
 import { clampQuantity } from '@/core/model';
 
 /** A follow-up that names no product. */
@@ -17,7 +18,7 @@ export type FollowUp =
 
 const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`);
 
-const NUMBER = `(\\d{1,3}|${NUMBER_IN_WORDS})`;
+const NUMBER = `(\\d{1,3}|(?:meia |uma )?duzia|${NUMBER_IN_WORDS})`;
 const CARD = anyOf(lexicon.CARDS);
 const THAT = `${anyOf(lexicon.PRONOUNS)}(?: ${CARD})?`;
 const OF_THEM = `(?: (?:unidades?|${PACKAGING}))?(?: ${THAT})?`;
@@ -30,10 +31,12 @@ const SET_QUANTITY = whole(
 );
 const RAISE_QUANTITY = whole(`(?:mais ${NUMBER}|(?:mais )?outr[oa])${OF_THEM}`);
 const PICK = whole(
-  `(?:${anyOf(lexicon.CHOOSING)} )?(?:[oa] )?(?:(${lexicon.ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})|[oa] (\\d\\d?)`,
+  `(?:${anyOf(lexicon.CHOOSING)} )?(?:[oa] |ess[ea] |est[ea] )?(?:(${lexicon.ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})|[oa] (\\d\\d?)`,
 );
 const USUALS = whole(`(?:tod[oa]s )?(?:[oa]s? )?(?:meus? )?(?:produtos )?${anyOf(lexicon.USUALS)}(?: todos)?`);
 const DONE = whole(`(?:por (?:hoje|agora) )?${anyOf(lexicon.ENDINGS)}(?: por (?:hoje|agora|enquanto))?`);
+
+const quantityOf = (numeral: string): number => clampQuantity(takeQuantity(`${numeral} de algo`)?.count ?? 1);
 
 function readPhrase(phrase: string): FollowUp | undefined {
   if (UNDO.test(phrase)) return { intent: 'undo' };
@@ -45,9 +48,9 @@ function readPhrase(phrase: string): FollowUp | undefined {
     return { intent: 'pick', position: ordinal ? lexicon.ORDINALS.indexOf(ordinal) + 1 : valueOf(numerals.join('')) };
   }
   const [isRaise, more = '1'] = RAISE_QUANTITY.exec(phrase) ?? [];
-  if (isRaise) return { intent: 'raise-quantity', quantity: clampQuantity(valueOf(more)) };
+  if (isRaise) return { intent: 'raise-quantity', quantity: quantityOf(more) };
   const [, numeral] = SET_QUANTITY.exec(phrase) ?? [];
-  return numeral ? { intent: 'set-quantity', quantity: clampQuantity(valueOf(numeral)) } : undefined;
+  return numeral ? { intent: 'set-quantity', quantity: quantityOf(numeral) } : undefined;
 }
 
 const MOST_WORDS = 12;

@@ -1,5 +1,4 @@
 import { readFollowUp, type FollowUp } from '@/core/command/followUps';
-import { isQualifier } from '@/core/command/grammar/amend';
 import { nounPhrases } from '@/core/command/grammar/chunks';
 import { readMentions } from '@/core/command/grammar/read';
 import { tagWords } from '@/core/command/grammar/tagger';
@@ -31,8 +30,10 @@ const isOtherTalk = (word: Tagged): boolean =>
   (isVerb(word) && !isRequest(word)) || isWeak(word) || tagged('not', 'question', 'noun')(word);
 
 function termsIn(words: Words): Term[] {
+  // In anything longer than "atum 3 latas", only the catalogue can tell what the count is of.
+  const mayEndInCount = nounPhrases(words).length === 2;
   return cutToLength(words).flatMap((text, at) => {
-    const term = readTerm(nounPhrases(words).length === 2 ? withCountFirst(text) : text);
+    const term = readTerm(mayEndInCount ? withCountFirst(text) : text);
     return term && at === 0 && words[0]?.mayBeTalk ? { ...term, mayBeTalk: true } : (term ?? []);
   });
 }
@@ -44,12 +45,9 @@ export function parseCommand(raw: string): ParsedCommand {
   const followUp = readFollowUp(words);
   if (followUp) return followUp;
 
-  const { asked, refused } = readMentions(words);
+  const { asked, refused, qualifier } = readMentions(words);
   const terms = asked.flatMap(termsIn);
-  const [first = [], second] = asked;
-  // "promoções de café" opens as a qualifier does, and names a product.
-  const isLoneQualifier = !second && isQualifier(first) && (first[0]?.tag !== 'promotion' || terms.length === 0);
-  if (isLoneQualifier) return { intent: 'refine', qualifier: textOf(first), terms };
+  if (qualifier) return { intent: 'refine', qualifier: textOf(qualifier), terms };
   if (terms.length > 0) return { intent: 'add', terms };
   if (words.some(tagged('pay'))) return { intent: 'pay-hint' };
 

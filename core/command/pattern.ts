@@ -13,8 +13,8 @@ export function anyOf(...lists: string[]): string {
   return `(?:${source.replace(/[à-ú]/g, (letter) => `[${letter}${fold(letter)}]`)})`;
 }
 
-/** Tells whether some `bareWords` are an entry of these lists. */
+/** Makes a test for the entries of these lists, with or without their accents. */
 export function isAnyOf(...lists: string[]): (text: string) => boolean {
-  const entries = new Set(entriesOf(...lists).map(bareWords));
-  return (text) => entries.has(bareWords(text));
+  const entries = new Set(entriesOf(...lists).flatMap((entry) => [entry, fold(entry)]));
+  return (text) => entries.has(text);
 }

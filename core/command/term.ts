@@ -34,7 +34,11 @@ export function readTerm(words: string): Term | undefined {
   const counted = takeQuantity(goods);
   const text = counted?.text ?? goods.replace(/^(?:d[eoa]s?|em) /, '');
   if (!text) return undefined;
-  const term = { text, quantity: clampQuantity(counted?.count ?? 1), promoOnly: goods !== words };
+  const term = {
+    text: text.slice(0, MAX_TERM_LENGTH),
+    quantity: clampQuantity(counted?.count ?? 1),
+    promoOnly: goods !== words,
+  };
   return counted && counted.numeral !== numeralOf(term) ? { ...term, numeral: counted.numeral } : term;
 }
 
@@ -52,11 +56,4 @@ export function termOfText(text: string, quantity: number): Term {
   const words = text.toLowerCase().slice(0, MAX_TERM_LENGTH);
   const goods = withoutPromotion(words) || words;
   return { text: goods, quantity, promoOnly: goods !== words };
-}
-
-/** What the cards of a section are for, when some words of its term were left out. */
-export function restOf(text: string, leftOut: string): string {
-  const words = text.replace(':', '').split(' ');
-  for (const word of leftOut.split(' ').reverse()) if (words.includes(word)) words.splice(words.lastIndexOf(word), 1);
-  return words.join(' ');
 }

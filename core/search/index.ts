@@ -4,6 +4,7 @@ import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { answer, readShopper } from '@/core/search/personal';
 import type { Section } from '@/core/search/section';
 import { segment } from '@/core/search/segmentation';
+import { typoBudget } from '@/core/search/segmentation/typoBudget';
 
 export { buildIndex, type SearchIndex } from '@/core/search/indexing/buildIndex';
 
@@ -15,9 +16,10 @@ export function search(
   today: string,
 ): Section[] {
   const shopper = readShopper(index, purchases, today);
+  const budget = typoBudget();
   return terms.flatMap((asked, termIndex): Section[] => {
     if (asked.replaces) return [{ termIndex, term: asked, ...answer(index, asked, shopper) }];
-    return segment(index, asked).map(({ term, relevant, leftOut }) => ({
+    return segment(index, asked, budget).map(({ term, relevant, leftOut }) => ({
       termIndex,
       term,
       ...answer(index, term, shopper, { relevant, isGuess: leftOut !== undefined }),

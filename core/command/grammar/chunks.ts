@@ -7,11 +7,13 @@ import {
   isTalk,
   isWeak,
   tagged,
+  textOf,
   type Tagged,
   type Words,
 } from '@/core/command/grammar/tags';
 import { DEPARTMENTS } from '@/core/command/lexicon/written';
 import { isAnyOf } from '@/core/command/pattern';
+import { isAmount } from '@/core/command/quantity';
 
 /** Some talk, and the words after it that may name products. Only a command's last chunk has no such words. */
 export interface Chunk {
@@ -43,8 +45,10 @@ function withSettings(words: Words): Tagged[] {
 }
 
 /** A hesitation parts nothing in the middle of a product's words: "dois hum leites", "pão de hum forma". */
-const isStumble = ({ tag }: Tagged, before?: Tagged): boolean =>
-  tag === 'hesitation' && (isNumber(before) || isPreposition(before));
+function isStumble({ tag }: Tagged, at: number, words: Words): boolean {
+  const isCount = isNumber(words[at - 1]) && !tagged('of', 'grade')(words[at - 2]);
+  return tag === 'hesitation' && (isCount || isPreposition(words[at - 1]));
+}
 
 /** Where the products begin in words that hold no talk. The number of "sete horas" begins none. */
 function startOfGoods(words: Words): number {
@@ -66,7 +70,7 @@ function opensProduct(word: Tagged, at: number, words: Words): boolean {
 
 /** Parts a command's words into talk and goods. The connectives at the edges of the goods count as talk. */
 export function chunksOf(command: Words): Chunk[] {
-  const words = withSettings(command.filter((word, at) => !isStumble(word, command[at - 1])));
+  const words = withSettings(command.filter((word, at) => !isStumble(word, at, command)));
   const chunks: Chunk[] = [];
   let talk: Tagged[] = [];
   let pending: Tagged[] = [];
@@ -121,4 +125,10 @@ export function joinPhrases(phrases: readonly Words[]): Words {
   const words = phrases.flat();
   const isKept = (word: Tagged): boolean => !isConnective(word);
   return words.slice(Math.max(0, words.findIndex(isKept)), words.findLastIndex(isKept) + 1);
+}
+
+/** Whether a noun phrase counts or measures, and names nothing: "3 litros", "6 pacotes sem lactose". */
+export function isMeasure(phrase: Words): boolean {
+  const end = phrase.findIndex((word) => isPreposition(word) && word.tag !== 'of');
+  return isAmount(textOf(end < 0 ? phrase : phrase.slice(0, end)));
 }

@@ -22,9 +22,11 @@ export function retracts({ talk, goods }: Chunk): boolean {
       (word) =>
         endsClause(word) || endsSentence(word) || (tagged('want', 'need', 'get')(word) && !word.word.endsWith('r')),
     );
-  const isAboutOther = after.some((word) => isWeak(word) || tagged('of', 'few')(word) || word.word.includes('nada'));
-  const givesReason = before.some(({ tag, word }) => tag === 'because' || word === 'se');
-  if (isAboutNext || isAboutOther || givesReason) return false;
+  const isAboutOther = after.some(
+    (word) => isWeak(word) || tagged('of', 'few', 'plus')(word) || word.word.includes('nada'),
+  );
+  const isOwnClause = before.some((word) => tagged('because', 'and')(word) || word.word === 'se');
+  if (isAboutNext || isAboutOther || isOwnClause) return false;
   if (verb.tag === 'have') return before.at(-1)?.tag === 'still';
   return (
     tagged('cancel', 'remove')(verb) || (cueOfClause([...before, verb]) === 'refuse' && before.at(-1)?.tag !== 'comma')

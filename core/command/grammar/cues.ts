@@ -41,9 +41,9 @@ export const lastSentence = (talk: Words): Words =>
   talk.slice(talk.findLastIndex(endsSentence) + 1).slice(-SENTENCE_REACH);
 
 function cueOfVerb(verb: Tagged, before: Words, isDenied: boolean, isQuestion: boolean): Cue | undefined {
-  // "para levar" gives a purpose, but "é para levar" asks.
-  const hasPurpose = before.findLast(({ tag }) => tag !== 'pronoun')?.tag === 'for';
-  if (hasPurpose && !tagged('be', 'auxiliary', 'get', 'discourse')(before.at(-2))) return 'aside';
+  // "natas para pôr no bolo" gives a purpose, but "é para pôr natas" asks.
+  if (before[0]?.tag === 'for' && before.slice(1).every(tagged('pronoun')) && before.length < VERB_REACH)
+    return 'aside';
   if (isQuestion && tagged('have', 'lack', 'need')(verb)) return 'tell';
   if (verb.tag !== 'have') return CUES[verb.tag]?.[Number(isDenied)];
 
@@ -55,10 +55,12 @@ function cueOfVerb(verb: Tagged, before: Words, isDenied: boolean, isQuestion: b
 
 /** Whether the clause's last verb is complete without the goods: "tenho visitas", "para levar para a escola". */
 function isComplete(clause: Words, opensSentence: boolean): boolean {
-  const last = clause.at(-1);
+  // "fazer o pedido de"
+  const last = clause.at(clause.at(-1)?.word === 'de' && clause.at(-2)?.tag === 'setting' ? -2 : -1);
   if (isConnective(last) || clause.some(tagged('still', 'question'))) return false;
   // "e para acompanhar vinho"
-  if (opensSentence && clause[0]?.tag === 'for' && clause.length === 2) return !isMaking(last?.word ?? '');
+  if ((opensSentence || last?.tag === 'get') && clause[0]?.tag === 'for' && clause.length === 2)
+    return !isMaking(last?.word ?? '');
   return isWeak(last) || tagged('setting', 'hesitation', 'plus')(last);
 }
 
@@ -81,17 +83,19 @@ export function cueOfClause(clause: Words, isQuestion = false): Cue | undefined 
 }
 
 /** The cue of the talk's last clause that has one. With none, the goods are taken as those before them were. */
-export function cueOf({ talk, isQuestion }: Pick<Chunk, 'talk' | 'isQuestion'>, followsGoods = false): Cue | undefined {
+export function cueOf({ talk, goods, isQuestion }: Chunk, followsGoods = false): Cue | undefined {
   const sentence = lastSentence(talk);
   const start = sentence.findLastIndex(endsClause) + 1;
   const clause = sentence.slice(start);
   const cue = cueOfClause(clause, isQuestion);
   if ((cue === 'aside' || cue === 'tell') && isComplete(clause, !followsGoods || clause.length < talk.length))
     return undefined;
+  // "há café em promoção?" is asked of the shop, and not about the pantry.
+  if (cue === 'tell' && goods.slice(1).some(tagged('promotion')) && !clause.some(tagged('still'))) return 'ask';
   if (cue || start === 0) return cue;
 
   // A verb reaches past a comma, as in "tira, por favor, o leite".
-  const earlier = cueOf({ talk: sentence.slice(0, start - 1), isQuestion });
+  const earlier = cueOf({ talk: sentence.slice(0, start - 1), goods, isQuestion });
   const reaches =
     earlier === 'ask' ||
     sentence.some(tagged('remove')) ||

@@ -50,7 +50,9 @@ function isChore(window: Window): boolean {
   const { word, before, after } = window;
   return (
     CHORE_FORMS.has(word) &&
-    (word.endsWith('r') ? followsVerb(window) : isDeterminer(after) && (!before || isTalk(before)))
+    (word.endsWith('r')
+      ? followsVerb(window)
+      : (isDeterminer(after) || /^n[oa]$/.test(after?.word ?? '')) && (!before || isTalk(before)))
   );
 }
 
@@ -69,6 +71,8 @@ const RULES: [Tag, (window: Window) => boolean][] = [
     ({ word, before, after }) => word === 'pá' && ((!before && !after) || isNumber(before) || after?.tag === 'of'),
   ],
   ['preposition', ({ tag, after }) => tag === 'not' && isDeniedQuality(after?.word ?? '')],
+  // "uma lista"
+  ['determiner', ({ word, after }) => (word === 'um' || word === 'uma') && tagged('app', 'occasion')(after)],
   // "com pouco sal"
   ['adjective', (window) => window.tag === 'few' && followsNoun(window)],
   // A recogniser writes "é" for "e", and "por" for "pôr".
@@ -78,6 +82,10 @@ const RULES: [Tag, (window: Window) => boolean][] = [
       word === 'é' && isContent(before) && after?.tag === 'noun' && !isDeterminer(earlier),
   ],
   ['get', (window) => window.word === 'por' && followsVerb(window)],
+  // "reserva-me leite", but not "passa-me o sal"
+  ['get', ({ word, tag, after }) => tag === 'do' && /-(?:me|nos)$/.test(word) && after?.tag !== 'article'],
+  // "antes que me esqueça"
+  ['forget', ({ word, before }) => word.startsWith('esque') && before?.tag === 'pronoun'],
   ['do', isChore],
   // "ele detesta"
   [

@@ -2,11 +2,11 @@ import { entriesOf } from '@/core/command/pattern';
 
 /** The endings of regular verbs, by the vowel of the infinitive. Participles are left out: labels are full of them. */
 const ENDINGS = {
-  /** With the imperative, the infinitive, and the imperfect and conditional of a polite request. */
+  /** With the imperative, the infinitive, and the tenses of a polite request. */
   present: {
-    a: 'o as a amos am e es em ar ares armos arem ava avas ávamos avam aria ando',
-    e: 'o es e emos em a as am er eres ermos erem ia ias íamos iam eria endo',
-    i: 'o es e imos em a as am ir ires irmos irem ia ias íamos iam iria indo',
+    a: 'o as a amos am e es em ar ares armos arem ava avas ávamos avam aria asse asses ando',
+    e: 'o es e emos em a as am er eres ermos erem ia ias íamos iam eria esse esses endo',
+    i: 'o es e imos em a as am ir ires irmos irem ia ias íamos iam iria isse isses indo',
   },
   past: { a: 'ei aste ou ámos aram', e: 'i este eu eram', i: 'i iste iu iram' },
 };

@@ -15,7 +15,8 @@ import { isSubject, mayBeTalk } from '@/core/command/grammar/subjects';
 import { tagWords } from '@/core/command/grammar/tagger';
 import { isRequest, isVerb, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { HOME_PLACES } from '@/core/command/lexicon/followUps';
-import { PETS } from '@/core/command/lexicon/talk';
+import { APP, PETS } from '@/core/command/lexicon/talk';
+import { DEPARTMENTS, HEADINGS } from '@/core/command/lexicon/written';
 import { anyOf, isAnyOf } from '@/core/command/pattern';
 import { isAmount } from '@/core/command/quantity';
 
@@ -23,6 +24,8 @@ import { isAmount } from '@/core/command/quantity';
 export interface Mentions {
   asked: Words[];
   refused: Words[];
+  /** The one term asked for only says which variety, or how much. */
+  qualifier?: Words;
 }
 
 /** What the chunks so far pass on to the next. */
@@ -35,11 +38,13 @@ interface Context extends Mentions {
   followsGoods: boolean;
   /** The sentence has a verb that is about something else. */
   isRemark: boolean;
-  /** "para gato", where a pet came up before its product. */
-  pet: Words;
+  /** The goods that were just spoken of, and not asked for. */
+  topic: Words;
 }
 
 const isPet = isAnyOf(PETS);
+const isShopping = isAnyOf(APP);
+const isHeading = isAnyOf(DEPARTMENTS, HEADINGS);
 const isHomePlace = isAnyOf(HOME_PLACES);
 const AT_HOME = new RegExp(` (?:em cima |dentro )?[dn][oa] ${anyOf(HOME_PLACES)}$`);
 /** A refusal looks for its product among this many of the terms before it. */
@@ -52,8 +57,7 @@ function replaceLast({ asked }: Context, count: number, terms: readonly Words[])
 }
 
 function passOver(context: Context, words: Words): void {
-  const pet = words.find(({ word }) => isPet(word));
-  if (pet) context.pet = tagWords(`para ${pet.word}`);
+  if (context.topic.length === 0) context.topic = words;
 }
 
 /** The goods after the noun phrase that belongs to the talk. Outside a list, "e" goes on with that phrase. */
@@ -67,15 +71,14 @@ function afterAside(context: Context, goods: Words): Words {
 /** Whether the goods open with what the others are for, or where: "para a sopa, cenouras", "vou ao talho". */
 function isFronted({ followsGoods, asked }: Context, chunk: Chunk): boolean {
   const [lead] = leadOf(chunk);
+  const [first = [], second] = nounPhrases(chunk.goods);
+  const precedesRequest = isRequest(chunk.next?.talk.find(({ tag }) => tag !== 'pronoun'));
+  // "do talho, bifes"
+  if (lead?.tag === 'of' && isHeading(textOf(first)))
+    return !chunk.talk.some(isRequest) && (!!second || precedesRequest);
   if (!isAdverbial(lead) || (lead?.word === 'em' && chunk.talk.some(isVerb))) return false;
-  const opensClause =
-    chunk.talk.some(tagged('and')) && nounPhrases(chunk.goods).length > 1 && !asked.at(-1)?.some(tagged('for'));
-  return (
-    !followsGoods ||
-    opensClause ||
-    chunk.talk.some(endsSentence) ||
-    isRequest(chunk.next?.talk.find(({ tag }) => tag !== 'pronoun'))
-  );
+  const opensClause = chunk.talk.some(tagged('and')) && !!second && !asked.at(-1)?.some(tagged('for'));
+  return !followsGoods || opensClause || chunk.talk.some(endsSentence) || precedesRequest;
 }
 
 /** A qualifier that is the whole command keeps its preposition: "afinal sem lactose". */
@@ -85,9 +88,8 @@ function loneQualifier({ asked }: Context, chunk: Chunk): Words | undefined {
     asked.length === 0 &&
     !chunk.next?.next &&
     !chunk.talk.some(tagged('and', 'need', 'forget', 'auxiliary', 'discourse', 'setting'));
-  return isAlone && isQualifier(words) && (!isAdverbial(words[0]) || nounPhrases(words).length === 1)
-    ? words
-    : undefined;
+  const isShort = nounPhrases(words).length <= (isAdverbial(words[0]) ? 1 : 2) && !words.some(tagged('and'));
+  return isAlone && ((isQualifier(words) && isShort) || isAmount(textOf(words))) ? words : undefined;
 }
 
 /** Makes a term of the goods. False if there are none, or if they are one noun left over from a remark. */
@@ -96,19 +98,16 @@ function ask(context: Context, chunk: Chunk, goods: Words): boolean {
   const isLeftOver = context.isRemark && !isListing(context) && !chunk.next?.next && nounPhrases(goods).length === 1;
   if (!first || isLeftOver) return false;
   const isUnsure = first !== chunk.goods[0] || mayBeTalk(chunk);
-  if (isUnsure && isHomePlace(textOf(goods))) return false;
-  context.asked.push([
-    { ...first, mayBeTalk: isUnsure },
-    ...others,
-    ...(goods.some(tagged('for', 'and')) ? [] : context.pet),
-  ]);
-  context.pet = [];
+  if (!chunk.talk.some(isRequest) && chunk.talk.at(-1)?.tag === 'article' && isHomePlace(textOf(goods))) return false;
+  const pet = goods.some(tagged('for', 'and')) ? undefined : context.topic.find(({ word }) => isPet(word));
+  context.asked.push([{ ...first, mayBeTalk: isUnsure }, ...others, ...(pet ? tagWords(`para ${pet.word}`) : [])]);
+  context.topic = [];
   return true;
 }
 
 function askOrAmend(context: Context, chunk: Chunk): boolean {
-  const qualifier = loneQualifier(context, chunk);
-  if (qualifier) return context.asked.push(qualifier) > 0;
+  context.qualifier = loneQualifier(context, chunk);
+  if (context.qualifier) return context.asked.push(context.qualifier) > 0;
   if (isFronted(context, chunk)) return ask(context, chunk, afterAside(context, chunk.goods));
 
   const last = context.followsGoods ? context.asked.at(-1) : undefined;
@@ -133,6 +132,13 @@ function isRefusedAfter(context: Context, { talk, next }: Chunk): boolean {
   );
 }
 
+/** "comeram as bolachas todas, compra mais" */
+function asksForTopic(chunk: Chunk): boolean {
+  const last = chunk.talk.findLast((word) => !tagged('filler', 'stop')(word));
+  const namesNothing = chunk.next ? isAmount(textOf(chunk.goods)) : /^(?:mais|outr[oa]s?)$/.test(last?.word ?? '');
+  return namesNothing && chunk.talk.some(tagged('get', 'need')) && cueOf(chunk) === 'ask';
+}
+
 /** Lets the chunk's talk act on the context, and gives the cue for its goods. */
 function readTalk(context: Context, chunk: Chunk): Cue {
   const { talk, goods } = chunk;
@@ -140,8 +146,9 @@ function readTalk(context: Context, chunk: Chunk): Cue {
     replaceLast(context, 1, [retracted(context.asked.at(-1) ?? [])]);
     context.followsGoods = false;
   }
-  context.isRemark =
-    lastSentence(talk).some(tagged('do', 'state', 'have')) || (context.isRemark && !talk.some(endsSentence));
+  const sentence = lastSentence(talk);
+  const hasRemark = sentence.some(tagged('do', 'state', 'have')) && !sentence.some(({ word }) => isShopping(word));
+  context.isRemark = hasRemark || (context.isRemark && !talk.some(endsSentence));
 
   const cue = context.followsGoods && excludes(chunk) ? 'aside' : cueOf(chunk, context.followsGoods);
   // With no commas, "dois leites, não, quero três" reads as a refusal.
@@ -177,9 +184,11 @@ function readGoods(context: Context, chunk: Chunk, cue: Cue): boolean {
 
 /** Finds what a command's words ask for and what they refuse, by the classes of the words around the products. */
 export function readMentions(words: Words): Mentions {
-  const context: Context = { asked: [], refused: [], cue: 'ask', followsGoods: false, isRemark: false, pet: [] };
+  const context: Context = { asked: [], refused: [], cue: 'ask', followsGoods: false, isRemark: false, topic: [] };
   for (const chunk of chunksOf(words)) {
     const cue = readTalk(context, chunk);
+    if (context.topic.length > 0 && asksForTopic(chunk)) context.followsGoods = context.asked.push(context.topic) > 0;
+    if (context.followsGoods || chunk.talk.some(tagged('and', 'also', 'plus', 'stop', 'line'))) context.topic = [];
     context.followsGoods = chunk.goods.length > 0 && readGoods(context, chunk, cue);
   }
   return context;

@@ -23,21 +23,29 @@ const CLITIC = /-(?:me|te|se|nos|lhes?|[lnm]?[oa]s?)$/;
 /** Endings that only verbs have. */
 const VERB_ENDING = /^\p{L}{3,}(?:ou|[aei]ram|[áí]vamos|ámos|avam|[aei]rmos|[aei]ssem)$/u;
 
+const ADVERB = /^\p{L}{4,}mente$/u;
+/** A drawn-out sound, however a recogniser spells it. "aa" and "aaa" are batteries. */
+const HESITATION = /^(?:[ãéh]{2,}|e{2,}h*|a+h+[mn]*|h*[uãe]*h+m+|h[ueã]+m+|m{3,})$/;
+
 function tagOf(word: string): Tag {
   if (NUMBER.test(word)) return 'number';
   const known = DICTIONARY.get(word.replaceAll('-', ' '));
   if (known) return known;
+  if (HESITATION.test(word)) return 'hesitation';
+  if (ADVERB.test(word)) return 'filler';
   if (!CLITIC.test(word)) return VERB_ENDING.test(word) ? 'do' : 'noun';
   const verb = DICTIONARY.get(word.replace(CLITIC, ''));
   return verb && verb in TALK_WORDS ? verb : 'do';
 }
 
 function phraseAt(words: readonly string[], start: number): Tagged | undefined {
-  const opener = `${words[start]} ${words[start + 1]}`.split(/[- ]/, 2).join(' ');
+  // "dava-me jeito" is "dava jeito".
+  const first = words[start]?.replace(CLITIC, '');
+  const opener = `${first} ${words[start + 1]}`.split(/[- ]/, 2).join(' ');
   for (let length = PHRASE_OPENERS.has(opener) ? LONGEST_PHRASE : 0; length > 1; length--) {
-    const word = words.slice(start, start + length).join(' ');
-    const tag = DICTIONARY.get(word.replaceAll('-', ' '));
-    if (tag) return { word, tag };
+    const rest = words.slice(start + 1, start + length).join(' ');
+    const tag = DICTIONARY.get(`${first} ${rest}`.replaceAll('-', ' '));
+    if (tag) return { word: `${words[start]} ${rest}`, tag };
   }
   return undefined;
 }

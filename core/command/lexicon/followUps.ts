@@ -42,7 +42,7 @@ export const ENDINGS = `
   é tudo, era tudo, está tudo, é só, era só, é só isso, é só isto, era só isso, era só isto, só isso, só isto, é isso,
   mais nada, nada mais, não quero mais nada, não preciso de mais nada, não é preciso mais nada, não falta mais nada,
   já está, está feito, pronto, terminei, já terminei, terminar, acabei, já acabei, chega, já chega, basta, fim, parar,
-  podes parar, pode parar, stop, para de ouvir, desliga o microfone, desligar o microfone, fecha o microfone, adeus,
+  para, pare, stop, para de ouvir, parar de ouvir, desliga o microfone, desligar o microfone, fecha o microfone, adeus,
   até logo, ficamos por aqui, fica assim`;
 
 export const PAYING = 'pagar, pagamento, checkout, finalizar, finaliza, finalize';

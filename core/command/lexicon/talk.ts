@@ -1,16 +1,16 @@
 /** What people say around the products. Each list has commas between its entries, and accents make no difference. */
 
-export const HESITATIONS = 'hum, humm, hm, hmm, hmmm, mmm, ahm, ahn, ãh, hã, hem, eh, ehm, uh, uhm, tipo assim, sei lá';
+export const HESITATIONS = 'eh, uh, tipo assim, sei lá';
 
 export const COURTESIES = `
-  bom dia, boa tarde, boa noite, oi, ei, hey, por favor, se faz favor, faz favor, faz o favor, faça o favor, faz-me um favor,
-  faz-me o favor, se fizer favor, se fizeres favor, se fazes favor, fazes favor, favor, fachavor, faxavor, por gentileza,
+  bom dia, boa tarde, boa noite, oi, ei, hey, por favor, se faz favor, faz favor, faz o favor, faça o favor, faz um favor,
+  se fizer favor, se fizeres favor, se fazes favor, fazes favor, favor, fachavor, faxavor, por gentileza,
   porfa, please, pls, sff, s.f.f, pf, p.f, pff, pfv, pfvr, obrigado, obrigada, obrigadinho, obrigadinha, obg, brigado,
   brigada, muito obrigado, muito obrigada, grato, grata, agradecido, agradecida, valeu, beijinho, beijo, beijos, bjs, bj,
   abraço, adeus, tchau, até logo, até já, até amanhã`;
 
 export const INTERJECTIONS = `
-  ah, ahh, oh, ó, ai, ui, ups, ok, okay, oquei, ora, ora bem, ora bom, ora então, pois, pois é, pois bem, é pá, eh pá, ó pá,
+  ah, oh, ó, ai, ui, ups, ok, okay, oquei, ora, ora bem, ora bom, ora então, pois, pois é, pois bem, é pá, eh pá, ó pá,
   opá, ora bolas, penso que, penso eu, enfim, prontos, vá lá, bora, caramba, puxa, raios, credo, meu deus, exato, exatamente, sim, está bem,
   tá bem, tá bom, muito bem, tudo bem, é verdade, né, e afins, e por aí fora, e companhia, antes de mais, antes de tudo, não menos importante, ainda bem, não faz mal, tanto faz, já está, está feito, está tudo,
   mais nada, nada mais, mais ou menos, mais logo, mais tarde, mais uma vez, mais uma coisa, mais alguma coisa,
@@ -20,13 +20,13 @@ export const INTERJECTIONS = `
   facultativo, como sempre, como de costume, como se chama, como é que se chama, como é que é, o que mais, que mais,
   o que é que falta, o que é que era, o que é que eu queria, um pouco, um pouquinho, um bocado, um bocadinho, bastante,
   bastantes, cerca de, aproximadamente, pelo menos, para aí, praí, uns quantos, umas quantas, q.b, qb, q. b, quanto baste,
-  a gosto, etc, siri, alexa, google, assistente, seguinte, seguintes, a gente, por acaso, um momento, um segundo`;
+  a gosto, etc, siri, alexa, google, assistente, seguinte, seguintes, a gente, por acaso, de cada, um momento, um segundo`;
 
 /** They announce one more product, so a "não" or an "afinal" beside them corrects nothing. */
 export const ADDITIONS = `
   também, tb, tbm, tmb, já agora, depois, a seguir, em seguida, de seguida, além disso, para além disso, por fim,
   por último, finalmente, para terminar, para acabar, para finalizar, para começar, primeiro, em primeiro lugar,
-  bem como, assim como, igualmente, de caminho, entretanto, a propósito, juntamente com, junto com`;
+  bem como, assim como, fora isso, de resto, igualmente, de caminho, entretanto, a propósito, juntamente com, junto com`;
 
 /** After a refusal or other talk, they turn back to what is wanted. */
 export const TURNS = 'mas, porém, portanto, por isso, então, agora, logo, daí';
@@ -71,7 +71,8 @@ export const DETERMINERS = `
 
 export const OF = 'de, do, da, dos, das, dum, duma, deste, desta';
 export const FOR = 'para, pra, pró, prá, prós, p/';
-export const AT = 'no, na, nos, nas, ao, aos, à, á, às, ás, em, num, numa, neste, nesta, até';
+export const AT =
+  'no, na, nos, nas, ao, aos, à, á, às, ás, em, num, numa, neste, nesta, até, quanto a, quanto ao, quanto aos';
 export const OTHER_PREPOSITIONS = 'com, sem, c/, s/, por, pelo, pela';
 
 /** The app's own things. After "no" or "para o" they are where the products go. */
@@ -108,7 +109,7 @@ export const PETS = 'cão, cães, cadela, cachorro, gato, gata, gatos, gatinho';
 
 /** Names that hold a word of the other lists. */
 export const NAMES = `
-  vaca que ri, bom petisco, dolce gosto, tudo em um, tudo em 1, pronto a comer, prontos a comer, pronta a comer,
+  vaca que ri, casa de banho, arroz doce, batata doce, bom petisco, dolce gosto, tudo em um, tudo em 1, pronto a comer, prontos a comer, pronta a comer,
   pronto a beber, bem me quer, são jorge, são miguel, são braz, leve,
   cesto da roupa, cesto de roupa, carrinho de bebé, produto para, produtos para, saco de compras, sacos de compras, penso,
   caras de bacalhau, miúdos de frango, castanha, castanhas, tinta, tintas, líquido da, líquido para, líquido de,

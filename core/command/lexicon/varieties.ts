@@ -21,7 +21,7 @@ export const OTHER_VARIETIES = `
 /** What a recipe has the cook do, which no label says: "manteiga amolecida". */
 export const PREPARATIONS = `
   amolecido, derretido, peneirado, escorrido, esmagado, espremido, esfarelado, dissolvido, diluído, separado, arranjado,
-  picadinho, finamente, grosseiramente, previamente, ligeiramente, à temperatura ambiente, em temperatura ambiente,
+  picadinho, à temperatura ambiente, em temperatura ambiente,
   para polvilhar, para untar, para decorar, para pincelar, para enfeitar, para regar, a ferver, em castelo,
   cortado em, cortada em, cortados em, cortadas em, cortado aos, cortada aos, cortados aos, cortadas aos, cortado às,
   cortada às, cortados às, cortadas às, cortado ao, cortada ao, cortados ao, cortadas ao, moída na hora, moída no momento`;

@@ -11,7 +11,7 @@ export const GETTING = {
   present: `
     põe, pões, põem, ponha, ponhas, ponham, ponho, pomos, pôr, pores, punha, punhas, repõe, repor, traz, trás, trazes,
     trazem, traga, tragas, tragam, trazer, trazeres, trazias, inclui, inclua, incluir, insere, insira, inserir, dá, dás,
-    dê, dar, pede, peço, pedir, pediu, pediram, toma nota, tome nota, tomar nota, pega, marca aí, manda vir, mande vir, mandar vir, venha, venham`,
+    dê, dar, dava, davas, trouxesse, trouxesses, pusesse, pusesses, incluísse, incluas, pede, peço, pedir, pediu, pediram, toma nota, tome nota, tomar nota, pega, marca aí, manda vir, mande vir, mandar vir, venha, venham`,
   past: 'pus, puseste, pôs, pusemos, puseram, trouxe, trouxeste, trouxemos, pedi, pediste, pedimos, incluí',
 };
 
@@ -33,7 +33,7 @@ export const NEEDING = {
 export const RUNNING_OUT = {
   regular: 'faltar, acabar, esgotar, gastar, terminar',
   forms: `
-    em falta, faz falta, fazem falta, fazia falta, fazer falta, no fim, no final, ao fim, nas últimas, foi-se, foram-se,
+    em falta, faz falta, fazem falta, fazia falta, fazer falta, no fim, no final, no finzinho, não chega, não chegam, não vai chegar, está vazio, está vazia, ao fim, nas últimas, foi-se, foram-se,
     lá se foi, lá se foram, não pode faltar, não podem faltar, sem falta, sem esquecer`,
 };
 
@@ -83,7 +83,7 @@ export const DOING = {
     comer, beber, tomar, usar, gostar, adorar, detestar, preparar, acompanhar, chegar, custar, ligar, desligar, fechar,
     abrir, arrumar, guardar, falar, trabalhar, estudar, receber, convidar, oferecer, provar, experimentar,
     trocar, mudar, voltar, chover, acordar, despachar, sentar, calar, aquecer, acender, entornar, devolver,
-    funcionar, acontecer, demorar, explicar, perguntar, responder, atender, aparecer, perder, visitar, avariar, sujar`,
+    funcionar, acontecer, demorar, explicar, perguntar, responder, atender, aparecer, perder, visitar, avariar, sujar, esvaziar`,
   forms: `
     faço, fazes, faz, fazemos, fazem, fazia, fazer, fazermos, fiz, fizeste, fez, fizeram, venho, vens, vem, vêm, vir, veio,
     vieram, vinha, vier, vieres, vierem, viste, viu, fui, foste, fomos, sai, sair, saiu, dorme, queres, querias, odeio, odeia, serve, servir, cheira, cuidado,

@@ -5,6 +5,8 @@ import { SIZE_UNIT } from '@/core/size';
 /** A full stop after one of these ends no sentence, nor does one after a word of one or two letters. */
 const ABBREVIATIONS = 'emb|det|deterg|choc|iog|m[áa]q|pct|und|unid|[qs]t[ao]|sra|col|ch[áa]v|aprox|hig|cong|liq';
 
+const UNIT = `(?:${SIZE_UNIT}|${PACKAGING}|un|unidades?)`;
+
 /** What a line's marks become, in this order. */
 const MARKS: [RegExp, string][] = [
   // A title in Markdown, tick boxes and prices.
@@ -16,6 +18,8 @@ const MARKS: [RegExp, string][] = [
   [/[;|]|(?<!\d),|,(?!\d)| \/ |(?<!mais *)\t(?! *mais)/gu, ' , '],
   [/(?<!\d)\+(?=\s?\p{L})/gu, ' + '],
   [/(?<=\p{L}{3})\/(?=\p{L}{3})/gu, ' '],
+  [/^\s*\+ ?(?=\d+\s*$)/, 'mais '],
+  [/[.!]{2,}/g, '.'],
   [/\?+/g, ' ? '],
   [new RegExp(String.raw`[.!]+(?<=\p{L}{3}[.!]+)(?<!\b(?:${ABBREVIATIONS})\.)(?=\s)|[.!]+\s*$|\.(?= ,)`, 'gu'), ' . '],
   [/\bq\. ?b\.?/g, 'qb'],
@@ -29,10 +33,11 @@ const MARKS: [RegExp, string][] = [
   [/ +/g, ' '],
   [/^[^\p{L}\p{N}]+|(?<= )[.:'*-]+(?=\p{L})|(?<=\p{L})['*-]+(?= |$)|[ ,*=-]+$/gu, ''],
   // The cells of a row with no header: a unit, a price, and a quantity that comes first.
-  [new RegExp(String.raw`(?<=\d) , (?=(?:${SIZE_UNIT}|${PACKAGING}|un|unidades?)(?: ,|$))`), ' '],
+  [new RegExp(String.raw`(?<=\d) , (?=${UNIT}(?: ,|$))`), ' '],
   [/ , \d+[.,]\d\d(?= ,|$)/g, ''],
   [/^\d{1,3} , (?=\p{L}.* , \d)/u, ''],
   [/^(\d{1,3}) , (?=\p{L})/u, '$1 x '],
+  [new RegExp(String.raw`^([\d.,]{1,6} ?${UNIT}) , (?=\p{L})`, 'u'), '$1 de '],
 ];
 
 /** A sign before an amount parts it from its product as a comma does: "leite: 2", "ovos - meia dúzia". */

@@ -1,5 +1,5 @@
 import { COLUMNS } from '@/core/command/lexicon/written';
-import { isAnyOf } from '@/core/command/pattern';
+import { bareWords, isAnyOf } from '@/core/command/pattern';
 
 type Column = keyof typeof COLUMNS;
 
@@ -24,7 +24,7 @@ function readHeader(line: string): Header | undefined {
   const delimiter = DELIMITERS.find((each) => line.includes(each));
   if (!delimiter) return undefined;
   const columns = cellsOf(line, delimiter).map(
-    (cell) => COLUMN_NAMES.find(({ has }) => has(cell.replace(/\(.*/, '')))?.column,
+    (cell) => COLUMN_NAMES.find(({ has }) => has(bareWords(cell.replace(/\(.*/, ''))))?.column,
   );
   return columns.includes('product') && columns.filter(Boolean).length > 1 ? { delimiter, columns } : undefined;
 }

@@ -1,8 +1,8 @@
-import { textOf, type Words } from '@/core/command/grammar/tags';
-import { isAmount } from '@/core/command/quantity';
+import { isMeasure } from '@/core/command/grammar/chunks';
+import { type Words } from '@/core/command/grammar/tags';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { beginsProduct, joinsIn, type Join } from '@/core/search/segmentation/joins';
-import { isGoods, nounKeyOf, standsAlone } from '@/core/search/segmentation/nouns';
+import { isGoods, nounKeyOf } from '@/core/search/segmentation/nouns';
 import { isAnswered, type Span, type SpanReader } from '@/core/search/segmentation/spans';
 
 /** A division costs the sum of its spans. */
@@ -23,7 +23,7 @@ const MOST_PHRASES = 6;
 
 function costOf(index: SearchIndex, span: Span, phrases: readonly Words[]): number {
   const [first = [], second] = phrases;
-  const opensWithAmount = isAmount(textOf(first));
+  const opensWithAmount = isMeasure(first);
   if (second && !isAnswered(span)) return Infinity;
   if (!second && opensWithAmount) return COSTS.unknown;
   if (!isAnswered(span)) return isGoods(nounKeyOf(first)) ? COSTS.unsold : COSTS.unknown;
@@ -40,21 +40,26 @@ function costOf(index: SearchIndex, span: Span, phrases: readonly Words[]): numb
 /** The cheapest way to cover the noun phrases with spans, as in Viterbi word segmentation. No word is left out. */
 export function divide(index: SearchIndex, phrases: readonly Words[], read: SpanReader): Span[] {
   const isBoundary = phrases.map((phrase, at) => beginsProduct(index, phrases[at - 1] ?? [], phrase));
+  const continuesBrand = (at: number): boolean =>
+    index.brandPairs.has(
+      phrases
+        .slice(at - 1, at + 1)
+        .map(nounKeyOf)
+        .join(' '),
+    );
   const best = [{ cost: 0, spans: [] as Span[] }];
   for (let start = 0; start < phrases.length; start++) {
     const { cost: soFar = 0, spans = [] } = best[start] ?? {};
-    let misses = 0;
     for (let end = start + 1; end <= Math.min(phrases.length, start + MOST_PHRASES); end++) {
+      if (soFar + COSTS.answered >= (best[end]?.cost ?? Infinity)) continue;
       const covered = phrases.slice(start, end);
       const span = read(covered.flat());
       const cost = soFar + costOf(index, span, covered);
       if (cost < (best[end]?.cost ?? Infinity)) best[end] = { cost, spans: [...spans, span] };
 
-      // More words find no more products. But the last may be half of a name: "choca pic", "cápsulas dolce gusto".
-      misses = span.relevant.hits.length > 0 ? 0 : misses + 1;
-      const isDeadEnd =
-        misses > 1 || (misses > 0 && covered.length > 1 && standsAlone(index, nounKeyOf(covered.at(-1) ?? [])));
-      if (isDeadEnd || isBoundary[end]) break;
+      // More words find no more products, unless they complete a name: "choca pic", "cápsulas dolce gusto".
+      const mayGrow = span.relevant.hits.length > 0 || covered.length === 1 || continuesBrand(end);
+      if (!mayGrow || isBoundary[end]) break;
     }
   }
   return best.at(-1)?.spans ?? [];

@@ -5,12 +5,14 @@ import type { Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { familyOf } from '@/core/search/language/families';
 import { divide } from '@/core/search/segmentation/divide';
-import { isSurelyGoods, itemsOf } from '@/core/search/segmentation/items';
+import { itemsOf } from '@/core/search/segmentation/items';
 import { beginsProduct, joinsIn } from '@/core/search/segmentation/joins';
 import { nounKeyOf } from '@/core/search/segmentation/nouns';
 import { answered, partOf, type Part } from '@/core/search/segmentation/parts';
 import { asOneName, endsInSize, mayBeOneName } from '@/core/search/segmentation/productNames';
 import { isAnswered, makeSpanReader, type SpanReader } from '@/core/search/segmentation/spans';
+import { isSurelyGoods, withoutTalk } from '@/core/search/segmentation/talk';
+import { pastBudget, typoBudget, type TypoBudget } from '@/core/search/segmentation/typoBudget';
 
 /** The words as one part, if some product answers them all and not by chance. */
 function asWhole(index: SearchIndex, phrases: readonly Words[], read: SpanReader): Part | undefined {
@@ -52,9 +54,10 @@ function partsOf(index: SearchIndex, words: Words, read: SpanReader): Part[] {
 }
 
 /** The things that a term asks for: itself if some product answers all of it, and else its best division. */
-export function segment(index: SearchIndex, whole: Term): Part[] {
+export function segment(index: SearchIndex, whole: Term, budget: TypoBudget = typoBudget()): Part[] {
   const words = tagWords(whole.text);
-  const parts = partsOf(index, words, makeSpanReader(index, whole, words));
+  const goods = withoutTalk(index, words);
+  const parts = partsOf(index, goods, makeSpanReader(index, whole, words, pastBudget(index, goods, budget)));
   return parts.flatMap(({ term: { mayBeTalk, ...term }, ...part }, at) => {
     if (mayBeTalk && !isSurelyGoods(index, part.relevant)) return [];
     // "em promoção" ends a term, so it was said of the last part.

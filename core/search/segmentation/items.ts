@@ -1,19 +1,17 @@
-import { isContent, isDeterminer, isNumber, tagged, textOf } from '@/core/command/grammar/tags';
-import { isAmount } from '@/core/command/quantity';
+import { isMeasure } from '@/core/command/grammar/chunks';
+import { isDeterminer, tagged, textOf } from '@/core/command/grammar/tags';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf } from '@/core/search/indexing/postings';
-import { familyOf, FOODS, THINGS } from '@/core/search/language/families';
+import { familyOf } from '@/core/search/language/families';
 import { countNouns } from '@/core/search/matching/hits';
-import type { TextRelevance } from '@/core/search/matching/relevance';
 import { isGoods, nounKeyOf } from '@/core/search/segmentation/nouns';
 import { isAnswered, type Span } from '@/core/search/segmentation/spans';
+import { isTalk } from '@/core/search/segmentation/talk';
 
 /** The span of one thing that is asked for, and the stray ones after it. */
 export type Item = [Span, ...Span[]];
 
 const ADJECTIVE_ENDING = /(?:inh|it|ad|id|os|ic|iv)[oa]s?$|(?:nte|vel|veis)s?$/;
-/** Those of adverbs and verbs. */
-const TALK_ENDING = /^\p{L}{2,}(?:mente|[aei]ndo|[aei]mos|aste|ei|ar|ir)$/u;
 /** A brand names a product by itself when this share of what it makes is one thing: "nutella", but not "nestlé". */
 const ONE_PRODUCT_SHARE = 1 / 2;
 
@@ -39,7 +37,7 @@ function isStray(index: SearchIndex, span: Span, previous: Span): boolean {
   const [before, words] = [previous.words, span.words];
   const text = textOf(words);
   const key = nounKeyOf(words);
-  if (isAmount(text)) return true;
+  if (isMeasure(words)) return true;
   if (opensItem(words[0])) return false;
   // "queijo cheddar ralado"
   if (familyOf(key) === nounKeyOf(before.slice(-1)) || isVarietyOf(index, span, previous)) return true;
@@ -49,14 +47,6 @@ function isStray(index: SearchIndex, span: Span, previous: Span): boolean {
   // An adjective agrees with its noun, so a plural after a singular is another thing.
   const disagrees = text.endsWith('s') && !before.some(({ word }) => word.endsWith('s'));
   return !disagrees && !index.heads.has(key) && !text.includes('-');
-}
-
-/** A vague word such as "querida", or an adverb or a verb that no label has. */
-function isTalk({ words, relevant }: Span): boolean {
-  const named = words.filter((word) => isContent(word) || isNumber(word));
-  return named.every(
-    ({ word }) => TALK_ENDING.test(word) && relevant.hits.length === 0 && !THINGS.has(nounKeyOf(words)),
-  );
 }
 
 /** An unknown word right before an article: "desenrasca uns ovos". */
@@ -69,17 +59,9 @@ export function itemsOf(index: SearchIndex, spans: readonly Span[]): Item[] {
   const items: Item[] = [];
   spans.forEach((span, at) => {
     const [before, last] = [spans[at - 1], items.at(-1)];
-    if (isTalk(span)) return;
+    if (isTalk(index, span)) return;
     if (last && before && (isVerb(before, span) || isStray(index, span, before))) last.push(span);
     else items.push([span]);
   });
   return items.filter(([first, second]) => !(second && isVerb(first, second) && !isAnswered(second)));
-}
-
-/** Whether words that stood where talk could are a thing to buy, in this shop or another. */
-export function isSurelyGoods(index: SearchIndex, { query, hits: [best] }: TextRelevance): boolean {
-  const [{ key = '' } = {}, second] = query.clauses;
-  if (query.isCorrected) return FOODS.has(key) || second !== undefined;
-  const isKnown = isGoods(key) || key.includes(' ') || index.brands.has(key) || best?.hit.opening === 'head';
-  return isKnown || (second !== undefined && (best !== undefined || second.connective === 'de'));
 }

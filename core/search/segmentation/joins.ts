@@ -1,8 +1,13 @@
+import { isMeasure } from '@/core/command/grammar/chunks';
 import { isContent, isDeterminer, isNumber, tagged, textOf, type Words } from '@/core/command/grammar/tags';
-import { isAmount, splitAmount } from '@/core/command/quantity';
+import { bareWords } from '@/core/command/pattern';
+import { splitAmount } from '@/core/command/quantity';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { familyOf, PERISHABLES, THINGS } from '@/core/search/language/families';
-import { keysOf, tokensOf, type Token } from '@/core/search/language/tokens';
+import { stem } from '@/core/search/language/stem';
+import { SYNONYMS } from '@/core/search/language/synonyms';
+import { keysOf } from '@/core/search/language/tokens';
+import { goTogether } from '@/core/search/matching/joined';
 import { nounKeyOf, standsAlone } from '@/core/search/segmentation/nouns';
 import type { Span } from '@/core/search/segmentation/spans';
 
@@ -19,24 +24,27 @@ export function beginsProduct(index: SearchIndex, before: Words, phrase: Words):
   const [opening] = phrase;
   if (isNumber(opening)) {
     const text = textOf(phrase);
-    if (isAmount(text) || index.numberedNames.has(keysOf(text).slice(0, 2).join(' '))) return false;
+    if (isMeasure(phrase) || index.numberedNames.has(keysOf(text).slice(0, 2).join(' '))) return false;
     return phrase.some(tagged('of')) || index.heads.has(keysOf(splitAmount(text).goods)[0] ?? '');
   }
-  const isListed = isDeterminer(opening) || (opening?.tag === 'and' && before[0]?.tag === 'and' && before.length === 2);
-  return isListed && standsAlone(index, nounKeyOf(phrase));
+  const [noun, key] = [nounKeyOf(before), nounKeyOf(phrase)];
+  if (!standsAlone(index, key)) return false;
+  if (isDeterminer(opening) || (opening?.tag === 'and' && before[0]?.tag === 'and' && before.length === 2)) return true;
+  // Spares most neighbours in a list a search together.
+  return (
+    standsAlone(index, noun) &&
+    !before.some(tagged('of', 'for')) &&
+    !SYNONYMS.has(noun) &&
+    !SYNONYMS.has(key) &&
+    !goTogether(index, [noun, key])
+  );
 }
 
-/** The share of the span's products whose names have two such words side by side. */
-function shareWithPair(
-  index: SearchIndex,
-  { answers }: Span,
-  isPair: (first: Token, second: Token) => boolean,
-): number {
+/** The share of the span's products whose names have any of these phrases, word for word. */
+function shareNamed(index: SearchIndex, { answers }: Span, phrases: readonly string[]): number {
   const sample = answers.flatMap(({ hit }) => hit.docIds.slice(0, SAMPLE / 2)).slice(0, SAMPLE);
-  const names = sample.map((docId) => tokensOf(docAt(index, docId).product.name));
-  return (
-    names.filter((name) => name.slice(1).some((token, at) => isPair(name[at] ?? token, token))).length / names.length
-  );
+  const names = sample.map((docId) => bareWords(docAt(index, docId).product.name).split(' ').map(stem).join(' '));
+  return names.filter((name) => phrases.some((phrase) => ` ${name} `.includes(` ${phrase} `))).length / names.length;
 }
 
 function joinOf(index: SearchIndex, span: Span, before: Words, phrase: Words): Join {
@@ -45,6 +53,7 @@ function joinOf(index: SearchIndex, span: Span, before: Words, phrase: Words): J
   const { clauses } = span.relevant.query;
   const missed = span.answers[0]?.hit.missed.map((clause) => clause.key) ?? [];
   if (beginsProduct(index, before, phrase) || (THINGS.has(key) && missed.includes(key))) return 'never';
+  if (opening?.tag === 'vague' && span.relevant.query.isCorrected) return 'never';
   // The number of "fraldas 4 dodot" is the product's, and that of "cerveja 2 sagres" is not.
   if (isNumber(opening)) return index.brands.has(key) && missed.length > 0 ? 'never' : 'sure';
   if (!standsAlone(index, key) && !(opening?.tag === 'and' && index.brands.has(key))) return 'sure';
@@ -52,9 +61,8 @@ function joinOf(index: SearchIndex, span: Span, before: Words, phrase: Words): J
   const last = keysOf(textOf(before)).at(-1);
   if (opening?.tag === 'and') {
     // "bolachas de água e sal"
-    const isPair = (first: Token, second: Token): boolean =>
-      [key, last].every((each) => each === first.key || each === second.key);
-    return last !== clauses[0]?.key && shareWithPair(index, span, isPair) > 0 ? 'sure' : 'never';
+    const pairs = [' e ', ' '].flatMap((joint) => [`${last}${joint}${key}`, `${key}${joint}${last}`]);
+    return last !== clauses[0]?.key && shareNamed(index, span, pairs) > 0 ? 'sure' : 'never';
   }
 
   const isFruit = familyOf(key) === 'fruta';
@@ -64,9 +72,7 @@ function joinOf(index: SearchIndex, span: Span, before: Words, phrase: Words): J
   const isSetPhrase = clauses.some((clause) => clause.key.includes(`${last} ${key}`));
   if (isFlavour || isSetPhrase || (index.brands.has(last ?? '') && last === clauses[0]?.key)) return 'sure';
   // "feijão manteiga", but not "bolachas manteiga", which names write with "de".
-  const isCompound = (first: Token, second: Token): boolean =>
-    first.key === last && second.key === key && second.connective === 'none';
-  return shareWithPair(index, span, isCompound) >= 1 / 2 ? 'sure' : 'doubtful';
+  return shareNamed(index, span, [`${last} ${key}`]) >= 1 / 2 ? 'sure' : 'doubtful';
 }
 
 /** How each of an answered span's noun phrases joins the one before it. */

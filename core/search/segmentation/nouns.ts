@@ -1,4 +1,4 @@
-import { isContent, type Words } from '@/core/command/grammar/tags';
+import { isContent, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { groupBy } from '@/core/search/collections';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS, THINGS } from '@/core/search/language/families';
@@ -18,8 +18,20 @@ function findLoneNouns({ docs, postings }: SearchIndex): Set<string> {
   );
 }
 
+const keysByWord = new WeakMap<Tagged, string[]>();
+
+/** Each word is in several spans, so its keys are kept while the word lives. */
+export function keysOfWord(word: Tagged): string[] {
+  const keys = keysByWord.get(word) ?? keysOf(word.word);
+  keysByWord.set(word, keys);
+  return keys;
+}
+
 /** The key of the first word that says something. */
-export const nounKeyOf = (words: Words): string => keysOf(words.find(isContent)?.word ?? '')[0] ?? '';
+export function nounKeyOf(words: Words): string {
+  const noun = words.find(isContent);
+  return (noun && keysOfWord(noun)[0]) ?? '';
+}
 
 /** Whether the lexicon knows it as a thing that people buy, in this shop or another. */
 export const isGoods = (key: string): boolean => FOODS.has(key) || THINGS.has(key) || SYNONYMS.has(key);

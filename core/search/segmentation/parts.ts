@@ -6,7 +6,6 @@ import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { keysOf } from '@/core/search/language/tokens';
 import { isRequired } from '@/core/search/matching/query';
 import { textRelevance, type TextRelevance } from '@/core/search/matching/relevance';
-import { goodsOf } from '@/core/search/personal';
 import type { Item } from '@/core/search/segmentation/items';
 import { isAnswered, type Span, type SpanReader } from '@/core/search/segmentation/spans';
 
@@ -22,14 +21,14 @@ export interface Part {
 const MOST_SHORTENINGS = 4;
 
 /** Where no product has the size that is asked for, one that has it and lacks some word may be nearer. */
-export function answered(index: SearchIndex, { term, relevant, answers }: Span): Part {
+export function answered(index: SearchIndex, { term, goods, relevant, answers }: Span): Part {
   const lacksSize = answers[0]?.hit.missed.some(({ type }) => type === 'size');
-  return { term, relevant: lacksSize ? textRelevance(index, goodsOf(term.text)) : relevant };
+  return { term, relevant: lacksSize ? textRelevance(index, goods) : relevant };
 }
 
 /** The products with most of the span's words. */
-export function nearest(index: SearchIndex, { term, words }: Span): Part {
-  const relevant = textRelevance(index, goodsOf(term.text));
+export function nearest(index: SearchIndex, { term, goods, words }: Span): Part {
+  const relevant = textRelevance(index, goods);
   const missed = relevant.hits[0]?.hit.missed.filter(isRequired).flatMap(({ key }) => key.split(' ')) ?? [];
   const leftOut = textOf(words.filter(({ word }) => missed.includes(keysOf(word)[0] ?? word)));
   return leftOut ? { term, relevant, leftOut } : { term, relevant };

@@ -31,7 +31,8 @@ export function asOneName(index: SearchIndex, whole: Span, items: readonly Item[
     best.missed.some(({ key }) => key === relevant.query.clauses[0]?.key),
   );
   const hasSize = best.matched.some(({ clause }) => clause.type === 'size');
-  if (dropped.length === 0 || !hasSize) return dropped.length === 0 && best.isBrand ? near : undefined;
+  if (dropped.length === 0 && (hasSize || best.isBrand)) return near;
+  if (!hasSize) return undefined;
 
   // A size that the last thing does not come in belongs to the whole.
   const lastLacksSize = items.at(-1)?.some(({ answers: [first] }) => !first || first.level === 'near');

@@ -1,4 +1,4 @@
-import { textOf, type Words } from '@/core/command/grammar/tags';
+import { textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { withCountFirst } from '@/core/command/quantity';
 import { numeralOf, readTerm, type Term } from '@/core/command/term';
 import { ensure } from '@/core/search/collections';
@@ -15,11 +15,16 @@ export interface Span {
   relevant: TextRelevance;
   /** Those of them that are what it asks for. */
   answers: ScoredHit[];
+  /** What is searched for: its text without an amount, or nothing. */
+  goods: string;
 }
 
 export type SpanReader = (words: Words) => Span;
 
 const ANSWERING: Level[] = ['named', 'kind', 'near'];
+
+/** No product's name is longer. */
+const MOST_WORDS = 20;
 
 /** The term's own count belongs to its first span. Any other span has its count among its words. */
 function termOf(whole: Term, words: Words, isFirst: boolean): Term {
@@ -30,13 +35,19 @@ function termOf(whole: Term, words: Words, isFirst: boolean): Term {
   return term ?? { ...whole, text, promoOnly: false };
 }
 
-export function makeSpanReader(index: SearchIndex, whole: Term, [opening]: Words): SpanReader {
+/** A span with one of the `unread` words finds nothing. */
+export function makeSpanReader(
+  index: SearchIndex,
+  whole: Term,
+  [opening]: Words,
+  unread: ReadonlySet<Tagged>,
+): SpanReader {
   const relevanceOf = new Map<string, TextRelevance>();
   return (words) => {
     const term = restoreLeadingNumber(index, termOf(whole, words, words[0] === opening));
-    const goods = goodsOf(term.text);
+    const goods = words.length > MOST_WORDS || words.some((word) => unread.has(word)) ? '' : goodsOf(term.text);
     const relevant = ensure(relevanceOf, goods, () => textRelevance(index, goods, { allWords: true }));
-    return { words, term, relevant, answers: relevant.hits.filter(({ level }) => ANSWERING.includes(level)) };
+    return { words, term, goods, relevant, answers: relevant.hits.filter(({ level }) => ANSWERING.includes(level)) };
   };
 }
 

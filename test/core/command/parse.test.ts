@@ -1,10 +1,7 @@
 import * as fc from 'fast-check';
 import { MAX_COMMAND_LENGTH, parseCommand, termsOf } from '@/core/command/parse';
 import { termSchema, wordsOf } from '@/core/command/term';
-
-/** Each term as "quantity text", with a "%" if it is for promotions only. */
-const read = (raw) =>
-  parseCommand(raw).terms.map(({ quantity, text, promoOnly }) => `${quantity} ${text}${promoOnly ? ' %' : ''}`);
+import { read } from '@/test/core/command/read';
 
 describe('a list', () => {
   test.each([
@@ -66,6 +63,9 @@ describe('a quantity', () => {
       2,
     ]),
     ...['ovos x2', 'ovos 2x', 'ovos (2)', 'ovos - 2', 'ovos: 2'].map((raw) => [raw, 2]),
+    ['ovos, uns seis', 6],
+    ['ovos: meia dúzia', 6],
+    ['ovos uma dúzia', 12],
     ['vinte e quatro ovos', 24],
     ['meia dúzia de ovos', 6],
     ['uma duzia de ovos', 12],
@@ -119,9 +119,19 @@ describe('paying', () => {
 });
 
 describe('for any input', () => {
+  test('a run-on that is too long for one term is cut between products, and loses no word', () => {
+    const dictation = 'pão de forma leite meio gordo duas latas de atum queijo fatiado '.repeat(12).trim();
+    const terms = termsOf(dictation);
+    expect(terms.map((term) => termSchema.parse(term))).toEqual(terms);
+    expect(terms.map(wordsOf).join(' ')).toBe(dictation);
+    expect(terms.slice(1).map(({ quantity }) => quantity)).toEqual(Array(terms.length - 1).fill(2));
+  });
+
   test('every term is valid', () => {
     const part = fc.constantFrom(
-      ...'mais 2 0 x dúzia de e em promoção leite kg , . : ( ) - + \n \t'.split(' '),
+      ...'mais 2 0 x dúzia de e em promoção leite kg não aliás tira o há para magro latas outro ? | , . : ( ) - + \n \t'.split(
+        ' ',
+      ),
       ' ',
       ' ',
     );
@@ -135,7 +145,7 @@ describe('for any input', () => {
 
   test('a term written back parses to itself', () => {
     const command = fc.tuple(
-      fc.constantFrom('', 'um', '1', '2', '2x', 'duas', '150', 'meia dúzia de', 'quero três'),
+      fc.constantFrom('', 'um', '1', '2', '2x', 'duas', '150', 'meia dúzia de', 'quero três', '3 colheres de sopa de'),
       fc.constantFrom('leite', '7 up', 'litro de leite', '1,5 l de água', 'latas de atum', 'pão (fatiado)', 'fps 50+'),
       fc.constantFrom('', 'em promoção', 'por favor'),
     );

@@ -1,0 +1,45 @@
+import { joinPhrases } from '@/core/command/grammar/chunks';
+import { conjugate, decline } from '@/core/command/grammar/inflect';
+import { isContent, isNumber, type Tagged, type Words } from '@/core/command/grammar/tags';
+import { COMMON_VERBS, COMMON_WORDS } from '@/core/command/lexicon/common';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import { FOODS } from '@/core/search/language/families';
+import type { TextRelevance } from '@/core/search/matching/relevance';
+import { isGoods, nounKeyOf } from '@/core/search/segmentation/nouns';
+import type { Span } from '@/core/search/segmentation/spans';
+import { fold } from '@/core/text';
+
+// The talk that the phone leaves in a term, because without the catalogue it could be a product.
+
+const COMMON = new Set([...conjugate(COMMON_VERBS), ...decline(COMMON_WORDS)].map(fold));
+const VERB_ENDING = /^\p{L}{2,}(?:[aei]ndo|[aei]mos|aste|ei|ar|ir|[aeí]sses?|íssim[oa])$/u;
+
+function isCommon(index: SearchIndex, word: Tagged): boolean {
+  if (!COMMON.has(fold(word.word))) return false;
+  const key = nounKeyOf([word]);
+  return !isGoods(key) && !index.heads.has(key) && !index.brands.has(key);
+}
+
+/** The words without the common ones that are on no label, and their prepositions: "segue com leite para entregar". */
+export function withoutTalk(index: SearchIndex, words: Words): Words {
+  const at = words.findIndex(
+    (word) => isContent(word) && isCommon(index, word) && !index.postings.has(nounKeyOf([word])),
+  );
+  return at < 0
+    ? words
+    : [words.slice(0, at), withoutTalk(index, words.slice(at + 1))].flatMap((some) => joinPhrases([some]));
+}
+
+/** Whether a span that goes with no neighbour is only vague or common words, or a verb. */
+export function isTalk(index: SearchIndex, { words, relevant }: Span): boolean {
+  const isUnknownVerb = (word: Tagged): boolean =>
+    VERB_ENDING.test(word.word) && relevant.hits.length === 0 && !isGoods(nounKeyOf([word]));
+  return words.every((word) => (isContent(word) ? isCommon(index, word) || isUnknownVerb(word) : !isNumber(word)));
+}
+
+/** Whether words that stood where talk could are a thing to buy, in this shop or another. */
+export function isSurelyGoods(index: SearchIndex, { query, hits: [best] }: TextRelevance): boolean {
+  const [{ key = '' } = {}, second] = query.clauses;
+  if (second || key.includes(' ') || FOODS.has(key) || index.brands.has(key)) return true;
+  return !query.isCorrected && (isGoods(key) || best?.hit.opening === 'head');
+}

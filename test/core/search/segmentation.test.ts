@@ -1,0 +1,116 @@
+import * as fc from 'fast-check';
+import { termsOf } from '@/core/command/parse';
+import { buildIndex, search } from '@/core/search';
+import { sectionSchema } from '@/core/search/section';
+import { readSampleCatalogue } from '@/dev/sample/catalogue';
+import { brief, casesOf, written } from '@/test/core/command/read';
+
+const TODAY = '2027-01-07';
+const products = readSampleCatalogue('').map(({ product }) => product);
+const index = buildIndex(products);
+const sectionsOf = (command, purchases = []) => search(index, termsOf(command), purchases, TODAY);
+
+/** Each section's term, with a "?" if nothing was found. */
+const parts = (command) =>
+  brief(sectionsOf(command).map(({ term, matches }) => written(term) + (matches.length ? '' : '?')));
+const divides = (table) =>
+  test.each(casesOf(table))('"%s" is %j', (command, terms) => expect(parts(command)).toEqual(terms));
+
+describe('several products in one breath', () =>
+  divides(`
+    leite e ovos => leite | ovos
+    queijo e fiambre => queijo | fiambre
+    2 leites pão manteiga => 2 leites | pão | manteiga
+    pão leite ovos => pão | leite | ovos
+    arroz massa atum azeite => arroz | massa | atum | azeite
+    iogurtes 4 bananas => iogurtes | 4 bananas
+    pão de forma manteiga queijo fatiado fiambre de peru => pão de forma | manteiga | queijo fatiado | fiambre de peru
+    bolachas de água e sal e chá de cidreira => bolachas de água e sal | chá de cidreira
+    feijão manteiga tomate cereja sumo laranja => feijão manteiga | tomate cereja | sumo laranja
+    água de litro e meio pizza quatro queijos => água de litro e meio | pizza quatro queijos
+    azeite 3 litros leite 2 quilos de batatas => azeite 3 litros | leite | 2 quilos de batatas
+    ovos uma dúzia leite seis pacotes => 12 ovos | 6 pacotes de leite
+    pão e leite, 6 pacotes => pão | 6 pacotes de leite
+    leite magro dois pacotes não três pacotes => 3 pacotes de leite magro
+    leiet mantiega e ovos => leiet | mantiega | ovos`));
+
+test.each(['bolachas de água e sal', 'pizza de queijo e fiambre', 'pizza 4 queijos', 'iogurte morango', 'arroz doce'])(
+  '"%s" stays one product',
+  (command) => expect(parts(command)).toEqual([command]),
+);
+
+test('"em promoção" belongs to the part that it ends', () => {
+  expect(sectionsOf('leite e café em promoção pão').map(({ term }) => term.promoOnly)).toEqual([false, true, false]);
+});
+
+describe('a thing that is not sold keeps its section', () =>
+  divides(`
+    ovos e pneus => ovos | pneus?
+    leite aspirina ovos => leite | aspirina? | ovos
+    leite e um astrolábio e pão => leite | astrolábio? | pão
+    sal saca-rolhas => sal | saca-rolhas?`));
+
+describe('talk gets none', () =>
+  divides(`
+    leite pronto ovos querida => leite | ovos
+    segue a lista arroz => arroz
+    azeite para entregar em casa => azeite
+    mel e acho que zarpo => mel
+    Ana: leite e ovos => leite | ovos
+    sintoniza a telefonia`));
+
+describe('a word that no product has', () => {
+  test.each([
+    ['bananas supimpas', 'supimpas', /^Banana/],
+    ['leite de burra', 'de burra', /^Leite/],
+    ['2 caixas de ovos jurássicos', 'jurássicos', /^Ovos/],
+    ['iogurte grego supimpa', 'supimpa', /^Iogurte Grego/],
+    ['iogurtes: kiwi', 'kiwi', /^Iogurte/],
+  ])('"%s" leaves out "%s"', (command, words, name) => {
+    const [section, ...others] = sectionsOf(command);
+    expect([section.leftOut, others]).toEqual([words, []]);
+    expect(section.matches[0].product.name).toMatch(name);
+  });
+
+  test('keeps the usual from being added', () => {
+    const { sku } = products.find(({ name }) => name === 'Banana da Madeira');
+    const purchases = [{ sku, count: 9, lastPurchased: TODAY }];
+    expect(['bananas', 'bananas supimpas'].map((command) => sectionsOf(command, purchases)[0].usual)).toEqual([
+      sku,
+      null,
+    ]);
+  });
+
+  test('stays with its product in a list', () => {
+    expect(parts('bananas supimpas leite')).toEqual(['bananas supimpas', 'leite']);
+  });
+});
+
+test('each section tells which term it came from', () => {
+  expect(sectionsOf('leite e ovos mais pão').map(({ termIndex }) => termIndex)).toEqual([0, 0, 1]);
+});
+
+test('a term that replaces a product is never divided', () => {
+  const term = { text: 'leite e ovos', quantity: 1, promoOnly: false, replaces: products[0].sku };
+  expect(search(index, [term], [], TODAY).map((section) => section.term)).toEqual([term]);
+});
+
+test('products are still found after a page of unknown words', () => {
+  const found = sectionsOf(`${'lorem ipsum dolor consectetur '.repeat(20)} e leite`).at(-1);
+  expect(found.matches[0].product.name).toMatch(/^Leite/);
+});
+
+test('any list of counted products comes back whole, past ten too', () => {
+  const names =
+    'leite magro|ovos|pão de forma|atum em azeite|bananas|café moído|papel higiénico|sal grosso|vinho tinto|pneus';
+  const item = fc.tuple(
+    fc.constantFrom('', 'e', 'mais', 'hum', 'e também'),
+    fc.integer({ min: 2, max: 9 }),
+    fc.constantFrom(...names.split('|')),
+  );
+  const comesBack = fc.property(fc.array(item, { minLength: 1, maxLength: 14, size: 'max' }), (items) => {
+    const sections = sectionsOf(items.flat().join(' ')).map((section) => sectionSchema.parse(section));
+    expect(sections.map(({ term }) => written(term))).toEqual(items.map(([, count, name]) => `${count} ${name}`));
+  });
+  fc.assert(comesBack, { seed: 1, numRuns: 100 });
+});
