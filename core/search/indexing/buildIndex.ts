@@ -10,7 +10,7 @@ import { mendTypos, neighboursIn } from '@/core/search/indexing/neighbours';
 import { putNounsFirst } from '@/core/search/indexing/nouns';
 import { makeGrouper, postingOf, type Grouper, type Posting } from '@/core/search/indexing/postings';
 import { rateAtypicality } from '@/core/search/indexing/typical';
-import { countUsage, firstWord } from '@/core/search/indexing/usage';
+import { countUsage } from '@/core/search/indexing/usage';
 import { indexLoanwords, looksForeign, type Loanwords } from '@/core/search/language/loanwords';
 import { buildSpeller, type Speller } from '@/core/search/language/speller';
 import { LEXICON_WORDS } from '@/core/search/language/synonyms';
@@ -41,9 +41,11 @@ export interface SearchIndex {
 function describeAll(catalogue: readonly Fields[], brands: Brands): ProductDoc[] {
   const bare = catalogue.map((fields) => takeBrands(brands, fields));
   const usage = countUsage(bare);
-  const nouns = new Set(bare.map(({ tokens }) => firstWord(tokens)));
+  const nouns = new Set([...usage.keys()].filter((key) => usage.get(key)?.opens));
   return [...groupBy(bare, ({ fields }) => fields.category)].flatMap(([category, ofCategory]) => {
-    const names = putNounsFirst(mendTypos(ofCategory, usage), category, usage);
+    const inCategory = countUsage(ofCategory);
+    mendTypos(ofCategory, inCategory, usage);
+    const names = putNounsFirst(ofCategory, category, inCategory, usage);
     const learnt = { brands, nouns, neighbours: neighboursIn(names) };
     return names.map((name) => describe(name, learnt));
   });

@@ -105,5 +105,6 @@ function findOutsiders(namesakes: readonly ProductDoc[], { mainstays }: Layout):
 
 /** Of the products of one noun, those that only share the word, though no lexicon says so. */
 export function findOutliers(namesakes: readonly ProductDoc[], layout: Layout): ProductDoc[] {
+  if (namesakes.every(({ category }) => category === namesakes[0]?.category)) return [];
   return [...findOtherGoods(namesakes, layout), ...findOutsiders(namesakes, layout)];
 }

@@ -9,7 +9,7 @@ import { familyOf, PERISHABLES, PLANTS } from '@/core/search/language/families';
 import { markersOf, sensesOf } from '@/core/search/language/senses';
 import { setOf } from '@/core/search/language/tokens';
 import { IMPLIED, PACKED, PRESERVED, TINNED } from '@/core/search/lexicon/grammar';
-import { marksOffered, piecesIn } from '@/core/size';
+import { piecesIn } from '@/core/size';
 
 /** What the whole catalogue, and the product's category, have shown. */
 interface Learnt {
@@ -60,9 +60,9 @@ function processingOf(name: Name, fields: Fields, { areProduce }: Neighbours, am
 }
 
 /** The words that are true of a product without being in its name. */
-function impliedKeys(name: Name, fields: Fields, isFresh: boolean): string[] {
+function impliedKeys(name: Name, fields: Fields, processing: readonly string[], isFresh: boolean): string[] {
   const { category, sizes } = fields;
-  const keys = category.implied.concat(marksOffered(sizes));
+  const keys = [...category.implied, ...fields.marks, ...processing];
   const vessel = vesselOf(name, fields, isFresh);
   if (vessel) keys.push(vessel);
   if (piecesIn(sizes) > 1) keys.push(IMPLIED.multipack);
@@ -92,7 +92,7 @@ export function describe({ name: { fields, brands }, tokens, kind }: NounFirst, 
   const byWeight = isFresh && !isCounted(name, fields);
 
   const markers = markersOf(noun);
-  const implied = impliedKeys(name, fields, isFresh).concat(processing);
+  const implied = impliedKeys(name, fields, processing, isFresh);
   // The category speaks only where the name does not: an "Óleo" under "Cabelo" is a hair oil.
   const senses = sensesOf(markers, roles.keys(), roles) || sensesOf(markers, implied);
 

@@ -1,9 +1,9 @@
 import type { Product } from '@/core/model';
-import { ensure, majority } from '@/core/search/collections';
+import { majority, memoize } from '@/core/search/collections';
 import type { Category } from '@/core/search/document';
 import { readCategory } from '@/core/search/indexing/categories';
-import { keysOf, tokenize, type Token } from '@/core/search/language/tokens';
-import { takeSizes, type Size } from '@/core/size';
+import { keysOf, readWord, tokenize, type Token } from '@/core/search/language/tokens';
+import { marksOffered, takeSizes, type Size } from '@/core/size';
 
 export type Brand = readonly string[];
 
@@ -17,31 +17,37 @@ export interface Fields {
   /** Where the retailer opens its names with the brand in capitals, those words: "BOM PETISCO Atum em Óleo". */
   capitals: Brand | undefined;
   sizes: readonly Size[];
+  /** The keys that its sizes answer to. */
+  marks: readonly string[];
   category: Category;
 }
 
 const CAPITALS = /^[^\p{Ll}]*\p{Lu}[^\p{Ll}\s]*(?=\s.*\p{Lu}\p{Ll}|\s+\p{Ll}{3})/u;
 
-/** Products share one copy of each key, brand, size and category, which saves both memory and time. */
+const withMarks = (sizes: readonly Size[]): Pick<Fields, 'sizes' | 'marks'> => ({ sizes, marks: marksOffered(sizes) });
+
+/** Products share one copy of each word, brand, size and category, which saves both memory and time. */
 export function readFields(products: readonly Product[]): Fields[] {
-  const keys = new Map<string, string>();
-  const brands = new Map<string, string[]>();
-  const sizes = new Map<string, { sizes: Size[] }>();
-  const categories = new Map<string, Category>();
+  const read = memoize(readWord);
+  const brandOf = memoize(keysOf);
+  const categoryOf = memoize(readCategory);
+  const sizeOf = memoize((text) => withMarks(takeSizes(text).sizes));
   const openings = products.map(({ name }) => CAPITALS.exec(name)?.[0]);
   const opensWithCapitals = majority(openings.map(Boolean));
+
   return products.map((product, position) => {
     const capitals = opensWithCapitals ? openings[position] : undefined;
     const name = takeSizes(product.name);
-    const tokens = tokenize(name.rest);
-    for (const token of tokens) token.key = ensure(keys, token.key, String);
+    const size = sizeOf(product.size);
+    const { sizes, marks } = name.sizes.length > 0 ? withMarks(size.sizes.concat(name.sizes)) : size;
     return {
       product,
-      tokens,
-      brand: ensure(brands, product.brand || capitals || '', keysOf),
-      capitals: capitals ? ensure(brands, capitals, keysOf) : undefined,
-      sizes: ensure(sizes, product.size, takeSizes).sizes.concat(name.sizes),
-      category: ensure(categories, product.category, readCategory),
+      tokens: tokenize(name.rest, read),
+      brand: brandOf(product.brand || capitals || ''),
+      capitals: capitals ? brandOf(capitals) : undefined,
+      sizes,
+      marks,
+      category: categoryOf(product.category),
     };
   });
 }

@@ -1,11 +1,10 @@
 import { majority, tally } from '@/core/search/collections';
 import type { BareName } from '@/core/search/indexing/brands';
 import type { NounFirst } from '@/core/search/indexing/nouns';
-import { countUsage, firstWord, type Usage } from '@/core/search/indexing/usage';
+import { firstWord, type Usage } from '@/core/search/indexing/usage';
 import { familyOf, PLANTS } from '@/core/search/language/families';
 import { differsByALetter } from '@/core/search/language/speller';
 import { LEXICON_WORDS } from '@/core/search/language/synonyms';
-import type { Token } from '@/core/search/language/tokens';
 import { LEARNING } from '@/core/search/weights';
 
 /** What the products of one category are, going by the words that open their names. */
@@ -17,21 +16,24 @@ export interface Neighbours {
 
 /** Shorter words are a letter apart by chance: "salsa" and "salva". */
 const SHORTEST_MENDED = 6;
+const MOST_TYPO_USES = 3;
 
-/** The names of one category, without the retailer's own typos: one "Bolacjas" among the "Bolachas". */
-export function mendTypos(names: readonly BareName[], inCatalogue: Usage): readonly BareName[] {
-  const words = [...countUsage(names)].filter(([key]) => key.length >= SHORTEST_MENDED);
-  const common = words.filter(([, { uses }]) => uses >= LEARNING.typoRatio);
-  const mended = new Map<string, string>();
-  for (const [key] of words) {
-    const enough = LEARNING.typoRatio * (inCatalogue.get(key)?.uses ?? 0);
-    const meant = common.find(([other, { uses }]) => uses >= enough && differsByALetter(other, key));
-    if (meant && !LEXICON_WORDS.has(key)) mended.set(key, meant[0]);
+/** Mends the retailer's own typos in the names of one category: one "Bolacjas" among the "Bolachas". */
+export function mendTypos(names: readonly BareName[], inCategory: Usage, inCatalogue: Usage): void {
+  const usesOf = (key: string): number => inCatalogue.get(key)?.uses ?? 0;
+  const common: string[] = [];
+  const rare: string[] = [];
+  inCategory.forEach(({ uses }, key) => {
+    if (key.length < SHORTEST_MENDED) return;
+    if (uses >= LEARNING.typoRatio) common.push(key);
+    else if (usesOf(key) <= MOST_TYPO_USES && !LEXICON_WORDS.has(key)) rare.push(key);
+  });
+  for (const typo of rare) {
+    const enough = LEARNING.typoRatio * usesOf(typo);
+    const meant = common.find((key) => differsByALetter(key, typo) && (inCategory.get(key)?.uses ?? 0) >= enough);
+    if (!meant) continue;
+    for (const { tokens } of names) for (const token of tokens) if (token.key === typo) token.key = meant;
   }
-  const mend = (token: Token): Token => ({ ...token, key: mended.get(token.key) ?? token.key });
-  return names.map((name) =>
-    name.tokens.some(({ key }) => mended.has(key)) ? { ...name, tokens: name.tokens.map(mend) } : name,
-  );
 }
 
 export function neighboursIn(names: readonly NounFirst[]): Neighbours {

@@ -1,4 +1,4 @@
-import { groupBy, majority } from '@/core/search/collections';
+import { majority, memoize } from '@/core/search/collections';
 import type { Category } from '@/core/search/document';
 import type { BareName } from '@/core/search/indexing/brands';
 import { FORM } from '@/core/search/indexing/name';
@@ -21,11 +21,11 @@ interface Evidence {
   category: Category;
   inCatalogue: Usage;
   inCategory: Usage;
-  /** The word that opens most of its names. */
-  mainstay: string | undefined;
-  /** The same, among the names that open with one brand. */
-  ofBrand: Map<string | undefined, string | undefined>;
+  /** The word that opens most of its names, or most of those that open with one brand. */
+  mainstay: (brand: string) => string | undefined;
 }
+
+const ANY_BRAND = '';
 
 const isListedNoun = (key: string): boolean => FOODS.has(key) || THINGS.has(key) || FORM.has(key);
 const isNoun = (usage: Usage, key: string): boolean => isListedNoun(key) || isCommonNoun(usage, key);
@@ -75,18 +75,18 @@ function laterNoun({ category, inCatalogue, inCategory }: Evidence, name: BareNa
 }
 
 /** The noun of a name that has none, going by its neighbours: "Pringles Original". */
-function impliedNoun(
-  { inCatalogue, mainstay, ofBrand }: Evidence,
-  { opening }: BareName,
-  first: string,
-): string | undefined {
-  return opening && [ofBrand.get(opening[0]), mainstay].find((key) => key && key !== first && isNoun(inCatalogue, key));
+function impliedNoun({ inCatalogue, mainstay }: Evidence, { opening }: BareName, first: string): string | undefined {
+  return (
+    opening &&
+    [opening[0] ?? ANY_BRAND, ANY_BRAND].map(mainstay).find((key) => key && key !== first && isNoun(inCatalogue, key))
+  );
 }
 
 function putNounFirst(evidence: Evidence, name: BareName): NounFirst {
   const { category, inCatalogue, inCategory } = evidence;
   const { tokens, opening = [] } = name;
   const first = firstWord(tokens);
+  if (!name.opening && isNoun(inCatalogue, first)) return { name, tokens };
   const isMereFlavour = isFlavour(evidence, name, first);
 
   // "Água das Pedras" is a brand, and still water.
@@ -112,21 +112,22 @@ function putNounFirst(evidence: Evidence, name: BareName): NounFirst {
 
 /** The noun that most of a category's names have, but further on, as wines do: "Pera Doce Reserva Vinho Tinto". */
 function trailingNoun({ category, inCatalogue, mainstay }: Evidence, names: readonly BareName[]): string | undefined {
-  if (mainstay || !majority(names.map(({ opening }) => !!opening))) return undefined;
+  if (!majority(names.map(({ opening }) => !!opening)) || mainstay(ANY_BRAND)) return undefined;
   return [...category.keys].find((key) => isNoun(inCatalogue, key) && majority(names.map((name) => says(name, key))));
 }
 
 /** Reads the names of one category in the light of each other. */
-export function putNounsFirst(names: readonly BareName[], category: Category, inCatalogue: Usage): NounFirst[] {
-  const commonest = (some: readonly BareName[]): string | undefined => majority(some.map((n) => firstWord(n.tokens)));
-  const byBrand = [...groupBy(names, ({ opening }) => opening?.[0])];
-  const evidence = {
-    category,
-    inCatalogue,
-    inCategory: countUsage(names),
-    mainstay: commonest(names),
-    ofBrand: new Map(byBrand.map(([brand, ofBrand]) => [brand, brand && commonest(ofBrand)])),
-  };
+export function putNounsFirst(
+  names: readonly BareName[],
+  category: Category,
+  inCategory: Usage,
+  inCatalogue: Usage,
+): NounFirst[] {
+  const mainstay = memoize((brand) => {
+    const ofBrand = names.filter(({ opening }) => brand === ANY_BRAND || opening?.[0] === brand);
+    return majority(ofBrand.map(({ tokens }) => firstWord(tokens)));
+  });
+  const evidence = { category, inCatalogue, inCategory, mainstay };
   const trailing = trailingNoun(evidence, names);
   return names.map((name) =>
     trailing && (name.opening || says(name, trailing)) ? withNoun(name, trailing) : putNounFirst(evidence, name),

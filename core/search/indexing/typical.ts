@@ -1,17 +1,8 @@
-import { groupBy } from '@/core/search/collections';
+import { groupBy, tally } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
 import { keysOf, setOf } from '@/core/search/language/tokens';
 import { ORDINARY_VARIETIES, SPECIAL_VARIETIES } from '@/core/search/lexicon/ordinary';
 import { TIE_BREAK } from '@/core/search/weights';
-
-/** What a product can share with the others of its noun, by its penalty for not sharing it. */
-const TRAITS: [keyof typeof TIE_BREAK, (doc: ProductDoc) => readonly unknown[]][] = [
-  ['rareDetail', ({ details }) => details],
-  ['rareDepartment', ({ category }) => [category.department]],
-  ['rareCategory', ({ category }) => [category]],
-  ['rareSize', ({ product }) => [product.size]],
-  ['rareBrand', ({ product }) => [product.brand]],
-];
 
 const SPECIAL = [...setOf(SPECIAL_VARIETIES)];
 const ORDINARY = groupBy(ORDINARY_VARIETIES.split(',').map(keysOf), ([noun]) => noun);
@@ -28,28 +19,40 @@ function varietyPenalty({ noun, roles, isFresh }: ProductDoc): number {
   );
 }
 
+/** How rare each value is among these: next to 0 for the commonest, and 1 for one that is there once. */
+function rarityAmong<Value>(values: readonly Value[]): (value: Value) => number {
+  const counts = tally(values);
+  let commonest = 0;
+  counts.forEach((count) => (commonest = Math.max(commonest, count)));
+  return (value) => 1 - ((counts.get(value) ?? 1) - 1) / commonest;
+}
+
+function leastBulk(namesakes: readonly ProductDoc[]): number {
+  if (!namesakes.some(({ amount = 0 }) => amount >= BULK.least)) return Infinity;
+  const amounts = namesakes.flatMap(({ amount }) => amount ?? []).sort((a, b) => a - b);
+  return Math.max(BULK.least, BULK.times * (amounts[Math.floor((amounts.length - 1) / 2)] ?? 0));
+}
+
 /** Sets the atypicality of the products of one noun. */
 export function rateAtypicality(namesakes: readonly ProductDoc[]): void {
-  const amounts = namesakes
-    .map(({ amount = 0 }) => amount)
-    .filter(Boolean)
-    .sort((a, b) => a - b);
-  const bulk = Math.max(BULK.least, BULK.times * (amounts[Math.floor((amounts.length - 1) / 2)] ?? 0));
-  for (const doc of namesakes) doc.atypicality = varietyPenalty(doc) + ((doc.amount ?? 0) >= bulk ? TIE_BREAK.bulk : 0);
+  const allDetails: string[] = [];
+  for (const { details } of namesakes) for (const key of details) allDetails.push(key);
+  const ofDetail = rarityAmong(allDetails);
+  const ofDepartment = rarityAmong(namesakes.map(({ category }) => category.department));
+  const ofCategory = rarityAmong(namesakes.map(({ category }) => category));
+  const ofSize = rarityAmong(namesakes.map(({ product }) => product.size));
+  const ofBrand = rarityAmong(namesakes.map(({ product }) => product.brand));
+  const bulk = leastBulk(namesakes);
 
-  for (const [penalty, traitsOf] of TRAITS) {
-    const counts = new Map<unknown, number>();
-    let commonest = 0;
-    for (const doc of namesakes) {
-      for (const trait of traitsOf(doc)) {
-        const count = (counts.get(trait) ?? 0) + 1;
-        counts.set(trait, count);
-        commonest = Math.max(commonest, count);
-      }
-    }
-    for (const doc of namesakes) {
-      for (const trait of traitsOf(doc))
-        doc.atypicality += TIE_BREAK[penalty] * (1 - ((counts.get(trait) ?? 1) - 1) / commonest);
-    }
+  for (const doc of namesakes) {
+    const { details, category, product, amount = 0 } = doc;
+    doc.atypicality =
+      varietyPenalty(doc) +
+      (amount >= bulk ? TIE_BREAK.bulk : 0) +
+      TIE_BREAK.rareDetail * details.reduce((sum, key) => sum + ofDetail(key), 0) +
+      TIE_BREAK.rareDepartment * ofDepartment(category.department) +
+      TIE_BREAK.rareCategory * ofCategory(category) +
+      TIE_BREAK.rareSize * ofSize(product.size) +
+      TIE_BREAK.rareBrand * ofBrand(product.brand);
   }
 }

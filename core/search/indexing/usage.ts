@@ -1,4 +1,3 @@
-import { ensure } from '@/core/search/collections';
 import type { BareName } from '@/core/search/indexing/brands';
 import { isDenial, isNumber, setOf, type Token } from '@/core/search/language/tokens';
 import { PREFIXES } from '@/core/search/lexicon/grammar';
@@ -22,12 +21,14 @@ export const mayBeNoun = (key: string): boolean => !PREFIX.has(key) && !isNumber
 
 export const firstWord = (tokens: readonly Token[]): string => tokens.find(({ key }) => mayBeNoun(key))?.key ?? '';
 
-const unused = (): WordUsage => ({ uses: 0, opens: 0, brand: undefined, isShared: false });
-
 export function countUsage(names: readonly BareName[]): Usage {
   const usage = new Map<string, WordUsage>();
   for (const { tokens, fields } of names) {
-    for (const { key } of tokens) ensure(usage, key, unused).uses++;
+    for (const { key } of tokens) {
+      const word = usage.get(key);
+      if (word) word.uses++;
+      else usage.set(key, { uses: 1, opens: 0, brand: undefined, isShared: false });
+    }
     const first = usage.get(firstWord(tokens));
     if (!first) continue;
     const brand = fields.brand[0] ?? fields;

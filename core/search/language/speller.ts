@@ -60,9 +60,11 @@ export function relatives({ byRoot }: Speller, key: string): string[] {
 /** Whether one letter more, less or other is all that parts two words. */
 export function differsByALetter(a: string, b: string): boolean {
   let start = 0;
-  while (start < a.length && a[start] === b[start]) start++;
-  const [restOfA, restOfB] = [a.slice(start + 1), b.slice(start + 1)];
-  return restOfA === restOfB || restOfA === b.slice(start) || restOfB === a.slice(start);
+  let end = 0;
+  const shortest = Math.min(a.length, b.length);
+  while (start < shortest && a[start] === b[start]) start++;
+  while (start + end < shortest && a[a.length - 1 - end] === b[b.length - 1 - end]) end++;
+  return start + end + 1 >= Math.max(a.length, b.length);
 }
 
 const LETTERS = [...'abcdefghijlmnopqrstuvxz'];

@@ -13,7 +13,8 @@ export interface Token {
   connective: Connective;
 }
 
-const stemsOf = (folded: string): string[] => (folded.match(/[a-z]+|\d+(?:\.\d+|h\b)?/g) ?? []).map(stem);
+const WORD = /[a-z]+|\d+(?:\.\d+|h\b)?/g;
+const stemsOf = (folded: string): string[] => (folded.match(WORD) ?? []).map(stem);
 
 const CONNECTIVES = new Map<string, Connective>([
   ...['de', 'do', 'da', 'dos', 'das'].map((word): [string, Connective] => [word, 'de']),
@@ -27,10 +28,13 @@ const CONNECTIVES = new Map<string, Connective>([
 export const spellingsOf = (connective: Connective): string[] =>
   [...CONNECTIVES].filter(([, other]) => other === connective).map(([word]) => word);
 
-const STOP_WORD = new Set(stemsOf(fold(STOP_WORDS)));
-const NEGATIONS = new Set(['sem', 'nao', 'isento']);
-/** These deny only what a product can be free of. A recogniser may write "cem" for "sem". */
-const NOUGHTS = new Set(['zero', '100']);
+const EFFECTS = new Map<string, Word['effect']>([
+  ...stemsOf(fold(STOP_WORDS)).map((word) => [word, 'none'] as const),
+  ...CONNECTIVES,
+  ...['sem', 'nao', 'isento'].map((word) => [word, 'denies'] as const),
+  // These deny only what a product can be free of. A recogniser may write "cem" for "sem".
+  ...['zero', '100'].map((word) => [word, 'may-deny'] as const),
+]);
 const ABSENT = new Set(stemsOf(fold(ABSENCES)));
 
 const USUAL_SPELLING = new Map(
@@ -63,36 +67,50 @@ const SIGNS = new RegExp(
   'g',
 );
 
-function keysIn(folded: string): string[] {
-  const stems = stemsOf(folded.replace(SIGNS, (sign) => SHORTHAND[sign] ?? ''));
-  const keys: string[] = [];
-  for (let word = stems.shift(); word; word = stems.shift()) {
-    const ofPair = OPENS_PAIR.has(word) ? USUAL_SPELLING.get(`${word} ${stems[0]}`) : undefined;
-    if (ofPair) stems.shift();
-    keys.push(ofPair ?? USUAL_SPELLING.get(word) ?? word);
-  }
-  return keys;
+/** Spares most names the pattern above. */
+const HAS_SIGN = /[^a-z -]/;
+
+/** A word as the tokenizer knows it. */
+interface Word {
+  stem: string;
+  key: string;
+  opensPair: boolean;
+  /** What a stop word does to the next token. */
+  effect: Connective | 'denies' | 'may-deny' | undefined;
 }
 
-/** The tokens of what `takeSizes` leaves of a text, without its stop words. */
-export function tokenize(rest: string): Token[] {
-  const keys = keysIn(rest);
+export function readWord(written: string): Word {
+  const stemmed = stem(written);
+  const key = USUAL_SPELLING.get(stemmed) ?? stemmed;
+  return { stem: stemmed, key, opensPair: OPENS_PAIR.has(stemmed), effect: EFFECTS.get(key) };
+}
+
+/** The tokens of what `takeSizes` leaves of a text. Whoever reads many texts can pass a memoized `read`. */
+export function tokenize(rest: string, read = readWord): Token[] {
+  const plain = HAS_SIGN.test(rest) ? rest.replace(SIGNS, (sign) => SHORTHAND[sign] ?? '') : rest;
+  const words = plain.match(WORD) ?? [];
   const tokens: Token[] = [];
   let connective: Connective = 'none';
   let isDenied = false;
-  keys.forEach((key, position) => {
-    if (NEGATIONS.has(key) || (NOUGHTS.has(key) && ABSENT.has(keys[position + 1] ?? ''))) isDenied = true;
-    else if (CONNECTIVES.has(key) || STOP_WORD.has(key)) connective = CONNECTIVES.get(key) ?? connective;
-    else {
+  for (let position = 0; position < words.length; position++) {
+    const word = read(words[position] as string);
+    const next = word.opensPair || word.effect === 'may-deny' ? read(words[position + 1] ?? '').stem : '';
+    const ofPair = next && USUAL_SPELLING.get(`${word.stem} ${next}`);
+    if (ofPair) position++;
+
+    const effect = ofPair || (word.effect === 'may-deny' && !ABSENT.has(next)) ? undefined : word.effect;
+    if (!effect) {
+      const key = ofPair || word.key;
       tokens.push({ key: isDenied ? `sem ${key}` : key, connective });
       connective = 'none';
       isDenied = false;
-    }
-  });
+    } else if (effect === 'denies' || effect === 'may-deny') isDenied = true;
+    else if (effect !== 'none') connective = effect;
+  }
   return tokens;
 }
 
-export const isNumber = (key: string): boolean => /^\d/.test(key);
+export const isNumber = (key: string): boolean => key >= '0' && key < ':';
 export const isDenial = (key: string): boolean => key.startsWith('sem ');
 
 export const withoutDenial = (key: string): string => key.replace('sem ', '');
