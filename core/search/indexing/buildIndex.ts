@@ -4,7 +4,7 @@ import type { ProductDoc } from '@/core/search/document';
 import { learnBrands, takeBrands, type Brands } from '@/core/search/indexing/brands';
 import { findOutliers, learnLayout } from '@/core/search/indexing/categories';
 import { describe } from '@/core/search/indexing/describe';
-import { readFields, type Fields } from '@/core/search/indexing/fields';
+import { readFields, type Brand, type Fields } from '@/core/search/indexing/fields';
 import { hasFormAsHead } from '@/core/search/indexing/name';
 import { mendTypos, neighboursIn } from '@/core/search/indexing/neighbours';
 import { putNounsFirst } from '@/core/search/indexing/nouns';
@@ -32,6 +32,8 @@ export interface SearchIndex {
   brands: Set<string>;
   /** Each number in a name with the word after it: "7 up". */
   numberedNames: Set<string>;
+  /** The brands of several words. */
+  brandPhrases: readonly Brand[];
   /** Each two words that follow each other in a brand. */
   brandPairs: Set<string>;
   speller: Speller;
@@ -68,7 +70,9 @@ function invert(docs: readonly ProductDoc[]): Pick<SearchIndex, 'postings' | 'he
   const brandUses = new Map<string, number>();
   for (const [docId, doc] of docs.entries()) {
     doc.roles.forEach((role, key) => {
-      ensure(postings, key, () => []).push(postingOf(doc, docId, key, role));
+      const list = postings.get(key);
+      if (list) list.push(postingOf(doc, docId, key, role));
+      else postings.set(key, [postingOf(doc, docId, key, role)]);
       if (role === 'head') heads.add(key);
       if (role === 'brand') brandUses.set(key, (brandUses.get(key) ?? 0) + 1);
     });
@@ -98,33 +102,46 @@ function findNumberedNames(products: readonly Fields[]): Set<string> {
   return names;
 }
 
+/** The look-up tables over documents that are already in order. */
+export function assembleIndex(
+  docs: readonly ProductDoc[],
+  brandPhrases: readonly Brand[],
+  numberedNames: Set<string>,
+): SearchIndex {
+  const { postings, heads, brands } = invert(docs);
+  const keys = [...postings.keys()];
+  return {
+    docs,
+    docIdOfSku: new Map(docs.map(({ product }, docId) => [product.sku, docId])),
+    fewestCommon: Math.ceil(docs.length * TYPOS.rareShare),
+    postings,
+    groupAlike: makeGrouper(numberSignatures(docs)),
+    heads,
+    brands,
+    brandPhrases,
+    brandPairs: new Set(
+      brandPhrases.flatMap((brand) => brand.slice(1).map((key, before) => `${brand[before]} ${key}`)),
+    ),
+    numberedNames,
+    speller: buildSpeller([...keys, ...LEXICON_WORDS].map(withoutDenial)),
+    loanwords: indexLoanwords([
+      ...brands,
+      ...brandPhrases.map((brand) => brand.join(' ')),
+      ...keys.filter(looksForeign),
+    ]),
+  };
+}
+
 export function buildIndex(products: readonly Product[]): SearchIndex {
   const catalogue = readFields(products);
   const brands = learnBrands(catalogue);
   const docs = describeAll(catalogue, brands);
   compareNamesakes(docs);
   docs.sort((a, b) => a.atypicality - b.atypicality);
-
-  const phrases = [...brands.phrases.values()].flat();
-  const inverted = invert(docs);
-  return {
-    ...inverted,
-    docs,
-    docIdOfSku: new Map(docs.map(({ product }, docId) => [product.sku, docId])),
-    groupAlike: makeGrouper(numberSignatures(docs)),
-    fewestCommon: Math.ceil(products.length * TYPOS.rareShare),
-    numberedNames: findNumberedNames(catalogue),
-    brandPairs: new Set(phrases.flatMap((keys) => keys.slice(1).map((key, position) => `${keys[position]} ${key}`))),
-    loanwords: indexLoanwords([
-      ...inverted.brands,
-      ...phrases.map((keys) => keys.join(' ')),
-      ...[...inverted.postings.keys()].filter(looksForeign),
-    ]),
-    speller: buildSpeller([...inverted.postings.keys(), ...LEXICON_WORDS].map(withoutDenial)),
-  };
+  return assembleIndex(docs, [...brands.phrases.values()].flat(), findNumberedNames(catalogue));
 }
 
-export const docAt = ({ docs }: SearchIndex, position: number = 0): ProductDoc => docs[position] as ProductDoc;
+export const docAt = ({ docs }: SearchIndex, docId: number = 0): ProductDoc => docs[docId] as ProductDoc;
 
 /** How many products have the word. */
 export const docFrequency = ({ postings }: SearchIndex, key: string): number => postings.get(key)?.length ?? 0;

@@ -77,7 +77,7 @@ export function readName(tokens: readonly Token[], nouns: ReadonlySet<string>): 
     else if (isExtra(tokens, position)) roles.set(key, 'extra');
     else if (connective === 'para') roles.set(key, 'purpose');
     else roles.set(key, isSecondNoun(key, noun) ? 'head' : 'detail');
-    if (key !== noun && key !== written && !UNTELLING.has(key)) details.push(key);
+    if (key !== noun && !UNTELLING.has(key)) details.push(key);
   });
   if (noun !== written) roles.set(noun, 'head');
   return { noun, roles, details };
