@@ -2,7 +2,7 @@ import { majority, memoize } from '@/core/search/collections';
 import type { Category } from '@/core/search/document';
 import type { BareName } from '@/core/search/indexing/brands';
 import { FORM } from '@/core/search/indexing/name';
-import { countUsage, firstWord, isCommonNoun, opensOften, type Usage } from '@/core/search/indexing/usage';
+import { firstWord, isCommonNoun, opensOften, type Usage } from '@/core/search/indexing/usage';
 import { CONTAINERS, familyOf, FLAVOURS, FOODS, THINGS } from '@/core/search/language/families';
 import { BRAND_STAND_INS, LEXICON_WORDS } from '@/core/search/language/synonyms';
 import type { Token } from '@/core/search/language/tokens';

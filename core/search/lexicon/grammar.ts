@@ -11,7 +11,7 @@ export const CUTS = `
 /** Ways to present anything. "Flocos de Aveia" are flakes, and they are also oats. */
 export const FORMS = `
   miolo, pedaço, cubo, fatia, folha, ramo, flor, pau, vagem, baga, semente, floco, mistura, mix, sortido, seleção,
-  tablete, cápsula, recarga, garrafão, barril, resma, conjunto, pack`;
+  tablete, cápsula, saqueta, recarga, garrafão, barril, resma, conjunto, pack`;
 
 /** Words that may stand before the noun: "Mini Tostas" are toasts. */
 export const PREFIXES = 'mini, maxi, mega, super, ultra, extra, meio, meia, novo, nova';
@@ -34,6 +34,8 @@ export const COOKING = `
 
 /** What follows one of these is what a product tastes of, and not what it is. */
 export const FLAVOURINGS = 'sabor, aroma, recheio';
+/** In a term this one adds nothing: "sabor a morango" asks only for "morango". */
+export const TASTE = 'sabor';
 
 /** In a category these say nothing of a product: not every cheese under "Frescos" is a fresh cheese. */
 export const VAGUE_CATEGORIES = 'frescos, produtos, outros, outras';

@@ -8,7 +8,7 @@ export const ORDINARY_VARIETIES = `
   sal grosso, vinagre vinho branco, azeite virgem extra, água sem gás, vinho tinto, sumo laranja, batata cozer,
   maçã gala, maçã golden, pera rocha, alface frisada, atum lata, salmão posta, salmão lombo,
   cogumelo branco, frango inteiro, peru bife, porco bifanas, chá verde, chocolate leite, champô normal,
-  papel higiénico folha dupla`;
+  fiambre peito, papel higiénico folha dupla`;
 
 /** However many of these a shop stocks, "leite" means a plain carton before any of them. */
 export const SPECIAL_VARIETIES = 'pack, mini, metade, biológico, vegan, sem lactose, sem glúten, sem açúcar, recarga';

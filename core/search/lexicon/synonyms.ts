@@ -107,10 +107,6 @@ export const SYNONYM_RULES: Record<string, string> = {
     salsão > aipo
     chili > malagueta
     salada pronta, salada embalada, salada lavada > salada
-    molho de coentros > coentros
-    molho de salsa > salsa
-    molho de grelos > grelos
-    molho de nabiças > nabiças
     ervas aromáticas, cheiros > erva
     legumes para sopa > preparado sopa, mistura sopa
     macedónia = mistura de legumes = jardineira de legumes
@@ -315,6 +311,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     café > cápsulas café, cápsulas expresso, cápsulas intensidade
     cevada > bebida de cevada, mistura solúvel, bebida de cereais -garrafa
     chá > infusão, tisana -garrafa
+    saquetas de chá, chá em saquetas > chá, infusão
     infusão, tisana > infusão, tisana, chá
     cidreira, erva cidreira > infusão cidreira, chá cidreira
     camomila > infusão camomila, chá camomila
@@ -462,6 +459,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     comida > ração, alimento
     ração > comida, alimento cão, alimento gato
     ração seca, comida seca > ração -húmida, comida seca, alimento seco
+    saqueta > húmida cão, húmida gato
     cadela > cão
     gata > gato
     cachorro > cão júnior, hot dog

@@ -5,8 +5,8 @@ import { relatives } from '@/core/search/language/speller';
 import { diminutiveBases, otherGender } from '@/core/search/language/stem';
 import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS, type Phrase } from '@/core/search/language/synonyms';
 import { isNumber, tokenize, setOf, type Token } from '@/core/search/language/tokens';
-import { COOKING, PREFERENCES } from '@/core/search/lexicon/grammar';
-import { TELLING_PACKAGING } from '@/core/search/lexicon/packaging';
+import { COOKING, PREFERENCES, TASTE } from '@/core/search/lexicon/grammar';
+import { BUNCH, TELLING_PACKAGING } from '@/core/search/lexicon/packaging';
 import { halvesOf } from '@/core/search/matching/joined';
 import { mishearings, respell, type Correction } from '@/core/search/matching/respell';
 import { marksOf, takeSizes } from '@/core/size';
@@ -41,6 +41,7 @@ export const isRequired = ({ type }: Clause): boolean => type === 'required';
 const TELLING = setOf(TELLING_PACKAGING);
 const WRAPPING = new Set([...CONTAINERS].filter((key) => !TELLING.has(key)));
 const PREFERRED = new Set([...setOf(PREFERENCES), ...TELLING, ...WRAPPING]);
+const BUNCHED = setOf(BUNCH.of);
 const USES = new Set([...setOf(COOKING), ...FOODS]);
 /** In words that count: "pastilhas para a máquina de lavar loiça". */
 const LONGEST_PHRASE = 4;
@@ -140,11 +141,14 @@ function isTheGoods(index: SearchIndex, first: Clause, next: Clause | undefined)
     );
 }
 
+function isTelling({ key }: Token, position: number, tokens: readonly Token[]): boolean {
+  const next = tokens[position + 1];
+  return !next || (key !== TASTE && !(key === BUNCH.key && position === 0 && BUNCHED.has(next.key)));
+}
+
 export function parseQuery(index: SearchIndex, text: string): Query {
   const { sizes, rest } = takeSizes(text);
-  // "sabor a morango" asks only for "morango".
-  const typed = tokenize(rest).filter(({ key }, position, { length }) => key !== 'sabor' || position === length - 1);
-  const { tokens, corrections } = respell(index, typed);
+  const { tokens, corrections } = respell(index, tokenize(rest).filter(isTelling));
   const clauses = clausesFor(index, tokens);
 
   clauses.forEach((clause, position) => {
