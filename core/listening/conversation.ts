@@ -1,15 +1,4 @@
-import { isUnfinished } from '@/core/command/unfinished';
-
-const QUIET_MS = 1_500;
-const UNFINISHED_QUIET_MS = 4_000;
-/** With no word for so long, the microphone closes. */
-export const SILENCE_MS = 8_000;
 const MOST_OVERHEARD = 3;
-
-/** How long a quiet ends a phrase of these words. */
-export function quietAfter(words: string): number {
-  return isUnfinished(words) ? UNFINISHED_QUIET_MS : QUIET_MS;
-}
 
 /** The phrases that have run since the microphone opened. */
 export interface Conversation {

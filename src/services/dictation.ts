@@ -1,10 +1,11 @@
-import { quietAfter, SILENCE_MS } from '@/core/listening/conversation';
+import { isUnfinished } from '@/core/command/unfinished';
+import { breaksOff, joined, NO_PHRASE, QUIET_MS, standApart } from '@/core/listening/phrases';
 import { emptyTranscript, phraseOf, withPhraseTaken, withResult, type Phrase } from '@/core/listening/transcript';
 import { MARKS_SEGMENTS, recognise, type SpeechFault } from '@/src/services/recogniser';
 
 export type SpeechProblem = SpeechFault | 'silence';
 
-export interface DictationListener {
+interface DictationListener {
   /** The phrase so far. */
   onWords: (words: string) => void;
   /** A phrase that is cut short may lack its end: "leite" of "leite sem lactose". */
@@ -22,6 +23,8 @@ export interface Dictation {
 /** Listens, and parts what it hears into phrases where the shopper is quiet. */
 export function takeDictation({ onWords, onPhrase, onEnd }: DictationListener): Dictation {
   let transcript = emptyTranscript(MARKS_SEGMENTS);
+  /** Taken from the transcript, and waiting for the rest of its words. */
+  let held = NO_PHRASE;
   let problem: SpeechProblem | null = 'silence';
   let isFinished = false;
 
@@ -29,39 +32,51 @@ export function takeDictation({ onWords, onPhrase, onEnd }: DictationListener): 
     onResult: (result) => {
       const now = performance.now();
       transcript = withResult(transcript, result, now);
-      const { words } = phraseOf(transcript);
-      if (!words) return;
+      const phrase = phraseOf(transcript);
+      if (!phrase.words) return;
       problem = null;
-      onWords(words);
-      stopTimers();
-      const waited = now - transcript.heardAt;
-      timers = [
-        setTimeout(() => endPhrase(false), quietAfter(words) - waited),
-        setTimeout(recognition.abort, SILENCE_MS - waited),
-      ];
+      onWords(joined(held, phrase).words);
+      awaitQuiet(now - transcript.heardAt);
     },
     onFault: (fault) => {
+      hold();
       // iOS also fails so when it has nothing, or nothing more, to recognise.
-      if (fault !== 'unrecognised' || phraseOf(transcript).words) problem = fault;
-      endPhrase(true);
+      if (fault !== 'unrecognised' || held.words) problem = fault;
+      release(true);
       recognition.abort();
     },
     onEnd: () => {
-      stopTimers();
-      endPhrase(false);
+      timers.forEach(clearTimeout);
+      hold();
+      release();
       onEnd(problem);
     },
   });
-  let timers = [setTimeout(recognition.abort, SILENCE_MS)];
+  let timers = [setTimeout(recognition.abort, QUIET_MS.closing)];
 
-  function stopTimers(): void {
-    for (const timer of timers) clearTimeout(timer);
+  function awaitQuiet(waited: number): void {
+    timers.forEach(clearTimeout);
+    timers = [
+      setTimeout(() => {
+        hold();
+        if (!isUnfinished(held.words)) release();
+      }, QUIET_MS.finished - waited),
+      setTimeout(() => release(), QUIET_MS.unfinished - waited),
+      setTimeout(recognition.abort, QUIET_MS.closing - waited),
+    ];
   }
 
-  function endPhrase(isCutShort: boolean): void {
+  function hold(): void {
     const phrase = phraseOf(transcript);
     transcript = withPhraseTaken(transcript);
-    if (phrase.words) onPhrase(phrase, isCutShort);
+    if (standApart(held, phrase)) release();
+    held = joined(held, phrase);
+  }
+
+  function release(isCutShort = false): void {
+    const phrase = held;
+    held = NO_PHRASE;
+    if (phrase.words) onPhrase(phrase, isCutShort || breaksOff(phrase));
   }
 
   return {
@@ -71,7 +86,8 @@ export function takeDictation({ onWords, onPhrase, onEnd }: DictationListener): 
     },
     cut: () => {
       if (problem === 'silence') problem = null;
-      endPhrase(!isFinished);
+      hold();
+      release(!isFinished);
       recognition.abort();
     },
   };

@@ -1,9 +1,10 @@
 // What a shopper does in the app, and then sees.
 import { t } from '@/src/i18n';
+import { currentCart } from '@/src/stores/cart';
 import { camera } from '@/test/app/fakes/camera';
 import { end, final, send } from '@/test/app/fakes/recogniser';
-import { SHOPPER } from '@/test/app/fakes/server';
-import { enter, fill, happen, openApp, tap, text } from '@/test/app/phone';
+import { server, SHOPPER } from '@/test/app/fakes/server';
+import { enter, fill, happen, openApp, tap, text, wait } from '@/test/app/phone';
 
 export async function signIn() {
   await enter(t('signIn.email'), SHOPPER.email);
@@ -27,11 +28,24 @@ export const goBack = () => tap(t('common.back'));
 
 export const order = (words) => enter(t('home.field'), words);
 
-/** Taps the microphone, and has the recogniser send these events. */
+/** Has the recogniser send these events. A number is a quiet of so many milliseconds. */
+export async function hear(...events) {
+  for (const event of events) await (typeof event === 'number' ? wait(event) : happen(() => send(event)));
+}
+
+/** Taps the microphone first. */
 export async function speak(...events) {
   await tap(t('voice.start'));
-  await happen(() => send(...events));
+  await hear(...events);
 }
+
+/** Each term that has been searched, as "2 leite". */
+export const searched = () =>
+  server
+    .callsOf('searchProducts')
+    .flatMap(({ terms }) => terms.map(({ quantity, text }) => (quantity > 1 ? `${quantity} ${text}` : text)));
+
+export const cartQuantities = () => Object.fromEntries(currentCart().lines.map(({ sku, quantity }) => [sku, quantity]));
 
 export const say = (words) => speak(final(words), end);
 

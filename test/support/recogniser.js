@@ -1,6 +1,7 @@
 // Runs in the page, in place of the browser's speech recogniser. The one that is listening is `window.recogniser`.
 class ScriptedRecogniser extends EventTarget {
   words = '';
+  finals = [];
   ended = false;
 
   async start() {
@@ -21,9 +22,11 @@ class ScriptedRecogniser extends EventTarget {
   }
 
   hear(words, isFinal = false) {
-    this.words = words;
+    this.words = isFinal ? '' : words;
     const result = Object.assign([{ transcript: words, confidence: 0.9 }], { isFinal });
-    this.emit('result', { resultIndex: 0, results: [result] });
+    this.emit('result', { resultIndex: this.finals.length, results: [...this.finals, result] });
+    if (isFinal) this.finals.push(result);
+    if (isFinal && !this.continuous) this.end();
   }
 
   fail(error) {

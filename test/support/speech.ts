@@ -16,10 +16,17 @@ export async function scriptSpeech(page: Page) {
 
   return {
     begin,
+    /** The words and then a pause, at which the recogniser makes them final. */
+    async dictate(words: string) {
+      await begin(words);
+      await (await listening()).evaluate((it) => it.hear(it.words, true));
+    },
+    /** The words, after which the recogniser ends by itself. */
     async say(sentence: string) {
       await begin(sentence);
       await (await listening()).evaluate((it) => it.stop());
     },
+    fail: async (error: string) => (await listening()).evaluate((it, code) => it.fail(code), error),
     language: async () => (await listening()).evaluate((it) => it.lang),
   };
 }
