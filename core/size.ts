@@ -22,7 +22,8 @@ const UNITS = [
 ].map((unit) => ({ ...unit, pattern: new RegExp(`^(?:${unit.names})$`) }));
 const MEASURES = UNITS.map(({ names }) => names).join('|');
 const EXTENTS = 'doses?|lavagens|m|mts?|metros?';
-const PIECES = 'un|unds?|unids?|uni|unidades?|rolos?|pack';
+/** "T4 Pack Poupança" is a nappy's size, and no pack of four. */
+const PIECES = String.raw`un|unds?|unids?|uni|unidades?|rolos?|pack(?<!\b(?:t|tamanho )\d pack)`;
 const LITRE = 1000;
 
 /** The source of a pattern for the words that make the number before them a size. */
@@ -87,12 +88,6 @@ export function takeSizes(text: string): { sizes: Size[]; rest: string } {
     return ' ';
   });
   return { sizes, rest };
-}
-
-/** The size that comes before any other word of a term. */
-export function openingSize(text: string): Size | undefined {
-  const { sizes, rest } = takeSizes(text);
-  return rest.startsWith(' ') ? sizes[0] : undefined;
 }
 
 /** Retailers put a size in its own field, in the name or in both. */

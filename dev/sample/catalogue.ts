@@ -10,6 +10,10 @@ export interface SampleProduct {
   product: Product;
   /** In how many of the habitual shopper's orders it is. */
   bought: number;
+  /** How many weeks ago the last and the first of those may be. */
+  weeks: number[];
+  /** Units in each of them. */
+  takes: number;
   soldOut: boolean;
 }
 
@@ -37,7 +41,13 @@ function parseProduct(line: string, heading: string, picturesUrl: string): Sampl
     imageUrl: icon === 'none' ? '' : `${picturesUrl}/${icon}.svg`,
     category,
   });
-  return { product, bought: Number(notes.get('bought')), soldOut: notes.has('sold-out') };
+  return {
+    product,
+    bought: Number(notes.get('bought')),
+    weeks: notes.get('weeks')?.split('-').map(Number) ?? [],
+    takes: Number(notes.get('takes') ?? 1),
+    soldOut: notes.has('sold-out'),
+  };
 }
 
 export function readSampleCatalogue(picturesUrl: string): SampleProduct[] {

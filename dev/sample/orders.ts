@@ -24,14 +24,17 @@ function nearestIn(products: Product[]): (wanted: Product) => Product | undefine
 /** A weekly shop up to three days ago, with the sample's usuals or what comes nearest to them among `products`. */
 export function habitualOrders(sample: SampleProduct[], products: Product[]): Order[] {
   const nearest = nearestIn(products);
-  const weeks = Array.from({ length: WEEKS }, () => new Set<Product>());
-  for (const [place, { product, bought }] of sample.filter((entry) => entry.bought > 0).entries()) {
-    const usual = nearest(product);
-    if (!usual) continue;
+  const orders = Array.from({ length: WEEKS }, (_, week) => orderOf([], daysFromNow(-3 - 7 * week)));
+  for (const [place, { product, bought, weeks, takes }] of sample.filter((entry) => entry.bought > 0).entries()) {
+    const { sku, name } = nearest(product) ?? {};
+    if (!sku || !name) continue;
     // Evenly spaced, and starting in different weeks, so that the orders vary.
-    const weeksApart = WEEKS / bought;
-    const latest = place % Math.ceil(weeksApart);
-    for (let time = 0; time < bought; time++) weeks[latest + Math.floor(time * weeksApart)]?.add(usual);
+    const [last = 0, first = WEEKS - 1] = weeks;
+    const weeksApart = (first - last + 1) / bought;
+    const latest = last + (place % Math.floor(weeksApart));
+    for (let time = 0; time < bought; time++) {
+      orders[latest + Math.floor(time * weeksApart)]?.lines.push({ sku, name, quantity: takes });
+    }
   }
-  return weeks.map((usuals, week) => orderOf([...usuals], daysFromNow(-3 - 7 * week)));
+  return orders;
 }

@@ -33,6 +33,11 @@ test("the name and the Lisbon day are the last order's, whatever its time zone",
   expect(tallyOrders(orders)).toMatchObject([{ sku: 'A', name: 'New name', count: 2, lastPurchased: '2026-07-02' }]);
 });
 
+test('a line with no name leaves the last name that was given', () => {
+  const orders = [...daily('A'), order('2026-03-02T12:00:00Z', line('A', { name: '' }))];
+  expect(tallyOrders(orders)).toMatchObject([{ name: 'A', count: 2 }]);
+});
+
 test('a stat keeps the gaps between its last eight days of purchase, the latest first', () => {
   const gaps = (orders) => tallyOrders(orders).find(({ sku }) => sku === 'A').gaps;
   expect(gaps(daily('A'))).toEqual([]);

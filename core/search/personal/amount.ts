@@ -37,8 +37,9 @@ function isFreshFood(words: readonly string[]): boolean {
 
 /** A weight is an amount where it opens the text, or follows fresh food as on a list: "sardinhas 1 kg". */
 function takeWeight(text: string): { goods: string; weight?: Size } {
-  const words = MAY_HAVE_SIZE.test(text) ? text.split(' ') : [];
-  const { rest } = takeSizes(words.join(' '));
+  if (!MAY_HAVE_SIZE.test(text)) return { goods: text };
+  const words = text.split(' ');
+  const { rest } = takeSizes(text);
   const opens = rest.startsWith(' ');
   if (!opens && !(rest.endsWith(' ') && isFreshFood([rest]))) return { goods: text };
 

@@ -29,38 +29,42 @@ export interface Habit {
 
 interface Dated extends Contender {
   days: number[];
-  /** Of the kind's last days. */
-  share: number;
 }
 
-function findPresent(dated: readonly Dated[], [lastDay]: readonly number[]): Dated | undefined {
-  const isSuccessor = ({ days }: Dated, others: readonly Dated[]): boolean =>
-    days.length >= HABIT.successorDays && others.every((other) => Math.max(...other.days) < Math.min(...days));
-  const isRival = ({ isStrong, share }: Dated): boolean => isStrong && share >= HABIT.rivalShare;
-
-  return dated.find((one) => {
-    if (!one.isStrong || one.days[0] !== lastDay) return false;
-    const others = dated.filter((other) => other !== one);
-    return (one.share >= HABIT.usualShare && !others.some(isRival)) || isSuccessor(one, others);
-  });
+/** The one product that the household buys nearly every time. */
+function findStaple(strong: readonly Dated[], days: readonly number[]): Dated | undefined {
+  const shareOf = (each: Dated): number => each.days.filter((day) => days.includes(day)).length / days.length;
+  const [staple, rival] = strong.filter((each) => shareOf(each) >= HABIT.rivalShare);
+  return staple && !rival && shareOf(staple) >= HABIT.usualShare ? staple : undefined;
 }
 
-/** `dropped` are the shopper's products of the kind that the shop no longer sells. */
+/** A product that is new to the household, and has been its only one of the kind ever since. */
+function isSuccessor(one: Dated, bought: readonly Dated[]): boolean {
+  const [first = 0] = one.days.slice(-1);
+  return (
+    one.days.length >= HABIT.successorDays && bought.every((other) => other === one || (other.days[0] ?? 0) < first)
+  );
+}
+
+/** `dropped` are the shopper's regulars of the kind that the shop no longer sells. */
 export function readHabit(contenders: readonly Contender[], dropped: readonly PurchaseStat[]): Habit {
   // A dropped product has replaced the habits before it, but cannot contest what was bought after it.
   const unreplaced = dropped.filter((gone) => contenders.every(({ stat }) => stat.lastPurchased < gone.lastPurchased));
-  const bought = contenders.map((contender) => ({ ...contender, days: daysOf(contender.stat) }));
-  const days = latestDays([...bought.flatMap((each) => each.days), ...unreplaced.flatMap(daysOf)]);
 
-  const strong = bought.filter(({ isStrong }) => isStrong);
-  const replacedBefore = days[HABIT.formerDays - 1] ?? 0;
-  const former = strong.filter((each) => Math.max(...each.days) < replacedBefore).map(({ stat }) => stat);
-  // With no dates, nothing shows which of two habits is the present one.
   if (contenders.some(({ stat }) => !stat.gaps)) {
-    return { present: strong.length === 1 && unreplaced.length === 0 ? strong[0]?.stat : undefined, former: [], days };
+    // With no dates, nothing shows which of two habits is the present one.
+    const [only, second] = contenders.filter(({ isStrong }) => isStrong);
+    return { present: second || unreplaced.length > 0 ? undefined : only?.stat, former: [], days: [] };
   }
 
-  const shareOf = (own: readonly number[]): number => own.filter((day) => days.includes(day)).length / days.length;
-  const dated = bought.map((each) => ({ ...each, share: shareOf(each.days) }));
-  return { present: findPresent(dated, days)?.stat, former, days };
+  const bought = contenders.map(({ stat, isStrong }) => ({ stat, isStrong, days: daysOf(stat) }));
+  const days = latestDays([...bought.flatMap((each) => each.days), ...unreplaced.flatMap(daysOf)]);
+  const strong = bought.filter(({ isStrong }) => isStrong);
+  const leader = strong.find((each) => isSuccessor(each, bought)) ?? findStaple(strong, days);
+  const replacedBefore = days[HABIT.formerDays - 1] ?? 0;
+  return {
+    present: leader?.days[0] === days[0] ? leader?.stat : undefined,
+    former: strong.filter((each) => (each.days[0] ?? 0) < replacedBefore).map(({ stat }) => stat),
+    days,
+  };
 }

@@ -1,48 +1,42 @@
 import { DAY_MS } from '@/core/durations';
-import { groupBy } from '@/core/search/collections';
-import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import { DIETS } from '@/core/search/personal/needs';
+import type { PurchaseStat } from '@/core/purchases';
+import { groupBy, tally } from '@/core/search/collections';
+import { docFrequency, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { rangeOf } from '@/core/search/personal/range';
-import type { Regular, Shopper } from '@/core/search/personal/shopper';
-import { BRANDS_WEIGHED, KEEPING, TASTE } from '@/core/search/personal/weights';
+import { isRegular, regularsAmong, regularsWith, type Regular, type Shopper } from '@/core/search/personal/shopper';
+import { BRAND, DIET, TASTE } from '@/core/search/personal/weights';
 
-/** What a household keeps to across kinds of product. */
-export interface Household {
-  diets: typeof DIETS;
-  brands: string[];
-}
+const kindsAmong = (regulars: readonly Regular[]): number => new Set(regulars.map(({ doc }) => doc.noun)).size;
 
-function readHousehold(index: SearchIndex, { regulars, today }: Shopper): Household {
+function rememberedOn(today: string): (stat: PurchaseStat | undefined) => boolean {
   const since = new Date(Date.parse(today) - TASTE.memoryDays * DAY_MS).toISOString();
-  const kinds = [...regulars].map(([noun, all]) => ({
-    noun,
-    recent: all.filter(({ stat }) => stat.lastPurchased > since),
-  }));
-  const recent = kinds.flatMap((kind) => kind.recent);
-  const { sharesIn } = rangeOf(index);
-
-  // Most chia seeds are organic, so buying organic ones tells little. Hardly any crisps are.
-  const byChance = (trait: string): number =>
-    kinds.reduce((sum, kind) => sum + kind.recent.length * (sharesIn(kind.noun).get(trait) ?? 0), 0);
-  const keeps = (trait: string, bearers: readonly Regular[], least: typeof KEEPING.diet): boolean =>
-    new Set(bearers.map(({ doc }) => doc.noun)).size >= least.kinds && bearers.length >= least.lift * byChance(trait);
-
-  const following = (key: string): Regular[] => recent.filter(({ doc }) => doc.roles.has(key));
-  return {
-    diets: DIETS.filter(({ diet, key }) => keeps(diet, following(key), KEEPING.diet)),
-    brands: [...groupBy(recent, ({ doc }) => doc.product.brand)]
-      .sort(([, a], [, b]) => b.length - a.length)
-      .slice(0, BRANDS_WEIGHED)
-      .filter(([brand, bearers]) => brand && keeps(brand, bearers, KEEPING.brand))
-      .map(([brand]) => brand),
-  };
+  return (stat) => !!stat && isRegular(stat) && stat.lastPurchased > since;
 }
 
-const households = new WeakMap<Shopper, Household>();
+/** Whether the household keeps the diet that this key stands for, across kinds of product. */
+export function keepsDiet(index: SearchIndex, shopper: Shopper, key: string): boolean {
+  const isRemembered = rememberedOn(shopper.today);
+  const following = regularsWith(index, shopper, key).filter(({ stat }) => isRemembered(stat));
+  if (kindsAmong(following) < DIET.leastKinds) return false;
+  const share = following.length / shopper.docIds.filter((docId) => isRemembered(shopper.statOf(docId))).length;
+  return share >= Math.min(DIET.sureShare, (DIET.lift * docFrequency(index, key)) / index.docs.length);
+}
 
-/** It takes a pass over all the purchases, so a call makes it once, and only if a term needs it. */
-export function householdOf(index: SearchIndex, shopper: Shopper): Household {
-  const household = households.get(shopper) ?? readHousehold(index, shopper);
-  households.set(shopper, household);
-  return household;
+/** The brands that the household keeps to across kinds of product. */
+export function keptBrands(index: SearchIndex, shopper: Shopper): string[] {
+  const isRemembered = rememberedOn(shopper.today);
+  const regulars = regularsAmong(index, shopper, shopper.docIds).filter(({ stat }) => isRemembered(stat));
+  const kinds = [...tally(regulars.map(({ doc }) => doc.noun))];
+  const { brandShares } = rangeOf(index);
+  const byChance = (brand: string): number =>
+    kinds.reduce((sum, [noun, count]) => sum + count * (brandShares(noun).get(brand) ?? 0), 0);
+
+  return [...groupBy(regulars, ({ doc }) => doc.product.brand)]
+    .filter(([brand, bought]) => brand && bought.length >= BRAND.leastKinds)
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, BRAND.mostWeighed)
+    .filter(
+      ([brand, bought]) => kindsAmong(bought) >= BRAND.leastKinds && bought.length >= BRAND.lift * byChance(brand),
+    )
+    .map(([brand]) => brand);
 }

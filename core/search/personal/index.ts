@@ -20,8 +20,8 @@ interface Options {
   isGuess?: boolean;
 }
 
-function noteOf({ doc, stat, fit }: Ranked, { habit, taste, ranked }: Verdict): Note | undefined {
-  if (!stat) return tasteNote(taste, doc, fit, fit === ranked.find((other) => !other.stat)?.fit);
+function noteOf({ doc, stat, tasteFit }: Ranked, { habit, taste, ranked }: Verdict): Note | undefined {
+  if (!stat) return tasteNote(taste, doc, tasteFit, doc === ranked.find((other) => !other.stat)?.doc);
   if (stat === habit.present) return { kind: 'usual' };
   return habit.former.includes(stat) ? { kind: 'former', lastPurchased: stat.lastPurchased } : undefined;
 }
@@ -53,5 +53,5 @@ export function answer(
   const matches = verdict.ranked.map((ranked) => matchOf(ranked, verdict));
   const strong = matches.find(({ product }) => product === verdict.strong?.doc.product);
   const usual = strong && !strong.isAmountInDoubt && !isGuess ? strong.product.sku : null;
-  return { matches, usual, isContested: verdict.isContested };
+  return { matches, usual, isContested: !usual && verdict.isContested };
 }

@@ -1,4 +1,3 @@
-import type { ProductDoc } from '@/core/search/document';
 import { keysOf, setOf } from '@/core/search/language/tokens';
 import type { Diet } from '@/core/search/section';
 
@@ -15,9 +14,12 @@ export const DIETS = Object.entries(DIET_WORDS).map(([diet, words]) => ({
   key: keysOf(words).join(' '),
 }));
 
-export function dietsOf({ roles }: Pick<ProductDoc, 'roles'>): Diet[] {
-  return DIETS.filter(({ key }) => roles.has(key)).map(({ diet }) => diet);
-}
+/** The last few name coffee machines, as in "Dolce Gusto" and "Delta Q". */
+const NEEDS = setOf('sem glúten, sem lactose, sem álcool, cão, gato, nespresso, dolce, q, tassimo, senseo');
+const GARMENT_SIZE = /\b(?:t|tam|tamanho)\.? ?(\d)\b/i;
 
-/** Without these words of the usual, another product is of no use. The last few name coffee machines: "Delta Q". */
-export const NEEDS = setOf('sem glúten, sem lactose, sem álcool, cão, gato, nespresso, gusto, q, tassimo, senseo');
+/** The keys of a product without which another is of no use to those who buy it. */
+export function needsOf(name: string, roles: ReadonlyMap<string, unknown>): string[] {
+  const size = GARMENT_SIZE.exec(name)?.[1];
+  return [...roles.keys()].filter((key) => NEEDS.has(key) || key === size);
+}

@@ -5,35 +5,38 @@ import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import type { ScoredHit } from '@/core/search/matching/relevance';
 import type { Amount } from '@/core/search/personal/amount';
 import { habitFactor } from '@/core/search/personal/habit';
+import type { Kind } from '@/core/search/personal/kind';
 import type { Shopper } from '@/core/search/personal/shopper';
 import { suitsAmount } from '@/core/search/personal/units';
+import { FIT } from '@/core/search/personal/weights';
 
 export const MAX_MATCHES = 20;
 
-/** A product's standing for one shopper and one term. The last four fields order it, each where those before it tie. */
+/** A product's standing for one shopper and one term. The score orders it, then the two fits, then the tie-break. */
 export interface Ranked {
   doc: ProductDoc;
   text: ScoredHit;
   stat: PurchaseStat | undefined;
   score: number;
-  fit: number;
-  suitsAmount: boolean;
+  tasteFit: number;
+  amountFit: number;
   tieBreak: number;
 }
 
 interface Criteria {
   /** The most relevant first. */
   hits: readonly ScoredHit[];
-  /** How well the first of the hits' documents suit the shopper's taste, in the same order. */
+  /** The first of those hits. */
+  kind: Kind;
+  /** How well each of the kind's documents suits the shopper's taste. */
   fits: readonly number[];
   amount: Amount;
   promoOnly: boolean;
 }
 
 function outranks(a: Ranked, b: Ranked | undefined): boolean {
-  if (!b) return false;
   return (
-    (a.score - b.score || a.fit - b.fit || Number(a.suitsAmount) - Number(b.suitsAmount) || b.tieBreak - a.tieBreak) > 0
+    !!b && (a.score - b.score || a.tasteFit + a.amountFit - (b.tasteFit + b.amountFit) || b.tieBreak - a.tieBreak) > 0
   );
 }
 
@@ -50,15 +53,13 @@ function keepIfBest(best: Ranked[], ranked: Ranked): boolean {
 /** The best matches in order, and all that the shopper has bought, on promotion or not. */
 export function rank(
   index: SearchIndex,
-  { stats, today }: Shopper,
-  { hits, fits, amount, promoOnly }: Criteria,
+  { statOf, today }: Shopper,
+  { hits, kind, fits, amount, promoOnly }: Criteria,
 ): { best: Ranked[]; bought: Ranked[] } {
   const best: Ranked[] = [];
   const bought: Ranked[] = [];
   const hasAmount = amount.weight !== undefined || (amount.count ?? 1) > 1;
-  const leastInexact = Math.min(
-    ...hits.map(({ hit, relevance }) => (relevance === hits[0]?.relevance ? hit.inexact : Infinity)),
-  );
+  const leastInexact = Math.min(...kind.hits.map(({ hit }) => hit.inexact));
   let position = 0;
   for (const text of hits) {
     // An amount never lifts a synonym or a flavouring over the shopper's own word.
@@ -66,7 +67,7 @@ export function rank(
     // A hit's documents come plainest first, so once one is out, the later ones need something more than it had.
     let lostWithFit = -1;
     for (const docId of text.hit.docIds) {
-      const stat = stats.get(docId);
+      const stat = statOf(docId);
       const fit = fits[position++] ?? 0;
       if (fit <= lostWithFit && !stat && !weighsAmount) continue;
       const doc = docAt(index, docId);
@@ -75,8 +76,8 @@ export function rank(
         text,
         stat,
         score: stat ? text.relevance * habitFactor(stat, today) : text.relevance,
-        fit,
-        suitsAmount: weighsAmount && suitsAmount(doc, amount),
+        tasteFit: fit,
+        amountFit: weighsAmount && suitsAmount(doc, amount) ? FIT.amount : 0,
         tieBreak: doc.atypicality + text.tieBreak,
       };
       if (stat) bought.push(ranked);

@@ -34,7 +34,7 @@ function byCount(doc: ProductDoc, count: number, container: Amount['container'])
   const pieces = container === 'vessel' && !isMultipack ? 1 : piecesIn(sizes);
   if (pieces > 1) {
     const each = { amount: pieces, unit: 'piece' } as const;
-    const countsPieces = container === 'piece' || Math.min(count, pieces) >= AMOUNT.fewestPieces;
+    const countsPieces = container === 'piece' || doc.isFresh || Math.min(count, pieces) >= AMOUNT.fewestPieces;
     if (countsPieces) return { units: Math.ceil(count / pieces), isExact: count % pieces === 0, each };
     return { units: count, isExact: false, each };
   }
@@ -67,10 +67,14 @@ export function unitsOf(doc: ProductDoc, amount: Amount, usualQuantity: number |
   return result;
 }
 
-/** Among equal scores, these come first: the very weight that was asked for, or loose pieces for a count of them. */
+/** Among equal scores, these come first: the very weight, loose pieces for a count, or a box of just that many eggs. */
 export function suitsAmount(doc: ProductDoc, { count = 1, container, weight }: Amount): boolean {
-  if (!weight) return count > 1 && (container ?? 'piece') === 'piece' && doc.isFresh && !doc.byWeight;
-  if (!hasSize(doc, weight)) return false;
-  const { units, isExact } = byWeight(doc, weight, 1);
-  return units === 1 && isExact;
+  if (weight) {
+    const portion = hasSize(doc, weight) ? byWeight(doc, weight, 1) : undefined;
+    return portion?.units === 1 && portion.isExact;
+  }
+  if (container && container !== 'piece') return false;
+  if (doc.isFresh) return !doc.byWeight;
+  // A multipack has a weight too, and "6 leites" does not ask for six of the smallest cartons.
+  return count >= AMOUNT.fewestPieces && hasSize(doc, { count }) && !contentOf(sizesOf(doc.product));
 }

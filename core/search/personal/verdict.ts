@@ -26,20 +26,20 @@ export interface Verdict {
 /** A product that was never bought is safe only if the term singles it out, and takes the place of no regular. */
 function isSingledOut({ text, stat }: Ranked, { query }: TextRelevance, kind: Kind): boolean {
   const isSpecific = text.hit.isBrand || query.clauses.filter(isRequired).length > 1;
-  return !stat && text.level === 'named' && isSpecific && kind.regulars.length + kind.relatives.length === 0;
+  return !stat && text.level === 'named' && isSpecific && !kind.model;
 }
 
 export function judge(index: SearchIndex, term: Term, shopper: Shopper, relevant: TextRelevance): Verdict {
   const { promoOnly } = term;
   const amount = readAmount(term);
-  const kind = readKind(relevant, shopper);
+  const kind = readKind(index, shopper, relevant);
   const taste = readTaste(index, shopper, kind);
-  const { best, bought } = rank(index, shopper, { hits: relevant.hits, fits: taste.fits, amount, promoOnly });
+  const { best, bought } = rank(index, shopper, { hits: relevant.hits, kind, fits: taste.fits, amount, promoOnly });
 
   const contenders = bought.flatMap(({ text, stat, score }) =>
     stat && kind.hits.includes(text) ? { stat, isStrong: score >= STRONG_SCORE } : [],
   );
-  const dropped = kind.regulars.filter(({ docId }) => docId === undefined).map(({ stat }) => stat);
+  const dropped = kind.dropped.map(({ stat }) => stat);
   const habit = readHabit(contenders, dropped);
 
   const usual = bought.find(

@@ -20,16 +20,35 @@ export const TASTE = {
   memoryDays: 180,
 };
 
-/**
- * When a household keeps a diet or a brand. `kinds`: in how many kinds of product at least. `lift`: how many times more
- * often than a shopper who picked at random. Lower values take chance purchases for a taste.
- */
-export const KEEPING = {
-  diet: { kinds: 2, lift: 3 },
-  brand: { kinds: 3, lift: 2.5 },
+/** What orders equal scores, beside a likeness to the usual of up to 1. */
+export const FIT = {
+  /** Each diet of the household's that the product follows. It outweighs all the rest. */
+  diet: 2,
+  /** The very size or the loose pieces that were asked for. It outweighs likeness and brand. */
+  amount: 1,
+  /** A brand that the household keeps to in other kinds. */
+  brand: 0.5,
 };
-/** Only the household's most bought brands are weighed, which bounds the time for a long history. */
-export const BRANDS_WEIGHED = 5;
+
+/** When a household keeps a diet. Lower values take chance purchases for one. */
+export const DIET = {
+  /** Its regulars follow it in this many kinds of product. */
+  leastKinds: 2,
+  /** And they follow it this many times more often than the shop's products do. */
+  lift: 3,
+  /** This share of its regulars is enough in any shop, even one that is largely organic. */
+  sureShare: 0.25,
+};
+
+/** When a household keeps to a brand. */
+export const BRAND = {
+  /** Its regulars are of the brand in this many kinds of product. */
+  leastKinds: 3,
+  /** And this many times more often than if it picked at random in those kinds, so the only brand on offer is none. */
+  lift: 2.5,
+  /** Only so many of its commonest brands are weighed, which bounds the time for a long history. */
+  mostWeighed: 5,
+};
 
 /**
  * What makes a product like the usual. A shared word weighs up to 1: that much if it splits the kind in half, as
@@ -37,17 +56,17 @@ export const BRANDS_WEIGHED = 5;
  */
 export const LIKENESS = {
   /** What a product must have to be of any use: "sem glúten", or the capsules of one machine. */
-  need: 4,
+  need: 6,
+  /** Added to the first telling word, which names the variety however rare that is: "Vinho Rosé", "Feijão Frade". */
+  firstWord: 1,
   /** Where the term leaves the variety open, the same variety counts for more than the same brand. */
   brand: 0.3,
   /** Where the term asks for another variety, the brand is most of what is left to match. */
-  brandOfOtherVariety: 3,
-  /** The same category of the retailer's, which often tells what the names leave out. */
-  category: 0.5,
+  brandOfOtherVariety: 4,
   /** The same size decides between products that are otherwise as alike. */
   size: 0.1,
-  /** What each further word of a product's name costs, so that "com Chocolate" comes after the plain one. */
-  otherWord: 0.1,
+  /** What a diet that the usual does not follow costs, so that plain milk of any brand comes before lactose-free. */
+  otherDiet: 0.5,
   /** From this share of the usual's weight up, the card says that it is like the usual. */
   worthSaying: 0.4,
 };

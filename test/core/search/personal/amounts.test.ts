@@ -7,6 +7,7 @@ const shop = shopOf(
   Leite Magro Prado | Prado | 1 L
   Leite Magro Serra | Serra | 6 x 1 L
   Ovos Classe M | | 12 un
+  Ovos do Campo Grandes | | 6 un
   Iogurte Natural Prado | Prado | 4 x 125 g
   Queijo Fresco Prado | Prado | 2 x 60 g
   Manteiga Prado | Prado | 250 g
@@ -20,6 +21,7 @@ const shop = shopOf(
   Batata Nova | | 1 kg
   Batata Roxa Miúda | | 3 kg
   Alho | | 250 g
+  Cebola | | 540 gr (3 un)
   Sardinha - Unidade 0.12 Kg
   [Congelados]
   Sardinha Congelada Maré | Maré | 1 kg
@@ -55,6 +57,7 @@ describe('an amount of the usual', () => {
     ['meio quilo de manteiga', 2, 'Manteiga Prado'],
     ['duzentos e cinquenta gramas de manteiga', 1, 'Manteiga Prado'],
     ['quatro maçãs', 4, 'Maçã Gala - Unidade 0.18 Kg'],
+    ['6 cebolas', 2, 'Cebola'],
     ['2 sacos de batatas', 2, 'Batata Nova'],
     ['3 kg de batatas', 3, 'Batata Nova'],
     ['batatas 3 kg', 3, 'Batata Nova'],
@@ -107,6 +110,14 @@ describe('an amount of the usual', () => {
 describe('among equal scores', () => {
   test('the very weight comes first', () => {
     expect([shop.found('batatas')[0], shop.found('3 kg de batatas')[0]]).toEqual(['Batata Nova', 'Batata Roxa Miúda']);
+  });
+
+  test('a box of just that many comes first, but no multipack', () => {
+    expect(['12 ovos', 'meia dúzia de ovos', '6 leites'].map((command) => shop.found(command)[0])).toEqual([
+      'Ovos Classe M',
+      'Ovos do Campo Grandes',
+      'Leite Magro Prado',
+    ]);
   });
 
   test('loose pieces come first for a count of them', () => {

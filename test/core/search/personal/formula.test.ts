@@ -70,9 +70,10 @@ describe('for any input', () => {
 
   test('a search gives a valid section, best first', () => {
     const answers = fc.property(text, fc.integer({ min: 1, max: 99 }), (text, quantity) => {
-      const [section] = search(shop.index, [{ text, quantity, promoOnly: false }], [], TODAY);
-      const scores = sectionSchema.parse(section).matches.map(({ score }) => score);
-      expect(scores).toEqual([...scores].sort((a, b) => b - a));
+      for (const section of search(shop.index, [{ text, quantity, promoOnly: false }], [], TODAY)) {
+        const scores = sectionSchema.parse(section).matches.map(({ score }) => score);
+        expect(scores).toEqual([...scores].sort((a, b) => b - a));
+      }
     });
     fc.assert(answers, { seed: 1, numRuns: 1000 });
   });
@@ -81,8 +82,8 @@ describe('for any input', () => {
     const label = fc.record({ name: text, brand: text, size: text, category: text });
     const indexes = fc.property(fc.array(label), text, (labels, text) => {
       const { index } = shopOf(labels.map((fields, sku) => ({ ...PRODUCTS[0], ...fields, sku: String(sku) })));
-      const [section] = search(index, [{ text, quantity: 1, promoOnly: false }], [], TODAY);
-      expect(sectionSchema.safeParse(section).success).toBe(true);
+      const sections = search(index, [{ text, quantity: 1, promoOnly: false }], [], TODAY);
+      expect(sectionSchema.array().safeParse(sections).success).toBe(true);
     });
     fc.assert(indexes, { seed: 1, numRuns: 40 });
   });
