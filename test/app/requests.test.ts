@@ -47,7 +47,7 @@ class Shopping {
   async restart() {
     Object.assign(this, { underWay: [], lastChange: null });
     usePendingStore.setState({ ids: [] });
-    await restoreSavedData();
+    await Promise.all([restoreSavedData(), jest.advanceTimersByTimeAsync(10)]);
     this.catchUp();
   }
 
