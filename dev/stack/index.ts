@@ -2,6 +2,8 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Product } from '@/core/model';
 import { copyCatalogue } from '@/functions/src/catalogue/copyCatalogue';
+import { usersRef } from '@/functions/src/firestore';
+import { NO_HISTORY, writeHistory } from '@/functions/src/purchases/storedHistory';
 import { httpRetailer } from '@/functions/src/retailer/httpRetailer';
 import { ROOT } from '@/scripts/root';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
@@ -51,6 +53,13 @@ export interface Stack extends Client {
   stop(): Promise<void>;
 }
 
+/** The stand-in starts with its first orders again, so the saved copies of them no longer hold. */
+function forgetHistories(db: Firestore): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    for (const { id } of (await transaction.get(usersRef().select())).docs) writeHistory(transaction, id, NO_HISTORY);
+  });
+}
+
 /** Starts all that the app talks to. It becomes firebase-admin's default app, so a process runs one stack at a time. */
 export async function startStack(options: StackOptions = {}): Promise<Stack> {
   const { appPort = await freeAppPort(), lanAddress, keepData = false } = options;
@@ -94,7 +103,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
       await db.doc('catalogue/current').set({ products: 0 }, { merge: true });
       return refreshCatalogue();
     };
-    await Promise.all([replaceCatalogue(shop.products), restoreSignIns(ports, auth)]);
+    await Promise.all([replaceCatalogue(shop.products), restoreSignIns(ports, auth), forgetHistories(db)]);
     await warmUp(client).catch((cause) => {
       throw new Error(`The functions do not answer:\n${emulators.log()}`, { cause });
     });
