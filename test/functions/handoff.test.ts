@@ -1,4 +1,5 @@
 import { handoffSchema } from '@/core/handoff/schema';
+import { checkOut } from '@/dev/shop/shop';
 import { handoffsRef } from '@/functions/src/firestore';
 import { outcome } from '@/test/functions/outcome';
 import { test as base, bought, expect } from '@/test/support/stack';
@@ -71,6 +72,23 @@ test('a kept cart carries its deletions, and a new cart adds to it', async ({ sh
   await shopper.send({ [milk]: 6 });
   await shopper.send({ [milk]: 2 }, 'second');
   expect(shopper.basket()).toEqual({ [milk]: 8 });
+});
+
+test('a request with a lower revision changes nothing, also after checkout', async ({
+  stack,
+  shopper,
+  milk,
+  butter,
+}) => {
+  const sendLate = () => outcome(shopper.send({ [milk]: 6, [butter]: 1 }, 'first', 1));
+  await shopper.send({ [milk]: 2 }, 'first', Date.now());
+  expect(await sendLate()).toBe('interrupted');
+  expect(shopper.basket()).toEqual({ [milk]: 2 });
+
+  checkOut(stack.shop.customers.find(({ id }) => id === shopper.customerId));
+  expect(await sendLate()).toBe('interrupted');
+  await shopper.send({ [butter]: 1 }, 'second', 1);
+  expect(shopper.basket()).toEqual({ [butter]: 1 });
 });
 
 test('a cart beyond the limits never reaches the retailer, and one at the limit does', async ({
