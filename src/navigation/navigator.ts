@@ -1,6 +1,6 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import type { Routes } from '@/src/types';
+import type { Routes, TabRoutes } from '@/src/types';
 
 export const navigationRef = createNavigationContainerRef<Routes>();
 
@@ -13,13 +13,8 @@ export function goTo<Name extends keyof Routes>(
   navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
 }
 
-/** Changes whenever another screen comes to the front. */
-export function screenInFront(): string | undefined {
-  return navigationRef.getCurrentRoute()?.key;
-}
-
-export function isInFront(name: keyof Routes): boolean {
-  return navigationRef.getCurrentRoute()?.name === name;
+export function screenInFront(): keyof Routes | keyof TabRoutes | undefined {
+  return navigationRef.getCurrentRoute()?.name;
 }
 
 export function goBack(): void {

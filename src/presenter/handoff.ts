@@ -1,7 +1,7 @@
 import type { Handoff } from '@/core/handoff/schema';
 import { t } from '@/src/i18n';
 import { tallyOf } from '@/src/i18n/tally';
-import { goTo, isInFront } from '@/src/navigation/navigator';
+import { goTo, screenInFront } from '@/src/navigation/navigator';
 import { showUndoable } from '@/src/presenter/toasts';
 import type {
   CartCleared,
@@ -12,6 +12,7 @@ import type {
   HandoffFailed,
 } from '@/src/services/handoff';
 import { openRetailer } from '@/src/services/retailer';
+import { forgetLast } from '@/src/stores/recall';
 import { dismissToast, showToast } from '@/src/stores/toast';
 import type { Toast } from '@/src/types';
 
@@ -21,7 +22,8 @@ export function visitRetailer(handoff: Handoff): void {
 
 /** For a shopper who went back while the cart was on its way. */
 function tellElsewhere(kind: Toast['kind'], message: string): void {
-  if (!isInFront('Handoff')) showToast(kind, message, [{ label: t('cart.seeResult'), run: () => goTo('Handoff') }]);
+  if (screenInFront() !== 'Handoff')
+    showToast(kind, message, [{ label: t('cart.seeResult'), run: () => goTo('Handoff') }]);
 }
 
 function showEnding(ending: HandoffAnswered | HandoffFailed | null): void {
@@ -37,10 +39,13 @@ function showEnding(ending: HandoffAnswered | HandoffFailed | null): void {
 export const handoffPresenters = {
   'cart-empty': (_: CartEmpty): void => showToast('problem', t('reason.cart-empty')),
   'handoff-begun': ({ ending }: HandoffBegun): void => {
-    // An "Undo" left on screen would now change a cart that the retailer already has.
-    if (ending) dismissToast();
+    if (ending) {
+      // An undo would now change a cart that the retailer already has.
+      dismissToast();
+      forgetLast();
+      void ending.then(showEnding);
+    }
     goTo('Handoff');
-    void ending?.then(showEnding);
   },
   'cart-cleared': ({ linesLeft: count, undo }: CartCleared): void => {
     showUndoable(count > 0 ? t('handoff.remaining', { count }) : t('handoff.cleared'), undo);

@@ -1,6 +1,6 @@
 import { undone, withChange, type Cart, type Line } from '@/core/cart';
 import { offered } from '@/core/handoff/states';
-import { MAX_CART_LINES, MAX_QUANTITY, type AddedVia, type Choice } from '@/core/model';
+import { MAX_CART_LINES, MAX_QUANTITY, type AddedVia } from '@/core/model';
 import type { Change, Changed, NamedUnits } from '@/src/services/change';
 import { newId } from '@/src/services/ids';
 import { changeList, makeList, type NameRefused } from '@/src/services/lists';
@@ -61,7 +61,6 @@ export function changeCart({ add = [], take }: Change, addedVia: AddedVia): Chan
 }
 
 export const putLines = (add: readonly Line[]): Changed => changeLines({ add });
-export const putInCart = (add: readonly Choice[], via: AddedVia): Changed => changeCart({ add }, via);
 
 /** Adds the lines of the last owner's cart to the open one. If they had asked to send it, so is the joined cart offered. */
 export function joinCart(carried: Cart): Changed {

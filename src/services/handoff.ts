@@ -6,6 +6,7 @@ import { diagnose } from '@/src/logger';
 import { call } from '@/src/services/backend';
 import { stepTo } from '@/src/services/cart';
 import { newId } from '@/src/services/ids';
+import { syncPurchases } from '@/src/services/purchases';
 import { currentCart, setCart } from '@/src/stores/cart';
 import { shopperId, useSessionStore } from '@/src/stores/session';
 
@@ -86,12 +87,15 @@ export function resumeHandoff(): HandoffBegun | null {
   return shopperId() && awaitsShopper(currentCart()) ? { kind: 'handoff-begun' } : null;
 }
 
+/** Clear and Keep show that the shopper is back from the retailer, perhaps with a new order. */
 export function clearAccepted(): CartCleared {
+  syncPurchases();
   const undo = stepTo(cleared(currentCart(), newId()));
   return { kind: 'cart-cleared', linesLeft: currentCart().lines.length, undo };
 }
 
 export function keepCart(): CartKept {
+  syncPurchases();
   setCart(kept(currentCart()));
   return { kind: 'cart-kept' };
 }

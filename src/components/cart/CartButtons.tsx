@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { CART } from '@/core/destination';
 import { MicButton } from '@/src/components/listening/MicButton';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { useHandoff } from '@/src/hooks/useHandoff';
 import { useIsListening } from '@/src/hooks/useMicrophone';
-import { CART } from '@/src/types';
 
 /** Send, with the microphone beside it. An empty cart has only the microphone. */
 export function CartButtons(): ReactNode {

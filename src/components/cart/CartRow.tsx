@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Line } from '@/core/cart';
 import { costOf } from '@/core/money';
+import { ChooseAnother } from '@/src/components/cart/ChooseAnother';
 import { Price } from '@/src/components/product/Price';
 import { ProductRow } from '@/src/components/product/ProductRow';
 import { Stepper } from '@/src/components/ui/Stepper';
 import { SwipeToRemove } from '@/src/components/ui/SwipeToRemove';
-import type { LineActions } from '@/src/hooks/useCart';
+import { useRejection, type LineActions } from '@/src/hooks/useCart';
 import { useToday } from '@/src/hooks/useToday';
 
 interface CartRowProps {
@@ -14,11 +16,19 @@ interface CartRowProps {
 }
 
 export function CartRow({ line, actions }: CartRowProps): ReactNode {
+  const { t } = useTranslation();
+  const rejection = useRejection(line.sku);
   const cost = costOf([line], useToday());
   const { name } = line.product;
   return (
     <SwipeToRemove onRemove={() => actions.remove(line)}>
-      <ProductRow name={name} product={line.product} detail={<Price cost={cost} />} isCrowded>
+      <ProductRow
+        name={name}
+        product={line.product}
+        detail={<Price cost={cost} />}
+        problem={rejection && t(`handoff.rejection.${rejection}`)}
+        isCrowded
+      >
         <Stepper
           name={name}
           quantity={line.quantity}

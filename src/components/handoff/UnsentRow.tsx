@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Line } from '@/core/cart';
+import { ChooseAnother } from '@/src/components/cart/ChooseAnother';
 import { HandoffRow } from '@/src/components/handoff/HandoffRow';
+import { ProductRow } from '@/src/components/product/ProductRow';
 import { useRejection } from '@/src/hooks/useCart';
 
 interface UnsentRowProps {
@@ -13,5 +15,9 @@ export function UnsentRow({ line }: UnsentRowProps): ReactNode {
   const { t } = useTranslation();
   const rejection = useRejection(line.sku);
   if (!rejection) return <HandoffRow line={line} problem={t('handoff.notSentYet')} />;
-  return <HandoffRow line={line} problem={t(`handoff.rejection.${rejection}`)} />;
+  return (
+    <ProductRow name={line.product.name} product={line.product} problem={t(`handoff.rejection.${rejection}`)} isCrowded>
+      <ChooseAnother line={line} />
+    </ProductRow>
+  );
 }
