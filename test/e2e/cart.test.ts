@@ -54,10 +54,18 @@ test('"Save as list" keeps the quantities and the cart', async ({ guest: app }) 
   await app.expectItems(`${MILK}6×`, `${BREAD}1×`);
 });
 
-test('a double tap on a bin spares the line that takes its place', async ({ guest: app }) => {
-  await app.add(BUTTER, BREAD);
+test('Undo takes back what was added and is still there', async ({ guest: app }) => {
+  await app.add(`2 ${MILK}`, BREAD, `3 ${MILK}`);
   await app.open('Cart');
-  await app.button(`Remove ${BUTTER}`).dblclick();
+  await app.button(`One less ${MILK}`).dblclick();
+  await app.tap('Undo');
 
-  await app.expectCart({ [BREAD]: 1 });
+  await app.expectCart({ [MILK]: 2, [BREAD]: 1 });
+});
+
+test('an empty cart leads to what is left to choose', async ({ guest: app }) => {
+  await app.type('arroz mais azeite');
+  await app.tap(/View cart/);
+  await app.tap(/^2 to choose/);
+  await expect(app.cards('azeite').first()).toBeVisible();
 });
