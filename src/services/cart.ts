@@ -60,8 +60,6 @@ export function changeCart({ add = [], take }: Change, addedVia: AddedVia): Chan
   return changeLines({ add: lines, take });
 }
 
-export const putLines = (add: readonly Line[]): Changed => changeLines({ add });
-
 /** Adds the lines of the last owner's cart to the open one. If they had asked to send it, so is the joined cart offered. */
 export function joinCart(carried: Cart): Changed {
   const changed = changeLines({ add: carried.lines });

@@ -53,13 +53,14 @@ for (const viewport of [
   test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
     test.use({ viewport });
 
-    test('a double tap runs a command once, and undoes once', async ({ guest: app }) => {
+    test('a double tap runs a command once, and undoes once', async ({ app, stack }) => {
+      await signInWithUsuals(app, stack, MILK);
       const searches = await countCalls(app, 'searchProducts');
-      await app.box.fill(MILK);
+      await app.box.fill('leite');
       await doubleTap(app.button('Search'));
       await app.expectCart({ [MILK]: 1 });
       await app.open('Home');
-      await doubleTap(app.button(MILK));
+      await doubleTap(app.button('leite'));
       await app.expectCart({ [MILK]: 2 });
       expect(searches.count).toBe(2);
 

@@ -27,6 +27,7 @@ export function CartRow({ line, actions }: CartRowProps): ReactNode {
         product={line.product}
         detail={<Price cost={cost} />}
         problem={rejection && t(`handoff.rejection.${rejection}`)}
+        below={rejection && <ChooseAnother line={line} />}
         isCrowded
       >
         <Stepper

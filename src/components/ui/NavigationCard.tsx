@@ -19,7 +19,7 @@ interface NavigationCardProps {
 export function NavigationCard({ icon, fill, title, detail, onPress, children }: NavigationCardProps): ReactNode {
   return (
     <View style={styles.card}>
-      <Touchable onPress={onPress} style={styles.link}>
+      <Touchable onPress={onPress} style={styles.body}>
         <View style={styles.parts}>
           <View style={[styles.tile, { backgroundColor: palette[fill] }]}>
             <Icon name={icon} size={26} color={fill === 'amber' ? palette.text : palette.deep} />
@@ -40,7 +40,7 @@ export function NavigationCard({ icon, fill, title, detail, onPress, children }:
 
 const styles = StyleSheet.create({
   card: { ...cardStyle, flexDirection: 'row', alignItems: 'center' },
-  link: { flex: 1, borderRadius: radius.card },
+  body: { flex: 1, borderRadius: radius.card },
   parts: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   tile: { alignItems: 'center', justifyContent: 'center', width: 52, height: 52, borderRadius: radius.card },
   words: { flex: 1 },
