@@ -1,8 +1,10 @@
 import { containerOf, type Container } from '@/core/command/containers';
+import { NUMBER_IN_WORDS } from '@/core/command/numbers';
 import { numeralOf, type Term } from '@/core/command/term';
+import { FORM } from '@/core/search/indexing/name';
 import { PERISHABLES, PLANTS } from '@/core/search/language/families';
 import { keysOf } from '@/core/search/language/tokens';
-import { takeSizes, type Size } from '@/core/size';
+import { SIZE_UNIT, takeSizes, type Size } from '@/core/size';
 
 /** How much a term asks for, before any product is known. */
 export interface Amount {
@@ -11,46 +13,52 @@ export interface Amount {
   container?: Container;
   /** So much of whichever product: "2 kg de maçãs". */
   weight?: Size;
-  /** The sizes that the product itself should have: "água de 1,5 l". */
-  sizes: readonly Size[];
+  /** A product of this size, or else so much of another: "arroz 2 kg". */
+  sizeOrWeight?: Size;
 }
+
+type Weighed = Pick<Amount, 'weight' | 'sizeOrWeight'> & { goods: string };
 
 /** In words: "um quarto de quilo", "duzentos e cinquenta e cinco gramas". */
 const LONGEST_WEIGHT = 6;
-/** A longer name is a label's, and then the weight after it is the label's too. */
-const LONGEST_FRESH_NAME = 2;
+/** More words are a label's name, and then the weight after them is the label's too. */
+const LONGEST_LIST_LINE = 5;
 const OF = /^d[eoa]s?$/;
+const HAS_UNIT = new RegExp(`(?<![a-z])${SIZE_UNIT}\\b`);
+const MAY_OPEN_WEIGHT = new RegExp(`^(?:\\d|meio |quarto |${NUMBER_IN_WORDS}|${SIZE_UNIT} )`);
 /** What a recipe counts. One unit of any product holds enough of them. */
 const RECIPE_PIECES = /^(?:dente|folha|raminho|talo|pé|pau|rodela|gomo)s? de /;
-const MAY_HAVE_SIZE = /\d|litro|ilo|kg|grama|duzia|dúzia|pack|dose/;
 
-function weightIn(words: readonly string[]): Size | undefined {
-  const { sizes, rest } = takeSizes(words.join(' '));
-  const [size] = sizes;
-  return sizes.length === 1 && size?.amount && !size.count && !/\w/.test(rest) ? size : undefined;
-}
-
-function isFreshFood(words: readonly string[]): boolean {
-  const keys = keysOf(words.join(' '));
-  return keys.length <= LONGEST_FRESH_NAME && keys.some((key) => PERISHABLES.has(key));
-}
-
-/** A weight is an amount where it opens the text, or follows fresh food as on a list: "sardinhas 1 kg". */
-function takeWeight(text: string): { goods: string; weight?: Size } {
-  if (!MAY_HAVE_SIZE.test(text)) return { goods: text };
-  const words = text.split(' ');
-  const { rest } = takeSizes(text);
-  const opens = rest.startsWith(' ');
-  if (!opens && !(rest.endsWith(' ') && isFreshFood([rest]))) return { goods: text };
-
-  for (let length = Math.min(LONGEST_WEIGHT, words.length - 1); length > 0; length--) {
-    const weight = weightIn(opens ? words.slice(0, length) : words.slice(-length));
-    if (!weight) continue;
-    const goods = opens ? words.slice(length) : words.slice(0, -length);
-    if (opens) return { goods: goods.slice(OF.test(goods[0] ?? '') ? 1 : 0).join(' '), weight };
-    return weight.isLiquid || OF.test(goods.at(-1) ?? '') ? { goods: text } : { goods: goods.join(' '), weight };
+/** The longest of the runs of words that is one weight or volume, and nothing else. */
+function findWeight(wordCount: number, run: (length: number) => string[]): { weight?: Size; length: number } {
+  for (let length = Math.min(LONGEST_WEIGHT, wordCount - 1); length > 0; length--) {
+    const { sizes, rest } = takeSizes(run(length).join(' '));
+    const [weight, other] = sizes;
+    if (weight?.amount && !weight.count && !other && !/\w/.test(rest)) return { weight, length };
   }
-  return { goods: text };
+  return { length: 0 };
+}
+
+function takeOpeningWeight(words: readonly string[]): Weighed {
+  const { weight, length } = findWeight(words.length, (end) => words.slice(0, end));
+  return { goods: words.slice(OF.test(words[length] ?? '') ? length + 1 : length).join(' '), weight };
+}
+
+/** Fresh food is bought by weight, so "sardinhas 1 kg" is an amount. "água de 6 l" is only ever a size. */
+function takeClosingWeight(words: readonly string[]): Weighed {
+  const { weight, length } = findWeight(words.length, (last) => words.slice(-last));
+  const name = words.slice(0, -length);
+  if (!weight || OF.test(name.at(-1) ?? '')) return { goods: words.join(' ') };
+  const [noun = ''] = keysOf(name.join(' ')).filter((key) => PERISHABLES.has(key) || !FORM.has(key));
+  const isFreshFood = !weight.isLiquid && PERISHABLES.has(noun);
+  return isFreshFood ? { goods: name.join(' '), weight } : { goods: words.join(' '), sizeOrWeight: weight };
+}
+
+function takeWeight(text: string): Weighed {
+  if (!HAS_UNIT.test(text)) return { goods: text };
+  const words = text.split(' ');
+  if (MAY_OPEN_WEIGHT.test(text)) return takeOpeningWeight(words);
+  return words.length <= LONGEST_LIST_LINE ? takeClosingWeight(words) : { goods: text };
 }
 
 /** The words to search for. An amount is left out, since it is no reason to prefer one product to another. */
@@ -61,13 +69,10 @@ export function goodsOf(text: string): string {
 }
 
 export function readAmount(term: Term): Amount {
-  if (RECIPE_PIECES.test(term.text)) return { count: 1, sizes: [] };
-  const { goods, weight } = takeWeight(term.text);
+  const { weight, sizeOrWeight } = takeWeight(term.text);
   const numeral = numeralOf(term);
-  return {
-    count: numeral ? Math.max(term.quantity, Number(numeral) || 0) : undefined,
-    container: containerOf(term.text),
-    weight,
-    sizes: MAY_HAVE_SIZE.test(goods) ? takeSizes(goods).sizes : [],
-  };
+  if (!numeral) return { weight, sizeOrWeight };
+  if (RECIPE_PIECES.test(term.text)) return { count: 1 };
+  const count = Math.max(term.quantity, Number(numeral) || 0);
+  return { count, container: containerOf(term.text), weight, sizeOrWeight };
 }

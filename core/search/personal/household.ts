@@ -8,9 +8,9 @@ import { BRAND, DIET, TASTE } from '@/core/search/personal/weights';
 
 const kindsAmong = (regulars: readonly Regular[]): number => new Set(regulars.map(({ doc }) => doc.noun)).size;
 
-function rememberedOn(today: string): (stat: PurchaseStat | undefined) => boolean {
+function rememberedOn(today: string): (stat: PurchaseStat) => boolean {
   const since = new Date(Date.parse(today) - TASTE.memoryDays * DAY_MS).toISOString();
-  return (stat) => !!stat && isRegular(stat) && stat.lastPurchased > since;
+  return (stat) => isRegular(stat) && stat.lastPurchased > since;
 }
 
 /** Whether the household keeps the diet that this key stands for, across kinds of product. */
@@ -18,14 +18,14 @@ export function keepsDiet(index: SearchIndex, shopper: Shopper, key: string): bo
   const isRemembered = rememberedOn(shopper.today);
   const following = regularsWith(index, shopper, key).filter(({ stat }) => isRemembered(stat));
   if (kindsAmong(following) < DIET.leastKinds) return false;
-  const share = following.length / shopper.docIds.filter((docId) => isRemembered(shopper.statOf(docId))).length;
+  const share = following.length / [...shopper.stats.values()].filter(isRemembered).length;
   return share >= Math.min(DIET.sureShare, (DIET.lift * docFrequency(index, key)) / index.docs.length);
 }
 
 /** The brands that the household keeps to across kinds of product. */
 export function keptBrands(index: SearchIndex, shopper: Shopper): string[] {
   const isRemembered = rememberedOn(shopper.today);
-  const regulars = regularsAmong(index, shopper, shopper.docIds).filter(({ stat }) => isRemembered(stat));
+  const regulars = regularsAmong(index, shopper, [...shopper.stats.keys()]).filter(({ stat }) => isRemembered(stat));
   const kinds = [...tally(regulars.map(({ doc }) => doc.noun))];
   const { brandShares } = rangeOf(index);
   const byChance = (brand: string): number =>

@@ -1,5 +1,6 @@
 import type { Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import type { Clause } from '@/core/search/matching/query';
 import { textRelevance, type TextRelevance } from '@/core/search/matching/relevance';
 import { goodsOf } from '@/core/search/personal/amount';
 import type { Ranked } from '@/core/search/personal/rank';
@@ -20,24 +21,33 @@ interface Options {
   isGuess?: boolean;
 }
 
-function noteOf({ doc, stat, tasteFit }: Ranked, { habit, taste, ranked }: Verdict): Note | undefined {
-  if (!stat) return tasteNote(taste, doc, tasteFit, doc === ranked.find((other) => !other.stat)?.doc);
+function noteOf({ doc, stat, tasteFit }: Ranked, { habit, taste }: Verdict, isBestNew: boolean): Note | undefined {
+  if (!stat) return tasteNote(taste, doc, tasteFit, isBestNew);
   if (stat === habit.present) return { kind: 'usual' };
   return habit.former.includes(stat) ? { kind: 'former', lastPurchased: stat.lastPurchased } : undefined;
 }
 
-export function matchOf(ranked: Ranked, verdict: Verdict): Match {
-  const { doc, score, stat } = ranked;
-  const match: Match = {
-    product: doc.product,
-    score,
-    bought: stat?.count ?? 0,
-    ...unitsOf(doc, verdict.amount, stat?.usualQuantity),
-  };
-  // A callable function would send an undefined field as null.
-  const note = noteOf(ranked, verdict);
-  if (note) match.note = note;
-  return match;
+const isSize = ({ type }: Clause): boolean => type === 'size';
+
+function matchesOf(verdict: Verdict): Match[] {
+  const bestNew = verdict.ranked.find(({ stat }) => !stat);
+  return verdict.ranked.map((ranked) => {
+    const { doc, text, score, stat } = ranked;
+    const lacksSize = text.hit.missed.some(isSize);
+    const { units, isAmountInDoubt, total, usualQuantity } = unitsOf(
+      doc,
+      verdict.amount,
+      lacksSize,
+      stat?.usualQuantity,
+    );
+    const note = noteOf(ranked, verdict, ranked === bestNew);
+    const match: Match = { product: doc.product, score, bought: stat?.count ?? 0, units, isAmountInDoubt };
+    // A callable function would send an undefined field as null.
+    if (total) match.total = total;
+    if (usualQuantity) match.usualQuantity = usualQuantity;
+    if (note) match.note = note;
+    return match;
+  });
 }
 
 /** One term's best matches for this shopper, and which of them may be added with no tap. */
@@ -50,7 +60,7 @@ export function answer(
   if (term.replaces) return { matches: replacementsFor(index, term.replaces, term, shopper), usual: null };
 
   const verdict = judge(index, term, shopper, relevant ?? textRelevance(index, goodsOf(term.text)));
-  const matches = verdict.ranked.map((ranked) => matchOf(ranked, verdict));
+  const matches = matchesOf(verdict);
   const strong = matches.find(({ product }) => product === verdict.strong?.doc.product);
   const usual = strong && !strong.isAmountInDoubt && !isGuess ? strong.product.sku : null;
   return { matches, usual, isContested: !usual && verdict.isContested };

@@ -1,43 +1,40 @@
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { docIdOf } from '@/core/search/indexing/postings';
-import { keysOf } from '@/core/search/language/tokens';
-import { DIETS, needsOf } from '@/core/search/personal/needs';
+import { docIdOf, type Posting } from '@/core/search/indexing/postings';
+import { DIETS, isNeed } from '@/core/search/personal/needs';
 import type { Described } from '@/core/search/personal/range';
 import { LIKENESS } from '@/core/search/personal/weights';
+
+/** A word by which a product can be like the model, or unlike it. */
+interface Feature {
+  key: string;
+  type: 'need' | 'brand' | 'variety' | 'otherDiet';
+}
+
+function featuresOf({ brands }: SearchIndex, { roles, product }: Described): Feature[] {
+  const features: Feature[] = [];
+  roles.forEach((role, key) => {
+    if (isNeed(key, product.name)) features.push({ key, type: 'need' });
+    else if (role === 'brand' || brands.has(key)) features.push({ key, type: 'brand' });
+    else if (role !== 'implied' && role !== 'brandPart') features.push({ key, type: 'variety' });
+  });
+  for (const { key } of DIETS) if (!roles.has(key)) features.push({ key, type: 'otherDiet' });
+  return features;
+}
 
 /** 1 for a word that half the products have, and 0 for one that all or none have. */
 const splitting = (share: number): number => 4 * share * (1 - share);
 
-/** For each document, its position in the present call's list, plus one. All zeros between calls. */
+/** For each document, its position among those being compared, plus one. All zeros between calls. */
 let positions = new Int32Array();
 
-/** For each word, the positions in `docIds` of those that have it. Postings are far quicker to read than documents. */
-function findBearers(
-  { docs, postings }: SearchIndex,
-  docIds: readonly number[],
-  keys: readonly string[],
-): Map<string, number[]> {
-  if (positions.length < docs.length) positions = new Int32Array(docs.length);
-  docIds.forEach((docId, position) => (positions[docId] = position + 1));
-  const bearers = new Map<string, number[]>();
-  for (const key of keys) {
-    const found: number[] = [];
-    for (const posting of postings.get(key) ?? []) {
-      const position = positions[docIdOf(posting)];
-      if (position) found.push(position - 1);
-    }
-    bearers.set(key, found);
+/** The positions of those that have a word. Its postings are far quicker to read than the documents. */
+function bearersAmong(postings: readonly Posting[] = []): number[] {
+  const bearers: number[] = [];
+  for (const posting of postings) {
+    const position = positions[docIdOf(posting)];
+    if (position) bearers.push(position - 1);
   }
-  for (const docId of docIds) positions[docId] = 0;
   return bearers;
-}
-
-/** Parts the words of the model's name into those of its brand and those that say which variety it is. */
-function wordsOf({ brands }: SearchIndex, { roles, product }: Described): { brand: string[]; variety: string[] } {
-  const named = keysOf(product.brand);
-  const keys = [...roles.keys()].filter((key) => roles.get(key) !== 'implied');
-  const brand = keys.filter((key) => named.includes(key) || roles.get(key) === 'brand' || brands.has(key));
-  return { brand, variety: keys.filter((key) => !brand.includes(key)) };
 }
 
 /** How like the model each of these documents is, from 0 to 1. */
@@ -47,25 +44,27 @@ export function likenessTo(
   docIds: readonly number[],
   brandWeight: number = LIKENESS.brand,
 ): number[] {
-  const { brand, variety } = wordsOf(index, model);
-  const needs = needsOf(model.product.name, model.roles);
-  const otherDiets = DIETS.map(({ key }) => key).filter((key) => !model.roles.has(key));
-  const telling = [...findBearers(index, docIds, [...variety, ...brand, ...needs, ...otherDiets])].filter(
-    ([, { length }]) => length > 0 && length < docIds.length,
-  );
-  const weightOf = (key: string, share: number): number => {
-    if (needs.includes(key)) return LIKENESS.need;
-    if (otherDiets.includes(key)) return -LIKENESS.otherDiet;
-    if (brand.includes(key)) return brandWeight / brand.length;
-    return splitting(share) + (key === telling[0]?.[0] ? LIKENESS.firstWord : 0);
-  };
+  if (positions.length < index.docs.length) positions = new Int32Array(index.docs.length);
+  const shared: number[] = [];
+  for (const docId of docIds) {
+    positions[docId] = shared.push(model.amount && docAt(index, docId).amount === model.amount ? LIKENESS.size : 0);
+  }
 
-  const shared = docIds.map((id) => (model.amount && docAt(index, id).amount === model.amount ? LIKENESS.size : 0));
+  const features = featuresOf(index, model);
+  const brand = brandWeight / features.filter(({ type }) => type === 'brand').length;
+  const weights = { need: LIKENESS.need, brand, otherDiet: -LIKENESS.otherDiet };
+  let lead = LIKENESS.firstWord;
   let whole = LIKENESS.size;
-  for (const [key, bearers] of telling) {
-    const weight = weightOf(key, bearers.length / docIds.length);
+  for (const { key, type } of features) {
+    const bearers = bearersAmong(index.postings.get(key));
+    const split = splitting(bearers.length / docIds.length);
+    if (!split) continue;
+    const weight = type === 'variety' ? split + lead : weights[type];
+    if (type !== 'brand') lead = 0;
     whole += Math.max(0, weight);
     for (const position of bearers) shared[position] = (shared[position] ?? 0) + weight;
   }
+
+  for (const docId of docIds) positions[docId] = 0;
   return shared.map((weight) => Math.max(0, weight / whole));
 }

@@ -18,8 +18,7 @@ export const DIETS = Object.entries(DIET_WORDS).map(([diet, words]) => ({
 const NEEDS = setOf('sem glúten, sem lactose, sem álcool, cão, gato, nespresso, dolce, q, tassimo, senseo');
 const GARMENT_SIZE = /\b(?:t|tam|tamanho)\.? ?(\d)\b/i;
 
-/** The keys of a product without which another is of no use to those who buy it. */
-export function needsOf(name: string, roles: ReadonlyMap<string, unknown>): string[] {
-  const size = GARMENT_SIZE.exec(name)?.[1];
-  return [...roles.keys()].filter((key) => NEEDS.has(key) || key === size);
+/** Whether a product without this word of the name is of no use to those who buy this one. */
+export function isNeed(key: string, name: string): boolean {
+  return NEEDS.has(key) || (key.length === 1 && GARMENT_SIZE.exec(name)?.[1] === key);
 }

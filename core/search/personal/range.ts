@@ -7,7 +7,7 @@ import { readName } from '@/core/search/indexing/name';
 import { docIdOf } from '@/core/search/indexing/postings';
 import { familyOf } from '@/core/search/language/families';
 import { markersOf, sensesOf } from '@/core/search/language/senses';
-import { tokensOf } from '@/core/search/language/tokens';
+import { keysOf, tokensOf } from '@/core/search/language/tokens';
 import { takeSizes } from '@/core/size';
 import { fold } from '@/core/text';
 
@@ -50,6 +50,7 @@ function describe(index: SearchIndex, name: string, brandsOf: (noun: string) => 
   const amount = takeSizes(name).sizes.find((size) => size.amount)?.amount;
   const words = spaced(name);
   const [, brand = ''] = [...brandsOf(noun)].find(([spelling]) => words.includes(spelling)) ?? [];
+  for (const key of keysOf(brand)) if (key !== noun) roles.set(key, index.brands.has(key) ? 'brand' : 'brandPart');
   return { noun, roles, senses: sensesOf(markersOf(noun), roles.keys(), roles), amount, product: { name, brand } };
 }
 

@@ -53,21 +53,20 @@ function keepIfBest(best: Ranked[], ranked: Ranked): boolean {
 /** The best matches in order, and all that the shopper has bought, on promotion or not. */
 export function rank(
   index: SearchIndex,
-  { statOf, today }: Shopper,
+  { stats, today }: Shopper,
   { hits, kind, fits, amount, promoOnly }: Criteria,
 ): { best: Ranked[]; bought: Ranked[] } {
   const best: Ranked[] = [];
   const bought: Ranked[] = [];
   const hasAmount = amount.weight !== undefined || (amount.count ?? 1) > 1;
-  const leastInexact = Math.min(...kind.hits.map(({ hit }) => hit.inexact));
   let position = 0;
   for (const text of hits) {
     // An amount never lifts a synonym or a flavouring over the shopper's own word.
-    const weighsAmount = hasAmount && text.hit.inexact <= leastInexact;
+    const weighsAmount = hasAmount && kind.hits.every(({ hit }) => hit.inexact >= text.hit.inexact);
     // A hit's documents come plainest first, so once one is out, the later ones need something more than it had.
     let lostWithFit = -1;
     for (const docId of text.hit.docIds) {
-      const stat = statOf(docId);
+      const stat = stats.get(docId);
       const fit = fits[position++] ?? 0;
       if (fit <= lostWithFit && !stat && !weighsAmount) continue;
       const doc = docAt(index, docId);

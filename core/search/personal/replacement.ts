@@ -22,7 +22,7 @@ function tierOf(doc: ProductDoc, model: Described, own: ProductDoc | undefined):
  * What can stand in for a product that is sold out or dropped, the most alike first. No words were asked, so the score
  * is that order and not the formula's: an old habit is no better a stand-in for being bought more often.
  */
-export function replacementsFor(index: SearchIndex, sku: string, term: Term, { statOf }: Shopper): Match[] {
+export function replacementsFor(index: SearchIndex, sku: string, term: Term, { stats }: Shopper): Match[] {
   const ownId = index.docIdOfSku.get(sku);
   const own = ownId === undefined ? undefined : docAt(index, ownId);
   const model = own ?? rangeOf(index).describe(term.text);
@@ -38,7 +38,7 @@ export function replacementsFor(index: SearchIndex, sku: string, term: Term, { s
     .map(({ docId, tier }, position) => ({
       product: docAt(index, docId).product,
       score: (tier + (likeness[position] ?? 0)) / TIERS,
-      bought: statOf(docId)?.count ?? 0,
+      bought: stats.get(docId)?.count ?? 0,
       units: term.quantity,
       isAmountInDoubt: false,
     }))

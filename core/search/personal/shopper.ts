@@ -14,45 +14,45 @@ export interface Regular {
 /** One shopper's purchases, as one call reads them against the index. */
 export interface Shopper {
   today: string;
-  /** The documents that were bought. */
-  docIds: readonly number[];
-  statOf: (docId: number) => PurchaseStat | undefined;
+  /** By document id. */
+  stats: ReadonlyMap<number, PurchaseStat>;
   /** The regulars that the shop no longer sells. */
   dropped: readonly Regular[];
 }
 
 export const isRegular = ({ count }: PurchaseStat): boolean => count >= TASTE.leastPurchases;
 
-/** A guest has no purchases. A long history is read at each call, so this touches no document. */
-export function readShopper(index: SearchIndex, purchases: readonly PurchaseStat[], today: string): Shopper {
-  if (purchases.length === 0) return { today, docIds: [], statOf: () => undefined, dropped: [] };
-
-  // Several times quicker to fill and to read than a Map. Position 0 stands for "never bought".
-  const positions = new Uint32Array(index.docs.length);
-  const stats: (PurchaseStat | undefined)[] = [undefined];
-  const statOf = (docId = -1): PurchaseStat | undefined => stats[positions[docId] ?? 0];
-
-  const docIds: number[] = [];
-  const unlisted: PurchaseStat[] = [];
-  const file = (stat: PurchaseStat): void => {
-    const docId = index.docIdOfSku.get(stat.sku);
-    if (docId === undefined) return void unlisted.push(stat);
-    if (!positions[docId]) docIds.push(docId);
-    positions[docId] = stats.push(stat) - 1;
-  };
-  purchases.forEach(file);
-
-  const { skusNamed, describe } = rangeOf(index);
-  const { relisted, dropped } = carryOver(unlisted, skusNamed, (sku) => statOf(index.docIdOfSku.get(sku)));
-  relisted.forEach(file);
-  const described = dropped.filter(isRegular).map((stat) => ({ stat, doc: describe(stat.name ?? '') }));
-  return { today, docIds, statOf, dropped: described };
+/** Gives back those whose SKU is not in the catalogue. */
+function fileByDocument(
+  { docIdOfSku }: SearchIndex,
+  purchases: readonly PurchaseStat[],
+  stats: Map<number, PurchaseStat>,
+): PurchaseStat[] {
+  const unlisted = [];
+  for (const stat of purchases) {
+    const docId = docIdOfSku.get(stat.sku);
+    if (docId === undefined) unlisted.push(stat);
+    else stats.set(docId, stat);
+  }
+  return unlisted;
 }
 
-export function regularsAmong(index: SearchIndex, { statOf }: Shopper, docIds: readonly number[]): Regular[] {
+/** A guest has no purchases. A long history is read at each call, so this touches no document. */
+export function readShopper(index: SearchIndex, purchases: readonly PurchaseStat[], today: string): Shopper {
+  const stats = new Map<number, PurchaseStat>();
+  const unlisted = fileByDocument(index, purchases, stats);
+  if (unlisted.length === 0) return { today, stats, dropped: [] };
+
+  const { skusNamed, describe } = rangeOf(index);
+  const { relisted, dropped } = carryOver(unlisted, skusNamed, (sku) => stats.get(index.docIdOfSku.get(sku) ?? -1));
+  fileByDocument(index, [...relisted.values()], stats);
+  return { today, stats, dropped: dropped.filter(isRegular).map((stat) => ({ stat, doc: describe(stat.name ?? '') })) };
+}
+
+export function regularsAmong(index: SearchIndex, { stats }: Shopper, docIds: readonly number[]): Regular[] {
   const regulars: Regular[] = [];
   for (const docId of docIds) {
-    const stat = statOf(docId);
+    const stat = stats.get(docId);
     if (stat && isRegular(stat)) regulars.push({ stat, doc: docAt(index, docId) });
   }
   return regulars;

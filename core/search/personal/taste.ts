@@ -19,7 +19,7 @@ export interface Taste {
 const NO_TASTE: Taste = { diets: [], brands: [], fits: [] };
 
 export function readTaste(index: SearchIndex, shopper: Shopper, { docIds, model, isOtherVariety }: Kind): Taste {
-  if (!model && shopper.docIds.length === 0) return NO_TASTE;
+  if (docIds.length < 2 || (!model && shopper.stats.size === 0)) return NO_TASTE;
   // What they buy of the kind says more than what they buy of others.
   const diets = DIETS.filter(({ key }) => (model?.doc.roles.has(key) ?? true) && keepsDiet(index, shopper, key));
   const brands = model ? [] : keptBrands(index, shopper);

@@ -18,7 +18,7 @@ function measureOf(content: Size | undefined): Match['total'] {
   return content?.amount ? { amount: content.amount, unit: content.isLiquid ? 'ml' : 'g' } : undefined;
 }
 
-function byWeight({ product }: ProductDoc, { amount = 0, isLiquid }: Size, times: number): Portion {
+function byWeight({ product }: ProductDoc, { amount = 0, isLiquid }: Size, times = 1): Portion {
   const content = contentOf(sizesOf(product));
   if (!content?.amount) return { units: times, isExact: false };
   const units = Math.max(1, Math.round((times * amount) / content.amount));
@@ -26,7 +26,7 @@ function byWeight({ product }: ProductDoc, { amount = 0, isLiquid }: Size, times
   return { units, isExact, each: measureOf(content) };
 }
 
-function byCount(doc: ProductDoc, count: number, container: Amount['container']): Portion {
+function byCount(doc: ProductDoc, count = 1, container?: Amount['container']): Portion {
   if (count === 1 || container === 'pack') return { units: count, isExact: true };
   const sizes = sizesOf(doc.product);
   // The "8 un" of a jar are sausages, where "6 x 33 cl" are six vessels.
@@ -45,27 +45,27 @@ function byCount(doc: ProductDoc, count: number, container: Amount['container'])
   return holdsSeveral ? { units: 1, isExact: false, each } : { units: count, isExact: true };
 }
 
-const hasSize = ({ roles }: ProductDoc, size: Size): boolean => marksOf(size).every((mark) => roles.has(mark));
-
-function portionOf(doc: ProductDoc, { count = 1, container, weight, sizes }: Amount): Portion {
-  const portion = weight ? byWeight(doc, weight, count) : byCount(doc, count, container);
-  return sizes.every((size) => hasSize(doc, size)) ? portion : { ...portion, isExact: false };
-}
-
-/** How many units of the product make the amount. `usualQuantity` is the shopper's, of this product. */
-export function unitsOf(doc: ProductDoc, amount: Amount, usualQuantity: number | undefined): Units {
-  const portion = portionOf(doc, amount);
+/** How many units of a product make the amount. `lacksSize`: the term gave a size that the product does not have. */
+export function unitsOf(
+  doc: ProductDoc,
+  { count, container, weight, sizeOrWeight }: Amount,
+  lacksSize: boolean,
+  usualQuantity = 0,
+): Units {
+  const asked = weight ?? (lacksSize ? sizeOrWeight : undefined);
+  const portion = asked ? byWeight(doc, asked, count) : byCount(doc, count, container);
   const units = clampQuantity(portion.units);
-  const isPlausible =
-    portion.units <= Math.max(AMOUNT.mostPlausible, usualQuantity ?? 0) && (amount.count ?? 1) <= MAX_QUANTITY;
-  const result: Units = { units, isAmountInDoubt: !portion.isExact || !isPlausible };
+  const isPlausible = portion.units <= Math.max(AMOUNT.mostPlausible, usualQuantity) && (count ?? 1) <= MAX_QUANTITY;
+  const result: Units = { units, isAmountInDoubt: lacksSize || !portion.isExact || !isPlausible };
 
   if (portion.each && (units > 1 || !portion.isExact)) {
     result.total = { amount: Math.round(units * portion.each.amount), unit: portion.each.unit };
   }
-  if (usualQuantity && !amount.count && !amount.weight) result.usualQuantity = usualQuantity;
+  if (usualQuantity && !count && !asked) result.usualQuantity = usualQuantity;
   return result;
 }
+
+const hasSize = ({ roles }: ProductDoc, size: Size): boolean => marksOf(size).every((mark) => roles.has(mark));
 
 /** Among equal scores, these come first: the very weight, loose pieces for a count, or a box of just that many eggs. */
 export function suitsAmount(doc: ProductDoc, { count = 1, container, weight }: Amount): boolean {

@@ -94,6 +94,7 @@ describe('an amount of the usual', () => {
     ['500 g de presunto', 1, 'Presunto Montado', undefined],
     ['25 fiambre', 25, 'Fiambre Fatias Montado', undefined],
     ['200 fiambre', 99, 'Fiambre Fatias Montado', undefined],
+    ['manteiga 500 g', 2, 'Manteiga Prado', [500, 'g']],
     ['manteiga de 500 g', 1, 'Manteiga Prado', undefined],
   ])('"%s" offers %i of "%s", in doubt', (command, units, sku, total) => {
     const [{ matches, usual }] = shop.ask(command, weekly(sku));
