@@ -1,5 +1,5 @@
 import { PACKAGING } from '@/core/command/containers';
-import { isRequest, tagged, textOf, type Tagged } from '@/core/command/grammar/tags';
+import { isRequest, tagged, textOf, type Words } from '@/core/command/grammar/tags';
 import * as lexicon from '@/core/command/lexicon/followUps';
 import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
 import { anyOf, bareWords } from '@/core/command/pattern';
@@ -20,7 +20,7 @@ const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`);
 
 const NUMBER = `(\\d{1,3}|(?:meia |uma )?duzia|${NUMBER_IN_WORDS})`;
 const CARD = anyOf(lexicon.CARDS);
-const THAT = `${anyOf(lexicon.PRONOUNS)}(?: ${CARD})?`;
+const THAT = `${anyOf(lexicon.DEMONSTRATIVES)}(?: ${CARD})?`;
 const OF_THEM = `(?: (?:unidades?|${PACKAGING}))?(?: ${THAT})?`;
 
 const UNDO = whole(
@@ -83,7 +83,7 @@ const leadsUp = tagged(
 );
 
 /** The follow-up that the words are as a whole, if any. Courtesies may stand around it, and a request before it. */
-export function readFollowUp(words: readonly Tagged[]): FollowUp | undefined {
+export function readFollowUp(words: Words): FollowUp | undefined {
   if (words.length > MOST_WORDS) return undefined;
   for (let start = 0; start < words.length; start++) {
     for (let end = words.length; end > start; end--) {

@@ -18,7 +18,7 @@ const TIMES = '[x×*]';
 const OF = '(?:d[eoa]s? )?';
 const PIECES = '(?:un|und|unid|unidades?)\\.?';
 
-/** "meia dúzia de", "duas dúzias de", "dúzia e meia de", "um par de". */
+/** "meia dúzia de", "duas dúzias de", "dúzia e meia de". */
 const DOZENS = new RegExp(
   `^((?:(meia|1/2|0,5)|(${NUMERAL}))? ?(?:(d[úu]zia|dz)|dezena)s?( e meia)?(?: d[eoa]s?)?) (.+)`,
 );
@@ -26,10 +26,10 @@ const DOZENS = new RegExp(
 const MARKED = new RegExp(`^(${NUMERAL}) ?(?:${TIMES} |${TIMES}(?=\\p{L})(?<=\\d.)|vezes |${PIECES} )${OF}(.+)`, 'u');
 /** With none: "2 leites", "2leites", "2 ou 3 bananas". */
 const BARE = new RegExp(`^${TIMES}?(${NUMERAL})(?:(?:(?: ou | a |-)${NUMERAL})? |(?<=\\d)(?=\\p{L}{3}))${OF}(.+)`, 'u');
-/** "3 colheres de sopa de", "uma pitada de", "2 dentes de". Without a number, "folhas de" may be the product. */
+/** "3 colheres de sopa de", "uma pitada de", "2 copos de". Without a number, "copos de" is the product. */
 const KITCHEN_MEASURE = new RegExp(
-  `^((?:${FRACTION}(?:(?: ou | a | e |-)${FRACTION})? ?)?` +
-    `(?:${anyOf(SPOONS)}\\.?(?: e meia)?(?: (?:de )?${anyOf(SPOON_SIZES)}(?= \\S))?|${anyOf(PINCHES)}(?= d))` +
+  `^((?:${FRACTION}(?:(?: ou | a | e |-)${FRACTION})? ?|(?=pitada))` +
+    `(?:${anyOf(SPOONS)}\\.?(?: e meia)?(?: (?:de )?${anyOf(SPOON_SIZES)}(?= \\S))?|${anyOf(PINCHES)}(?= de ))` +
     `(?: (?:bem |mal )?(?:chei|ras|pequen|generos)[oa]s?| grandes?)?(?: de)?) (.+)`,
 );
 /** "raspa e sumo de 1 limão" asks for the lemon. */
@@ -46,6 +46,7 @@ const CONTAINER = `(?:${PACKAGING}|rolos?|fatias?)`;
 const COUNT_UNIT = `(?:d[úu]zias?(?: e meia)?|${CONTAINER}|${PIECES}|${TIMES})`;
 const UNIT = `(?:${COUNT_UNIT}|${SIZE_UNIT}(?: e meio)?)`;
 const AMOUNT = new RegExp(`^(?:${FRACTION} ?${UNIT}|\\d{1,3}|${NUMBER_IN_WORDS})$`);
+const BARE_COUNT = new RegExp(`^${NUMERAL}$`);
 const OPENING_AMOUNT = new RegExp(`^(?:${FRACTION} ?(?:${PIECES}|${TIMES}|(${UNIT}))? ${OF})?(.*)$`);
 /** A bare number at the end is no count: "fraldas 4". */
 const CLOSING_COUNT = new RegExp(
@@ -54,9 +55,7 @@ const CLOSING_COUNT = new RegExp(
 
 function takeKitchenMeasure(words: string): Counted | undefined {
   const [, numeral, text] = KITCHEN_MEASURE.exec(words) ?? [];
-  const isMeasure =
-    numeral && text && (OPENING_AMOUNT.exec(numeral)?.[2] !== numeral || /^(?:pitada|\d)/.test(numeral));
-  return isMeasure ? { count: 1, numeral, text } : undefined;
+  return numeral && text ? { count: 1, numeral, text } : undefined;
 }
 
 function takeDozens(words: string): Counted | undefined {
@@ -91,12 +90,8 @@ export function splitAmount(words: string): { unit: string; goods: string } {
 /** The words with this amount at their head, in place of the one that they had. A bare number keeps their container. */
 export function withAmount(words: string, amount: string): string {
   const { unit, goods } = splitAmount(words);
-  if (!/[a-z]/.test(amount.replace(new RegExp(`^${FRACTION}`), ''))) {
-    const counted = takeQuantity(words);
-    return counted || !unit || /^\d/.test(amount)
-      ? `${amount} x ${counted?.text ?? words}`
-      : `${amount} ${unit} de ${goods}`;
-  }
+  if (BARE_COUNT.test(amount)) return `${amount} x ${takeQuantity(words)?.text ?? words}`;
+  // "2 águas, 1,5 l"
   const isSize = takeQuantity(words) && !takeQuantity(`${amount} de ${goods}`);
   return isSize ? `${words} ${amount}` : `${amount} de ${goods}`;
 }

@@ -1,16 +1,9 @@
 import { joinPhrases, nounPhrases } from '@/core/command/grammar/chunks';
 import { decline } from '@/core/command/grammar/inflect';
 import { tagWords } from '@/core/command/grammar/tagger';
-import {
-  isConnective,
-  isNumber,
-  isPreposition,
-  tagged,
-  textOf,
-  type Tagged,
-  type Words,
-} from '@/core/command/grammar/tags';
+import { isNumber, isPreposition, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { CONTRASTS } from '@/core/command/lexicon/varieties';
+import { valueOf } from '@/core/command/numbers';
 import { isAmount, splitAmount, withAmount } from '@/core/command/quantity';
 import { stem } from '@/core/search/language/stem';
 import { fold } from '@/core/text';
@@ -62,8 +55,10 @@ export function corrected(goods: Words, correction: Words): Words[] {
   const phrases = nounPhrases(goods);
   if (isAmount(textOf(correction))) {
     const at = goods.findLastIndex(isNumber);
-    const isInside = correction.length === 1 && at > 0 && !isConnective(goods[at - 1]);
-    return [isInside ? [...goods.slice(0, at), ...correction, ...goods.slice(at + 1)] : recounted(goods, correction)];
+    // After "uma dúzia", "duas" are dozens and "seis" are pieces.
+    const countsPieces = /^d[úu]zia/.test(goods[at + 1]?.word ?? '') && valueOf(textOf(correction)) > 3;
+    const isSwap = correction.length === 1 && at >= 0 && !isPreposition(goods[at - 1]) && !countsPieces;
+    return [isSwap ? [...goods.slice(0, at), ...correction, ...goods.slice(at + 1)] : recounted(goods, correction)];
   }
   if (isQualifier(correction)) {
     // "de morango, não, de banana"

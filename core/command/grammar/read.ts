@@ -1,23 +1,13 @@
-import { isQualifier, retracted } from '@/core/command/grammar/amend';
-import {
-  chunksOf,
-  endsSentence,
-  isAdverbial,
-  joinPhrases,
-  leadOf,
-  nounPhrases,
-  type Chunk,
-} from '@/core/command/grammar/chunks';
+import { retracted } from '@/core/command/grammar/amend';
+import { chunksOf, endsSentence, joinPhrases, nounPhrases, type Chunk } from '@/core/command/grammar/chunks';
 import { excludes, retracts } from '@/core/command/grammar/corrections';
-import { cueOf, cueOfClause, lastSentence, type Cue } from '@/core/command/grammar/cues';
+import { cueOf, lastSentence, type Cue } from '@/core/command/grammar/cues';
+import * as roles from '@/core/command/grammar/roles';
 import { readSequel } from '@/core/command/grammar/sequels';
-import { isSubject, mayBeTalk } from '@/core/command/grammar/subjects';
 import { tagWords } from '@/core/command/grammar/tagger';
-import { isRequest, isVerb, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
-import { HOME_PLACES } from '@/core/command/lexicon/followUps';
+import { isVerb, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { APP, PETS } from '@/core/command/lexicon/talk';
-import { DEPARTMENTS, HEADINGS } from '@/core/command/lexicon/written';
-import { anyOf, isAnyOf } from '@/core/command/pattern';
+import { isAnyOf } from '@/core/command/pattern';
 import { isAmount } from '@/core/command/quantity';
 
 /** What a command says of products. Each entry is the words of one term. */
@@ -44,9 +34,6 @@ interface Context extends Mentions {
 
 const isPet = isAnyOf(PETS);
 const isShopping = isAnyOf(APP);
-const isHeading = isAnyOf(DEPARTMENTS, HEADINGS);
-const isHomePlace = isAnyOf(HOME_PLACES);
-const AT_HOME = new RegExp(` (?:em cima |dentro )?[dn][oa] ${anyOf(HOME_PLACES)}$`);
 /** A refusal looks for its product among this many of the terms before it. */
 const REFUSAL_REACH = 5;
 
@@ -68,37 +55,12 @@ function afterAside(context: Context, goods: Words): Words {
   return end < 0 ? [] : joinPhrases(phrases.slice(end));
 }
 
-/** Whether the goods open with what the others are for, or where: "para a sopa, cenouras", "vou ao talho". */
-function isFronted({ followsGoods, asked }: Context, chunk: Chunk): boolean {
-  const [lead] = leadOf(chunk);
-  const [first = [], second] = nounPhrases(chunk.goods);
-  const precedesRequest = isRequest(chunk.next?.talk.find(({ tag }) => tag !== 'pronoun'));
-  // "do talho, bifes"
-  if (lead?.tag === 'of' && isHeading(textOf(first)))
-    return !chunk.talk.some(isRequest) && (!!second || precedesRequest);
-  if (!isAdverbial(lead) || (lead?.word === 'em' && chunk.talk.some(isVerb))) return false;
-  const opensClause = chunk.talk.some(tagged('and')) && !!second && !asked.at(-1)?.some(tagged('for'));
-  return !followsGoods || opensClause || chunk.talk.some(endsSentence) || precedesRequest;
-}
-
-/** A qualifier that is the whole command keeps its preposition: "afinal sem lactose". */
-function loneQualifier({ asked }: Context, chunk: Chunk): Words | undefined {
-  const words = [...leadOf(chunk), ...chunk.goods];
-  const isAlone =
-    asked.length === 0 &&
-    !chunk.next?.next &&
-    !chunk.talk.some(tagged('and', 'need', 'forget', 'auxiliary', 'discourse', 'setting'));
-  const isShort = nounPhrases(words).length <= (isAdverbial(words[0]) ? 1 : 2) && !words.some(tagged('and'));
-  return isAlone && ((isQualifier(words) && isShort) || isAmount(textOf(words))) ? words : undefined;
-}
-
 /** Makes a term of the goods. False if there are none, or if they are one noun left over from a remark. */
 function ask(context: Context, chunk: Chunk, goods: Words): boolean {
   const [first, ...others] = goods;
-  const isLeftOver = context.isRemark && !isListing(context) && !chunk.next?.next && nounPhrases(goods).length === 1;
+  const isLeftOver = context.isRemark && !isListing(context) && roles.isLast(chunk) && nounPhrases(goods).length === 1;
   if (!first || isLeftOver) return false;
-  const isUnsure = first !== chunk.goods[0] || mayBeTalk(chunk);
-  if (!chunk.talk.some(isRequest) && chunk.talk.at(-1)?.tag === 'article' && isHomePlace(textOf(goods))) return false;
+  const isUnsure = first !== chunk.goods[0] || roles.mayBeTalk(chunk);
   const pet = goods.some(tagged('for', 'and')) ? undefined : context.topic.find(({ word }) => isPet(word));
   context.asked.push([{ ...first, mayBeTalk: isUnsure }, ...others, ...(pet ? tagWords(`para ${pet.word}`) : [])]);
   context.topic = [];
@@ -106,37 +68,20 @@ function ask(context: Context, chunk: Chunk, goods: Words): boolean {
 }
 
 function askOrAmend(context: Context, chunk: Chunk): boolean {
-  context.qualifier = loneQualifier(context, chunk);
+  context.qualifier = context.asked.length === 0 ? roles.asQualifier(chunk) : undefined;
   if (context.qualifier) return context.asked.push(context.qualifier) > 0;
-  if (isFronted(context, chunk)) return ask(context, chunk, afterAside(context, chunk.goods));
 
   const last = context.followsGoods ? context.asked.at(-1) : undefined;
+  if (roles.isFronted(chunk, last)) return ask(context, chunk, afterAside(context, chunk.goods));
   const sequel = last && readSequel(last, chunk, context.request);
   if (sequel) replaceLast(context, 1, sequel);
   return sequel !== undefined || ask(context, chunk, chunk.goods);
 }
 
 function refuse(context: Context, goods: Words): void {
-  replaceLast(
-    context,
-    REFUSAL_REACH,
-    context.asked.slice(-REFUSAL_REACH).map((words) => retracted(words, goods)),
-  );
+  const kept = context.asked.slice(-REFUSAL_REACH).map((words) => retracted(words, goods));
+  replaceLast(context, REFUSAL_REACH, kept);
   if (!isAmount(textOf(goods))) context.refused.push(goods);
-}
-
-/** "o leite já não quero" */
-function isRefusedAfter(context: Context, { talk, next }: Chunk): boolean {
-  return (
-    !isListing(context) && talk.at(-1)?.tag === 'article' && !next?.next && cueOfClause(next?.talk ?? []) === 'refuse'
-  );
-}
-
-/** "comeram as bolachas todas, compra mais" */
-function asksForTopic(chunk: Chunk): boolean {
-  const last = chunk.talk.findLast((word) => !tagged('filler', 'stop')(word));
-  const namesNothing = chunk.next ? isAmount(textOf(chunk.goods)) : /^(?:mais|outr[oa]s?)$/.test(last?.word ?? '');
-  return namesNothing && chunk.talk.some(tagged('get', 'need')) && cueOf(chunk) === 'ask';
 }
 
 /** Lets the chunk's talk act on the context, and gives the cue for its goods. */
@@ -156,30 +101,23 @@ function readTalk(context: Context, chunk: Chunk): Cue {
   if (cue === 'ask') context.request = talk.findLast(isVerb);
   if (cue && cue !== 'aside') context.cue = cue;
   else if (talk.some(tagged('stop', 'line', 'turn', 'only'))) context.cue = 'ask';
-  return cue === 'aside' && context.cue === 'ask' ? cue : cue === 'aside' ? 'tell' : context.cue;
+  if (cue !== 'aside') return context.cue;
+  return context.cue === 'ask' ? 'aside' : 'tell';
 }
 
 /** Whether the chunk's goods ended up in the last term asked for. */
 function readGoods(context: Context, chunk: Chunk, cue: Cue): boolean {
-  const [place = ''] = chunk.talk.some(isVerb) ? (AT_HOME.exec(textOf(chunk.goods)) ?? []) : [];
-  // "tira o leite do frigorífico" and "põe o leite na mesa" are said to someone in the kitchen.
-  const isErrand =
-    cue === 'refuse'
-      ? place !== ''
-      : /^ [ne]/.test(place) && chunk.talk.some(tagged('get')) && chunk.talk.at(-1)?.tag === 'article';
-  const goods =
-    place.startsWith(' n') && chunk.talk.some(tagged('have', 'lack'))
-      ? chunk.goods.slice(0, -tagWords(place).length)
-      : chunk.goods;
-
-  if (isErrand) return false;
-  if (cue === 'refuse' || (cue === 'ask' && isRefusedAfter(context, chunk))) refuse(context, goods);
-  else if (cue === 'tell' || isSubject(chunk, isListing(context))) {
-    passOver(context, goods);
+  if (chunk.goods.length === 0 || roles.isErrand(chunk, cue)) return false;
+  if (cue === 'refuse' || (cue === 'ask' && !isListing(context) && roles.isRefusedAfter(chunk))) {
+    refuse(context, chunk.goods);
+    return false;
+  }
+  if (cue === 'tell' || roles.isSubject(chunk, isListing(context))) {
+    passOver(context, chunk.goods);
     context.isRemark = true;
-  } else
-    return cue === 'aside' ? ask(context, chunk, afterAside(context, goods)) : askOrAmend(context, { ...chunk, goods });
-  return false;
+    return false;
+  }
+  return cue === 'aside' ? ask(context, chunk, afterAside(context, chunk.goods)) : askOrAmend(context, chunk);
 }
 
 /** Finds what a command's words ask for and what they refuse, by the classes of the words around the products. */
@@ -187,9 +125,10 @@ export function readMentions(words: Words): Mentions {
   const context: Context = { asked: [], refused: [], cue: 'ask', followsGoods: false, isRemark: false, topic: [] };
   for (const chunk of chunksOf(words)) {
     const cue = readTalk(context, chunk);
-    if (context.topic.length > 0 && asksForTopic(chunk)) context.followsGoods = context.asked.push(context.topic) > 0;
+    if (context.topic.length > 0 && roles.asksForMore(chunk))
+      context.followsGoods = context.asked.push(context.topic) > 0;
     if (context.followsGoods || chunk.talk.some(tagged('and', 'also', 'plus', 'stop', 'line'))) context.topic = [];
-    context.followsGoods = chunk.goods.length > 0 && readGoods(context, chunk, cue);
+    context.followsGoods = readGoods(context, roles.withoutPlace(chunk), cue);
   }
   return context;
 }

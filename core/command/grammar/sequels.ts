@@ -29,7 +29,8 @@ export function readSequel(last: Words, chunk: Chunk, request: Tagged | undefine
   const isAnother = talk.some(announcesAnother);
   if (corrects(chunk)) return corrected(last, words);
   if (isAmount(textOf(goods))) {
-    if (!isAnother || talk.some(tagged('line'))) return [recounted(last, goods)];
+    // A cell on a line of its own counts, but not the number of a "Total" row.
+    if (!isAnother || talk.every(tagged('line'))) return [recounted(last, goods)];
     return goods.length === 1 ? [last] : undefined;
   }
 

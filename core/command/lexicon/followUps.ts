@@ -20,7 +20,7 @@ export const MISTAKES = `
   não era esse, não é esse, não era essa, não é essa, não era isto, não era este, não é este, esse não, essa não`;
 
 /** What stands for the product that was last added. */
-export const PRONOUNS = `
+export const DEMONSTRATIVES = `
   isso, isto, esse, essa, esses, essas, este, esta, estes, estas, disso, disto, desse, dessa, desses, dessas, deste,
   desta, destes, destas, deles, delas, igual, iguais, o último, a última, esse último, essa última, este último,
   o anterior, o que eu disse, o que disse`;
@@ -46,9 +46,3 @@ export const ENDINGS = `
   até logo, ficamos por aqui, fica assim`;
 
 export const PAYING = 'pagar, pagamento, checkout, finalizar, finaliza, finalize';
-
-/** Where things are at home. What is taken from there, or put there, has nothing to do with the cart. */
-export const HOME_PLACES = `
-  frigorífico, geladeira, congelador, arca, forno, fogão, lume, micro-ondas, microondas, mesa, bancada, armário, gaveta,
-  despensa, prateleira, panela, tacho, frigideira, prato, copo, chávena, tigela, taça, chão, carro, mochila, lancheira,
-  sofá, cama, boca, mão, varanda, estendal, torradeira`;

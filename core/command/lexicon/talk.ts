@@ -126,3 +126,9 @@ export const GRADES = 'tamanho, tam, número, nº, n.º, nr, fator, factor, fps,
 
 /** After "não" these describe a product, and correct nothing: "bananas não muito maduras". */
 export const DENIED_QUALITIES = 'muito, tão, demasiado, açucarado, alcoólico, refinado, perfumado, picante';
+
+/** Where things are at home. What is taken from there, or put there, has nothing to do with the cart. */
+export const HOME_PLACES = `
+  frigorífico, geladeira, congelador, arca, forno, fogão, lume, micro-ondas, microondas, mesa, bancada, armário, gaveta,
+  despensa, prateleira, panela, tacho, frigideira, prato, copo, chávena, tigela, taça, chão, carro, mochila, lancheira,
+  sofá, cama, boca, mão, varanda, estendal, torradeira`;

@@ -3,17 +3,18 @@ import { anyOf } from '@/core/command/pattern';
 
 const DATE = String.raw`(?:\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{2,4})?|\d{1,2} (?:de )?\p{L}{3,9}\.?(?: (?:de )?\d{4})?|hoje|ontem)`;
 const TIME = String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?:\s?[ap]\.?\s?m\.?| d[ae] (?:manhã|tarde|noite|madrugada))?`;
-const STAMP = String.raw`[[(]?(?:${DATE},?\s(?:às )?)?${TIME}(?:,?\s${DATE})?[\])]?`;
+const STAMP = String.raw`[[(]?(?:${DATE}[,;\s]{1,4}(?:às )?)?${TIME}(?:,?\s${DATE})?[\])]?`;
 
 /** "[9/1/27, 10:15] Ana:", "09/01/27, 10:15 - Ana:", "Ana (10:15):", and a sender and a time on a line of their own. */
 const PREFIX = new RegExp(
   String.raw`^\s*${STAMP}(?:[^:]{1,40}:|\s-|\s)|^[^:\d]{0,40}?(?:${STAMP}(?::|\s*$)|\d\d?[/.]\d\d?[/.]\d{2,4}\s*$)`,
   'u',
 );
+const LEFT_OVER = /<[^<>]{0,40}editada>|\b\d{1,4}[/-]\d\d?[/-]\d{2,4}\b/g;
 const NOTICE = new RegExp(`\\b${anyOf(CHAT_NOTICES)}\\b`);
 
 /** A copied message without its time and sender. What the chat app itself wrote gives nothing. */
 export function withoutChatMarks(line: string): string {
-  const message = line.replace(PREFIX, '').replace(/<[^<>]{0,40}editada>/, '');
+  const message = line.replace(PREFIX, '').replace(LEFT_OVER, '');
   return NOTICE.test(message) ? '' : message;
 }

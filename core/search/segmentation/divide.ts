@@ -24,7 +24,9 @@ const MOST_PHRASES = 6;
 function costOf(index: SearchIndex, span: Span, phrases: readonly Words[]): number {
   const [first = [], second] = phrases;
   const opensWithAmount = isMeasure(first);
-  if (second && !isAnswered(span)) return Infinity;
+  // The lexicon may know several words as one thing: "ice tea".
+  const isOneThing = span.relevant.query.clauses.length === 1 && span.relevant.query.clauses[0]?.key.includes(' ');
+  if (second && !isAnswered(span)) return isOneThing ? COSTS.unsold : Infinity;
   if (!second && opensWithAmount) return COSTS.unknown;
   if (!isAnswered(span)) return isGoods(nounKeyOf(first)) ? COSTS.unsold : COSTS.unknown;
 

@@ -42,11 +42,11 @@ function isStray(index: SearchIndex, span: Span, previous: Span): boolean {
   // "queijo cheddar ralado"
   if (familyOf(key) === nounKeyOf(before.slice(-1)) || isVarietyOf(index, span, previous)) return true;
   if (isGoods(key) || words.some(tagged('of', 'for'))) return false;
-  if (ADJECTIVE_ENDING.test(words[0]?.word ?? '') && !index.heads.has(key) && !index.brands.has(key)) return true;
-  if (isAnswered(span)) return isBroadBrand(span);
   // An adjective agrees with its noun, so a plural after a singular is another thing.
-  const disagrees = text.endsWith('s') && !before.some(({ word }) => word.endsWith('s'));
-  return !disagrees && !index.heads.has(key) && !text.includes('-');
+  const agrees = !text.endsWith('s') || before.some(({ word }) => word.endsWith('s'));
+  const mayDescribe = agrees && !index.heads.has(key) && !text.includes('-');
+  if (!isAnswered(span)) return mayDescribe;
+  return isBroadBrand(span) || (mayDescribe && !index.brands.has(key) && ADJECTIVE_ENDING.test(words[0]?.word ?? ''));
 }
 
 /** An unknown word right before an article: "desenrasca uns ovos". */

@@ -62,7 +62,7 @@ function joinOf(index: SearchIndex, span: Span, before: Words, phrase: Words): J
   if (opening?.tag === 'and') {
     // "bolachas de água e sal"
     const pairs = [' e ', ' '].flatMap((joint) => [`${last}${joint}${key}`, `${key}${joint}${last}`]);
-    return last !== clauses[0]?.key && shareNamed(index, span, pairs) > 0 ? 'sure' : 'never';
+    return ![last, key].includes(clauses[0]?.key) && shareNamed(index, span, pairs) > 0 ? 'sure' : 'never';
   }
 
   const isFruit = familyOf(key) === 'fruta';

@@ -14,7 +14,9 @@ const loneNouns = new WeakMap<SearchIndex['heads'], Set<string>>();
 function findLoneNouns({ docs, postings }: SearchIndex): Set<string> {
   const ofNoun = [...groupBy(docs, ({ noun }) => noun)];
   return new Set(
-    ofNoun.flatMap(([noun, { length }]) => (length > NOUN_SHARE * (postings.get(noun)?.length ?? 0) ? noun : [])),
+    ofNoun.flatMap(([noun, { length }]) =>
+      noun && length > NOUN_SHARE * (postings.get(noun)?.length ?? 0) ? noun : [],
+    ),
   );
 }
 

@@ -1,0 +1,112 @@
+import { isQualifier } from '@/core/command/grammar/amend';
+import { endsSentence, isAdverbial, leadOf, nounPhrases, type Chunk } from '@/core/command/grammar/chunks';
+import { cueOf, cueOfClause, lastSentence, type Cue } from '@/core/command/grammar/cues';
+import {
+  isConnective,
+  isDeterminer,
+  isNumber,
+  isRequest,
+  isVerb,
+  tagged,
+  textOf,
+  type Tagged,
+  type Words,
+} from '@/core/command/grammar/tags';
+import { HOME_PLACES } from '@/core/command/lexicon/talk';
+import { DEPARTMENTS, HEADINGS } from '@/core/command/lexicon/written';
+import { isAnyOf } from '@/core/command/pattern';
+import { isAmount } from '@/core/command/quantity';
+
+// Words that no list knows are taken for goods. Their place in the sentence can show that they are something else.
+
+const isHeading = isAnyOf(DEPARTMENTS, HEADINGS);
+const isHomePlace = isAnyOf(HOME_PLACES);
+
+export const isLast = ({ next }: Chunk): boolean => !next?.next;
+const isDefinite = ({ talk }: Chunk): boolean => talk.at(-1)?.tag === 'article';
+
+const THIRD_PERSON = /^(?!(?:v|est|s|t)ou\b)\p{L}*(?:[aeêéá]m?|ou|[ei]u|ão|quer|vai|foi|z)(?:$|[- ])/u;
+const canHaveSubject = tagged('want', 'need', 'have', 'be', 'state', 'do', 'auxiliary', 'discourse');
+const standsBeforeVerb = ({ tag, word }: Tagged): boolean =>
+  ['still', 'not', 'only'].includes(tag) || word === 'também';
+
+/** The verb that opens this talk, if the goods before it can be its subject: "o café | já está frio". */
+function verbAfterSubject(talk: Words): Tagged | undefined {
+  const verb = talk.find((word) => !standsBeforeVerb(word));
+  if (!verb || !THIRD_PERSON.test(verb.word) || (verb.tag === 'discourse' && !verb.word.startsWith('di')))
+    return undefined;
+  return canHaveSubject(verb) || /^pedi| sem$/.test(verb.word) ? verb : undefined;
+}
+
+/** "o café" in "o café está frio", and "a Rita" in "a Rita quer cereais". But not what has run out: "o café está no fim". */
+export function isSubject({ talk, goods, next }: Chunk, isListing: boolean): boolean {
+  const verb = next && verbAfterSubject(next.talk);
+  const isObject = isRequest(lastSentence(talk).findLast((word) => !isConnective(word) && word.tag !== 'pronoun'));
+  if (!verb || isObject || !isDeterminer(talk.at(-1)) || nounPhrases(goods).length > 2) return false;
+  if (isRequest(verb)) return next.goods.length > 0 && !isAmount(textOf(next.goods));
+  const hasRunOut = next.talk.slice(0, 5).some(({ tag, word }) => tag === 'lack' && !word.endsWith(' sem'));
+  return !hasRunOut && !(isListing && tagged('be', 'auxiliary')(verb));
+}
+
+/** Whether the goods stand where a word of the talk could as well: "acho que chega", "francamente preciso de". */
+export function mayBeTalk({ talk, goods, next }: Chunk): boolean {
+  const before = lastSentence(talk).findLast((word) => word.tag === 'and' || !isConnective(word));
+  if (isNumber(goods[0]) || isRequest(before) || tagged('and', 'also', 'plus')(before)) return false;
+  const isInClause = tagged('pronoun', 'because', 'not', 'discourse', 'auxiliary', 'vague')(before);
+  const after = next?.talk.find(({ tag }) => tag !== 'comma');
+  const opensClause = !before && (isVerb(after) || tagged('pronoun', 'not', 'still')(after));
+  return (isInClause && !lastSentence(talk).slice(-4).some(isRequest)) || opensClause;
+}
+
+/** Whether the goods open with what the others are for, or where: "para a sopa, cenouras", "do talho, bifes". */
+export function isFronted(chunk: Chunk, goodsBefore: Words | undefined): boolean {
+  const { talk, goods, next } = chunk;
+  const [lead] = leadOf(chunk);
+  const [first = [], second] = nounPhrases(goods);
+  const precedesRequest = isRequest(next?.talk.find(({ tag }) => tag !== 'pronoun'));
+  if (lead?.tag === 'of') return isHeading(textOf(first)) && !talk.some(isRequest) && (!!second || precedesRequest);
+  if (!isAdverbial(lead) || (lead?.word === 'em' && talk.some(isVerb))) return false;
+  // "comida para o cão e para o gato" goes on with the same product.
+  const opensClause = !!second && talk.some(tagged('and')) && !goodsBefore?.some(tagged('for'));
+  return !goodsBefore || opensClause || talk.some(endsSentence) || precedesRequest;
+}
+
+/** The goods with their preposition, if they end the command and only say which variety or how much. */
+export function asQualifier(chunk: Chunk): Words | undefined {
+  if (!isLast(chunk) || chunk.talk.some(tagged('and', 'need', 'forget', 'auxiliary', 'discourse', 'setting')))
+    return undefined;
+  const words = [...leadOf(chunk), ...chunk.goods];
+  const isShort = nounPhrases(words).length <= (isAdverbial(words[0]) ? 1 : 2) && !words.some(tagged('and'));
+  return (isQualifier(words) && isShort) || isAmount(textOf(words)) ? words : undefined;
+}
+
+/** The preposition of a place in the home that ends the goods: the "no" of "leite no frigorífico". */
+function homeLead({ goods }: Chunk): Tagged | undefined {
+  return isHomePlace(goods.at(-1)?.word ?? '') && /^[dn][oa]$/.test(goods.at(-2)?.word ?? '')
+    ? goods.at(-2)
+    : undefined;
+}
+
+/** "tira o leite do frigorífico", "põe o leite na mesa" and "vê a despensa" are said to someone in the kitchen. */
+export function isErrand(chunk: Chunk, cue: Cue): boolean {
+  if (cue === 'refuse') return homeLead(chunk) !== undefined;
+  if (!isDefinite(chunk)) return false;
+  return chunk.talk.some(tagged('get')) ? homeLead(chunk)?.tag === 'at' : isHomePlace(textOf(chunk.goods));
+}
+
+/** The chunk without where its goods ran out: "já não há leite no frigorífico". */
+export function withoutPlace(chunk: Chunk): Chunk {
+  const saysWhere = homeLead(chunk)?.tag === 'at' && chunk.talk.some(tagged('have', 'lack'));
+  return saysWhere ? { ...chunk, goods: chunk.goods.slice(0, -2) } : chunk;
+}
+
+/** "o leite já não quero" */
+export const isRefusedAfter = (chunk: Chunk): boolean =>
+  isDefinite(chunk) && isLast(chunk) && cueOfClause(chunk.next?.talk ?? []) === 'refuse';
+
+/** Whether the chunk asks for more of what was just spoken of: "comeram as bolachas todas, | compra mais". */
+export function asksForMore(chunk: Chunk): boolean {
+  const last = chunk.talk.findLast((word) => !tagged('filler', 'stop')(word));
+  const namesNothing = chunk.next ? isAmount(textOf(chunk.goods)) : /^(?:mais|outr[oa]s?)$/.test(last?.word ?? '');
+  return namesNothing && chunk.talk.some(tagged('get', 'need')) && cueOf(chunk) === 'ask';
+}
