@@ -19,6 +19,7 @@ export type FollowUp =
 const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`);
 
 const NUMBER = `(\\d{1,3}|(?:meia |uma )?duzia|${NUMBER_IN_WORDS})`;
+const ORDINALS = lexicon.ORDINALS.map(bareWords);
 const CARD = anyOf(lexicon.CARDS);
 const THAT = `${anyOf(lexicon.DEMONSTRATIVES)}(?: ${CARD})?`;
 const OF_THEM = `(?: (?:unidades?|${PACKAGING}))?(?: ${THAT})?`;
@@ -31,7 +32,7 @@ const SET_QUANTITY = whole(
 );
 const RAISE_QUANTITY = whole(`(?:mais ${NUMBER}|(?:mais )?outr[oa])${OF_THEM}`);
 const PICK = whole(
-  `(?:${anyOf(lexicon.CHOOSING)} )?(?:[oa] |ess[ea] |est[ea] )?(?:(${lexicon.ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})|[oa] (\\d\\d?)`,
+  `(?:${anyOf(lexicon.CHOOSING)} )?(?:[oa] |ess[ea] |est[ea] )?(?:(${ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})|[oa] (\\d\\d?)`,
 );
 const USUALS = whole(`(?:tod[oa]s )?(?:[oa]s? )?(?:meus? )?(?:produtos )?${anyOf(lexicon.USUALS)}(?: todos)?`);
 const DONE = whole(`(?:por (?:hoje|agora) )?${anyOf(lexicon.ENDINGS)}(?: por (?:hoje|agora|enquanto))?`);
@@ -45,7 +46,7 @@ function readPhrase(phrase: string): FollowUp | undefined {
 
   const [isPick, ordinal, ...numerals] = PICK.exec(phrase) ?? [];
   if (isPick) {
-    return { intent: 'pick', position: ordinal ? lexicon.ORDINALS.indexOf(ordinal) + 1 : valueOf(numerals.join('')) };
+    return { intent: 'pick', position: ordinal ? ORDINALS.indexOf(ordinal) + 1 : valueOf(numerals.join('')) };
   }
   const [isRaise, more = '1'] = RAISE_QUANTITY.exec(phrase) ?? [];
   if (isRaise) return { intent: 'raise-quantity', quantity: quantityOf(more) };
@@ -54,6 +55,8 @@ function readPhrase(phrase: string): FollowUp | undefined {
 }
 
 const MOST_WORDS = 12;
+/** The words that open a follow-up and have no class of their own. */
+const MAY_OPEN = new RegExp(`^(?:\\d|d[úu]z|${anyOf(...Object.values(lexicon).map(String))})`);
 const isAside = tagged(
   'comma',
   'stop',
@@ -84,7 +87,8 @@ const leadsUp = tagged(
 
 /** The follow-up that the words are as a whole, if any. Courtesies may stand around it, and a request before it. */
 export function readFollowUp(words: Words): FollowUp | undefined {
-  if (words.length > MOST_WORDS) return undefined;
+  const [first] = words;
+  if (words.length > MOST_WORDS || (first?.tag === 'noun' && !MAY_OPEN.test(textOf(words)))) return undefined;
   for (let start = 0; start < words.length; start++) {
     for (let end = words.length; end > start; end--) {
       const followUp = readPhrase(bareWords(textOf(words.slice(start, end))));

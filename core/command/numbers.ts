@@ -21,6 +21,9 @@ const VALUES = new Map([...UNITS, ...TEENS, ...TENS, ...HUNDREDS]);
 const anyOf = (words: [string, number][]): string => `(?:${words.map(([word]) => word).join('|')})\\b`;
 const UNDER_100 = `(?:${anyOf(TENS)}(?: e ${anyOf(UNITS)})?|${anyOf([...TEENS, ...UNITS])})`;
 
+/** The source of a pattern for any one word of a number. */
+export const NUMBER_WORD = anyOf([...VALUES]);
+
 /** The source of a pattern for 1 to 999 in lower-case words: "vinte e quatro". */
 export const NUMBER_IN_WORDS = `(?:${anyOf(HUNDREDS)}(?: e ${UNDER_100})?|${UNDER_100})`;
 

@@ -2,7 +2,16 @@ import { readFollowUp, type FollowUp } from '@/core/command/followUps';
 import { nounPhrases } from '@/core/command/grammar/chunks';
 import { readMentions } from '@/core/command/grammar/read';
 import { tagWords } from '@/core/command/grammar/tagger';
-import { isRequest, isVerb, isWeak, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
+import {
+  isNumber,
+  isRequest,
+  isVerb,
+  isWeak,
+  tagged,
+  textOf,
+  type Tagged,
+  type Words,
+} from '@/core/command/grammar/tags';
 import { withCountFirst } from '@/core/command/quantity';
 import { cutToLength } from '@/core/command/runOns';
 import { readTerm, type Term } from '@/core/command/term';
@@ -31,7 +40,7 @@ const isOtherTalk = (word: Tagged): boolean =>
 
 function termsIn(words: Words): Term[] {
   // In anything longer than "atum 3 latas", only the catalogue can tell what the count is of.
-  const mayEndInCount = nounPhrases(words).length === 2;
+  const mayEndInCount = words.some(isNumber) && nounPhrases(words).length === 2;
   return cutToLength(words).flatMap((text, at) => {
     const term = readTerm(mayEndInCount ? withCountFirst(text) : text);
     return term && at === 0 && words[0]?.mayBeTalk ? { ...term, mayBeTalk: true } : (term ?? []);

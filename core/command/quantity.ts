@@ -1,6 +1,6 @@
 import { PACKAGING } from '@/core/command/containers';
 import { PARTS, PINCHES, SPOON_SIZES, SPOONS } from '@/core/command/lexicon/written';
-import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
+import { NUMBER_IN_WORDS, NUMBER_WORD, valueOf } from '@/core/command/numbers';
 import { anyOf } from '@/core/command/pattern';
 import { SIZE_UNIT } from '@/core/size';
 
@@ -34,6 +34,9 @@ const KITCHEN_MEASURE = new RegExp(
 );
 /** "raspa e sumo de 1 limão" asks for the lemon. */
 const PART_OF = new RegExp(`^${anyOf(PARTS)}(?: e ${anyOf(PARTS)})? de (?=${FRACTION} (?!${SIZE_UNIT}\\b))`);
+
+/** Spares most terms the patterns above. */
+const MAY_COUNT = new RegExp(`\\d|(?:^|de )(?:mei|d[úu]zia|dezena|dz|pitada|${NUMBER_WORD})`);
 
 /** After a number, these make it a size, a strength, an age or a name: "500 g", "70 %", "6 meses", "2 em 1". */
 const MEASURED = new RegExp(
@@ -74,6 +77,7 @@ function takeNumber(words: string): Counted | undefined {
 
 /** Finds how many are wanted in lower-case words that open with it: "2 leites", "meia dúzia de ovos". */
 export function takeQuantity(words: string): Counted | undefined {
+  if (!MAY_COUNT.test(words)) return undefined;
   const whole = words.replace(PART_OF, '');
   return takeKitchenMeasure(whole) ?? takeDozens(whole) ?? takeNumber(whole);
 }
@@ -89,7 +93,7 @@ export function splitAmount(words: string): { unit: string; goods: string } {
 
 /** The words with this amount at their head, in place of the one that they had. A bare number keeps their container. */
 export function withAmount(words: string, amount: string): string {
-  const { unit, goods } = splitAmount(words);
+  const { goods } = splitAmount(words);
   if (BARE_COUNT.test(amount)) return `${amount} x ${takeQuantity(words)?.text ?? words}`;
   // "2 águas, 1,5 l"
   const isSize = takeQuantity(words) && !takeQuantity(`${amount} de ${goods}`);

@@ -16,7 +16,7 @@ export function search(
   today: string,
 ): Section[] {
   const shopper = readShopper(index, purchases, today);
-  const budget = typoBudget();
+  const budget = typoBudget(terms);
   return terms.flatMap((asked, termIndex): Section[] => {
     if (asked.replaces) return [{ termIndex, term: asked, ...answer(index, asked, shopper) }];
     return segment(index, asked, budget).map(({ term, relevant, leftOut }) => ({

@@ -102,7 +102,9 @@ const RULES: [Tag, (window: Window) => boolean][] = [
 ];
 
 /** The word with the class that it has among its neighbours. */
-export function inContext({ word, tag }: Tagged, at: number, words: Words): Tagged {
+export function inContext(each: Tagged, at: number, words: Words): Tagged {
+  const { word, tag } = each;
+  if (isContent(each) && !isTalk(words[at - 1]) && !CHORE_FORMS.has(word)) return each;
   const window = {
     word,
     tag,

@@ -5,7 +5,7 @@ import { cueOf, lastSentence, type Cue } from '@/core/command/grammar/cues';
 import * as roles from '@/core/command/grammar/roles';
 import { readSequel } from '@/core/command/grammar/sequels';
 import { tagWords } from '@/core/command/grammar/tagger';
-import { isVerb, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
+import { isContent, isVerb, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { APP, PETS } from '@/core/command/lexicon/talk';
 import { isAnyOf } from '@/core/command/pattern';
 import { isAmount } from '@/core/command/quantity';
@@ -32,6 +32,7 @@ interface Context extends Mentions {
   topic: Words;
 }
 
+const isOfName = tagged('noun', 'adjective', 'article', 'of', 'for', 'at', 'preposition');
 const isPet = isAnyOf(PETS);
 const isShopping = isAnyOf(APP);
 /** A refusal looks for its product among this many of the terms before it. */
@@ -122,6 +123,10 @@ function readGoods(context: Context, chunk: Chunk, cue: Cue): boolean {
 
 /** Finds what a command's words ask for and what they refuse, by the classes of the words around the products. */
 export function readMentions(words: Words): Mentions {
+  // Most commands are only a product's name.
+  if (words[0]?.tag === 'noun' && isContent(words.at(-1)) && words.every(isOfName))
+    return { asked: [words], refused: [] };
+
   const context: Context = { asked: [], refused: [], cue: 'ask', followsGoods: false, isRemark: false, topic: [] };
   for (const chunk of chunksOf(words)) {
     const cue = readTalk(context, chunk);

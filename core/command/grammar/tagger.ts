@@ -18,31 +18,33 @@ const PHRASE_OPENERS = new Set([...DICTIONARY.keys()].flatMap((entry) => /^\S+ \
 const LONGEST_PHRASE = 6;
 
 const WORD = new RegExp(`${NUMBER_IN_WORDS}(?= |$)|[^ ]+`, 'g');
-const NUMBER = new RegExp(`^(?:\\d[\\d.,/]*x?|${NUMBER_IN_WORDS})$`);
 const CLITIC = /-(?:me|te|se|nos|lhes?|[lnm]?[oa]s?)$/;
-/** Endings that only verbs have. */
-const VERB_ENDING = /^\p{L}{3,}(?:ou|[aei]ram|[áí]vamos|ámos|avam|[aei]rmos|[aei]ssem)$/u;
 
-const ADVERB = /^\p{L}{4,}mente$/u;
-/** A drawn-out sound, however a recogniser spells it. "aa" and "aaa" are batteries. */
-const HESITATION = /^(?:[ãéh]{2,}|e{2,}h*|a+h+[mn]*|h*[uãe]*h+m+|h[ueã]+m+|m{3,})$/;
+/** The classes that a word's shape gives away, each in a group of `SHAPES`. "aa" and "aaa" are batteries. */
+const SHAPE_TAGS: Tag[] = ['number', 'hesitation', 'filler', 'do'];
+const SHAPES = new RegExp(
+  [
+    String.raw`^(\d[\d.,/]*x?|${NUMBER_IN_WORDS})$`,
+    '^([ãéh]{2,}|e{2,}h*|a+h+[mn]*|h*[uãe]*h+m+|h[ueã]+m+|m{3,})$',
+    '^([a-zà-ú]{4,}mente)$',
+    '^([a-zà-ú]{3,}(?:ou|[aei]ram|[áí]vamos|ámos|avam|[aei]rmos|[aei]ssem))$',
+  ].join('|'),
+);
 
 function tagOf(word: string): Tag {
-  if (NUMBER.test(word)) return 'number';
+  if (!word.includes('-'))
+    return DICTIONARY.get(word) ?? SHAPE_TAGS[(SHAPES.exec(word)?.lastIndexOf(word) ?? 0) - 1] ?? 'noun';
   const known = DICTIONARY.get(word.replaceAll('-', ' '));
-  if (known) return known;
-  if (HESITATION.test(word)) return 'hesitation';
-  if (ADVERB.test(word)) return 'filler';
-  if (!CLITIC.test(word)) return VERB_ENDING.test(word) ? 'do' : 'noun';
+  if (known || !CLITIC.test(word)) return known ?? 'noun';
   const verb = DICTIONARY.get(word.replace(CLITIC, ''));
   return verb && verb in TALK_WORDS ? verb : 'do';
 }
 
 function phraseAt(words: readonly string[], start: number): Tagged | undefined {
+  if (start + 1 === words.length) return undefined;
   // "dava-me jeito" is "dava jeito".
   const first = words[start]?.replace(CLITIC, '');
-  const opener = `${first} ${words[start + 1]}`.split(/[- ]/, 2).join(' ');
-  for (let length = PHRASE_OPENERS.has(opener) ? LONGEST_PHRASE : 0; length > 1; length--) {
+  for (let length = PHRASE_OPENERS.has(`${first} ${words[start + 1]}`) ? LONGEST_PHRASE : 0; length > 1; length--) {
     const rest = words.slice(start + 1, start + length).join(' ');
     const tag = DICTIONARY.get(`${first} ${rest}`.replaceAll('-', ' '));
     if (tag) return { word: `${words[start]} ${rest}`, tag };

@@ -25,7 +25,7 @@ export const DEMONSTRATIVES = `
   desta, destes, destas, deles, delas, igual, iguais, o último, a última, esse último, essa última, este último,
   o anterior, o que eu disse, o que disse`;
 
-export const ORDINALS = ['primeir', 'segund', 'terceir', 'quart', 'quint', 'sext', 'setim', 'oitav', 'non', 'decim'];
+export const ORDINALS = ['primeir', 'segund', 'terceir', 'quart', 'quint', 'sext', 'sétim', 'oitav', 'non', 'decim'];
 
 /** What a card is called. */
 export const CARDS = 'opção, produto, artigo, resultado, cartão, número, item, coisa, pedido, alteração';

@@ -8,24 +8,27 @@ import { divide } from '@/core/search/segmentation/divide';
 import { itemsOf } from '@/core/search/segmentation/items';
 import { beginsProduct, joinsIn } from '@/core/search/segmentation/joins';
 import { nounKeyOf } from '@/core/search/segmentation/nouns';
-import { answered, partOf, type Part } from '@/core/search/segmentation/parts';
-import { asOneName, endsInSize, mayBeOneName } from '@/core/search/segmentation/productNames';
-import { isAnswered, makeSpanReader, type SpanReader } from '@/core/search/segmentation/spans';
+import { answered, nearest, partOf, type Part } from '@/core/search/segmentation/parts';
+import { asOneName, isSurelyOneName, mayBeOneName } from '@/core/search/segmentation/productNames';
+import { endsInSize, isAnswered, makeSpanReader, type SpanReader } from '@/core/search/segmentation/spans';
 import { isSurelyGoods, withoutTalk } from '@/core/search/segmentation/talk';
-import { pastBudget, typoBudget, type TypoBudget } from '@/core/search/segmentation/typoBudget';
+import { pastBudget, type TypoBudget } from '@/core/search/segmentation/typoBudget';
 
 /** The words as one part, if some product answers them all and not by chance. */
-function asWhole(index: SearchIndex, phrases: readonly Words[], read: SpanReader): Part | undefined {
-  if (phrases.slice(1).some((phrase, at) => beginsProduct(index, phrases[at] ?? [], phrase))) return undefined;
-  const whole = read(phrases.flat());
+function asWhole(index: SearchIndex, words: Words, phrases: readonly Words[], read: SpanReader): Part | undefined {
+  if (phrases.length > 1 && endsInSize(textOf(words))) {
+    const name = read(words);
+    const [best] = name.answers;
+    if (best?.hit.isBrand || best?.level === 'named') return answered(name);
+    if (isSurelyOneName(index, name)) return nearest(name);
+  }
+  if (phrases.some((phrase, at) => at > 0 && beginsProduct(index, phrases[at - 1] ?? [], phrase))) return undefined;
+  const whole = read(words);
   if (!isAnswered(whole)) return undefined;
-  const isBrand = whole.answers[0]?.hit.isBrand;
-  const isFullName = (isBrand || whole.answers[0]?.level === 'named') && endsInSize(whole.term.text);
-  const joins = isFullName ? [] : joinsIn(index, whole, phrases);
+  const joins = joinsIn(index, whole, phrases);
   // Whoever says one preposition does not leave out another: "atum em lata tomates".
-  const isChance =
-    joins.includes('never') || (joins.includes('doubtful') && whole.words.some(isPreposition) && !isBrand);
-  return isChance ? undefined : answered(index, whole);
+  const isDoubted = joins.includes('doubtful') && words.some(isPreposition) && !whole.answers[0]?.hit.isBrand;
+  return joins.includes('never') || isDoubted ? undefined : answered(whole);
 }
 
 /** "iogurtes: kiwi" asks for a yoghurt even where none is of kiwi, and "ana: leite" asks for milk. */
@@ -42,7 +45,7 @@ function partsUnderLabel(index: SearchIndex, words: Words, rest: Words, read: Sp
 
 function partsOf(index: SearchIndex, words: Words, read: SpanReader): Part[] {
   const phrases = nounPhrases(words);
-  const whole = asWhole(index, phrases, read);
+  const whole = asWhole(index, words, phrases, read);
   if (whole) return [whole];
 
   const afterLabel = words.slice(0, -1).findIndex(({ word }) => word.endsWith(':')) + 1;
@@ -50,14 +53,15 @@ function partsOf(index: SearchIndex, words: Words, read: SpanReader): Part[] {
 
   const items = itemsOf(index, divide(index, phrases, read));
   const name = mayBeOneName(index, textOf(words), items) && asOneName(index, read(words), items);
-  return name ? [name] : items.map((item) => partOf(index, item, read));
+  return name ? [name] : items.map((item) => partOf(item, read));
 }
 
 /** The things that a term asks for: itself if some product answers all of it, and else its best division. */
-export function segment(index: SearchIndex, whole: Term, budget: TypoBudget = typoBudget()): Part[] {
+export function segment(index: SearchIndex, whole: Term, budget?: TypoBudget): Part[] {
   const words = tagWords(whole.text);
   const goods = withoutTalk(index, words);
-  const parts = partsOf(index, goods, makeSpanReader(index, whole, words, pastBudget(index, goods, budget)));
+  const parts = partsOf(index, goods, makeSpanReader(index, whole, words, budget && pastBudget(index, goods, budget)));
+  if (!whole.promoOnly && !whole.mayBeTalk) return parts;
   return parts.flatMap(({ term: { mayBeTalk, ...term }, ...part }, at) => {
     if (mayBeTalk && !isSurelyGoods(index, part.relevant)) return [];
     // "em promoção" ends a term, so it was said of the last part.

@@ -3,7 +3,8 @@ import { groupBy } from '@/core/search/collections';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS, THINGS } from '@/core/search/language/families';
 import { SYNONYMS } from '@/core/search/language/synonyms';
-import { keysOf } from '@/core/search/language/tokens';
+import { tokenize } from '@/core/search/language/tokens';
+import { fold } from '@/core/text';
 
 /** The share of a word's products that must be that very thing, for the word to name a product by itself. */
 const NOUN_SHARE = 1 / 3;
@@ -24,7 +25,7 @@ const keysByWord = new WeakMap<Tagged, string[]>();
 
 /** Each word is in several spans, so its keys are kept while the word lives. */
 export function keysOfWord(word: Tagged): string[] {
-  const keys = keysByWord.get(word) ?? keysOf(word.word);
+  const keys = keysByWord.get(word) ?? tokenize(fold(word.word)).map(({ key }) => key);
   keysByWord.set(word, keys);
   return keys;
 }

@@ -2,11 +2,10 @@ import { containerOf } from '@/core/command/containers';
 import { isConnective, isNumber, textOf, type Words } from '@/core/command/grammar/tags';
 import { isAmount } from '@/core/command/quantity';
 import type { Term } from '@/core/command/term';
-import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import { keysOf } from '@/core/search/language/tokens';
 import { isRequired } from '@/core/search/matching/query';
-import { textRelevance, type TextRelevance } from '@/core/search/matching/relevance';
+import type { TextRelevance } from '@/core/search/matching/relevance';
 import type { Item } from '@/core/search/segmentation/items';
+import { keysOfWord } from '@/core/search/segmentation/nouns';
 import { isAnswered, type Span, type SpanReader } from '@/core/search/segmentation/spans';
 
 /** One thing that a term asks for. */
@@ -21,16 +20,16 @@ export interface Part {
 const MOST_SHORTENINGS = 4;
 
 /** Where no product has the size that is asked for, one that has it and lacks some word may be nearer. */
-export function answered(index: SearchIndex, { term, goods, relevant, answers }: Span): Part {
+export function answered({ term, relevant, answers, withPartial }: Span): Part {
   const lacksSize = answers[0]?.hit.missed.some(({ type }) => type === 'size');
-  return { term, relevant: lacksSize ? textRelevance(index, goods) : relevant };
+  return { term, relevant: lacksSize ? withPartial() : relevant };
 }
 
 /** The products with most of the span's words. */
-export function nearest(index: SearchIndex, { term, goods, words }: Span): Part {
-  const relevant = textRelevance(index, goods);
+export function nearest({ term, words, withPartial }: Span): Part {
+  const relevant = withPartial();
   const missed = relevant.hits[0]?.hit.missed.filter(isRequired).flatMap(({ key }) => key.split(' ')) ?? [];
-  const leftOut = textOf(words.filter(({ word }) => missed.includes(keysOf(word)[0] ?? word)));
+  const leftOut = textOf(words.filter((word) => missed.includes(keysOfWord(word)[0] ?? word.word)));
   return leftOut ? { term, relevant, leftOut } : { term, relevant };
 }
 
@@ -46,11 +45,11 @@ function shortenings(words: Words): Words[] {
 }
 
 /** The products for one thing, or else for as much of it as the shop has. */
-export function partOf(index: SearchIndex, item: Item, read: SpanReader): Part {
+export function partOf(item: Item, read: SpanReader): Part {
   const [first, second] = item;
   const whole = second ? read(item.flatMap(({ words }) => words)) : first;
-  if (isAnswered(whole)) return answered(index, whole);
-  const near = nearest(index, whole);
+  if (isAnswered(whole)) return answered(whole);
+  const near = nearest(whole);
   const best = near.relevant.hits[0]?.hit;
   if (best?.opening === 'head' || best?.isBrand) return near;
 

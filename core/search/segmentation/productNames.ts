@@ -1,18 +1,26 @@
 import { numeralOf } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS, THINGS } from '@/core/search/language/families';
+import { namesKind } from '@/core/search/matching/query';
 import { opensItem, type Item } from '@/core/search/segmentation/items';
-import { nounKeyOf, standsAlone } from '@/core/search/segmentation/nouns';
+import { isGoods, nounKeyOf, standsAlone } from '@/core/search/segmentation/nouns';
 import { nearest, type Part } from '@/core/search/segmentation/parts';
-import type { Span } from '@/core/search/segmentation/spans';
+import { endsInSize, type Span } from '@/core/search/segmentation/spans';
 
 // A product's full name, as another shop writes it, has words that could each be a product: "sumo innocent maçã lima 330ml".
 
-/** Such a name ends in its size, in digits. */
-export const endsInSize = (text: string): boolean => /(?: \S+){2} [\d.,x]+ ?\p{L}+$/u.test(text);
-
 const isThing = (index: SearchIndex, { words }: Span): boolean =>
   THINGS.has(nounKeyOf(words)) || standsAlone(index, nounKeyOf(words));
+
+/** Whether the best product has the size, and lacks no word that could be another product. No division is then needed. */
+export function isSurelyOneName(index: SearchIndex, { withPartial }: Span): boolean {
+  const best = withPartial().hits[0];
+  if (best?.level !== 'partial' || !best.hit.matched.some(({ clause }) => clause.type === 'size')) return false;
+  return !best.hit.missed.some(
+    (clause) =>
+      isGoods(clause.key) || namesKind(index, clause) || index.brands.has(clause.key) || clause.connective === 'e',
+  );
+}
 
 /** Whether the items are worth trying as one name. That takes long, so a plain list is not. */
 export function mayBeOneName(index: SearchIndex, text: string, [, ...others]: readonly Item[]): boolean {
@@ -24,7 +32,7 @@ export function mayBeOneName(index: SearchIndex, text: string, [, ...others]: re
 
 /** The products for the whole, if the best of them accounts for enough of the items. */
 export function asOneName(index: SearchIndex, whole: Span, items: readonly Item[]): Part | undefined {
-  const near = nearest(index, whole);
+  const near = nearest(whole);
   const best = near.relevant.hits[0]?.hit;
   if (!best) return undefined;
   const dropped = items.filter(([{ relevant }]) =>

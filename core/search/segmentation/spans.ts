@@ -1,4 +1,4 @@
-import { textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
+import { isNumber, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { withCountFirst } from '@/core/command/quantity';
 import { numeralOf, readTerm, type Term } from '@/core/command/term';
 import { ensure } from '@/core/search/collections';
@@ -11,12 +11,11 @@ import { restoreLeadingNumber } from '@/core/search/segmentation/leadingNumber';
 export interface Span {
   words: Words;
   term: Term;
-  /** Only of the products that have all its words. */
   relevant: TextRelevance;
-  /** Those of them that are what it asks for. */
+  /** The hits that are what it asks for. */
   answers: ScoredHit[];
-  /** What is searched for: its text without an amount, or nothing. */
-  goods: string;
+  /** With the products that have only most of its words, which take longer to find. */
+  withPartial: () => TextRelevance;
 }
 
 export type SpanReader = (words: Words) => Span;
@@ -30,24 +29,28 @@ const MOST_WORDS = 20;
 function termOf(whole: Term, words: Words, isFirst: boolean): Term {
   const start = isFirst ? 0 : words.findIndex(({ tag }) => !['and', 'article', 'determiner'].includes(tag));
   const text = textOf(words.slice(start));
-  const counted = isFirst && numeralOf(whole) ? text : withCountFirst(text);
+  const counted = (isFirst && numeralOf(whole)) || !words.some(isNumber) ? text : withCountFirst(text);
   const term = isFirst && counted === text ? undefined : readTerm(counted);
   return term ?? { ...whole, text, promoOnly: false };
 }
 
-/** A span with one of the `unread` words finds nothing. */
-export function makeSpanReader(
-  index: SearchIndex,
-  whole: Term,
-  [opening]: Words,
-  unread: ReadonlySet<Tagged>,
-): SpanReader {
-  const relevanceOf = new Map<string, TextRelevance>();
+/** A product's full name ends in its size, in digits. */
+export const endsInSize = (text: string): boolean => /(?: \S+){2} [\d.,x]+ ?[a-z]+$/.test(text);
+
+/** Reads the spans of a term that has `all` these words. One with an `unread` word finds nothing. */
+export function makeSpanReader(index: SearchIndex, whole: Term, all: Words, unread?: ReadonlySet<Tagged>): SpanReader {
+  const searches = new Map<string, TextRelevance>();
+  const relevanceOf = (goods: string, allWords: boolean): TextRelevance =>
+    ensure(searches, `${allWords} ${goods}`, () => textRelevance(index, goods, { allWords }));
+
   return (words) => {
-    const term = restoreLeadingNumber(index, termOf(whole, words, words[0] === opening));
-    const goods = words.length > MOST_WORDS || words.some((word) => unread.has(word)) ? '' : goodsOf(term.text);
-    const relevant = ensure(relevanceOf, goods, () => textRelevance(index, goods, { allWords: true }));
-    return { words, term, goods, relevant, answers: relevant.hits.filter(({ level }) => ANSWERING.includes(level)) };
+    const term = restoreLeadingNumber(index, termOf(whole, words, words[0] === all[0]));
+    const isUnread = words.length > MOST_WORDS || (unread && words.some((word) => unread.has(word)));
+    const goods = isUnread ? '' : goodsOf(term.text);
+    // A full name so often needs its partial hits that one search serves for both.
+    const relevant = relevanceOf(goods, words.length < all.length || !endsInSize(goods));
+    const answers = relevant.hits.filter(({ level }) => ANSWERING.includes(level));
+    return { words, term, relevant, answers, withPartial: () => relevanceOf(goods, false) };
   };
 }
 

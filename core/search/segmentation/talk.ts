@@ -2,20 +2,20 @@ import { joinPhrases } from '@/core/command/grammar/chunks';
 import { conjugate, decline } from '@/core/command/grammar/inflect';
 import { isContent, isNumber, type Tagged, type Words } from '@/core/command/grammar/tags';
 import { COMMON_VERBS, COMMON_WORDS } from '@/core/command/lexicon/common';
+import { isAnyOf } from '@/core/command/pattern';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS } from '@/core/search/language/families';
 import type { TextRelevance } from '@/core/search/matching/relevance';
 import { isGoods, nounKeyOf } from '@/core/search/segmentation/nouns';
 import type { Span } from '@/core/search/segmentation/spans';
-import { fold } from '@/core/text';
 
 // The talk that the phone leaves in a term, because without the catalogue it could be a product.
 
-const COMMON = new Set([...conjugate(COMMON_VERBS), ...decline(COMMON_WORDS)].map(fold));
+const isFrequent = isAnyOf(...conjugate(COMMON_VERBS), ...decline(COMMON_WORDS));
 const VERB_ENDING = /^\p{L}{2,}(?:[aei]ndo|[aei]mos|aste|ei|ar|ir|[aeí]sses?|íssim[oa])$/u;
 
 function isCommon(index: SearchIndex, word: Tagged): boolean {
-  if (!COMMON.has(fold(word.word))) return false;
+  if (!isFrequent(word.word)) return false;
   const key = nounKeyOf([word]);
   return !isGoods(key) && !index.heads.has(key) && !index.brands.has(key);
 }

@@ -1,4 +1,5 @@
 import { isContent, type Tagged, type Words } from '@/core/command/grammar/tags';
+import type { Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { keysOfWord } from '@/core/search/segmentation/nouns';
 
@@ -9,7 +10,10 @@ export interface TypoBudget {
   letters: number;
 }
 
-export const typoBudget = (): TypoBudget => ({ letters: MOST_LETTERS });
+/** None for terms that are too short to spend one. */
+export function typoBudget(terms: readonly Term[]): TypoBudget | undefined {
+  return terms.reduce((sum, { text }) => sum + text.length, 0) > MOST_LETTERS ? { letters: MOST_LETTERS } : undefined;
+}
 
 /** Spends the budget on the unknown words, and gives those for which none is left. */
 export function pastBudget(index: SearchIndex, words: Words, budget: TypoBudget): Set<Tagged> {
