@@ -1,5 +1,5 @@
 import type { Product } from '@/core/model';
-import { ensure, groupBy } from '@/core/search/collections';
+import { append, ensure, groupBy } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
 import { learnBrands, takeBrands, type Brands } from '@/core/search/indexing/brands';
 import { findOutliers, learnLayout } from '@/core/search/indexing/categories';
@@ -26,8 +26,8 @@ export interface SearchIndex {
   /** The products that have each word. */
   postings: Map<string, Posting[]>;
   groupAlike: Grouper;
-  /** The words that say what some product is. */
-  heads: Set<string>;
+  /** The words that say what some product is, and their postings in that role. */
+  heads: Map<string, Posting[]>;
   /** The words that are a brand at least as often as not. */
   brands: Set<string>;
   /** Each number in a name with the word after it: "7 up". */
@@ -66,14 +66,13 @@ function compareNamesakes(docs: readonly ProductDoc[]): void {
 
 function invert(docs: readonly ProductDoc[]): Pick<SearchIndex, 'postings' | 'heads' | 'brands'> {
   const postings = new Map<string, Posting[]>();
-  const heads = new Set<string>();
+  const heads = new Map<string, Posting[]>();
   const brandUses = new Map<string, number>();
   for (const [docId, doc] of docs.entries()) {
     doc.roles.forEach((role, key) => {
-      const list = postings.get(key);
-      if (list) list.push(postingOf(doc, docId, key, role));
-      else postings.set(key, [postingOf(doc, docId, key, role)]);
-      if (role === 'head') heads.add(key);
+      const posting = postingOf(doc, docId, key, role);
+      append(postings, key, posting);
+      if (role === 'head') append(heads, key, posting);
       if (role === 'brand') brandUses.set(key, (brandUses.get(key) ?? 0) + 1);
     });
   }
@@ -145,6 +144,16 @@ export const docAt = ({ docs }: SearchIndex, docId: number = 0): ProductDoc => d
 
 /** How many products have the word. */
 export const docFrequency = ({ postings }: SearchIndex, key: string): number => postings.get(key)?.length ?? 0;
+
+/** The postings of the rarest of these keys. Every document that has them all is among these. */
+export function rarestPostings({ postings }: SearchIndex, keys: readonly string[]): readonly Posting[] {
+  let rarest: readonly Posting[] | undefined;
+  for (const key of keys) {
+    const list = postings.get(key) ?? [];
+    if (!rarest || list.length < rarest.length) rarest = list;
+  }
+  return rarest ?? [];
+}
 
 const INDEXED_FIELDS = ['name', 'brand', 'size', 'category'] as const;
 

@@ -1,8 +1,7 @@
 import type { ProductDoc, Role } from '@/core/search/document';
 import { mayBeNoun } from '@/core/search/indexing/usage';
 import { familyOf, FOODS, PERISHABLES, PLANTS } from '@/core/search/language/families';
-import { diminutiveBases } from '@/core/search/language/stem';
-import { LEXICON_WORDS } from '@/core/search/language/synonyms';
+import { withoutDiminutive } from '@/core/search/language/synonyms';
 import { setOf, type Token } from '@/core/search/language/tokens';
 import { CUTS, FLAVOURINGS, FORMS, PLAIN } from '@/core/search/lexicon/grammar';
 
@@ -11,6 +10,8 @@ export const FORM = new Set([...CUT, ...setOf(FORMS)]);
 const UNTELLING = setOf(PLAIN);
 const FLAVOUR = setOf(FLAVOURINGS);
 
+type Nouns = Pick<ReadonlySet<string>, 'has'>;
+
 export interface Name {
   noun: string;
   roles: Map<string, Role>;
@@ -18,7 +19,7 @@ export interface Name {
 }
 
 /** Where the noun is: first, but for "Mini" and the like, and for forms, as in "Bife do Lombo de Porco". */
-function findNoun(tokens: readonly Token[], start: number, nouns: ReadonlySet<string>): number {
+function findNoun(tokens: readonly Token[], start: number, nouns: Nouns): number {
   const form = tokens[start]?.key ?? '';
   if (!FORM.has(form)) return start;
   if (CUT.has(form)) {
@@ -54,16 +55,11 @@ function isSecondNoun(key: string, noun: string): boolean {
   return CUT.has(key) ? CUT.has(noun) || family === familyOf(noun) : family === noun && !PLANTS.has(key);
 }
 
-/** "Tostinhas" are toasts. "Sardinha" and "toalhita" are words of their own, which the lexicon has. */
-function withoutDiminutive(key: string): string {
-  return (!LEXICON_WORDS.has(key) && diminutiveBases(key).find((base) => FOODS.has(base))) || key;
-}
-
 /**
  * Reads a name that is rid of its brand and its size. Portuguese names open with what the product is, and whatever
  * follows is only mentioned. `nouns` are the words that open some name in this catalogue.
  */
-export function readName(tokens: readonly Token[], nouns: ReadonlySet<string>): Name {
+export function readName(tokens: readonly Token[], nouns: Nouns): Name {
   const start = tokens.findIndex(({ key }) => mayBeNoun(key));
   const nounPosition = findNoun(tokens, start, nouns);
   const written = tokens[nounPosition]?.key ?? '';

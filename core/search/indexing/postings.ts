@@ -15,10 +15,19 @@ export function postingOf({ details }: ProductDoc, docId: number, key: string, r
   return docId * PAYLOADS + asDetail * ROLES.length + ROLES.indexOf(role);
 }
 
-type PostingLists = readonly (readonly Posting[])[];
+const roleOf = (posting: Posting): number => (posting % PAYLOADS) % ROLES.length;
 
-/** Groups the ids of the `candidates` that have one signature, and the same payload or none in each of the `lists`. */
-export type Grouper = (candidates: PostingLists, lists: PostingLists) => number[][];
+type PostingList = readonly Posting[];
+
+/**
+ * Groups the ids of the `candidates` that have one signature, and the same payload or none in each of the `lists`. Any
+ * other documents among `mentions` are grouped by role alone.
+ */
+export type Grouper = (
+  candidates: readonly PostingList[],
+  lists: readonly PostingList[],
+  mentions?: PostingList,
+) => number[][];
 
 /**
  * This is what makes search fast. A query is matched once for each group of documents that it cannot tell apart, so 500
@@ -28,28 +37,41 @@ export function makeGrouper(signatures: readonly number[]): Grouper {
   // All zeros between calls. Allocating it for each would cost more than the rest of the search.
   const groupOf = new Int32Array(signatures.length);
 
-  return (candidates, lists) => {
+  function admit(postings: PostingList, docIds: number[], firstRoleGroup?: number): void {
+    for (const posting of postings) {
+      const docId = docIdOf(posting);
+      if (groupOf[docId]) continue;
+      groupOf[docId] = firstRoleGroup ? firstRoleGroup + roleOf(posting) : (signatures[docId] as number);
+      docIds.push(docId);
+    }
+  }
+
+  /** Numbers the new groups from `first`, and returns how many there are. */
+  function subdivide(postings: PostingList, first: number): number {
+    const subgroups = new Map<number, number>();
+    for (const posting of postings) {
+      const group = groupOf[docIdOf(posting)];
+      if (!group) continue;
+      const key = group * PAYLOADS + (posting % PAYLOADS);
+      let subgroup = subgroups.get(key);
+      if (!subgroup) subgroups.set(key, (subgroup = first + subgroups.size));
+      groupOf[docIdOf(posting)] = subgroup;
+    }
+    return subgroups.size;
+  }
+
+  function release(docId: number): number | undefined {
+    const group = groupOf[docId];
+    groupOf[docId] = 0;
+    return group;
+  }
+
+  return (candidates, lists, mentions = []) => {
     const docIds: number[] = [];
-    for (const postings of candidates) {
-      for (const posting of postings) {
-        const docId = docIdOf(posting);
-        if (!groupOf[docId]) docIds.push(docId);
-        groupOf[docId] = signatures[docId] ?? 0;
-      }
-    }
-
-    let lastGroup = signatures.length;
-    const newGroup = (): number => ++lastGroup;
-    for (const postings of lists) {
-      const subgroups = new Map<number, number>();
-      for (const posting of postings) {
-        const group = groupOf[docIdOf(posting)];
-        if (group) groupOf[docIdOf(posting)] = ensure(subgroups, group * PAYLOADS + (posting % PAYLOADS), newGroup);
-      }
-    }
-
-    const groups = groupBy(docIds, (docId) => groupOf[docId]);
-    for (const docId of docIds) groupOf[docId] = 0;
-    return [...groups.values()];
+    for (const postings of candidates) admit(postings, docIds);
+    let nextGroup = signatures.length + 1;
+    for (const postings of lists) nextGroup += subdivide(postings, nextGroup);
+    admit(mentions, docIds, nextGroup);
+    return [...groupBy(docIds, release).values()];
   };
 }

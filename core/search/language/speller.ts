@@ -1,10 +1,11 @@
-import { groupBy } from '@/core/search/collections';
+import { append } from '@/core/search/collections';
 import { stem } from '@/core/search/language/stem';
 import { TYPOS } from '@/core/search/weights';
 
 /** The words that are known to exist. */
 export interface Speller {
-  words: Set<string>;
+  /** Each with its sound. */
+  words: Map<string, string>;
   bySound: Map<string, string[]>;
   byRoot: Map<string, string[]>;
 }
@@ -35,8 +36,14 @@ const ROOT_LENGTH = 5;
 const rootOf = (key: string): string => key.slice(0, ROOT_LENGTH);
 
 export function buildSpeller(vocabulary: Iterable<string>): Speller {
-  const words = new Set(vocabulary);
-  return { words, bySound: groupBy(words, soundOf), byRoot: groupBy(words, rootOf) };
+  const speller: Speller = { words: new Map(), bySound: new Map(), byRoot: new Map() };
+  for (const word of new Set(vocabulary)) {
+    const sound = soundOf(word);
+    speller.words.set(word, sound);
+    append(speller.bySound, sound, word);
+    append(speller.byRoot, rootOf(word), word);
+  }
+  return speller;
 }
 
 /** Beyond this, two words share a sound only because the rules are rough. */
@@ -44,11 +51,11 @@ const MOST_LETTERS_APART = 2;
 /** In a word this short the first vowel is stressed, and so heard as it is: "mula" is not "mola". */
 const STRESSED_VOWEL = /^(?=.{1,4}$)[^aeiou]*([aeiou])/;
 
-export function soundAlikes({ bySound }: Speller, key: string): string[] {
-  const alike = bySound.get(soundOf(key)) ?? [];
-  const vowel = STRESSED_VOWEL.exec(key)?.[1] ?? '';
+export function soundAlikes({ words, bySound }: Speller, key: string): string[] {
+  const alike = bySound.get(words.get(key) ?? soundOf(key)) ?? [];
+  const hasVowel = (word: string): boolean => word.includes(STRESSED_VOWEL.exec(key)?.[1] ?? '');
   return alike.filter(
-    (word) => word !== key && word.includes(vowel) && Math.abs(word.length - key.length) <= MOST_LETTERS_APART,
+    (word) => word !== key && hasVowel(word) && Math.abs(word.length - key.length) <= MOST_LETTERS_APART,
   );
 }
 

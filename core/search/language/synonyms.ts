@@ -1,5 +1,6 @@
 import { ensure } from '@/core/search/collections';
 import { FOODS, THINGS } from '@/core/search/language/families';
+import { diminutiveBases } from '@/core/search/language/stem';
 import { keysOf, setOf } from '@/core/search/language/tokens';
 import { SYNONYM_RULES, STAND_INS } from '@/core/search/lexicon/synonyms';
 
@@ -32,3 +33,8 @@ export const BRAND_STAND_INS = readTable(STAND_INS);
 
 /** Words that are real whether or not a catalogue has them. */
 export const LEXICON_WORDS = new Set([...setOf(SYNONYM_LINES + STAND_INS), ...FOODS, ...THINGS]);
+
+/** "Tostinhas" are toasts. "Sardinha" and "toalhita" are words of their own, which the lexicon has. */
+export function withoutDiminutive(key: string): string {
+  return (!LEXICON_WORDS.has(key) && diminutiveBases(key).find((base) => FOODS.has(base))) || key;
+}

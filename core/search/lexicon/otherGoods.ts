@@ -1,5 +1,5 @@
 /**
- * What people buy, mostly elsewhere. Each is a real word, so it is never taken for a typo ("martelo" is not "marmelo"),
+ * What people buy besides food. Each is a real word, so it is never taken for a typo ("martelo" is not "marmelo"),
  * and a thing in itself, so a product that only mentions it ("Creme para Sapatos") does not answer it. A shop that does
  * sell one finds it like any other product.
  */
@@ -15,6 +15,11 @@ export const OTHER_GOODS: Record<string, string> = {
   homeware: `ralador, picador, assador, coador, batedeira, varinha, chaleira, cafeteira, leiteira, bule, jarra, jarro,
     vaso, travessa, terrina, tigela, caneca, tacho, panela, bacia, bacio, geleira, marmita, cabide, estendal, toldo,
     moldura, vela`,
+  household: `lâmpada, pilha, carvão, fósforo, isqueiro, acendalha, parafuso, vassoura, balde, mola, esponja, luva,
+    extensão, lanterna, tesoura, agrafador, caneta, lápis, caderno, envelope, livro, brinquedo, boneca, mochila,
+    termómetro, pente, secador, faca, garfo, prato, frigideira, adubo, graxa, naftalina, inseticida, repelente,
+    preservativo, chupeta, biberão, cuecas, collants, peúgas, cotonete, tampão, fralda, toalhita, ração, trela, coleira,
+    gaiola, aquário, pomada, comprimido`,
   clothes: `roupa, camisa, camisola, casaco, calças, calções, saia, vestido, fato, gravata, pijama, sutiã, biquíni,
     meias, cinto, peruca, farda, boné, chapéu, gorro, cachecol, sapato, sapatilha, ténis, bota, sandália, chinelo, mala,
     carteira, óculos, colar, pulseira, brinco, joia, ouro, diamante`,

@@ -98,6 +98,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     couve galega, couve para caldo verde > caldo verde
     penca, couve tronchuda > couve portuguesa
     alho porro, alho poró > alho francês
+    cebolinha > cebola
     vagens > feijão verde
     tomate cereja = tomate cherry
     tomate chucha = tomate alongado

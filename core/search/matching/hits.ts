@@ -1,8 +1,9 @@
 import type { ProductDoc, Role } from '@/core/search/document';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FORM, hasFormAsHead } from '@/core/search/indexing/name';
+import type { Posting } from '@/core/search/indexing/postings';
 import { sensesOf } from '@/core/search/language/senses';
-import { isOfBrand, matchClauses, type MatchedClause } from '@/core/search/matching/match';
+import { isOfBrand, matchClause, matchClauses, type MatchedClause } from '@/core/search/matching/match';
 import { isRequired, type Clause } from '@/core/search/matching/query';
 
 /** A group of documents that a query cannot tell apart, and how they match it. */
@@ -28,6 +29,11 @@ function isInexact({ clause: { type, connective }, alternative, role }: MatchedC
   return alternative.isSynonym || (role === 'extra' && connective !== 'com') || (role === 'implied' && type !== 'size');
 }
 
+function matchOf(clause: Clause, matched: readonly MatchedClause[]): MatchedClause | undefined {
+  for (const match of matched) if (match.clause === clause) return match;
+  return undefined;
+}
+
 /** In "cápsulas de café", the word after the form opens the query for "Café em Cápsulas". */
 function openingOf(
   doc: ProductDoc,
@@ -36,7 +42,7 @@ function openingOf(
 ): { role?: Role; isForm?: boolean } {
   let form: Role | undefined;
   for (const clause of clauses) {
-    const match = matched.find((other) => other.clause === clause);
+    const match = matchOf(clause, matched);
     if (!isRequired(clause) || (match && isOfBrand(match))) continue;
     // A product that lacks the first word cannot be what the query opens with.
     if (!match && !form) return { role: 'extra' };
@@ -46,10 +52,21 @@ function openingOf(
   return { role: form, isForm: form !== undefined };
 }
 
-function classify(docIds: readonly number[], doc: ProductDoc, clauses: readonly Clause[]): Hit {
-  const matched = matchClauses(doc, clauses);
-  const keys = [];
-  for (const { role, alternative } of matched) if (role !== 'brandPart') keys.push(...alternative.keys);
+function classify(
+  docIds: readonly number[],
+  doc: ProductDoc,
+  clauses: readonly Clause[],
+  matched: readonly MatchedClause[],
+): Hit {
+  let senses = 0;
+  let detailsMatched = 0;
+  let inexact = 0;
+  for (const match of matched) {
+    if (isInexact(match)) inexact++;
+    if (match.role === 'brandPart') continue;
+    senses |= sensesOf(doc.markers, match.alternative.keys);
+    for (const key of match.alternative.keys) if (doc.details.includes(key)) detailsMatched++;
+  }
   const isBrand = matched.some(isOfBrand);
   const opening = openingOf(doc, clauses, matched);
   // "cápsulas dolce gusto" are whatever that brand has in capsules.
@@ -58,12 +75,12 @@ function classify(docIds: readonly number[], doc: ProductDoc, clauses: readonly 
     docIds,
     doc,
     matched,
-    missed: clauses.filter((clause) => !matched.some((match) => match.clause === clause)),
+    missed: matched.length === clauses.length ? [] : clauses.filter((clause) => !matchOf(clause, matched)),
     opening: isFormOfBrand ? 'head' : opening.role,
-    senses: isFormOfBrand ? doc.senses : sensesOf(doc.markers, keys),
+    senses: isFormOfBrand ? doc.senses : senses,
     isBrand,
-    detailsMatched: keys.filter((key) => doc.details.includes(key)).length,
-    inexact: matched.filter(isInexact).length,
+    detailsMatched,
+    inexact,
   };
 }
 
@@ -75,18 +92,54 @@ export function estimatedHits({ alternatives }: Clause): number {
   return alternatives.reduce((sum, { candidates }) => sum + candidates.length, 0);
 }
 
-/** How the documents that may match any of the `leading` clauses match all the `clauses`. */
-export function findHits(index: SearchIndex, leading: readonly Clause[], clauses: readonly Clause[]): Hit[] {
-  const candidates = [];
-  const keys = new Set<string>();
-  for (const clause of clauses) {
-    for (const alternative of clause.alternatives) {
-      if (leading.includes(clause)) candidates.push(alternative.candidates);
-      for (const key of alternative.keys.concat(alternative.unless)) keys.add(key);
+/** The postings of every key that matching looks at. */
+function postingsIn({ postings }: SearchIndex, clauses: readonly Clause[]): Posting[][] {
+  const lists: Posting[][] = [];
+  for (const { alternatives } of clauses) {
+    for (const { keys, unless } of alternatives) {
+      for (const key of unless.length > 0 ? keys.concat(unless) : keys) {
+        const list = postings.get(key);
+        if (list && !lists.includes(list)) lists.push(list);
+      }
     }
   }
-  const lists = [...keys].map((key) => index.postings.get(key) ?? []);
-  return index.groupAlike(candidates, lists).map((docIds) => classify(docIds, docAt(index, docIds[0]), clauses));
+  return lists;
+}
+
+const candidatesOf = ({ alternatives }: Clause): (readonly Posting[])[] =>
+  alternatives.map(({ candidates }) => candidates);
+
+function hitsOf(
+  index: SearchIndex,
+  groups: readonly number[][],
+  clauses: readonly Clause[],
+  needed: readonly Clause[],
+): Hit[] {
+  const hits: Hit[] = [];
+  for (const docIds of groups) {
+    const doc = docAt(index, docIds[0]);
+    if (needed.every((clause) => matchClause(doc, clause)))
+      hits.push(classify(docIds, doc, clauses, matchClauses(doc, clauses)));
+  }
+  return hits;
+}
+
+/** How the documents that may match any of the `leading` clauses match all the `clauses`. */
+export function findHits(index: SearchIndex, leading: readonly Clause[], clauses: readonly Clause[]): Hit[] {
+  return hitsOf(index, index.groupAlike(leading.flatMap(candidatesOf), postingsIn(index, clauses)), clauses, []);
+}
+
+/** The documents that match every required clause. */
+export function findFullHits(index: SearchIndex, clauses: readonly Clause[]): Hit[] {
+  const [rarest, ...others] = clauses.filter(isRequired).sort((a, b) => estimatedHits(a) - estimatedHits(b));
+  if (!rarest || rarest.alternatives.length === 0) return [];
+
+  // Where one word names a kind, the products that only mention it need not be told apart.
+  const heads = others.length === 0 && index.heads.get(rarest.key);
+  const mentions = heads ? index.postings.get(rarest.key) : undefined;
+  const candidates = candidatesOf(rarest).map((list) => (heads && list === mentions ? heads : list));
+  const groups = index.groupAlike(candidates, postingsIn(index, clauses), mentions);
+  return hitsOf(index, groups, clauses, others).filter(({ missed }) => !missed.some(isRequired));
 }
 
 /** How many products of each noun these are. */

@@ -1,10 +1,10 @@
-import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docAt, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf } from '@/core/search/indexing/postings';
 import { loanwordsLike } from '@/core/search/language/loanwords';
 import { corrections, soundAlikes } from '@/core/search/language/speller';
 import { stem } from '@/core/search/language/stem';
 import { SYNONYMS } from '@/core/search/language/synonyms';
-import { keysOf, spellingsOf, type Token } from '@/core/search/language/tokens';
+import { keysOf, readWord, spellingsOf, type Token } from '@/core/search/language/tokens';
 
 /** Shorter halves of a joined word are found in too many by chance. */
 const SHORTEST_HALF = 3;
@@ -12,21 +12,15 @@ const PREPOSITION = /^(?:d[aeo]|com|sem|para)(?=..)/;
 
 /** Whether some product, or the lexicon, has these keys together. */
 export function goTogether(index: SearchIndex, keys: readonly string[]): boolean {
-  const rarest = keys.map((key) => index.postings.get(key) ?? []).reduce((a, b) => (b.length < a.length ? b : a));
   const hasAll = (posting: number): boolean => keys.every((key) => docAt(index, docIdOf(posting)).roles.has(key));
-  return SYNONYMS.has(keys.join('')) || rarest.some(hasAll);
-}
-
-function cutsOf(key: string): [string, string][] {
-  const cuts: [string, string][] = [];
-  for (let at = SHORTEST_HALF; at <= key.length - SHORTEST_HALF; at++) cuts.push([key.slice(0, at), key.slice(at)]);
-  return cuts;
+  return SYNONYMS.has(keys.join('')) || rarestPostings(index, keys).some(hasAll);
 }
 
 /** The first way to read one word as two that the catalogue has: "cocacola", "lavatudo". */
 export function halvesOf({ postings }: SearchIndex, key: string): string[] | undefined {
-  for (const [start, second] of cutsOf(key)) {
-    const first = (postings.has(second) && keysOf(start)[0]) || '';
+  for (let cut = SHORTEST_HALF; cut <= key.length - SHORTEST_HALF; cut++) {
+    const second = key.slice(cut);
+    const first = (postings.has(second) && readWord(key.slice(0, cut)).key) || '';
     if (first !== second && postings.has(first)) return [first, second];
   }
   return undefined;
@@ -34,7 +28,8 @@ export function halvesOf({ postings }: SearchIndex, key: string): string[] | und
 
 /** The words that were run together with a preposition, or with a typo in the second: "geldebanho", "papeligienico". */
 export function splitJoined(index: SearchIndex, key: string): string[] | undefined {
-  for (const [start, rest] of cutsOf(key)) {
+  for (let cut = SHORTEST_HALF; cut <= key.length - SHORTEST_HALF; cut++) {
+    const [start, rest] = [key.slice(0, cut), key.slice(cut)];
     const first = stem(start);
     if (!index.postings.has(first)) continue;
     const apart = `${start} ${rest.replace(PREPOSITION, '$& ')}`;

@@ -22,7 +22,7 @@ function roleIn({ roles }: ProductDoc, { keys, unless }: Alternative): Role | un
 }
 
 /** Prefers an alternative that says what the product is or names its brand, and else takes the first. */
-function matchClause(doc: ProductDoc, clause: Clause): MatchedClause | undefined {
+export function matchClause(doc: ProductDoc, clause: Clause): MatchedClause | undefined {
   let matched;
   for (const alternative of clause.alternatives) {
     const role = roleIn(doc, alternative);
@@ -54,8 +54,9 @@ export function matchClauses(doc: ProductDoc, clauses: readonly Clause[]): Match
     last = match && withinBrand(match, last, clauses);
     if (last) matched.push(last);
   }
-  const [first, second] = matched.filter(isOfBrand);
-  return first?.role === 'brandPart' && !second ? matched.filter((match) => match !== first) : matched;
+  const lonePart = matched.find(isBrandPart);
+  return lonePart && matched.filter(isOfBrand).length === 1 ? matched.filter((match) => match !== lonePart) : matched;
 }
 
+const isBrandPart = ({ role }: MatchedClause): boolean => role === 'brandPart';
 export const isOfBrand = ({ role }: MatchedClause): boolean => role === 'brand' || role === 'brandPart';

@@ -1,9 +1,9 @@
-import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docAt, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf, type Posting } from '@/core/search/indexing/postings';
 import { CONTAINERS, FOODS } from '@/core/search/language/families';
 import { relatives } from '@/core/search/language/speller';
-import { diminutiveBases, otherGender } from '@/core/search/language/stem';
-import { BRAND_STAND_INS, LEXICON_WORDS, SYNONYMS, type Phrase } from '@/core/search/language/synonyms';
+import { otherGender } from '@/core/search/language/stem';
+import { BRAND_STAND_INS, SYNONYMS, withoutDiminutive, type Phrase } from '@/core/search/language/synonyms';
 import { isNumber, tokenize, setOf, type Token } from '@/core/search/language/tokens';
 import { COOKING, PREFERENCES, TASTE } from '@/core/search/lexicon/grammar';
 import { BUNCH, TELLING_PACKAGING } from '@/core/search/lexicon/packaging';
@@ -24,7 +24,7 @@ export interface Clause extends Token {
   type: 'required' | 'optional' | 'size';
   alternatives: Alternative[];
   /** Some brand has this word after the one before it, as "doce" is in "arroz pingo doce". */
-  continuesBrand?: boolean;
+  continuesBrand: boolean;
 }
 
 /** A term's text, as the search reads it. */
@@ -49,80 +49,90 @@ const LONGEST_PHRASE = 4;
 const alone = (key: string): Phrase => ({ keys: [key] });
 
 /** Those of the phrases that some product may have: first the shopper's own, then what stands for them. */
-function alternativesOf(
-  { postings }: SearchIndex,
-  own: readonly Phrase[],
-  synonyms: readonly Phrase[] = [],
-): Alternative[] {
-  const alternatives = own.concat(synonyms).map(({ keys, unless = [] }, position) => ({
-    keys,
-    unless,
-    candidates: keys.map((key) => postings.get(key) ?? []).reduce((a, b) => (b.length < a.length ? b : a)),
-    isSynonym: position >= own.length,
-  }));
-  return alternatives.filter(({ candidates }) => candidates.length > 0);
+function alternativesOf(index: SearchIndex, own: readonly Phrase[], synonyms: readonly Phrase[] = []): Alternative[] {
+  const alternatives: Alternative[] = [];
+  own.concat(synonyms).forEach(({ keys, unless = [] }, position) => {
+    const candidates = rarestPostings(index, keys);
+    if (candidates.length > 0) alternatives.push({ keys, unless, candidates, isSynonym: position >= own.length });
+  });
+  return alternatives;
 }
 
 function synonymsOf({ postings }: SearchIndex, keys: readonly string[]): Phrase[] {
   const joined = keys.join('');
-  const isSold = postings.has(joined) || keys.every((key) => postings.has(key));
-  return (isSold ? undefined : BRAND_STAND_INS.get(joined)) ?? SYNONYMS.get(joined) ?? [];
+  const standIns = BRAND_STAND_INS.get(joined);
+  if (standIns && !postings.has(joined) && !keys.every((key) => postings.has(key))) return standIns;
+  return SYNONYMS.get(joined) ?? [];
 }
 
+/** The other ways in which a name may write the same word. */
 function otherForms({ key, connective }: Token, isFirst: boolean): string[] {
-  const number = Number(key);
   // A bare number may be a size that lacks its unit: "ovos 12", "água 1,5".
-  if (isNumber(key)) return [...marksOf({ count: number, amount: number }), ...marksOf({ amount: 1000 * number })];
-  // Only an adjective changes gender, to agree with a noun for which the label may have another word.
-  return isFirst || connective !== 'none' || otherGender(key) === key ? [] : [otherGender(key)];
+  if (isNumber(key))
+    return [{ count: Number(key), amount: Number(key) }, { amount: 1000 * Number(key) }].flatMap(marksOf);
+  // Only an adjective changes gender, to agree with a noun for which the name may have another word.
+  const other = isFirst || connective !== 'none' ? key : otherGender(key);
+  return other === key ? [] : [other];
 }
 
-function clauseForToken(index: SearchIndex, word: Token, isFirst: boolean): Clause {
-  const { key, connective } = word;
+/** What else the shopper may mean by a real word: eggs by "ovinhos", or the brand by "dolce gosto". */
+function otherMeanings(index: SearchIndex, key: string, isFirst: boolean): string[] {
+  if (!isFirst) return mishearings(index, key);
+  const base = withoutDiminutive(key);
+  return base === key ? [] : [base];
+}
+
+function clauseForToken(index: SearchIndex, token: Token, before: string | undefined): Clause {
+  const isFirst = before === undefined;
+  const { key, connective } = token;
   const halves = halvesOf(index, key);
-  const own = [...[key, ...otherForms(word, isFirst)].map(alone), ...(halves ? [{ keys: halves }] : [])];
-  // "ovinhos" are eggs, although some sweets are called that.
-  const bases = LEXICON_WORDS.has(key) ? [] : diminutiveBases(key).filter((base) => FOODS.has(base));
-  const synonyms = [...synonymsOf(index, halves ?? [key]), ...(isFirst ? bases : mishearings(index, key)).map(alone)];
+  const own = [key].concat(otherForms(token, isFirst)).map(alone);
+  if (halves) own.push({ keys: halves });
+  const synonyms = synonymsOf(index, halves ?? [key]).concat(otherMeanings(index, key, isFirst).map(alone));
   const isPreference = PREFERRED.has(key) || (isNumber(key) && !isFirst) || (connective === 'para' && USES.has(key));
   const alternatives = alternativesOf(index, own, synonyms);
   // What a brand is known for goes before the brand itself: "nutella" is the spread, and not the biscuits.
   if (isFirst && index.brands.has(key)) alternatives.reverse();
-  return { key, connective, type: isPreference ? 'optional' : 'required', alternatives };
+  const continuesBrand = !isFirst && index.brandPairs.has(`${before} ${key}`);
+  return { key, connective, type: isPreference ? 'optional' : 'required', alternatives, continuesBrand };
 }
 
-/** The clause that several words make together, as a phrase with synonyms or as one word that was split: "anti caspa". */
-function clauseForPhrase(index: SearchIndex, words: readonly Token[]): Clause | undefined {
-  const keys = words.map(({ key }) => key);
-  const joined = keys.join('');
-  const synonyms = synonymsOf(index, keys);
-  if (synonyms.length === 0 && (!index.postings.has(joined) || keys.some(isNumber))) return undefined;
-  return {
-    key: keys.join(' '),
-    connective: words[0]?.connective ?? 'none',
-    type: 'required',
-    alternatives: alternativesOf(index, [{ keys }, alone(joined)], synonyms),
-  };
-}
-
-function clausesFor(index: SearchIndex, words: readonly Token[], isFirst = true): Clause[] {
-  for (let length = Math.min(LONGEST_PHRASE, words.length); length > 1; length--) {
-    const clause = clauseForPhrase(index, words.slice(0, length));
-    if (clause) return [clause, ...clausesFor(index, words.slice(length), false)];
+/** The keys of the longest phrase at `start`: one that has synonyms, or one word that was split ("anti caspa"). */
+function phraseAt(index: SearchIndex, keys: readonly string[], start: number): string[] | undefined {
+  let longest;
+  let joined = keys[start] ?? '';
+  for (let end = start + 1; end < Math.min(start + LONGEST_PHRASE, keys.length); end++) {
+    joined += keys[end];
+    const isWord = index.postings.has(joined);
+    if (!isWord && !SYNONYMS.has(joined) && !BRAND_STAND_INS.has(joined)) continue;
+    const phrase = keys.slice(start, end + 1);
+    if (synonymsOf(index, phrase).length > 0 || (isWord && !phrase.some(isNumber))) longest = phrase;
   }
-  const [word, ...others] = words;
-  return word ? [clauseForToken(index, word, isFirst), ...clausesFor(index, others, false)] : [];
+  return longest;
+}
+
+function clauseForPhrase(index: SearchIndex, { connective }: Token, keys: readonly string[]): Clause {
+  const alternatives = alternativesOf(index, [{ keys }, alone(keys.join(''))], synonymsOf(index, keys));
+  return { key: keys.join(' '), connective, type: 'required', alternatives, continuesBrand: false };
+}
+
+function clausesFor(index: SearchIndex, tokens: readonly Token[]): Clause[] {
+  const keys = tokens.map(({ key }) => key);
+  const clauses: Clause[] = [];
+  for (let start = 0; start < tokens.length;) {
+    const token = tokens[start] as Token;
+    const phrase = phraseAt(index, keys, start);
+    clauses.push(phrase ? clauseForPhrase(index, token, phrase) : clauseForToken(index, token, keys[start - 1]));
+    start += phrase?.length ?? 1;
+  }
+  return clauses;
 }
 
 /** The clause, matched also by the relatives of its word. */
 export function loosen(index: SearchIndex, clause: Clause): Clause {
-  const phrases =
-    clause.type === 'size'
-      ? []
-      : relatives(index.speller, clause.key)
-          .filter((word) => !index.brands.has(word))
-          .map(alone);
-  return { ...clause, alternatives: [...clause.alternatives, ...alternativesOf(index, [], phrases)] };
+  if (clause.type === 'size') return clause;
+  const words = relatives(index.speller, clause.key).filter((word) => !index.brands.has(word));
+  return { ...clause, alternatives: [...clause.alternatives, ...alternativesOf(index, [], words.map(alone))] };
 }
 
 /** Whether the clause can say what a product is. */
@@ -151,15 +161,13 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   const { tokens, corrections } = respell(index, tokenize(rest).filter(isTelling));
   const clauses = clausesFor(index, tokens);
 
-  clauses.forEach((clause, position) => {
-    clause.continuesBrand = index.brandPairs.has(`${clauses[position - 1]?.key} ${clause.key}`);
-  });
   const [first] = clauses;
   if (first?.type === 'optional' && isTheGoods(index, first, clauses.find(isRequired))) first.type = 'required';
   else if (first && WRAPPING.has(first.key)) clauses.shift();
 
   for (const key of sizes.flatMap(marksOf)) {
-    clauses.push({ key, connective: 'none', type: 'size', alternatives: alternativesOf(index, [alone(key)]) });
+    const alternatives = alternativesOf(index, [alone(key)]);
+    clauses.push({ key, connective: 'none', type: 'size', alternatives, continuesBrand: false });
   }
   return { clauses, corrections, isCorrected: corrections.length > 0 };
 }

@@ -1,7 +1,7 @@
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import { countNouns, estimatedHits, findHits, type Hit } from '@/core/search/matching/hits';
+import { countNouns, findFullHits, type Hit } from '@/core/search/matching/hits';
 import { findPartialHits } from '@/core/search/matching/partial';
-import { isRequired, namesKind, parseQuery, type Clause, type Query } from '@/core/search/matching/query';
+import { isRequired, namesKind, parseQuery, type Query } from '@/core/search/matching/query';
 import { chooseReading, isWorthShowing } from '@/core/search/matching/reading';
 import { RELEVANCE, TIE_BREAK } from '@/core/search/weights';
 
@@ -21,12 +21,6 @@ export interface TextRelevance {
   reading?: string;
   /** The most relevant first. */
   hits: ScoredHit[];
-}
-
-/** The products that match every required clause. */
-function findFullHits(index: SearchIndex, clauses: readonly Clause[]): Hit[] {
-  const rarest = clauses.filter(isRequired).reduce((a, b) => (estimatedHits(b) < estimatedHits(a) ? b : a));
-  return findHits(index, [rarest], clauses).filter(({ missed }) => !missed.some(isRequired));
 }
 
 function levelOf({ doc, opening, missed, detailsMatched, inexact }: Hit, isAsked: boolean, isOnlyOne: boolean): Level {

@@ -66,7 +66,11 @@ export interface Correction {
 }
 
 /** A term's tokens, mended where they were mistyped or misheard. */
-export function respell(index: SearchIndex, typed: readonly Token[]): { tokens: Token[]; corrections: Correction[] } {
+export function respell(
+  index: SearchIndex,
+  typed: readonly Token[],
+): { tokens: readonly Token[]; corrections: Correction[] } {
+  if (!typed.some(({ key }) => isSuspect(index, key))) return { tokens: typed, corrections: [] };
   const tokens: Token[] = [];
   const made: Correction[] = [];
   for (let position = 0; position < typed.length; position++) {
