@@ -111,9 +111,10 @@ function putNounFirst(evidence: Evidence, name: BareName): NounFirst {
 }
 
 /** The noun that most of a category's names have, but further on, as wines do: "Pera Doce Reserva Vinho Tinto". */
-function trailingNoun({ category, inCatalogue, mainstay }: Evidence, names: readonly BareName[]): string | undefined {
-  if (!majority(names.map(({ opening }) => !!opening)) || mainstay(ANY_BRAND)) return undefined;
-  return [...category.keys].find((key) => isNoun(inCatalogue, key) && majority(names.map((name) => says(name, key))));
+function trailingNoun({ category, inCatalogue }: Evidence, names: readonly BareName[]): string | undefined {
+  if (!majority(names.map(({ opening }) => !!opening))) return undefined;
+  const trails = (key: string): boolean[] => names.map((name) => says(name, key) && firstWord(name.tokens) !== key);
+  return category.headings.find((key) => isNoun(inCatalogue, key) && majority(trails(key)));
 }
 
 /** Reads the names of one category in the light of each other. */

@@ -1,4 +1,4 @@
-import { ensure, groupBy } from '@/core/search/collections';
+import { groupBy } from '@/core/search/collections';
 import { ROLES, type ProductDoc, type Role } from '@/core/search/document';
 
 /** That a document has a token: the document's id and a payload, packed into one integer. */
