@@ -1,9 +1,9 @@
 import { productsOf, shopOf } from '@/test/core/search/shop';
 
 const shopFrom = (listing) => shopOf(productsOf(listing));
-const several = (name, count) => Array.from({ length: count }, (_, lot) => `${name} Lote ${lot}`).join('\n');
+const several = (name, count) => Array.from({ length: count }, (_, n) => `${name} Lote ${n}`).join('\n');
 
-describe("what a shelf's other products show", () => {
+describe("what a category's other products show", () => {
   test('where names open with the brand, the noun comes later or not at all', () => {
     const { kind } = shopFrom(`
       [Garrafeira > Vinhos]
@@ -20,7 +20,7 @@ describe("what a shelf's other products show", () => {
     expect(kind('espumante')).toEqual(['Espumante Bruto']);
   });
 
-  test('a misspelt noun is mended among its like, and not on a shelf of all sorts', () => {
+  test('a misspelt noun is mended among its like, and not in a category of all sorts', () => {
     expect(shopFrom(`${several('Bolachas', 5)}\nBolacjas Maria`).kind('bolachas')).toContain('Bolacjas Maria');
     const bazaar = shopFrom(`${several('Farinha', 5)}\n${several('Velas', 25)}\nVarinha Mágica`);
     expect(bazaar.kind('farinha')).toHaveLength(5);
