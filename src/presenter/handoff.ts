@@ -1,6 +1,6 @@
 import type { Handoff } from '@/core/handoff/schema';
 import { t } from '@/src/i18n';
-import { tallyOf } from '@/src/i18n/tally';
+import { tallyOf } from '@/src/i18n/handoff';
 import { goTo, screenInFront } from '@/src/navigation/navigator';
 import { showUndoable } from '@/src/presenter/toasts';
 import type {

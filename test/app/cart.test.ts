@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { t } from '@/src/i18n';
 import carts from '@/test/app/cartsFormat1.json';
 import { disk } from '@/test/app/fakes/disk';
@@ -16,16 +15,16 @@ async function openWith(storedCart) {
 // Phones hold these carts today. Never edit cartsFormat1.json: when this fails, the app needs to migrate them.
 describe('a cart that the first release stored', () => {
   test.each([
-    ['building', 'Cart', 'Send to retailer cart', 6],
-    ['sending', 'Sending failed', 'Retry', 6],
-    ['unanswered', 'Sending failed', 'Retry', 6],
-    ['allRejected', '2 rejected', 'Retry', 6],
-    ['keptAndLowered', 'Cart', 'Send to retailer cart', 2],
+    ['building', 'tabs.Cart', 'cart.send', 6],
+    ['sending', 'handoff.failed', 'common.retry', 6],
+    ['unanswered', 'handoff.failed', 'common.retry', 6],
+    ['allRejected', 'handoff.rejected', 'common.retry', 6],
+    ['keptAndLowered', 'tabs.Cart', 'cart.send', 2],
   ])('as %s opens at "%s", and is sent under its old id', async (state, title, send, milks) => {
     await openWith(carts[state]);
-    if (title === 'Cart') await openTab('Cart');
-    expect(heading(title)).toBeOnTheScreen();
-    await tap(send);
+    if (title === 'tabs.Cart') await openTab('Cart');
+    expect(heading(t(title, { count: 2 }))).toBeOnTheScreen();
+    await tap(t(send));
     const cartSnapshot = [
       { sku: MILK.sku, quantity: milks },
       { sku: BUTTER.sku, quantity: 1 },
@@ -35,9 +34,9 @@ describe('a cart that the first release stored', () => {
 
   test('with a rejection shows its result, and Clear leaves that line marked', async () => {
     await openWith(carts.partlyRejected);
-    expect(heading('1 accepted, 1 rejected')).toBeOnTheScreen();
+    expect(heading('1 aceite, 1 recusado')).toBeOnTheScreen();
     await tap(t('handoff.clear'));
-    expect([MILK.name, BUTTER.name, 'Out of stock'].filter(text)).toEqual([BUTTER.name, 'Out of stock']);
+    expect([MILK.name, BUTTER.name, 'Esgotado'].filter(text)).toEqual([BUTTER.name, 'Esgotado']);
   });
 
   test('after a reduction says what the next send removes', async () => {
@@ -51,7 +50,7 @@ describe('a cart that the first release stored', () => {
     await goBack();
     await openTab('Cart');
     await tap(t('product.remove', BUTTER));
-    expect(text(t('cart.removes', { names: BUTTER.name }))).toBeOnTheScreen();
+    expect(text(t('cart.removes', { names: `1 × ${BUTTER.name}` }))).toBeOnTheScreen();
   });
 });
 
@@ -63,7 +62,7 @@ test.each(['__proto__', 'constructor', '41043\r'])(
     await tap(t('cart.send'));
     await restartApp();
     expect(server.callsOf('handoff')[0].cartSnapshot).toContainEqual({ sku, quantity: 6 });
-    expect(heading('2 accepted')).toBeOnTheScreen();
-    expect(screen.getByText(MILK.name)).toBeOnTheScreen();
+    expect(heading(t('handoff.accepted', { count: 2 }))).toBeOnTheScreen();
+    expect(text(MILK.name)).toBeOnTheScreen();
   },
 );

@@ -127,6 +127,7 @@ for (const viewport of [
       await doubleTap(app.button('Open retailer app'));
       await doubleTap(app.button('Clear cart'));
 
+      await doubleTap(app.button('Choose another'));
       await app.expectCart({ [SOLD_OUT]: 1 });
       expect([sends.count, context.pages().length]).toEqual([2, 2]);
     });
@@ -191,16 +192,24 @@ for (const viewport of [
       const name = (await plus.getAttribute('aria-label'))!.replace('Add ', '');
       await plus.evaluate((button) => button.scrollIntoView({ block: 'end' }));
       await tapQuickly(plus, 4);
+
+      const [button, undo] = [await plus.boundingBox(), await app.button('Undo').boundingBox()];
+      expect(Math.abs(button.y - undo.y)).toBeLessThan(undo.height / 2);
       await app.expectCart({ [name]: 4 });
     });
 
-    test('quick ticks down a list all count', async ({ guest: app }) => {
+    test('quick ticks down a list all count, and a double tap unticks them without adding them', async ({
+      guest: app,
+    }) => {
       await app.createList('Semana');
       await app.add(MILK, BUTTER);
       await expect(app.items).toHaveCount(2);
       const rows = await Promise.all((await app.items.all()).map((item) => item.boundingBox()));
       for (const { x, y } of rows) await app.page.mouse.click(x + 20, y + 20);
       await expect(app.page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+
+      await doubleTap(app.button('Untick all'));
+      await app.expectCart({});
     });
   });
 }

@@ -148,7 +148,7 @@ test.describe('after Send and Keep', () => {
   test('"Pagar" first says what it would remove, if the cart has not', async ({ app, expectBasket }) => {
     await app.tap(`Remove ${BUTTER}`);
     await app.restart();
-    await pay(app, `Sending again removes from the retailer’s basket: ${BUTTER}.`);
+    await pay(app, `Sending again removes from the retailer’s basket: 1 × ${BUTTER}.`);
     await expectBasket({ [MILK]: 6, [BUTTER]: 1 });
     await app.tap('Send to retailer cart');
     await expectBasket({ [MILK]: 6 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import type { Line } from '@/core/cart';
 import { CART } from '@/core/destination';
-import { UnsentRow } from '@/src/components/handoff/UnsentRow';
+import { HandoffRow } from '@/src/components/handoff/HandoffRow';
 import { ToChooseCard } from '@/src/components/requests/ToChooseCard';
 import { Caption } from '@/src/components/ui/Caption';
 import { useLeftToChoose } from '@/src/hooks/useRequests';
@@ -22,7 +22,7 @@ export function DidNotGo({ lines }: DidNotGoProps): ReactNode {
     <View role="region" aria-label={t('handoff.didNotGo')} style={styles.group}>
       <Caption>{t('handoff.didNotGo')}</Caption>
       {lines.map((line) => (
-        <UnsentRow key={line.id} line={line} />
+        <HandoffRow key={line.id} line={line} problem={t('handoff.notSentYet')} />
       ))}
       <ToChooseCard destination={CART} namesAll />
     </View>

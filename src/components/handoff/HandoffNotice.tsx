@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removalsOf } from '@/core/handoff/states';
 import { RemovalNotice } from '@/src/components/handoff/RemovalNotice';
 import { Notice } from '@/src/components/ui/Notice';
 import { useHandoff } from '@/src/hooks/useHandoff';
-import { tallyOf } from '@/src/i18n/tally';
+import { tallyOf } from '@/src/i18n/handoff';
 import { goTo } from '@/src/navigation/navigator';
 
 interface HandoffNoticeProps {
@@ -18,15 +19,17 @@ export function HandoffNotice({ onlyTrouble }: HandoffNoticeProps): ReactNode {
   const { cart } = useHandoff();
   const { state, result } = cart;
   const action = { label: t('cart.seeResult'), run: () => goTo('Handoff') };
+  // While this screen is behind, the hand-off's own screen speaks.
+  const look = { isCompact: true, isQuiet: !useIsFocused(), action };
 
   if (!onlyTrouble && state !== 'sending' && removalsOf(cart).length > 0) {
     return <RemovalNotice action={result || state === 'failed' ? action : undefined} />;
   }
-  if (state === 'failed') return <Notice isCompact icon="warning" message={t('handoff.failed')} action={action} />;
+  if (state === 'failed') return <Notice {...look} icon="warning" message={t('handoff.failed')} />;
   if (!result) return null;
   if (state === 'sent' && result.handoff.status === 'partial' && !result.isKept) {
-    return <Notice isCompact icon="warning" message={tallyOf(result.handoff, t)} action={action} />;
+    return <Notice {...look} icon="warning" message={tallyOf(result.handoff, t)} />;
   }
   if (onlyTrouble) return null;
-  return <Notice isCompact message={t(state === 'sent' ? 'cart.sent' : 'cart.editedSince')} action={action} />;
+  return <Notice {...look} message={t(state === 'sent' ? 'cart.sent' : 'cart.editedSince')} />;
 }

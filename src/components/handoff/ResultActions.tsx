@@ -8,44 +8,47 @@ import { Confirmation } from '@/src/components/modals/Confirmation';
 import { Sheet } from '@/src/components/modals/Sheet';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { useHandoff } from '@/src/hooks/useHandoff';
-import { counted } from '@/src/i18n/formats';
+import { describeRemovals } from '@/src/i18n/handoff';
 
 interface ResultActionsProps {
   handoff: Handoff;
 }
 
-/** What to do once the retailer has accepted something. */
+/** What to do once the retailer has answered. */
 export function ResultActions({ handoff }: ResultActionsProps): ReactNode {
   const { t } = useTranslation();
   const { cart, send, visitRetailer, clear, keep } = useHandoff();
   const [isAsking, setIsAsking] = useState(false);
   const stopAsking = (): void => setIsAsking(false);
-  const isEdited = cart.state !== 'sent';
+  const isSent = cart.state === 'sent';
+  const hasFailed = cart.state === 'failed';
   // After Clear, no send can take these out of the retailer's basket.
-  const names = removalsOf(cart)
-    .map(({ quantity, name }) => counted(quantity, name))
-    .join(', ');
+  const names = describeRemovals(removalsOf(cart), Infinity, t);
 
   return (
     <>
       <View style={styles.row}>
         <ActionButton
-          mode={isEdited ? 'outlined' : 'contained'}
+          mode={isSent ? 'contained' : 'outlined'}
           label={t('handoff.open')}
           run={() => visitRetailer(handoff)}
           style={styles.button}
         />
-        {isEdited && <ActionButton label={t('handoff.sendAgain')} run={send} style={styles.button} />}
+        {!isSent && (
+          <ActionButton label={t(hasFailed ? 'common.retry' : 'handoff.sendAgain')} run={send} style={styles.button} />
+        )}
       </View>
-      <View style={styles.row}>
-        <ActionButton
-          mode="outlined"
-          label={t('handoff.clear')}
-          run={names ? () => setIsAsking(true) : clear}
-          style={styles.button}
-        />
-        <ActionButton mode="outlined" label={t('handoff.keep')} run={keep} style={styles.button} />
-      </View>
+      {!hasFailed && (
+        <View style={styles.row}>
+          <ActionButton
+            mode="outlined"
+            label={t('handoff.clear')}
+            run={names ? () => setIsAsking(true) : clear}
+            style={styles.button}
+          />
+          <ActionButton mode="outlined" label={t('handoff.keep')} run={keep} style={styles.button} />
+        </View>
+      )}
       {isAsking && (
         <Sheet title={t('handoff.clearQuestion')} onClose={stopAsking}>
           <Confirmation

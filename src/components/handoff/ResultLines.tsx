@@ -9,7 +9,7 @@ import { HandoffRow } from '@/src/components/handoff/HandoffRow';
 import { Caption } from '@/src/components/ui/Caption';
 import { pageScroll } from '@/src/components/ui/Page';
 import { Placeholder } from '@/src/components/ui/Placeholder';
-import { tallyOf } from '@/src/i18n/tally';
+import { tallyOf } from '@/src/i18n/handoff';
 
 interface ResultLinesProps {
   result: HandoffResult;

@@ -30,7 +30,7 @@ export function Handoff(): ReactNode {
     actions = null;
   } else if (result && state !== 'offered') {
     content = <ResultLines result={result} lines={lines} />;
-    if (state !== 'failed') actions = <ResultActions handoff={result.handoff} />;
+    actions = <ResultActions handoff={result.handoff} />;
   } else if (state === 'failed') {
     const detail = [failure && t(`reason.${failure}`), t('handoff.unchanged')].filter(Boolean).join(' ');
     content = (

@@ -3,8 +3,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Icon, type IconName } from '@/src/components/ui/Icon';
+import { IconAction } from '@/src/components/ui/IconAction';
 import { Text } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsNarrowPhone } from '@/src/hooks/useDeviceState';
 import type { Action } from '@/src/types';
 
 interface NoticeProps {
@@ -13,7 +15,7 @@ interface NoticeProps {
   action?: Action;
   /** Keeps a screen reader from speaking it, as into an open microphone. */
   isQuiet?: boolean;
-  /** Small words, with the action beside them, for where it stays in view. */
+  /** Small words, for where it stays in view. The action stands beside them, and must lead to another screen. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,6 +23,7 @@ interface NoticeProps {
 export function Notice(props: NoticeProps): ReactNode {
   const { message, icon = 'information-circle', action, isQuiet, isCompact, style } = props;
   useAnnouncement(isQuiet ? null : message);
+  const hasNoRoom = useIsNarrowPhone() && isCompact;
   return (
     <View style={[styles.notice, isCompact && styles.row, style]}>
       <View style={[styles.line, isCompact && styles.fill]} role={isQuiet ? undefined : 'alert'}>
@@ -29,7 +32,12 @@ export function Notice(props: NoticeProps): ReactNode {
           {message}
         </Text>
       </View>
-      {action && <ActionButton {...action} mode="text" color={palette.deep} style={!isCompact && styles.action} />}
+      {action &&
+        (hasNoRoom ? (
+          <IconAction icon="chevron-forward" label={action.label} onPress={action.run} style={styles.chevron} />
+        ) : (
+          <ActionButton {...action} mode="text" color={palette.deep} style={!isCompact && styles.action} />
+        ))}
     </View>
   );
 }
@@ -39,5 +47,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
+  chevron: { marginHorizontal: -space.sm },
   action: { alignSelf: 'flex-end', marginTop: -space.sm },
 });

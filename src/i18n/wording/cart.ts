@@ -63,7 +63,7 @@ export const pt: typeof en = {
     savings: 'Poupança em promoções',
     subtotal: 'Subtotal',
     priceNote: 'Prevalece o preço da loja ao finalizar a compra.',
-    send: 'Enviar para o carrinho da loja',
+    send: 'Enviar para a loja',
     saveAsList: 'Guardar como lista',
     savedAsList: 'Guardado como «{{name}}»',
     sent: 'Este carrinho foi enviado para a loja.',
