@@ -4,7 +4,7 @@ import { NUMBER_IN_WORDS, NUMBER_WORD, valueOf } from '@/core/command/numbers';
 import { anyOf } from '@/core/command/pattern';
 import { SIZE_UNIT } from '@/core/size';
 
-export interface Counted {
+interface Counted {
   count: number;
   /** The count as it was written. */
   numeral: string;
@@ -14,6 +14,7 @@ export interface Counted {
 
 const NUMERAL = `(?:\\d+|${NUMBER_IN_WORDS})`;
 const FRACTION = `(?:\\d+[.,/]\\d+|mei[oa]|${NUMERAL})`;
+const FEW = '(?:\\d[\\d.,/]{0,4}|mei[oa]|uma?|dois|duas|tr[êe]s|quatro|cinco|seis|sete|oito|nove|dez)';
 const TIMES = '[x×*]';
 const OF = '(?:d[eoa]s? )?';
 const PIECES = '(?:un|und|unid|unidades?)\\.?';
@@ -28,12 +29,12 @@ const MARKED = new RegExp(`^(${NUMERAL}) ?(?:${TIMES} |${TIMES}(?=\\p{L})(?<=\\d
 const BARE = new RegExp(`^${TIMES}?(${NUMERAL})(?:(?:(?: ou | a |-)${NUMERAL})? |(?<=\\d)(?=\\p{L}{3}))${OF}(.+)`, 'u');
 /** "3 colheres de sopa de", "uma pitada de", "2 copos de". Without a number, "copos de" is the product. */
 const KITCHEN_MEASURE = new RegExp(
-  `^((?:${FRACTION}(?:(?: ou | a | e |-)${FRACTION})? ?|(?=pitada))` +
+  `^((?:${FEW}(?:(?: ou | a | e |-)${FEW})? ?|(?=pitada))` +
     `(?:${anyOf(SPOONS)}\\.?(?: e meia)?(?: (?:de )?${anyOf(SPOON_SIZES)}(?= \\S))?|${anyOf(PINCHES)}(?= de ))` +
     `(?: (?:bem |mal )?(?:chei|ras|pequen|generos)[oa]s?| grandes?)?(?: de)?) (.+)`,
 );
 /** "raspa e sumo de 1 limão" asks for the lemon. */
-const PART_OF = new RegExp(`^${anyOf(PARTS)}(?: e ${anyOf(PARTS)})? de (?=${FRACTION} (?!${SIZE_UNIT}\\b))`);
+const PART_OF = new RegExp(`^${anyOf(PARTS)}(?: e ${anyOf(PARTS)})? de (?=${FEW} (?!${SIZE_UNIT}\\b))`);
 
 /** Spares most terms the patterns above. */
 const MAY_COUNT = new RegExp(`\\d|(?:^|de )(?:mei|d[úu]zia|dezena|dz|pitada|${NUMBER_WORD})`);

@@ -15,7 +15,7 @@ const mayClose = tagged('lack', 'have', 'also', 'filler', 'pronoun', 'discourse'
 function endsInLoneAmount(words: Words): boolean {
   const last = nounPhrases(words.slice(words.findLastIndex(isTalk) + 1)).at(-1) ?? [];
   const amount = last.slice(last.findIndex(isNumber));
-  const before = words.at(-amount.length - 1);
+  const before = words.slice(0, -amount.length).findLast(({ tag }) => tag !== 'of');
   return isAmount(textOf(amount)) && (!before || isTalk(before) || before.tag === 'and');
 }
 

@@ -87,7 +87,9 @@ export function completed(previous: Words, count: Words, qualifier: Words): Word
   const phrases = nounPhrases(previous);
   const counted = count.length > 0 ? phrases.findLastIndex(([first]) => tagged('and', 'number')(first)) : -1;
   const { unit, goods } = splitAmount(textOf(joinPhrases(phrases.slice(counted))));
-  if (unit && qualifier[0]?.tag === 'of' && qualifier[1]?.tag !== 'adjective')
+  // "dois de leite" has no noun to say again.
+  const isMeasured = unit !== '' || (isNumber(previous[0]) && previous[1]?.tag === 'of');
+  if (isMeasured && qualifier[0]?.tag === 'of' && qualifier[1]?.tag !== 'adjective')
     return [...count, ...tagWords(unit), ...qualifier];
 
   const words = tagWords(goods);

@@ -7,13 +7,17 @@ import { isRequest, isVerb, isWeak, tagged, type Tagged, type Words } from '@/co
 const decides = (word: Tagged): boolean => isRequest(word) || tagged('cancel', 'remove', 'have')(word);
 
 /** Whether the talk takes back the product before it: "não, esquece", "afinal ainda tenho", a closing "não". */
-export function retracts({ talk, goods }: Chunk): boolean {
+export function retracts({ talk, goods }: Chunk, isOfPantry: boolean): boolean {
   const lineEnd = talk.findIndex(tagged('line'));
   const line = lineEnd < 0 ? talk : talk.slice(0, lineEnd);
   const hasGoods = goods.length > 0 && lineEnd < 0;
   const at = line.findIndex(decides);
   const verb = line[at];
-  if (!verb) return !hasGoods && line.some(tagged('not')) && !line.some((word) => isVerb(word) || word.word === '?');
+  // "ovos há, mas leite não" asks for milk.
+  if (!verb)
+    return (
+      !hasGoods && !isOfPantry && line.some(tagged('not')) && !line.some((word) => isVerb(word) || word.word === '?')
+    );
 
   const [before, after] = [line.slice(0, at), line.slice(at + 1)];
   const isAboutNext =
@@ -27,7 +31,8 @@ export function retracts({ talk, goods }: Chunk): boolean {
   );
   const isOwnClause = before.some((word) => tagged('because', 'and')(word) || word.word === 'se');
   if (isAboutNext || isAboutOther || isOwnClause) return false;
-  if (verb.tag === 'have') return before.at(-1)?.tag === 'still';
+  if (verb.tag === 'have')
+    return (before.length === 0 && !after.some(tagged('setting'))) || before.at(-1)?.tag === 'still';
   return (
     tagged('cancel', 'remove')(verb) || (cueOfClause([...before, verb]) === 'refuse' && before.at(-1)?.tag !== 'comma')
   );

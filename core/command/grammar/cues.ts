@@ -73,6 +73,8 @@ export function cueOfClause(clause: Words, isQuestion = false): Cue | undefined 
     else if (word.tag === 'discourse') {
       isDenied = false;
       if (cue === 'aside') cue = undefined;
+      // "para ver o jogo"
+      if (at === 1 && clause[0]?.tag === 'for') cue = 'aside';
     } else if (word.tag in CUES) {
       cue = cueOfVerb(word, clause.slice(Math.max(0, at - VERB_REACH), at), isDenied, isQuestion) ?? cue;
       // "não quero comprar" is one refusal.

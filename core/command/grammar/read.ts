@@ -28,6 +28,8 @@ interface Context extends Mentions {
   followsGoods: boolean;
   /** The sentence has a verb that is about something else. */
   isRemark: boolean;
+  /** The talk before the last goods was of what there is at home. */
+  isOfPantry: boolean;
   /** The goods that were just spoken of, and not asked for. */
   topic: Words;
 }
@@ -60,7 +62,8 @@ function afterAside(context: Context, goods: Words): Words {
 function ask(context: Context, chunk: Chunk, goods: Words): boolean {
   const [first, ...others] = goods;
   const isLeftOver = context.isRemark && !isListing(context) && roles.isLast(chunk) && nounPhrases(goods).length === 1;
-  if (!first || isLeftOver) return false;
+  const isLacking = context.isOfPantry && chunk.next?.talk[0]?.tag === 'not';
+  if (!first || (isLeftOver && !isLacking)) return false;
   const isUnsure = first !== chunk.goods[0] || roles.mayBeTalk(chunk);
   const pet = goods.some(tagged('for', 'and')) ? undefined : context.topic.find(({ word }) => isPet(word));
   context.asked.push([{ ...first, mayBeTalk: isUnsure }, ...others, ...(pet ? tagWords(`para ${pet.word}`) : [])]);
@@ -88,11 +91,12 @@ function refuse(context: Context, goods: Words): void {
 /** Lets the chunk's talk act on the context, and gives the cue for its goods. */
 function readTalk(context: Context, chunk: Chunk): Cue {
   const { talk, goods } = chunk;
-  if (context.followsGoods && retracts(chunk)) {
+  if (context.followsGoods && retracts(chunk, context.isOfPantry)) {
     replaceLast(context, 1, [retracted(context.asked.at(-1) ?? [])]);
     context.followsGoods = false;
   }
   const sentence = lastSentence(talk);
+  context.isOfPantry = sentence.some(tagged('have'));
   const hasRemark = sentence.some(tagged('do', 'state', 'have')) && !sentence.some(({ word }) => isShopping(word));
   context.isRemark = hasRemark || (context.isRemark && !talk.some(endsSentence));
 
@@ -127,7 +131,15 @@ export function readMentions(words: Words): Mentions {
   if (words[0]?.tag === 'noun' && isContent(words.at(-1)) && words.every(isOfName))
     return { asked: [words], refused: [] };
 
-  const context: Context = { asked: [], refused: [], cue: 'ask', followsGoods: false, isRemark: false, topic: [] };
+  const context: Context = {
+    asked: [],
+    refused: [],
+    cue: 'ask',
+    followsGoods: false,
+    isRemark: false,
+    isOfPantry: false,
+    topic: [],
+  };
   for (const chunk of chunksOf(words)) {
     const cue = readTalk(context, chunk);
     if (context.topic.length > 0 && roles.asksForMore(chunk))

@@ -11,7 +11,7 @@ export const COURTESIES = `
 
 export const INTERJECTIONS = `
   ah, oh, ó, ai, ui, ups, ok, okay, oquei, ora, ora bem, ora bom, ora então, pois, pois é, pois bem, é pá, eh pá, ó pá,
-  opá, ora bolas, penso que, penso eu, enfim, prontos, vá lá, bora, caramba, puxa, raios, credo, meu deus, exato, exatamente, sim, está bem,
+  opá, ora bolas, penso que, penso eu, eu penso, penso nisso, porque não, não dá, uma mãozinha, enfim, prontos, vá lá, bora, caramba, puxa, raios, credo, meu deus, exato, exatamente, sim, está bem,
   tá bem, tá bom, muito bem, tudo bem, é verdade, né, e afins, e por aí fora, e companhia, antes de mais, antes de tudo, não menos importante, ainda bem, não faz mal, tanto faz, já está, está feito, está tudo,
   mais nada, nada mais, mais ou menos, mais logo, mais tarde, mais uma vez, mais uma coisa, mais alguma coisa,
   uma coisa, outra coisa, mais barato, mais barata, mais baratos, mais baratas, mais em conta, se calhar, talvez,
@@ -45,7 +45,7 @@ export const CORRECTIONS = `
 /** What follows them is what is not wanted. */
 export const EXCLUSIONS = `
   em vez de, em vez do, em vez da, em vez dos, em vez das, no lugar de, no lugar do, no lugar da, ao invés de, exceto,
-  senão, por causa de, por causa do, por causa da, por causa dos, por causa das, ou então, caso contrário`;
+  senão, que sem, por causa de, por causa do, por causa da, por causa dos, por causa das, ou então, caso contrário`;
 
 /** What follows them says more about the product before: "azeite, de preferência gallo". */
 export const SPECIFIERS = `

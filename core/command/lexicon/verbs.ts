@@ -41,7 +41,7 @@ export const RUNNING_OUT = {
 export const STATES = {
   regular: 'ficar',
   forms:
-    'estou, estás, está, estamos, estão, estava, estávamos, estavam, estar, estiver, estiverem, esteve, tou, tô, tá, tamos, tava',
+    'estou, estás, está, estamos, estão, estava, estávamos, estavam, estar, estiver, estiverem, esteve, estive, estivemos, esteja, estejam, tou, tô, tá, tamos, tava',
 };
 
 /** Denied, they ask: "não te esqueças do pão". So does having forgotten. */

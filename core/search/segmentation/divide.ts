@@ -25,7 +25,8 @@ function costOf(index: SearchIndex, span: Span, phrases: readonly Words[]): numb
   const [first = [], second] = phrases;
   const opensWithAmount = isMeasure(first);
   // The lexicon may know several words as one thing: "ice tea".
-  const isOneThing = span.relevant.query.clauses.length === 1 && span.relevant.query.clauses[0]?.key.includes(' ');
+  const [clause, another] = span.relevant.query.clauses;
+  const isOneThing = clause && !another && clause.key !== nounKeyOf(first) && isGoods(clause.key.replaceAll(' ', ''));
   if (second && !isAnswered(span)) return isOneThing ? COSTS.unsold : Infinity;
   if (!second && opensWithAmount) return COSTS.unknown;
   if (!isAnswered(span)) return isGoods(nounKeyOf(first)) ? COSTS.unsold : COSTS.unknown;

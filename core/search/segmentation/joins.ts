@@ -3,7 +3,7 @@ import { isContent, isDeterminer, isNumber, tagged, textOf, type Words } from '@
 import { bareWords } from '@/core/command/pattern';
 import { splitAmount } from '@/core/command/quantity';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { familyOf, PERISHABLES, THINGS } from '@/core/search/language/families';
+import { familyOf, FOODS, PERISHABLES, THINGS } from '@/core/search/language/families';
 import { stem } from '@/core/search/language/stem';
 import { SYNONYMS } from '@/core/search/language/synonyms';
 import { keysOf } from '@/core/search/language/tokens';
@@ -32,7 +32,7 @@ export function beginsProduct(index: SearchIndex, before: Words, phrase: Words):
   if (isDeterminer(opening) || (opening?.tag === 'and' && before[0]?.tag === 'and' && before.length === 2)) return true;
   // Spares most neighbours in a list a search together.
   return (
-    standsAlone(index, noun) &&
+    FOODS.has(noun) &&
     !before.some(tagged('of', 'for')) &&
     !SYNONYMS.has(noun) &&
     !SYNONYMS.has(key) &&

@@ -92,7 +92,7 @@ describe('the line that a removal means', () => {
 
 describe('a phrase', () => {
   test.each(
-    'leite e|sem|tira o|preciso de|já não há|acabou|hum|dois|quero dois|leite e meio quilo|fraldas tamanho|mais um'.split(
+    'leite e|sem|tira o|preciso de|já não há|acabou|hum|dois|quero dois|preciso de seis|leite e meio quilo|fraldas tamanho|mais um'.split(
       '|',
     ),
   )('"%s" is unfinished', (words) => expect(isUnfinished(words)).toBe(true));

@@ -10,6 +10,7 @@ test.each([
   'Produto\tQuantidade\nleite\t1\npães\t2',
   '| Artigo | Qtd. | Preço (€) | Secção |\n|---|---|---|---|\n| Leite | 1 | 0,89 | Frescos |\n| Pães | 2 | 1,20 | Padaria |',
   'Qtd,Produto,Notas\n1,Leite,"do bom, sff"\n"2,0",Pães,',
+  '```csv\nProduto;Qtd\nLeite;1\nPães;2\nTotal;3\n```',
   'Leite;1;un;0,89 €\nPães;2;un;1,20',
   'Leite | 1 unidade\nPães | 2 unidades',
   '# Compras\nLATICÍNIOS\n☐ leite (se houver)\nPADARIA\n☐ pães - 2',
