@@ -31,3 +31,45 @@ test('a guest is asked to sign in', async ({ guest: app }) => {
   await app.open('Purchases');
   await expect(app.text('Sign in to see your purchases')).toBeVisible();
 });
+
+test('an order placed after a hand-off shows with no refresh', async ({ app, stack }) => {
+  const { email } = stack.newCustomer(bought(stack.product(MILK), 1));
+  await app.signIn(email);
+  await app.open('Purchases');
+  await app.tap(`Add ${MILK}`);
+  await app.open('Cart');
+  const [basket] = await Promise.all([app.page.context().waitForEvent('page'), app.tap(/^Send to retailer/)]);
+  await basket.getByRole('button', { name: 'Check out' }).click();
+  await basket.close();
+
+  await app.tap(/^Clear/);
+  await app.open('Purchases');
+  await expect(app.text('Bought 2×')).toBeVisible();
+});
+
+test('orders that take several calls to fetch load with no tap', async ({ app, stack, faults }) => {
+  const refused = new Set();
+  faults.retailer(async (c, next) => {
+    if (refused.has(c.req.url)) return next();
+    refused.add(c.req.url);
+    return c.text('Not yet', 400);
+  }, '/orders');
+  await app.signIn(stack.newCustomer(bought(stack.product(MILK), 200)).email);
+  await app.open('Purchases');
+  await expect(app.text('Bought 200×')).toBeVisible();
+});
+
+test('a promotion goes at midnight in Lisbon, and an end in another year shows that year', async ({ app, stack }) => {
+  const milk = { ...stack.product(MILK), promoPrice: 0.1, promoEnds: '2098-07-10' };
+  const bread = { ...stack.product(BREAD), promoPrice: 0.1, promoEnds: '2099-07-10' };
+  await stack.replaceCatalogue([milk, bread]);
+  await app.page.clock.install({ time: '2098-07-10T22:55:00Z' });
+  await app.page.reload();
+  await app.signIn(stack.newCustomer(bought(milk, 2), bought(bread, 1)).email);
+  await app.tap(/^My Promotions.*2/);
+  await expect(app.text(/until 10 July$/)).toBeVisible();
+
+  await app.page.clock.fastForward('05:00');
+  await expect(app.text(MILK)).toBeHidden();
+  await expect(app.text(/until 10 July 2099$/)).toBeVisible();
+});
