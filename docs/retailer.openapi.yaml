@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: The retailer's API for Dito e Cesto
-  version: 1.0.0
+  version: 2.0.0
   description: >
     What a retailer implements so that Dito e Cesto can search its catalogue, rank by a shopper's orders and fill their
     basket. Only the app's Cloud Functions call it. Any request may arrive more than once.
@@ -28,7 +28,7 @@ paths:
                   total:
                     type: integer
                     minimum: 0
-                    description: The number of products on all pages. A copy that ends short of it is discarded.
+                    description: The number of entries on all pages. A copy that ends over 1% short of it is discarded.
                   nextCursor: { $ref: '#/components/schemas/NextCursor' }
         '429': { $ref: '#/components/responses/Busy' }
 
@@ -63,6 +63,7 @@ paths:
     get:
       operationId: listOrders
       summary: One page of a customer's orders, in any order
+      description: A long history is read in several goes, so a cursor must stay valid for 10 minutes.
       parameters:
         - $ref: '#/components/parameters/customerId'
         - $ref: '#/components/parameters/cursor'
@@ -87,7 +88,7 @@ paths:
       description: >
         Replaces the lines sent earlier under this `cartId`, and leaves the rest of the basket alone. The same request
         twice changes nothing, a line left out is removed, and lines under different cart ids add up. Checkout forgets
-        what each cart id held.
+        what each cart id held, but not its revision.
       parameters:
         - $ref: '#/components/parameters/customerId'
         - { name: cartId, in: path, required: true, schema: { type: string, pattern: '^[A-Za-z0-9][\w-]{0,63}$' } }
@@ -97,8 +98,17 @@ paths:
           application/json:
             schema:
               type: object
-              required: [lines]
+              required: [revision, lines]
               properties:
+                revision:
+                  type: integer
+                  format: int64
+                  minimum: 1
+                  maximum: 9007199254740991
+                  description: >
+                    Rises with each send of this `cartId`, by any amount. A request with a lower revision than one
+                    already applied changes nothing and gets 409. An equal one is a retry, and is answered as usual.
+                    Compare and replace in one step, and remember the highest for at least a day.
                 lines:
                   type: array
                   description: No SKU appears twice.
@@ -117,20 +127,24 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [accepted, rejected, appUrl, webUrl]
+                required: [accepted, webUrl]
                 properties:
                   accepted: { type: array, items: { $ref: '#/components/schemas/Sku' } }
                   rejected:
-                    type: array
+                    type: [array, 'null']
                     items:
                       type: object
                       required: [sku, reason]
                       properties:
                         sku: { $ref: '#/components/schemas/Sku' }
                         reason: { enum: [out-of-stock, not-sold, quantity-limit, other] }
-                  appUrl: { type: string, format: uri, description: A deep link to the basket in the retailer's app. }
+                  appUrl:
+                    type: [string, 'null']
+                    format: uri
+                    description: A deep link to the basket in the retailer's app, if it has one.
                   webUrl: { type: string, format: uri, description: The basket on the retailer's website. }
         '404': { $ref: '#/components/responses/NoCustomer' }
+        '409': { description: A higher revision of this cart has been applied. Nothing was changed. }
         '429': { $ref: '#/components/responses/Busy' }
 
 components:
@@ -154,13 +168,14 @@ components:
         Retry-After: { description: Seconds to wait., schema: { type: integer } }
 
   schemas:
-    Sku: { type: string, minLength: 1, maxLength: 64 }
+    Sku: { type: string, minLength: 1, maxLength: 64, description: A cart gives it exactly as `/products` did. }
     CustomerId: { type: string, minLength: 1, maxLength: 128 }
     NextCursor: { type: [string, 'null'], minLength: 1, description: Null on the last page. }
 
     Product:
       type: object
-      required: [sku, ean, name, brand, size, price, promoPrice, promoEnds, imageUrl, category]
+      description: A field that is not required may also be null or empty.
+      required: [sku, name, price]
       properties:
         sku: { $ref: '#/components/schemas/Sku' }
         ean:
@@ -170,15 +185,15 @@ components:
             Every barcode of the product: EAN-13, EAN-8, UPC-A, UPC-E or GTIN-14, with or without leading zeros. For
             goods weighed in the shop, the first seven digits of the scale's label followed by six zeros.
         name: { type: string, minLength: 1, examples: [Leite UHT Meio Gordo] }
-        brand: { type: string, description: May be empty. }
-        size: { type: string, description: May be empty., examples: [1 L, 4 x 125 g, 12 un] }
-        price: { type: number, minimum: 0, description: Euros for one orderable unit. }
-        promoPrice: { type: [number, 'null'], minimum: 0, description: Counts only if below `price`. }
+        brand: { type: string }
+        size: { type: string, examples: [1 L, 4 x 125 g, 12 un] }
+        price: { type: number, minimum: 0, description: Euros for one orderable unit. 0 means not on sale. }
+        promoPrice: { type: [number, 'null'], minimum: 0, description: Counts only if above 0 and below `price`. }
         promoEnds:
           type: [string, 'null']
           format: date
           description: The promotion's last day in Lisbon, or null if it has none.
-        imageUrl: { type: string, description: Empty if there is no picture. }
+        imageUrl: { type: string, format: uri, description: The picture must be served over HTTPS. }
         category: { type: string, description: From aisle to shelf., examples: [Laticínios > Leite > Meio Gordo] }
 
     Order:
@@ -191,8 +206,8 @@ components:
           type: array
           items:
             type: object
-            required: [sku, name, quantity]
+            required: [sku]
             properties:
               sku: { $ref: '#/components/schemas/Sku' }
               name: { type: string, description: Shown once the product has left the catalogue. }
-              quantity: { type: number, description: A line of zero or less is not a purchase. }
+              quantity: { type: number, default: 1, description: A line of zero or less is not a purchase. }
