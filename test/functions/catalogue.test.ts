@@ -1,10 +1,13 @@
 import { randomBytes } from 'node:crypto';
+import { buildIndex } from '@/core/search/indexing/buildIndex';
 import { currentProductsBySku, currentSearchIndex } from '@/functions/src/catalogue/currentCatalogue';
 import { readPointer } from '@/functions/src/catalogue/storedCatalogue';
 import { outcome } from '@/test/functions/outcome';
 import { expect, test } from '@/test/support/stack';
 
 const scan = async (stack, { ean }) => (await stack.call('lookupBarcode', { ean: ean[0] })).product;
+const deletePart = async ({ db }, name) =>
+  db.doc(`catalogueChunks/${(await readPointer(db)).parts[name].chunkIds[0]}`).delete();
 const onePage =
   (products, nextCursor = null) =>
   async (c) =>
@@ -118,7 +121,7 @@ test('new prices, in whatever order, are put under the index without reading the
 }) => {
   const before = await currentSearchIndex();
   await stack.replaceCatalogue(stack.shop.products.map((product) => ({ ...product, price: 77 })).reverse());
-  await stack.db.doc(`catalogueChunks/${(await readPointer(stack.db)).parts.descriptions.chunkIds[0]}`).delete();
+  await deletePart(stack, 'descriptions');
 
   const after = await currentSearchIndex();
   expect(after.postings).toBe(before.postings);
@@ -133,4 +136,18 @@ test('between its looks at the pointer, an instance reads nothing', async ({ sta
 
   expect(meanwhile).toBe(held);
   expect(await outcome(currentProductsBySku())).toBe('catalogue-unavailable');
+});
+
+test("an instance loads the index that its own release stored, and builds one in place of another release's", async ({
+  stack,
+}) => {
+  await stack.replaceCatalogue(stack.shop.products.slice(1));
+  const { docs } = await currentSearchIndex();
+  expect(docs).toEqual(buildIndex([...(await currentProductsBySku()).values()]).docs);
+
+  await stack.replaceCatalogue(stack.shop.products.slice(1));
+  await deletePart(stack, 'index');
+  expect(await outcome(currentSearchIndex())).toBe('catalogue-unavailable');
+  await stack.db.doc('catalogue/current').update({ indexedBy: 'another release' });
+  expect((await currentSearchIndex()).docs).toHaveLength(docs.length - 1);
 });

@@ -1,10 +1,11 @@
 import { indexBarcodes } from '@/core/barcode';
 import type { Product } from '@/core/model';
 import { indexListings } from '@/core/relisting';
-import { buildIndex, updateIndex } from '@/core/search/indexing/buildIndex';
+import { buildIndex, type SearchIndex, updateIndex } from '@/core/search/indexing/buildIndex';
+import { loadIndex } from '@/core/search/indexing/snapshot';
 import { getFirestore } from 'firebase-admin/firestore';
 import { productsOf } from '@/functions/src/catalogue/columns';
-import { type Copy, readCopy } from '@/functions/src/catalogue/storedCatalogue';
+import { type Copy, type Pointer, readCopy, readIndexSnapshot } from '@/functions/src/catalogue/storedCatalogue';
 import { catalogueCheckSeconds } from '@/functions/src/settings';
 
 /**
@@ -12,21 +13,23 @@ import { catalogueCheckSeconds } from '@/functions/src/settings';
  * It looks for a change only now and then, so most uses cost no read. Calls that arrive during a look share it.
  */
 function following<View>(
-  build: (products: Product[]) => View,
-  update = (_: View, products: Product[]): View => build(products),
+  build: (products: Product[], pointer: Pointer) => View | Promise<View>,
+  reprice?: (view: View, products: Product[]) => View,
 ): () => Promise<View> {
   let held: { copy: Copy; view: View; checkedAt: number } | undefined;
   let checking: Promise<View> | undefined;
 
-  function viewOf(copy: Copy): View {
-    if (!held) return build(productsOf(copy));
-    const isSame = copy.descriptions === held.copy.descriptions && copy.prices === held.copy.prices;
-    return isSame ? held.view : update(held.view, productsOf(copy));
+  async function viewOf(copy: Copy): Promise<View> {
+    if (copy.descriptions === held?.copy.descriptions) {
+      if (copy.prices === held.copy.prices) return held.view;
+      if (reprice) return reprice(held.view, productsOf(copy));
+    }
+    return build(productsOf(copy), copy.pointer);
   }
 
   async function check(): Promise<View> {
     const copy = await readCopy(getFirestore(), held?.copy);
-    held = { copy, view: viewOf(copy), checkedAt: Date.now() };
+    held = { copy, view: await viewOf(copy), checkedAt: Date.now() };
     return held.view;
   }
 
@@ -36,7 +39,12 @@ function following<View>(
   };
 }
 
-export const currentSearchIndex = following(buildIndex, updateIndex);
+async function openIndex(products: Product[], pointer: Pointer): Promise<SearchIndex> {
+  const snapshot = await readIndexSnapshot(getFirestore(), pointer);
+  return snapshot ? loadIndex(snapshot, products) : buildIndex(products);
+}
+
+export const currentSearchIndex = following(openIndex, updateIndex);
 export const currentBarcodes = following(indexBarcodes);
 export const currentListings = following(indexListings);
 

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
 import type { Product } from '@/core/model';
 import { Refusal } from '@/core/refusal';
+import { buildIndex } from '@/core/search/indexing/buildIndex';
+import { type IndexSnapshot, saveIndex } from '@/core/search/indexing/snapshot';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { type Columns, columnsOf } from '@/functions/src/catalogue/columns';
+import { type Columns, columnsOf, productsOf } from '@/functions/src/catalogue/columns';
 import { pack, unpack } from '@/functions/src/packed';
 import { sha256 } from '@/functions/src/sha256';
 
@@ -12,6 +15,7 @@ const CHUNK_BYTES = 900_000;
 interface Parts extends Columns {
   /** Each SKU that the retailer writes otherwise than the app does. */
   spellings: [sku: string, spelling: string][];
+  index: IndexSnapshot;
 }
 
 /** Where a part lies. Its `digest` changes only when its content does. */
@@ -22,7 +26,8 @@ interface StoredPart {
 
 /** Names the copy in use. `version` is the time of the copy. Format 1 has the whole products as its only part. */
 export type Pointer = { version: number; products: number } & (
-  { format: 1; digest: string; chunks: number } | { format: 2; parts: Record<keyof Parts, StoredPart> }
+  | { format: 1; digest: string; chunks: number }
+  | { format: 2; indexedBy: string; parts: Record<keyof Parts, StoredPart> }
 );
 
 export interface Copy extends Columns {
@@ -33,6 +38,9 @@ const pointerRef = (db: Firestore): DocumentReference => db.doc('catalogue/curre
 const chunksRef = (db: Firestore): CollectionReference => db.collection('catalogueChunks');
 const numberedIds = (prefix: string, length: number): string[] =>
   Array.from({ length }, (_, place) => `${prefix}-${place}`);
+
+/** Tells one release from another, since all the functions are bundled into this one file. */
+const codeDigest = (): string => sha256(readFileSync(__filename));
 
 /** Undefined before the first copy. */
 export async function readPointer(db: Firestore): Promise<Pointer | undefined> {
@@ -72,6 +80,12 @@ export async function readSpellings(db: Firestore): Promise<ReadonlyMap<string, 
   );
 }
 
+/** Undefined if another release made the copy, since an index depends on the code and the lexicon that built it. */
+export async function readIndexSnapshot(db: Firestore, pointer: Pointer): Promise<IndexSnapshot | undefined> {
+  if (pointer.format === 1 || pointer.indexedBy !== codeDigest()) return undefined;
+  return readChunks(db, pointer.parts.index.chunkIds);
+}
+
 async function storePart(db: Firestore, version: number, name: keyof Parts, parts: Parts): Promise<StoredPart> {
   const bytes = pack(parts[name]);
   const chunkIds = numberedIds(`${version}-${name}`, Math.ceil(bytes.length / CHUNK_BYTES));
@@ -92,15 +106,18 @@ export async function storeCopy(
   spellings: Parts['spellings'],
 ): Promise<void> {
   const version = Date.now();
-  const parts = { ...columnsOf(products), spellings };
+  const columns = columnsOf(products);
+  const parts = { ...columns, spellings, index: saveIndex(buildIndex(productsOf(columns))) };
   const pointer: Pointer = {
     format: 2,
     version,
     products: products.length,
+    indexedBy: codeDigest(),
     parts: {
       descriptions: await storePart(db, version, 'descriptions', parts),
       prices: await storePart(db, version, 'prices', parts),
       spellings: await storePart(db, version, 'spellings', parts),
+      index: await storePart(db, version, 'index', parts),
     },
   };
 

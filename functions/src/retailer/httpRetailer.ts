@@ -107,10 +107,8 @@ export function httpRetailer({
 
     async *orderPages(customerId, cursor) {
       const path = `${customerPath(customerId)}/orders`;
-      for await (const page of pages(
-        { name: 'orders', path, reply: orderPageSchema, notFound: 'not-linked' },
-        cursor,
-      )) {
+      const endpoint = { name: 'orders', path, reply: orderPageSchema, notFound: 'not-linked' } as const;
+      for await (const page of pages(endpoint, cursor)) {
         const { orders, skipped } = readOrders(page.orders);
         // The entries themselves say what a shopper bought, so they stay out of the log.
         if (skipped[0]) logger.warn(`Skipped ${skipped.length} orders or lines`, { first: skipped[0].fault });
@@ -121,12 +119,10 @@ export function httpRetailer({
     async replaceCart(customerId, cartId, { revision, lines }) {
       const path = `${customerPath(customerId)}/carts/${cartId}`;
       const spellings = await skuSpellings?.();
+      const respelled = lines.map(({ sku, quantity }) => ({ sku: spellings?.get(sku) ?? sku, quantity }));
       const reply = await ask(
         { name: 'cart', path, reply: cartReplySchema, notFound: 'not-linked', conflict: 'interrupted' },
-        {
-          method: 'put',
-          json: { revision, lines: lines.map((line) => ({ ...line, sku: spellings?.get(line.sku) ?? line.sku })) },
-        },
+        { method: 'put', json: { revision, lines: respelled } },
       );
       // The reply's SKUs are clean, but a cart that was saved in format 1 may hold others.
       const asSent = (sku: string): string => lines.find((line) => cleanSku(line.sku) === sku)?.sku ?? sku;
