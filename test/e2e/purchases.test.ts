@@ -33,16 +33,16 @@ test('a guest is asked to sign in', async ({ guest: app }) => {
 });
 
 test('an order placed after a hand-off shows with no refresh', async ({ app, stack }) => {
-  const { email } = stack.newCustomer(bought(stack.product(MILK), 1));
+  const { email, customerId } = stack.newCustomer(bought(stack.product(MILK), 1));
   await app.signIn(email);
   await app.open('Purchases');
   await app.tap(`Add ${MILK}`);
   await app.open('Cart');
-  const [basket] = await Promise.all([app.page.context().waitForEvent('page'), app.tap(/^Send to retailer/)]);
-  await basket.getByRole('button', { name: 'Check out' }).click();
-  await basket.close();
+  await app.tap(/^Send to retailer/);
+  await expect(app.button('Clear cart')).toBeVisible();
 
-  await app.tap(/^Clear/);
+  await fetch(`${stack.shopUrl}/checkout/${customerId}`, { method: 'POST' });
+  await app.tap('Clear cart');
   await app.open('Purchases');
   await expect(app.text('Bought 2×')).toBeVisible();
 });
