@@ -83,6 +83,7 @@ const leadsUp = tagged(
   'also',
   'still',
   'namely',
+  'except',
 );
 
 /** The follow-up that the words are as a whole, if any. Courtesies may stand around it, and a request before it. */

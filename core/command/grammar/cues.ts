@@ -45,6 +45,7 @@ function cueOfVerb(verb: Tagged, before: Words, isDenied: boolean, isQuestion: b
   if (before[0]?.tag === 'for' && before.slice(1).every(tagged('pronoun')) && before.length < VERB_REACH)
     return 'aside';
   if (isQuestion && tagged('have', 'lack', 'need')(verb)) return 'tell';
+  if (before.at(-1)?.tag === 'question' && verb.tag !== 'get') return 'tell';
   if (verb.tag !== 'have') return CUES[verb.tag]?.[Number(isDenied)];
 
   // "se houver", "se não houver", "que só tenho"

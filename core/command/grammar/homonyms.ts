@@ -86,6 +86,12 @@ const RULES: [Tag, (window: Window) => boolean][] = [
   ['get', ({ word, tag, after }) => tag === 'do' && /-(?:me|nos)$/.test(word) && after?.tag !== 'article'],
   // "antes que me esqueça"
   ['forget', ({ word, before }) => word.startsWith('esque') && before?.tag === 'pronoun'],
+  // "já está no carrinho"
+  [
+    'state',
+    ({ word, after }) =>
+      /^j[áa] est[áa]$/.test(word) && tagged('at', 'adjective', 'vague')(after) && after?.word !== 'tudo',
+  ],
   ['do', isChore],
   // "ele detesta"
   [

@@ -42,7 +42,11 @@ function verbAfterSubject(talk: Words): Tagged | undefined {
 export function isSubject({ talk, goods, next }: Chunk, isListing: boolean): boolean {
   const verb = next && verbAfterSubject(next.talk);
   const isObject = isRequest(lastSentence(talk).findLast((word) => !isConnective(word) && word.tag !== 'pronoun'));
-  if (!verb || isObject || !isDeterminer(talk.at(-1)) || nounPhrases(goods).length > 2) return false;
+  if (!verb || isObject || nounPhrases(goods).length > 2) return false;
+  // With no article it must be all of a short sentence: "leite tem muito cálcio".
+  const isShortRemark =
+    talk.length === 0 && tagged('have', 'state', 'do')(verb) && isLast(next) && !next.talk.some(tagged('and'));
+  if (!isDeterminer(talk.at(-1)) && !(isShortRemark && goods.length === 1)) return false;
   if (isRequest(verb)) return next.goods.length > 0 && !isAmount(textOf(next.goods));
   const hasRunOut = next.talk.slice(0, 5).some(({ tag, word }) => tag === 'lack' && !word.endsWith(' sem'));
   return !hasRunOut && !(isListing && tagged('be', 'auxiliary')(verb));

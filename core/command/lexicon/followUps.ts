@@ -7,7 +7,8 @@ export const CANCELLING = `
 
 export const REMOVING = `
   tira, tire, tirar, retira, retire, retirar, remove, remova, remover, apaga, apague, apagar, elimina, elimine,
-  eliminar, risca, risque, riscar, exclui, exclua, excluir, dispenso, desisto`;
+  eliminar, risca, risque, riscar, exclui, exclua, excluir, dispenso, desisto, tires, retires, removas,
+  apagues, não pedi, não disse, nada de`;
 
 /** After such a verb and with no article, these make a product's name: "tira nódoas". */
 export const STAINS = `

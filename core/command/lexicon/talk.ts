@@ -45,7 +45,7 @@ export const CORRECTIONS = `
 /** What follows them is what is not wanted. */
 export const EXCLUSIONS = `
   em vez de, em vez do, em vez da, em vez dos, em vez das, no lugar de, no lugar do, no lugar da, ao invés de, exceto,
-  senão, que sem, por causa de, por causa do, por causa da, por causa dos, por causa das, ou então, caso contrário`;
+  senão, não era, não eram, que sem, por causa de, por causa do, por causa da, por causa dos, por causa das, ou então, caso contrário`;
 
 /** What follows them says more about the product before: "azeite, de preferência gallo". */
 export const SPECIFIERS = `

@@ -87,7 +87,7 @@ export const DOING = {
   forms: `
     faço, fazes, faz, fazemos, fazem, fazia, fazer, fazermos, fiz, fizeste, fez, fizeram, venho, vens, vem, vêm, vir, veio,
     vieram, vinha, vier, vieres, vierem, viste, viu, fui, foste, fomos, sai, sair, saiu, dorme, queres, querias, odeio, odeia, serve, servir, cheira, cuidado,
-    substitui, substituir, dei, deu, caiu, dói`,
+    substitui, substituir, dei, deu, caiu, dói, lê, leva o lixo, levar o lixo, põe a mesa, pôr a mesa`,
 };
 
 /** A bare noun after one of these is its object: "para fazer sopa", but "para beber, água". */

@@ -1,5 +1,5 @@
 import { isMeasure } from '@/core/command/grammar/chunks';
-import { type Words } from '@/core/command/grammar/tags';
+import { textOf, type Words } from '@/core/command/grammar/tags';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { beginsProduct, joinsIn, type Join } from '@/core/search/segmentation/joins';
 import { isGoods, nounKeyOf } from '@/core/search/segmentation/nouns';
@@ -57,12 +57,14 @@ export function divide(index: SearchIndex, phrases: readonly Words[], read: Span
       if (soFar + COSTS.answered >= (best[end]?.cost ?? Infinity)) continue;
       const covered = phrases.slice(start, end);
       const span = read(covered.flat());
-      const cost = soFar + costOf(index, span, covered);
-      if (cost < (best[end]?.cost ?? Infinity)) best[end] = { cost, spans: [...spans, span] };
+      const cost = costOf(index, span, covered);
+      if (soFar + cost < (best[end]?.cost ?? Infinity)) best[end] = { cost: soFar + cost, spans: [...spans, span] };
 
       // More words find no more products, unless they complete a name: "choca pic", "cápsulas dolce gusto".
-      const mayGrow = span.relevant.hits.length > 0 || covered.length === 1 || continuesBrand(end);
-      if (!mayGrow || isBoundary[end]) break;
+      const mayMatch = span.relevant.hits.length > 0 || covered.length === 1 || continuesBrand(end);
+      const isChance = isAnswered(span) && cost >= COSTS.answered + JOIN_COSTS.doubtful;
+      const hasRepeat = new Set(covered.map(textOf)).size < covered.length;
+      if (!mayMatch || isChance || hasRepeat || isBoundary[end]) break;
     }
   }
   return best.at(-1)?.spans ?? [];
