@@ -4,6 +4,7 @@ import { adoptList, deleteList } from '@/core/lists/device/manage';
 import { liveLists, syncProblem } from '@/core/lists/device/read';
 import type { DeviceList } from '@/core/lists/device/saved';
 import { isTransient } from '@/core/refusal';
+import { useIsShortPhone } from '@/src/hooks/useDeviceState';
 import { goTo } from '@/src/navigation/navigator';
 import { present } from '@/src/presenter';
 import { describeListProblem } from '@/src/presenter/lists';
@@ -54,6 +55,7 @@ export function useLists(): { lists: DeviceList[]; deletedElsewhere: DeviceList[
 /** Why a list, or with no `listId` any list, may differ from what the shopper's other phones show. */
 export function useSyncWarning(listId?: string): { message: string; action?: Action } | null {
   const { t } = useTranslation();
+  const isShortPhone = useIsShortPhone();
   const failure = useSyncStore((state) => state.failure);
   const lists = Object.values(useListsStore()).filter(({ id }) => id === (listId ?? id));
   const problem = lists.map(syncProblem).find(Boolean);
@@ -61,8 +63,8 @@ export function useSyncWarning(listId?: string): { message: string; action?: Act
   if (!failure) return null;
 
   const isUnsynced = lists.some(({ edits }) => edits.length > 0);
-  // The page itself says that the phone is offline.
-  if (failure === 'offline') return isUnsynced ? { message: t('lists.unsynced') } : null;
+  // The page itself says that the phone is offline, and a short phone has no room to say more.
+  if (failure === 'offline') return isUnsynced && !isShortPhone ? { message: t('lists.unsynced') } : null;
   const effect = t(isUnsynced ? 'lists.unsynced' : 'lists.behind');
   if (isTransient(failure)) return { message: `${effect} ${t('lists.noAnswer')}` };
   const action = { label: t('common.retry'), run: () => void syncLists() };

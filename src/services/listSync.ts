@@ -64,7 +64,7 @@ async function callWhileWanted(): Promise<void> {
     isWanted = false;
     const failure = await callOnce().then(() => null, diagnose);
     // The shopper has changed, and the new one has had no failure.
-    if (failure === 'interrupted') continue;
+    if (failure === 'interrupted' || !shopperId()) continue;
     failures = failure ? failures + 1 : 0;
     useSyncStore.setState({ failure });
   } while (isWanted && shopperId());

@@ -49,3 +49,11 @@ test.each(['END', 'CANCELLED'])('a pull drags the row until the gesture is at %s
   expect(isLocked()).toBe(false);
   expect(list() === dragged).toBe(true);
 });
+
+test('a drag whose end the library missed does not leave the list locked', async () => {
+  await step(() => pan('onUpdate', State.ACTIVE));
+  await step(() => pan('onBegin', State.BEGAN));
+  expect(isLocked()).toBe(true);
+  await wait(200);
+  expect(isLocked()).toBe(false);
+});

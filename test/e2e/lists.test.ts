@@ -134,14 +134,14 @@ test('a long list scrolls to what is added, and takes a drag and ticks from the 
   await app.createList('Semana');
   await app.goOffline();
   for (const letter of 'abc') {
-    await app.type([...'0123456789'].map((digit) => `artigo ${letter}${digit}`).join('\n'));
-    await expect(app.item(`artigo ${letter}0`)).toBeInViewport();
+    await app.type([...'0123456789'].map((digit) => `vela ${letter}${digit}`).join('\n'));
+    await expect(app.item(`vela ${letter}0`)).toBeInViewport();
   }
-  await app.item('artigo c0').evaluate((row) => row.scrollIntoView());
-  await app.item('artigo c9').press('Enter');
-  await app.item('artigo c8').press('Space');
-  await app.drag(app.button('Move or change artigo c3'), 0, 125);
+  await app.item('vela c0').evaluate((row) => row.scrollIntoView());
+  await app.item('vela c9').press('Enter');
+  await app.item('vela c8').press('Space');
+  await app.drag(app.button('Move or change vela c3'), 0, 125);
 
-  for (const name of ['artigo c8', 'artigo c9']) await expect(app.item(name)).toBeChecked();
-  await expect(app.text(/^artigo c[2-6]/)).toHaveText([...'24536'].map((digit) => `artigo c${digit}`));
+  for (const name of ['vela c8', 'vela c9']) await expect(app.item(name)).toBeChecked();
+  await expect(app.text(/^vela c[2-6]/)).toHaveText([...'24536'].map((digit) => `vela c${digit}`));
 });

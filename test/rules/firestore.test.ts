@@ -118,6 +118,20 @@ test('nobody writes a customer id, an address, a role or a paid feature', async 
   }
 });
 
+for (const [path, fields] of Object.entries({
+  'USER/history/purchases': ['lastOrderAt', 'shrunkSince'],
+  'USER/history/unfinished': ['startedAt', 'cursor', 'orders'],
+  'catalogue/current': ['parts'],
+  'signInCodes/hash': ['codes'],
+})) {
+  test(`${path}: only the server writes ${fields.join(', ')}`, async ({ clients: { user, owner, other, guest } }) => {
+    for (const client of [owner, other, guest]) {
+      const document = client.doc(path.replace('USER', user));
+      for (const field of fields) expect(await isAllowed(document.set({ [field]: 1 }, { merge: true }))).toBe(false);
+    }
+  });
+}
+
 test("no query reaches across shoppers' data", async ({ clients: { owner } }) => {
   for (const group of ['lists', 'history', 'handoffs']) {
     expect(await isAllowed(owner.collectionGroup(group).get()), group).toBe(false);
