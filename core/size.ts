@@ -37,7 +37,9 @@ const SPOKEN_SIZES: [RegExp, string][] = [
   [/\b(?:(?:1 )?quarto|1\/4) (?:de )?(litro|quilo|kilo|kg|l)\b/g, '0.25 $1'],
   [/(?<!\d ?)\b(litro|quilo|kilo|kg)\b/g, '1 $1'],
   [/\b(?:meia|1\/2) duzia\b/g, '6 un'],
+  [/\b(?:1 )?duzia e meia\b/g, '18 un'],
   [/\b(?:1 )?duzia\b/g, '12 un'],
+  [/\b(\d) duzias\b/g, '$1 x 12 un'],
 ];
 /** Spares most names the patterns above. */
 const MAY_BE_SPOKEN = /litro|ilo|kg|duzia|meio|1\//;

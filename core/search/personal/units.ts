@@ -1,5 +1,7 @@
 import { clampQuantity, MAX_QUANTITY } from '@/core/model';
 import type { ProductDoc } from '@/core/search/document';
+import { PERISHABLES } from '@/core/search/language/families';
+import { setOf } from '@/core/search/language/tokens';
 import type { Amount } from '@/core/search/personal/amount';
 import { AMOUNT } from '@/core/search/personal/weights';
 import type { Match } from '@/core/search/section';
@@ -26,6 +28,13 @@ function byWeight({ product }: ProductDoc, { amount = 0, isLiquid }: Size, times
   return { units, isExact, each: measureOf(content) };
 }
 
+/** These come several to a pack, though the label may give only its weight. */
+const PIECES = setOf('ovo, salsicha, hambúrguer, almôndega, rissol, croquete, douradinho, nugget, panado, tortilha');
+
+function isUncountedPack({ noun, isFresh, amount = 0 }: ProductDoc): boolean {
+  return PIECES.has(noun) || (!isFresh && PERISHABLES.has(noun) && amount >= AMOUNT.smallestBag);
+}
+
 function byCount(doc: ProductDoc, count = 1, container?: Amount['container']): Portion {
   if (count === 1 || container === 'pack') return { units: count, isExact: true };
   const sizes = sizesOf(doc.product);
@@ -42,7 +51,9 @@ function byCount(doc: ProductDoc, count = 1, container?: Amount['container']): P
   // Nobody knows how many pears a bag holds, or how many slices a pack of ham.
   const each = measureOf(contentOf(sizes));
   const holdsSeveral = doc.isFresh ? doc.byWeight && container !== 'vessel' : container === 'piece' && !!each;
-  return holdsSeveral ? { units: 1, isExact: false, each } : { units: count, isExact: true };
+  if (holdsSeveral) return { units: 1, isExact: false, each };
+  if (container || !isUncountedPack(doc)) return { units: count, isExact: true };
+  return { units: count >= AMOUNT.fewestPieces ? 1 : count, isExact: false, each };
 }
 
 /** How many units of a product make the amount. `lacksSize`: the term gave a size that the product does not have. */

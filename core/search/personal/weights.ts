@@ -74,6 +74,8 @@ export const LIKENESS = {
 export const AMOUNT = {
   /** "2 iogurtes" may mean two packs. From this many up, a count is of the pieces in packs that hold as many. */
   fewestPieces: 4,
+  /** From this many grams up, preserved produce, meat or fish is a bag of pieces, and not one tin. */
+  smallestBag: 400,
   /** More units than this are in doubt, unless the shopper usually takes as many: "50 fiambre" means grams. */
   mostPlausible: 24,
 };

@@ -8,6 +8,7 @@ const shop = shopOf(
   Leite Magro Serra | Serra | 6 x 1 L
   Ovos Classe M | | 12 un
   Ovos do Campo Grandes | | 6 un
+  Ovos de Solo Frescos Duas Dúzias
   Iogurte Natural Prado | Prado | 4 x 125 g
   Queijo Fresco Prado | Prado | 2 x 60 g
   Manteiga Prado | Prado | 250 g
@@ -25,8 +26,10 @@ const shop = shopOf(
   Sardinha - Unidade 0.12 Kg
   [Congelados]
   Sardinha Congelada Maré | Maré | 1 kg
+  Hambúrgueres Montado | Montado | 320 g
   [Mercearia > Conservas]
   Salsichas Montado - 8 un | Montado | 200 g
+  Atum em Azeite Maré | Maré | 120 g
   [Mercearia > Temperos]
   Louro Folhas Horta | Horta | 10 g
   [Bebidas]
@@ -53,6 +56,9 @@ describe('an amount of the usual', () => {
     ['12 cx de ovos', 12, 'Ovos Classe M'],
     ['12 ovos', 1, 'Ovos Classe M'],
     ['duas dúzias de ovos', 2, 'Ovos Classe M'],
+    ['48 ovos', 2, 'Ovos de Solo Frescos Duas Dúzias'],
+    ['4 atuns', 4, 'Atum em Azeite Maré'],
+    ['4 caixas de hambúrgueres', 4, 'Hambúrgueres Montado'],
     ['4 iogurtes', 1, 'Iogurte Natural Prado'],
     ['meio quilo de manteiga', 2, 'Manteiga Prado'],
     ['duzentos e cinquenta gramas de manteiga', 1, 'Manteiga Prado'],
@@ -83,6 +89,9 @@ describe('an amount of the usual', () => {
     ['6 rolos de papel higiénico', 1, 'Papel Higiénico Pluma', [12, 'piece']],
     ['2 rolos de papel higiénico', 1, 'Papel Higiénico Pluma', [12, 'piece']],
     ['6 fatias de fiambre', 1, 'Fiambre Fatias Montado', [200, 'g']],
+    ['2 hambúrgueres', 2, 'Hambúrgueres Montado', [640, 'g']],
+    ['4 hambúrgueres', 1, 'Hambúrgueres Montado', [320, 'g']],
+    ['6 sardinhas', 1, 'Sardinha Congelada Maré', [1000, 'g']],
     ['três peras', 1, 'Pera Rocha', [1000, 'g']],
     ['2 kg de maçãs', 11, 'Maçã Gala - Unidade 0.18 Kg', [1980, 'g']],
     ['1 kg de sardinhas', 8, 'Sardinha - Unidade 0.12 Kg', [960, 'g']],

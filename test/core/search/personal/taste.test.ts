@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { sectionSchema } from '@/core/search/section';
 import { history, weekly, weeks } from '@/test/core/search/personal/household';
 import { CANDLES, PRODUCTS, promoting, supermarket } from '@/test/core/search/personal/supermarket';
-import { shopOf, TODAY } from '@/test/core/search/shop';
+import { productsOf, shopOf, TODAY } from '@/test/core/search/shop';
 
 const FREE_MILK = 'Leite Meio Gordo sem Lactose Prado';
 const FREE_YOGHURT = 'Iogurte Natural sem Lactose Prado';
@@ -99,6 +99,12 @@ describe('what is like the usual', () => {
     ],
   ])('has %s before the brand, among promotions', (_, kind, usual, alike, ofBrand) => {
     expect(promoting(alike, ofBrand).found(`${kind} em promoção`, weekly(usual))).toEqual([alike, ofBrand]);
+  });
+
+  test('is of its variety, however rare, before its region and brand', () => {
+    const reds = ['Douro', 'Douro', 'Dão', 'Dão', 'Tejo'].map((region, lot) => `Vinho Tinto ${region} Lote ${lot}`);
+    const shop = shopOf(productsOf([...reds, 'Vinho Tinto Douro Encosta | Encosta', 'Vinho Rosé Tejo'].join('\n')));
+    expect(suggestion('vinho', weekly('Vinho Rosé Douro Encosta'), shop)[0]).toBe('Vinho Rosé Tejo');
   });
 
   test('is of its size, all else being equal', () => {
