@@ -19,7 +19,7 @@ type Readings = string[][];
 
 /** What a recogniser has reported, and how much of that has been taken as phrases. */
 export interface Transcript {
-  /** True where a final result, and nothing else, ends a segment. On iOS only the words tell. */
+  /** True where each segment ends with one final result. On iOS only the words tell. */
   marksSegments: boolean;
   /** What is not yet taken of the segments that are over. */
   ended: Readings[];
@@ -40,9 +40,11 @@ const untaken = ({ ended, segment, taken }: Transcript): Readings[] =>
 
 function startsSegment(transcript: Transcript, words: string[], isFinal: boolean, now: number): boolean {
   const [earlier = []] = transcript.segment;
-  if (transcript.marksSegments) return transcript.isFinal;
-  if (transcript.isFinal) return isFinal ? !continues(earlier, words) : !outgrows(earlier, words);
-  return !isFinal && now - transcript.heardAt >= PAUSE_MS && !continues(earlier, words);
+  const { marksSegments, taken, heardAt } = transcript;
+  if (transcript.isFinal) return marksSegments || !(isFinal ? continues(earlier, words) : outgrows(earlier, words));
+  // Even where segments are marked, other words in place of those that have run are yet to run.
+  const mayBeFresh = !isFinal && now - heardAt >= PAUSE_MS && (!marksSegments || taken.length > 0);
+  return mayBeFresh && !continues(earlier, words);
 }
 
 /** The words that are heard and not yet taken. */

@@ -19,7 +19,7 @@ function requireBarAfter(milliseconds: number): void {
   barCheck = setTimeout(() => leaveListening(barInSight), milliseconds);
 }
 
-export interface Microphone {
+interface Microphone {
   /** `busy` is closed, with its last phrase still running. */
   state: 'ready' | 'listening' | 'busy' | 'denied';
   toggle: () => void;
@@ -63,7 +63,7 @@ export function useListeningBar(destination: Destination): boolean {
   return isFocused && isListening;
 }
 
-export interface Heard {
+interface Heard {
   words: string;
   status: 'listening' | 'searching' | 'overheard';
   /** Whether the words are still being said. */

@@ -37,7 +37,7 @@ function faultOf(code: ErrorCode, hasStarted: boolean): SpeechFault | null {
   return isUnrecognised ? 'unrecognised' : fault;
 }
 
-/** Whether a final result, and nothing else, ends a segment. */
+/** iOS may end a segment with no final result, or with two. */
 export const MARKS_SEGMENTS = Platform.OS !== 'ios';
 
 /** iOS would answer for the phone's own language. There, starting tells whether Portuguese is missing. */
@@ -45,14 +45,14 @@ export function hasRecogniser(): boolean {
   return Platform.OS === 'ios' || recogniser.isRecognitionAvailable();
 }
 
-export interface RecognitionListener {
+interface RecognitionListener {
   onResult: (result: SpeechResult) => void;
   onFault: (fault: SpeechFault) => void;
   /** Called once, when the microphone is free again. */
   onEnd: () => void;
 }
 
-export interface Recognition {
+interface Recognition {
   /** Ends after a last result. */
   stop: () => void;
   abort: () => void;

@@ -86,8 +86,9 @@ describe('a transcript that starts afresh with no final result', () => {
     expect(onIphone('leite', 'leite sem', PAUSE, 'Lactose')).toEqual(['leite sem Lactose']);
   });
 
-  test('is not suspected on Android, whose late results only correct', () => {
+  test('is suspected on Android only after words that have run', () => {
     expect(onAndroid('pau', PAUSE, 'pão')).toEqual(['pão']);
+    expect(onAndroid('leite', QUIET, 'ovos', ['ovos'])).toEqual(['leite', 'ovos']);
   });
 });
 
