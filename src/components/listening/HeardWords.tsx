@@ -1,12 +1,14 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MOST_TEXT_GROWTH, palette, radius, space } from '@/constants/theme';
 import { Halo } from '@/src/components/listening/Halo';
 import { IconAction } from '@/src/components/ui/IconAction';
 import { Text } from '@/src/components/ui/Text';
 import { useHeard } from '@/src/hooks/useMicrophone';
+
+const TWO_LINES = 44;
 
 interface HeardWordsProps {
   onStop: () => void;
@@ -16,6 +18,7 @@ interface HeardWordsProps {
 export function HeardWords({ onStop }: HeardWordsProps): ReactNode {
   const { t } = useTranslation();
   const { words, status, isLive } = useHeard();
+  const { fontScale } = useWindowDimensions();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
@@ -27,7 +30,7 @@ export function HeardWords({ onStop }: HeardWordsProps): ReactNode {
         <Text variant="bodySmall" tone="muted" maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
           {t(`voice.${status}`)}
         </Text>
-        <View style={styles.window}>
+        <View style={[styles.window, { maxHeight: TWO_LINES * Math.min(fontScale, MOST_TEXT_GROWTH) }]}>
           <Text variant="labelLarge" tone={words && isLive ? 'text' : 'muted'} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
             {words || t('voice.prompt')}
           </Text>
@@ -42,7 +45,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: 6,
+    // With room for both lines, so that the buttons above stay put.
+    minHeight: 76,
     paddingHorizontal: space.sm,
     borderWidth: 2,
     borderColor: palette.amber,
@@ -50,6 +54,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   texts: { flex: 1 },
-  // Two lines. A long phrase loses its start, so that the newest words show.
-  window: { maxHeight: 44, justifyContent: 'flex-end', overflow: 'hidden' },
+  // A long phrase loses its start, so that the newest words show.
+  window: { justifyContent: 'flex-end', overflow: 'hidden' },
 });
