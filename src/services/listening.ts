@@ -122,7 +122,7 @@ export function openMicrophone(destination: Destination, report: Report): void {
   });
 }
 
-/** The shopper has said all, so the last words run as any others. */
+/** The shopper has said all, so the last words are not cut short. */
 export function finishListening(): void {
   setState({ isOpen: false });
   latest?.dictation?.finish();

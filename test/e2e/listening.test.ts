@@ -11,7 +11,7 @@ test('a whole shop from one tap reaches the retailer’s basket', async ({ app, 
   await app.signIn(customer.email);
   await app.tap('Speak');
 
-  await dictate('preciso de seis');
+  await dictate('quero seis');
   await app.page.waitForTimeout(HESITATION_MS);
   await dictate('leites');
   await expect(app.alert(`6 × ${MILK}`)).toBeVisible();
