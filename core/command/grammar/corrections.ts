@@ -6,6 +6,11 @@ import { isRequest, isVerb, isWeak, tagged, type Tagged, type Words } from '@/co
 
 const decides = (word: Tagged): boolean => isRequest(word) || tagged('cancel', 'remove', 'have')(word);
 
+function isLoneDenial(talk: Words): boolean {
+  const said = talk.filter((word) => !tagged('comma', 'rather', 'filler', 'hesitation')(word) && word.word !== '.');
+  return said.length > 0 && said.every(tagged('not'));
+}
+
 /** Whether the talk takes back the product before it: "não, esquece", "afinal ainda tenho", a closing "não". */
 export function retracts({ talk, goods }: Chunk, isOfPantry: boolean): boolean {
   const lineEnd = talk.findIndex(tagged('line'));
@@ -14,10 +19,7 @@ export function retracts({ talk, goods }: Chunk, isOfPantry: boolean): boolean {
   const at = line.findIndex(decides);
   const verb = line[at];
   // "ovos há, mas leite não" asks for milk.
-  if (!verb)
-    return (
-      !hasGoods && !isOfPantry && line.some(tagged('not')) && !line.some((word) => isVerb(word) || word.word === '?')
-    );
+  if (!verb) return !hasGoods && !isOfPantry && isLoneDenial(line);
 
   const [before, after] = [line.slice(0, at), line.slice(at + 1)];
   const isAboutNext =

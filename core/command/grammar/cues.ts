@@ -1,6 +1,7 @@
 import { endsSentence, type Chunk } from '@/core/command/grammar/chunks';
+import { conjugate } from '@/core/command/grammar/inflect';
 import { isConnective, isWeak, tagged, type Tag, type Tagged, type Words } from '@/core/command/grammar/tags';
-import { MAKING } from '@/core/command/lexicon/verbs';
+import { CHORES, CONSUMING, MAKING } from '@/core/command/lexicon/verbs';
 import { isAnyOf } from '@/core/command/pattern';
 
 /**
@@ -33,6 +34,7 @@ const CUES: Partial<Record<Tag, [Cue, Cue]>> = {
 const VERB_REACH = 3;
 const SENTENCE_REACH = 30;
 
+const takesFood = isAnyOf(...conjugate(CONSUMING.regular), ...conjugate(CHORES), CONSUMING.forms);
 const isMaking = isAnyOf(MAKING);
 export const endsClause = tagged('comma', 'and', 'turn', 'rather', 'also');
 
@@ -55,13 +57,16 @@ function cueOfVerb(verb: Tagged, before: Words, isDenied: boolean, isQuestion: b
 }
 
 /** Whether the clause's last verb is complete without the goods: "tenho visitas", "para levar para a escola". */
-function isComplete(clause: Words, opensSentence: boolean): boolean {
+function isComplete(clause: Words, [first]: Words, opensSentence: boolean): boolean {
   // "fazer o pedido de"
   const last = clause.at(clause.at(-1)?.word === 'de' && clause.at(-2)?.tag === 'setting' ? -2 : -1);
   if (isConnective(last) || clause.some(tagged('still', 'question'))) return false;
   // "e para acompanhar vinho"
   if ((opensSentence || last?.tag === 'get') && clause[0]?.tag === 'for' && clause.length === 2)
     return !isMaking(last?.word ?? '');
+  // "depois vem arroz"
+  const verb = clause.findLast(({ tag }) => tag in CUES);
+  if (tagged('do', 'state')(verb) && !takesFood(verb?.word ?? '') && first?.tag !== 'adjective') return true;
   return isWeak(last) || tagged('setting', 'hesitation', 'plus')(last);
 }
 
@@ -91,7 +96,7 @@ export function cueOf({ talk, goods, isQuestion }: Chunk, followsGoods = false):
   const start = sentence.findLastIndex(endsClause) + 1;
   const clause = sentence.slice(start);
   const cue = cueOfClause(clause, isQuestion);
-  if ((cue === 'aside' || cue === 'tell') && isComplete(clause, !followsGoods || clause.length < talk.length))
+  if ((cue === 'aside' || cue === 'tell') && isComplete(clause, goods, !followsGoods || clause.length < talk.length))
     return undefined;
   // "há café em promoção?" is asked of the shop, and not about the pantry.
   if (cue === 'tell' && goods.slice(1).some(tagged('promotion')) && !clause.some(tagged('still'))) return 'ask';

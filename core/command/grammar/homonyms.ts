@@ -92,6 +92,14 @@ const RULES: [Tag, (window: Window) => boolean][] = [
     ({ word, after }) =>
       /^j[áa] est[áa]$/.test(word) && tagged('at', 'adjective', 'vague')(after) && after?.word !== 'tudo',
   ],
+  // "estamos outra vez sem café"
+  [
+    'lack',
+    ({ word, earlier, before }) =>
+      word === 'sem' && (before?.tag === 'state' || (earlier?.tag === 'state' && !isContent(before))),
+  ],
+  // "deixa lá ver"
+  ['discourse', ({ word, after }) => word.startsWith('deix') && after?.tag === 'discourse'],
   ['do', isChore],
   // "ele detesta"
   [

@@ -56,9 +56,10 @@ export function isSubject({ talk, goods, next }: Chunk, isListing: boolean): boo
 export function mayBeTalk({ talk, goods, next }: Chunk): boolean {
   const before = lastSentence(talk).findLast((word) => word.tag === 'and' || !isConnective(word));
   if (isNumber(goods[0]) || isRequest(before) || tagged('and', 'also', 'plus')(before)) return false;
-  const isInClause = tagged('pronoun', 'because', 'not', 'discourse', 'auxiliary', 'vague')(before);
+  const isInClause = tagged('pronoun', 'because', 'not', 'discourse', 'auxiliary', 'do', 'state', 'vague')(before);
   const after = next?.talk.find(({ tag }) => tag !== 'comma');
-  const opensClause = !before && (isVerb(after) || tagged('pronoun', 'not', 'still')(after));
+  const opensClause =
+    !before && (isVerb(after) || tagged('pronoun', 'not', 'still')(after) || /^a[íi]$/.test(after?.word ?? ''));
   return (isInClause && !lastSentence(talk).slice(-4).some(isRequest)) || opensClause;
 }
 

@@ -6,8 +6,6 @@ import * as verbs from '@/core/command/lexicon/verbs';
 import { entriesOf } from '@/core/command/pattern';
 import { PROMOTION_WORDS } from '@/core/command/promotion';
 
-const STATES = [...conjugate(verbs.STATES.regular), ...entriesOf(verbs.STATES.forms)];
-
 /** The words that a product's name may hold. Any word that no list has is a `noun`. */
 export const NAME_WORDS = {
   noun: entriesOf(talk.NAMES),
@@ -55,11 +53,7 @@ export const TALK_WORDS = {
   want: entriesOf(verbs.WANTING),
   need: [...conjugate(verbs.NEEDING.regular), ...entriesOf(verbs.NEEDING.forms)],
   get: [...conjugate(verbs.GETTING.regular, 'present'), ...entriesOf(verbs.GETTING.present)],
-  lack: [
-    ...conjugate(verbs.RUNNING_OUT.regular),
-    ...entriesOf(verbs.RUNNING_OUT.forms),
-    ...[...STATES, 'quase', 'mesmo'].map((state) => `${state} sem`),
-  ],
+  lack: [...conjugate(verbs.RUNNING_OUT.regular), ...entriesOf(verbs.RUNNING_OUT.forms)],
   few: entriesOf(talk.FEW),
   have: [
     ...conjugate(verbs.HAVING.regular),
@@ -69,8 +63,13 @@ export const TALK_WORDS = {
   auxiliary: [...conjugate(verbs.AUXILIARIES.regular), ...entriesOf(verbs.AUXILIARIES.forms)],
   be: entriesOf(verbs.BEING),
   discourse: [...conjugate(verbs.DISCOURSE.regular), ...entriesOf(verbs.DISCOURSE.forms)],
-  state: STATES,
-  do: [...conjugate(verbs.DOING.regular), ...conjugate(verbs.CHORES, 'past'), ...entriesOf(verbs.DOING.forms)],
+  state: [...conjugate(verbs.STATES.regular), ...entriesOf(verbs.STATES.forms)],
+  do: [
+    ...conjugate(verbs.CONSUMING.regular),
+    ...conjugate(verbs.DOING.regular),
+    ...conjugate(verbs.CHORES, 'past'),
+    ...entriesOf(verbs.CONSUMING.forms, verbs.DOING.forms),
+  ],
 };
 
 /** A word's class, as in part-of-speech tagging. */

@@ -27,8 +27,8 @@ export const COMMON_WORDS = `
   durante, embora, emprego, entrega, escolha, espetáculo, esquecido, excelente, falha, fantástico, farto, feliz,
   final, fundamental, genro, gentil, geral, graça, hipótese, história, horrível, igual, imenso, imprescindível,
   impossível, inclusive, indispensável, instante, instantinho, legal, lembrete, lugar, maçada, maravilha, médico, memória,
-  mínimo, minutinho, modo, momentinho, motivo, mundo, namorado, necessário, nora, nota, novidade, obséquio, óbvio, ocupado,
+  mínimo, minutinho, modo, momentinho, motivo, mundo, namorado, necessário, nora, nota, novidade, obséquio, obrigatório, óbvio, novo, feita, ocupado,
   opinião, ordem, paciência, palavra, passado, perto, pessoa, pior, plano, ponto, pormenor, prazer, princípio, prioridade,
-  professor, provável, rapidinho, razão, recado, restante, resumo, reunião, saudade, semanal, sério, simpático, situação,
+  professor, provável, rapidinho, razão, recado, repente, restante, resumo, reunião, saudade, semanal, sério, simpático, situação,
   sobrinho, solução, sugestão, tal, tarefa, tranquilo, trânsito, triste, troço, útil, vontade, der, deres, quiser,
   quiseres, souber, fizer, fizeres, sigo, siga, diria, faria, teria, quis, pude, tive, teve, sido, tido, dito, visto`;

@@ -3,7 +3,7 @@
 export const HESITATIONS = 'eh, uh, tipo assim, sei lá';
 
 export const COURTESIES = `
-  bom dia, boa tarde, boa noite, oi, ei, hey, por favor, se faz favor, faz favor, faz o favor, faça o favor, faz um favor,
+  bom dia, boa tarde, boa noite, oi, ei, ei tu, alô, estou sim, hey, por favor, se faz favor, faz favor, faz o favor, faça o favor, faz um favor,
   se fizer favor, se fizeres favor, se fazes favor, fazes favor, favor, fachavor, faxavor, por gentileza,
   porfa, please, pls, sff, s.f.f, pf, p.f, pff, pfv, pfvr, obrigado, obrigada, obrigadinho, obrigadinha, obg, brigado,
   brigada, muito obrigado, muito obrigada, grato, grata, agradecido, agradecida, valeu, beijinho, beijo, beijos, bjs, bj,
@@ -11,7 +11,7 @@ export const COURTESIES = `
 
 export const INTERJECTIONS = `
   ah, oh, ó, ai, ui, ups, ok, okay, oquei, ora, ora bem, ora bom, ora então, pois, pois é, pois bem, é pá, eh pá, ó pá,
-  opá, ora bolas, penso que, penso eu, eu penso, penso nisso, porque não, não dá, uma mãozinha, enfim, prontos, vá lá, bora, caramba, puxa, raios, credo, meu deus, exato, exatamente, sim, está bem,
+  opá, ora bolas, penso que, penso eu, peraí, pera aí, pera lá, ya, iá, nesse caso, pelo sim pelo não, por via das dúvidas, do género, antes que esqueça, eu penso, penso nisso, porque não, não dá, uma mãozinha, enfim, prontos, vá lá, bora, caramba, puxa, raios, credo, meu deus, exato, exatamente, sim, está bem,
   tá bem, tá bom, muito bem, tudo bem, é verdade, né, e afins, e por aí fora, e companhia, antes de mais, antes de tudo, não menos importante, ainda bem, não faz mal, tanto faz, já está, está feito, está tudo,
   mais nada, nada mais, mais ou menos, mais logo, mais tarde, mais uma vez, mais uma coisa, mais alguma coisa,
   uma coisa, outra coisa, mais barato, mais barata, mais baratos, mais baratas, mais em conta, se calhar, talvez,
@@ -26,13 +26,13 @@ export const INTERJECTIONS = `
 export const ADDITIONS = `
   também, tb, tbm, tmb, já agora, depois, a seguir, em seguida, de seguida, além disso, para além disso, por fim,
   por último, finalmente, para terminar, para acabar, para finalizar, para começar, primeiro, em primeiro lugar,
-  bem como, assim como, fora isso, de resto, igualmente, de caminho, entretanto, a propósito, juntamente com, junto com`;
+  bem como, assim como, fora isso, de resto, igualmente, depois temos, a seguir temos, e até, de caminho, entretanto, a propósito, juntamente com, junto com`;
 
 /** After a refusal or other talk, they turn back to what is wanted. */
 export const TURNS = 'mas, porém, portanto, por isso, então, agora, logo, daí';
 
 export const ONLY = 'só, apenas, somente';
-export const DENIALS = 'não, nem, nunca';
+export const DENIALS = 'não, nem, nunca, ninguém';
 
 /** With a verb of having, they say that something is running out. */
 export const FEW = 'pouco, pouca, poucos, poucas';
@@ -60,7 +60,7 @@ export const QUESTIONS = `
   sabes se, sabe se, saber se, diz-me se, verifica se, confirma se`;
 
 export const PRONOUNS = `
-  eu, tu, ele, ela, nós, eles, elas, você, vocês, me, te, se, lhe, lhes, mim, comigo, connosco, alguém, ninguém, isso,
+  eu, tu, ele, ela, nós, eles, elas, você, vocês, me, te, se, lhe, lhes, mim, comigo, connosco, alguém, isso,
   isto, aquilo, disso, disto, nada, algo, quê`;
 
 export const ARTICLES = 'o, a, os, as';
@@ -92,7 +92,7 @@ export const OCCASIONS = `
 export const VAGUE = `
   bom, boa, bons, boas, bem, mal, melhor, ótimo, ótima, ótimos, certo, claro, perfeito, fixe, giro, caro, cara, caros,
   caras, muito, tão, tanto, tanta, tudo, todo, toda, todos, todas, sempre, menos, demais, suficiente, rápido, depressa,
-  cedo, fora, dentro, atrás, pronto, pronta, olá, pá, epá, lá, tipo, coisa, coisas, coisinha, coisinhas, cena, cenas, resto,
+  cedo, fora, dentro, atrás, pronto, pronta, olá, pá, epá, lá, tipo, coisa, coisas, coisinha, coisinhas, coiso, cena, cenas, bué, mau, má, maior, resto,
   produto, produtos, artigo, artigos, item, itens, ingredientes, total, preço, conta, dinheiro, euro, euros, ajuda, vez,
   vezes, hora, horas, minuto, minutos, dia, dias, noite, tempo, momento, casa, rua, verdade, ideia, problema, costume,
   fim, feira, teste, mãe, mamã, pai, pais, filho, filha, filhos, filhas, marido, mulher, esposa, avó, avô, avós, neto, neta,

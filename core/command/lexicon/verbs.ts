@@ -11,7 +11,7 @@ export const GETTING = {
   present: `
     põe, pões, põem, ponha, ponhas, ponham, ponho, pomos, pôr, pores, punha, punhas, repõe, repor, traz, trás, trazes,
     trazem, traga, tragas, tragam, trazer, trazeres, trazias, inclui, inclua, incluir, insere, insira, inserir, dá, dás,
-    dê, dar, dava, davas, trouxesse, trouxesses, pusesse, pusesses, incluísse, incluas, pede, peço, pedir, pediu, pediram, toma nota, tome nota, tomar nota, pega, marca aí, manda vir, mande vir, mandar vir, venha, venham`,
+    dê, dar, dava, davas, trouxesse, trouxesses, pusesse, pusesses, incluísse, incluas, pede, peço, pedir, pediu, pediram, toma nota, tome nota, tomar nota, pega, marca aí, apontado, anotado, manda vir, mande vir, mandar vir, venha, venham`,
   past: 'pus, puseste, pôs, pusemos, puseram, trouxe, trouxeste, trouxemos, pedi, pediste, pedimos, incluí',
 };
 
@@ -20,7 +20,7 @@ export const WANTING = `
   quero, quer, queremos, querem, queria, queríamos, queriam, querer, querendo, prefiro, preferia, desejo, desejava,
   pretendo, pretendia, apetece, apetecem, apetecia, apeteciam, apetecer, convém, convinha, dava jeito, davam jeito,
   dá jeito, fazia jeito, calhava bem, vê se há, vê se tens, vê se tem, vê se têm, vê lá se há, veja se há, veja se tem,
-  ver se há, vê se encontras, vocês têm, vendem, vendes, encontra, encontre, encontrar`;
+  ver se há, vê se encontras, vocês têm, saber se têm, venho por, vendem, vendes, encontra, encontre, encontrar`;
 
 /** They ask with "de", which comes again before each product: "preciso de leite e de ovos". */
 export const NEEDING = {
@@ -34,7 +34,7 @@ export const RUNNING_OUT = {
   regular: 'faltar, acabar, esgotar, gastar, terminar',
   forms: `
     em falta, faz falta, fazem falta, fazia falta, fazer falta, no fim, no final, no finzinho, não chega, não chegam, não vai chegar, está vazio, está vazia, ao fim, nas últimas, foi-se, foram-se,
-    lá se foi, lá se foram, não pode faltar, não podem faltar, sem falta, sem esquecer`,
+    lá se foi, lá se foram, não pode faltar, não podem faltar, quase sem, mesmo sem, ando sem, andado sem, tem de haver, tem que haver, andamos sem, sem falta, sem esquecer`,
 };
 
 /** With "sem" they too say that something ran out: "ficámos sem café". */
@@ -61,12 +61,12 @@ export const AUXILIARIES = {
   forms: `
     vou, vais, vai, vamos, vão, ia, ias, íamos, ir, vá, posso, podes, pode, podemos, podem, podia, podias, podiam,
     podíamos, poderia, poderias, poder, puder, puderes, puderem, pudesse, pudesses, ser, ter, tenho de, tenho que, tens de,
-    tens que, tem de, tem que, temos de, temos que, têm de, têm que, tinha de, tinha que, ter de, ter que, há que,
+    tens que, tem de, tem que, temos de, temos que, têm de, têm que, tinha de, tinha que, ter de, ter que, há que, hei de, havia de,
     vale a pena, consigo, dá para, dá pra`,
 };
 
 export const BEING =
-  'é, são, era, eram, seria, seriam, serão, for, forem, seja, sejam, fosse, sou, és, somos, foi, foram';
+  'é, são, era, eram, seria, seriam, serão, for, forem, seja, sejam, fosse, sendo, sou, és, somos, foi, foram';
 
 /** They speak of the talk itself, and leave the products alone: "deixa cá ver", "acho que", "sabes". */
 export const DISCOURSE = {
@@ -77,17 +77,24 @@ export const DISCOURSE = {
     dizer, disse, digamos, chama, chamam`,
 };
 
-/** What follows them is no request: "vou fazer uma sopa", "passa-me o sal". */
+/** The food that follows them is no request: "vou fazer sopa". */
+export const CONSUMING = {
+  regular:
+    'comer, beber, tomar, usar, gostar, adorar, detestar, preparar, acompanhar, provar, aquecer, entornar, oferecer',
+  forms: `
+    faço, fazes, faz, faça, fazemos, fazem, fazia, fazer, fazermos, fiz, fizeste, fez, fizeram, queres, querias, odeio,
+    odeia, serve, servir, dei, deu`,
+};
+
+/** Nor is what follows these with an article: "fecha a porta". */
 export const DOING = {
   regular: `
-    comer, beber, tomar, usar, gostar, adorar, detestar, preparar, acompanhar, chegar, custar, ligar, desligar, fechar,
-    abrir, arrumar, guardar, falar, trabalhar, estudar, receber, convidar, oferecer, provar, experimentar,
-    trocar, mudar, voltar, chover, acordar, despachar, sentar, calar, aquecer, acender, entornar, devolver,
-    funcionar, acontecer, demorar, explicar, perguntar, responder, atender, aparecer, perder, visitar, avariar, sujar, esvaziar`,
+    chegar, custar, ligar, desligar, fechar, abrir, arrumar, guardar, falar, trabalhar, estudar, receber, convidar,
+    experimentar, trocar, mudar, voltar, chover, acordar, despachar, sentar, calar, acender, devolver, funcionar,
+    acontecer, demorar, explicar, perguntar, responder, atender, aparecer, perder, visitar, avariar, sujar, esvaziar`,
   forms: `
-    faço, fazes, faz, fazemos, fazem, fazia, fazer, fazermos, fiz, fizeste, fez, fizeram, venho, vens, vem, vêm, vir, veio,
-    vieram, vinha, vier, vieres, vierem, viste, viu, fui, foste, fomos, sai, sair, saiu, dorme, queres, querias, odeio, odeia, serve, servir, cheira, cuidado,
-    substitui, substituir, dei, deu, caiu, dói, lê, leva o lixo, levar o lixo, põe a mesa, pôr a mesa`,
+    venho, vens, vem, vêm, vir, veio, vieram, vinha, vier, vieres, vierem, viste, viu, fui, foste, fomos, sai, sair, saiu,
+    dorme, cheira, cuidado, substitui, substituir, caiu, dói, lê, pago, leva o lixo, levar o lixo, põe a mesa, pôr a mesa`,
 };
 
 /** A bare noun after one of these is its object: "para fazer sopa", but "para beber, água". */
