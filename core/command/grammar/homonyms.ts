@@ -11,6 +11,7 @@ import {
   type Tagged,
   type Words,
 } from '@/core/command/grammar/tags';
+import { COMMON_VERBS } from '@/core/command/lexicon/common';
 import { STAINS } from '@/core/command/lexicon/followUps';
 import { DENIED_QUALITIES, HOMONYMS } from '@/core/command/lexicon/talk';
 import { CHORES } from '@/core/command/lexicon/verbs';
@@ -26,6 +27,7 @@ interface Window extends Tagged {
 
 const NAME_PARTS = new Set(entriesOf(HOMONYMS));
 const CHORE_FORMS = new Set(conjugate(CHORES, 'present'));
+const VERB_STEMS = new Set(entriesOf(COMMON_VERBS).map((verb) => verb.slice(0, -2)));
 const isStain = isAnyOf(STAINS);
 const isDeniedQuality = isAnyOf(decline(DENIED_QUALITIES).join());
 const takesInfinitive = tagged('auxiliary', 'state', 'want', 'need');
@@ -100,6 +102,12 @@ const RULES: [Tag, (window: Window) => boolean][] = [
   ],
   // "deixa lá ver"
   ['discourse', ({ word, after }) => word.startsWith('deix') && after?.tag === 'discourse'],
+  // "não interessa" corrects nothing.
+  [
+    'discourse',
+    ({ word, tag, before }) =>
+      tag === 'noun' && before?.tag === 'not' && VERB_STEMS.has(word.replace(/(?:o|[ae][sm]?)$/, '')),
+  ],
   ['do', isChore],
   // "ele detesta"
   [

@@ -16,7 +16,7 @@ export const COMMON_VERBS = `
   notar, obrigar, ocorrer, optar, organizar, parar, passear, pegar, permitir, planear, poupar, preencher, preocupar,
   prestar, prometer, prosseguir, providenciar, puxar, reabastecer, reclamar, referir, regressar, rematar, renovar, repetir,
   requisitar, reservar, resolver, resultar, resumir, rever, saltar, seguir, selecionar, sentir, separar, significar,
-  solicitar, sonhar, subir, sugerir, sumir, surgir, tencionar, tocar, tornar, tratar, valer, variar, vender, verificar,
+  solicitar, sonhar, subir, sugerir, surgir, tencionar, tocar, tornar, tratar, valer, variar, vender, verificar,
   viajar, virar, viver`;
 
 /** Each counts in both genders and numbers. */
@@ -30,5 +30,5 @@ export const COMMON_WORDS = `
   mínimo, minutinho, modo, momentinho, motivo, mundo, namorado, necessário, nora, nota, novidade, obséquio, obrigatório, óbvio, novo, feita, ocupado,
   opinião, ordem, paciência, palavra, passado, perto, pessoa, pior, plano, ponto, pormenor, prazer, princípio, prioridade,
   professor, provável, rapidinho, razão, recado, repente, restante, resumo, reunião, saudade, semanal, sério, simpático, situação,
-  sobrinho, solução, sugestão, tal, tarefa, tranquilo, trânsito, triste, troço, útil, vontade, der, deres, quiser,
+  sobrinho, solução, sugestão, tal, tarefa, tranquilo, trânsito, triste, troço, útil, vontade, quiser,
   quiseres, souber, fizer, fizeres, sigo, siga, diria, faria, teria, quis, pude, tive, teve, sido, tido, dito, visto`;

@@ -73,7 +73,7 @@ export const DISCOURSE = {
   regular:
     'achar, pensar, olhar, esperar, deixar, escutar, importar, agradecer, parecer, reparar, ajudar, perceber, ditar',
   forms: `
-    sei, sabes, sabe, saber, ver, vê, vês, veja, vejamos, vi, ouve, ouça, ouvir, ouviste, creio, julgo, suponho, diz, diga,
+    der, deres, sei, sabes, sabe, saber, ver, vê, vês, veja, vejamos, vi, ouve, ouça, ouvir, ouviste, creio, julgo, suponho, diz, diga,
     dizer, disse, digamos, chama, chamam`,
 };
 

@@ -54,6 +54,7 @@ describe('talk gets none', () =>
   divides(`
     leite pronto ovos querida => leite | ovos
     segue a lista arroz => arroz
+    arroz não interessa a marca => arroz
     azeite para entregar em casa => azeite
     mel e acho que zarpo => mel
     Ana: leite e ovos => leite | ovos
