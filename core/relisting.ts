@@ -8,7 +8,7 @@ import {
   type Purchase,
   type PurchaseStat,
 } from '@/core/purchases';
-import { ensure, groupBy } from '@/core/search/collections';
+import { groupBy, memoize } from '@/core/search/collections';
 import { compareText, fold } from '@/core/text';
 
 /** The SKUs that are sold under a name, whatever its case, accents, spaces and punctuation. */
@@ -24,13 +24,11 @@ const spellingOf = (name: string): string => fold(name).replace(/[^a-z\d]/g, '')
 
 export function indexNames(products: readonly Product[]): SkusNamed {
   let bySpelling: Map<string, Product[]> | undefined;
-  const lookUp = (name: string): string[] => {
-    bySpelling ??= groupBy(products, (product) => spellingOf(product.name));
-    return bySpelling.get(spellingOf(name))?.map(({ sku }) => sku) ?? [];
-  };
   // The same names come with each of a shopper's searches, and folding them all would take longer than the search.
-  const known = new Map<string, string[]>();
-  return (name) => (name ? ensure(known, name, lookUp) : []);
+  return memoize((name) => {
+    bySpelling ??= groupBy(products, (product) => spellingOf(product.name));
+    return (name && bySpelling.get(spellingOf(name))?.map(({ sku }) => sku)) || [];
+  });
 }
 
 export function indexListings(products: readonly Product[]): Listings {

@@ -1,6 +1,6 @@
 import type { Product } from '@/core/model';
 import { indexNames, type SkusNamed } from '@/core/relisting';
-import { ensure, tally } from '@/core/search/collections';
+import { memoize, tally } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { readName } from '@/core/search/indexing/name';
@@ -9,7 +9,6 @@ import { familyOf } from '@/core/search/language/families';
 import { markersOf, sensesOf } from '@/core/search/language/senses';
 import { keysOf, tokensOf } from '@/core/search/language/tokens';
 import { takeSizes } from '@/core/size';
-import { fold } from '@/core/text';
 
 /** As much of a document as a name alone can tell. */
 export interface Described extends Pick<ProductDoc, 'noun' | 'senses' | 'roles' | 'amount'> {
@@ -19,10 +18,11 @@ export interface Described extends Pick<ProductDoc, 'noun' | 'senses' | 'roles' 
 /** What personal ranking learns of a catalogue. Each answer is worked out when it is first needed, and kept. */
 export interface Range {
   skusNamed: SkusNamed;
-  /** Reads the name of a product that the shop has dropped. */
-  describe: (name: string) => Described;
+  /** For names from the retailer's orders only: text from a caller could fill the memory. */
+  describeDropped: (name: string) => Described;
   /** The share of a noun's products that each brand has. */
   brandShares: (noun: string) => ReadonlyMap<string, number>;
+  keysOfBrand: (brand: string) => readonly string[];
 }
 
 /** The documents that are this: the products of a noun, or of a whole family. */
@@ -35,9 +35,7 @@ function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
   return new Map([...tally(brands)].map(([brand, count]) => [brand, count / brands.length]));
 }
 
-const spaced = (text: string): string => ` ${fold(text).replace(/\W+/g, ' ').trim()} `;
-
-function describe(index: SearchIndex, name: string, brandsOf: (noun: string) => Map<string, string>): Described {
+export function describeName(index: SearchIndex, name: string): Described {
   const tokens = tokensOf(name);
   // Some retailers open a name with its brand.
   const start = tokens.findIndex(({ key }) => index.heads.has(key) && !index.brands.has(key));
@@ -48,24 +46,20 @@ function describe(index: SearchIndex, name: string, brandsOf: (noun: string) => 
   const family = familyOf(noun);
   if (family) roles.set(family, 'head');
   const amount = takeSizes(name).sizes.find((size) => size.amount)?.amount;
-  const words = spaced(name);
-  const [, brand = ''] = [...brandsOf(noun)].find(([spelling]) => words.includes(spelling)) ?? [];
-  for (const key of keysOf(brand)) if (key !== noun) roles.set(key, index.brands.has(key) ? 'brand' : 'brandPart');
+
+  const { brandShares, keysOfBrand } = rangeOf(index);
+  const isInName = (brand: string): boolean => brand !== '' && keysOfBrand(brand).every((key) => roles.has(key));
+  const brand = [...brandShares(noun).keys()].find(isInName) ?? '';
+  for (const key of keysOfBrand(brand)) if (key !== noun) roles.set(key, index.brands.has(key) ? 'brand' : 'brandPart');
   return { noun, roles, senses: sensesOf(markersOf(noun), roles.keys(), roles), amount, product: { name, brand } };
 }
 
-function remembering<Value>(work: (key: string) => Value): (key: string) => Value {
-  const known = new Map<string, Value>();
-  return (key) => ensure(known, key, work);
-}
-
 function learnRange(index: SearchIndex): Range {
-  const brandShares = remembering((noun) => brandSharesOf(index, noun));
-  const brandsOf = remembering((noun) => new Map([...brandShares(noun).keys()].map((brand) => [spaced(brand), brand])));
   return {
     skusNamed: indexNames(index.docs.map(({ product }) => product)),
-    describe: remembering((name) => describe(index, name, brandsOf)),
-    brandShares,
+    describeDropped: memoize((name) => describeName(index, name)),
+    brandShares: memoize((noun) => brandSharesOf(index, noun)),
+    keysOfBrand: memoize(keysOf),
   };
 }
 

@@ -3,7 +3,7 @@ import type { ProductDoc } from '@/core/search/document';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { familyOf } from '@/core/search/language/families';
 import { likenessTo } from '@/core/search/personal/likeness';
-import { docIdsOf, rangeOf, type Described } from '@/core/search/personal/range';
+import { describeName, docIdsOf, type Described } from '@/core/search/personal/range';
 import { MAX_MATCHES } from '@/core/search/personal/rank';
 import type { Shopper } from '@/core/search/personal/shopper';
 import type { Match } from '@/core/search/section';
@@ -25,7 +25,7 @@ function tierOf(doc: ProductDoc, model: Described, own: ProductDoc | undefined):
 export function replacementsFor(index: SearchIndex, sku: string, term: Term, { stats }: Shopper): Match[] {
   const ownId = index.docIdOfSku.get(sku);
   const own = ownId === undefined ? undefined : docAt(index, ownId);
-  const model = own ?? rangeOf(index).describe(term.text);
+  const model = own ?? describeName(index, term.text);
   const related = new Set([model.noun, familyOf(model.noun) ?? ''].flatMap((head) => docIdsOf(index, head)));
   const candidates = [...related].flatMap((docId) => {
     const tier = tierOf(docAt(index, docId), model, own);

@@ -43,10 +43,14 @@ export function readShopper(index: SearchIndex, purchases: readonly PurchaseStat
   const unlisted = fileByDocument(index, purchases, stats);
   if (unlisted.length === 0) return { today, stats, dropped: [] };
 
-  const { skusNamed, describe } = rangeOf(index);
+  const { skusNamed, describeDropped } = rangeOf(index);
   const { relisted, dropped } = carryOver(unlisted, skusNamed, (sku) => stats.get(index.docIdOfSku.get(sku) ?? -1));
   fileByDocument(index, [...relisted.values()], stats);
-  return { today, stats, dropped: dropped.filter(isRegular).map((stat) => ({ stat, doc: describe(stat.name ?? '') })) };
+  return {
+    today,
+    stats,
+    dropped: dropped.filter(isRegular).map((stat) => ({ stat, doc: describeDropped(stat.name ?? '') })),
+  };
 }
 
 export function regularsAmong(index: SearchIndex, { stats }: Shopper, docIds: readonly number[]): Regular[] {
