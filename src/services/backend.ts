@@ -14,7 +14,7 @@ const FIREBASE_REASONS: Partial<Record<string, Reason>> = {
   'auth/invalid-user-token': 'sign-in-required',
   'auth/invalid-refresh-token': 'sign-in-required',
   'auth/user-disabled': 'sign-in-required',
-  // Our functions give each of their own refusals a reason. An error with none says that the request did not reach them.
+  // Our functions give every refusal a reason, so an error with none is a request that they did not answer.
   'functions/internal': 'unreachable',
   'functions/unavailable': 'unreachable',
   'functions/resource-exhausted': 'unreachable',

@@ -38,7 +38,7 @@ export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
   };
 }
 
-/** Opens the data of a shopper, or of the guest, and moves the last owner's into it. Says what did not fit in the cart. */
+/** Opens a shopper's or the guest's data, and moves the last owner's into it. Says what did not fit in the cart. */
 export async function passTo(shopper: Shopper | null): Promise<Changed | null> {
   const switchOwner = await loadOwner(shopper);
   const lastId = shopperId();

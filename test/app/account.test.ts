@@ -139,7 +139,9 @@ describe('a shopper whom the retailer refuses', () => {
 });
 
 test('a retailer that finds the customer but not their orders is not asked without end', async () => {
-  faults = { getPurchases: refusal('not-linked'), getPromotions: refusal('not-linked') };
+  // It relents in the end, so that a circle fails this test and does not hang it.
+  const noOrders = () => (server.callsOf('linkCustomer').length < 5 ? refusal('not-linked')() : undefined);
+  faults = { getPurchases: noOrders, getPromotions: noOrders };
   await openAsShopper();
   await openTab('Purchases');
   await openTab('Purchases');

@@ -32,7 +32,10 @@ export function msUntilResend(code: StoredCode): number {
   return Math.max(0, (isLong(code) ? CODE_MS / 2 : RESEND_AFTER_MS) - ageOf(code));
 }
 
-/** Stores a code before it is mailed, so that it works however late the mail is. One mailed just now has no `secret`. */
+/**
+ * Stores a code before it is mailed, so that it works however late the mail is. There is no `secret` to mail when a
+ * recent code answers this request too.
+ */
 export function issueCode(email: string, requester: Requester): Promise<{ code: StoredCode; secret?: string }> {
   return withCodes(email, (codes, save) => {
     const unused = codes.filter(({ isUsed }) => !isUsed);

@@ -41,7 +41,7 @@ function fromFormat1({ requests = [], code }: Format1): StoredCode[] {
   return requests.map((requestedAt) => ({ ...unknown, requestedAt, ...(code?.requestedAt === requestedAt && code) }));
 }
 
-/** Runs `work` on the address's codes of the last day, oldest first. Parallel calls take turns, so all of them count. */
+/** Runs `work` on the address's codes of the last day. Parallel calls take turns, so all of them count. */
 export function withCodes<Result>(
   email: string,
   work: (codes: StoredCode[], save: (codes: StoredCode[]) => void) => Result,
