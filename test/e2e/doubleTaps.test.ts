@@ -190,7 +190,10 @@ for (const viewport of [
       await app.open('Purchases');
       const plus = app.button(/^Add /).nth(9);
       const name = (await plus.getAttribute('aria-label'))!.replace('Add ', '');
-      await plus.evaluate((button) => button.scrollIntoView({ block: 'end' }));
+      await plus.evaluate((button) => {
+        button.style.scrollMarginBottom = '20px';
+        button.scrollIntoView({ block: 'end' });
+      });
       await tapQuickly(plus, 4);
 
       const [button, undo] = [await plus.boundingBox(), await app.button('Undo').boundingBox()];
