@@ -50,7 +50,7 @@ export const TIE_BREAK = {
   /** Not fresh: "ananás" is the fruit before the tin. */
   preserved: 2,
   /** A variety that people ask for by name, such as organic or lactose-free. */
-  special: 1,
+  special: 1.5,
   /** The variety that the bare noun means. It outweighs that variety's own words, which count as details. */
   ordinary: -1.5,
   /** Several times the size of most of its noun: a whole salmon, a barrel of beer. */
@@ -94,10 +94,4 @@ export const LEARNING = {
   foodShare: 0.45,
   /** It sells none at this share or less, since toiletries have their milks and oils. */
   nonFoodShare: 0.1,
-  /** A category with more products of one noun than this is a home to it. */
-  mostOutliers: 2,
-  /** How many products of a noun at home it takes to make an outlier of one in another category. */
-  leastForCategory: 4,
-  /** The same for one in a mixed category of another department, which tells less. */
-  leastForDepartment: 30,
 };

@@ -32,7 +32,7 @@ function says({ roles, noun }: Name, { category }: Fields, keys: readonly string
   return keys.some((key) => category.keys.has(key) || (roles.has(key) && key !== noun));
 }
 
-/** Labels name a vessel only where it is not the usual one. */
+/** A name gives its vessel only where it is not the usual one. */
 function vesselOf(name: Name, fields: Fields, isFresh: boolean): string | undefined {
   if (isFresh || name.roles.has(IMPLIED.tin) || name.roles.has(IMPLIED.jar)) return undefined;
   const volume = fields.sizes.find(({ isLiquid }) => isLiquid)?.amount;

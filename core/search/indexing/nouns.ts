@@ -1,12 +1,12 @@
-import { majority, memoize } from '@/core/search/collections';
+import { majority } from '@/core/search/collections';
 import type { Category } from '@/core/search/document';
 import type { BareName } from '@/core/search/indexing/brands';
 import { FORM } from '@/core/search/indexing/name';
 import { firstWord, isCommonNoun, opensOften, type Usage } from '@/core/search/indexing/usage';
 import { CONTAINERS, familyOf, FLAVOURS, FOODS, THINGS } from '@/core/search/language/families';
+import { markersOf, sensesOf } from '@/core/search/language/senses';
 import { BRAND_STAND_INS, LEXICON_WORDS } from '@/core/search/language/synonyms';
 import type { Token } from '@/core/search/language/tokens';
-import { IMPLIED } from '@/core/search/lexicon/grammar';
 
 /** A name as most are written: what the product is comes first. */
 export interface NounFirst {
@@ -21,11 +21,7 @@ interface Evidence {
   category: Category;
   inCatalogue: Usage;
   inCategory: Usage;
-  /** The word that opens most of its names, or most of those that open with one brand. */
-  mainstay: (brand: string) => string | undefined;
 }
-
-const ANY_BRAND = '';
 
 const isListedNoun = (key: string): boolean => FOODS.has(key) || THINGS.has(key) || FORM.has(key);
 const isNoun = (usage: Usage, key: string): boolean => isListedNoun(key) || isCommonNoun(usage, key);
@@ -43,71 +39,58 @@ function withNoun(name: BareName, ...keys: string[]): NounFirst {
 }
 
 /** After a brand may come a mere flavour: "Sumol Laranja" is no orange. */
-function isFlavour({ category, inCategory }: Evidence, { opening }: BareName, first: string): boolean {
-  return (
-    !!opening &&
-    FLAVOURS.has(first) &&
-    !category.keys.has(first) &&
-    !category.keys.has(familyOf(first) ?? '') &&
-    !isCommonNoun(inCategory, first)
-  );
+function isFlavour({ category, inCategory }: Evidence, first: string): boolean {
+  const isAtHome = [first, familyOf(first)].some((key) => key && category.keys.has(key));
+  return FLAVOURS.has(first) && !isAtHome && !isCommonNoun(inCategory, first);
 }
 
 /** The noun behind a product line or an adjective: "Ristorante Pizza", "Dry Gin". */
-function laterNoun({ category, inCatalogue, inCategory }: Evidence, name: BareName, first: string): string | undefined {
-  const mayBeNoun = opensOften(inCatalogue, first) && !FLAVOURS.has(first);
-  if (mayBeNoun && LEXICON_WORDS.has(first)) return undefined;
+function laterNoun(
+  { category, inCatalogue, inCategory }: Evidence,
+  { tokens, opening }: BareName,
+  first: string,
+): string | undefined {
+  const isExpected = (key: string): boolean =>
+    opening
+      ? category.keys.has(key) || opensOften(inCategory, key)
+      : category.keys.has(key) && !!inCategory.get(key)?.opens;
+  const isKind = (key: string): boolean => isNoun(inCatalogue, key) && !FLAVOURS.has(key) && !CONTAINERS.has(key);
   // Some retailers drop the "de", so the next word may only say what the first is for: "FILTRO CAFE".
-  const candidates = name.tokens.slice(mayBeNoun && !name.opening ? 2 : 1);
-  return candidates.find(({ key, connective }) => {
-    const isExpected = category.keys.has(key)
-      ? name.opening || inCategory.get(key)?.opens
-      : name.opening && opensOften(inCategory, key);
-    return (
-      connective === 'none' &&
-      key !== first &&
-      isExpected &&
-      isNoun(inCatalogue, key) &&
-      !FLAVOURS.has(key) &&
-      !CONTAINERS.has(key)
-    );
-  })?.key;
+  const candidates = tokens.slice(!opening && opensOften(inCatalogue, first) ? 2 : 1);
+  return candidates.find(({ key, connective }) => connective === 'none' && isKind(key) && isExpected(key))?.key;
 }
 
-/** The noun of a name that has none, going by its neighbours: "Pringles Original". */
-function impliedNoun({ inCatalogue, mainstay }: Evidence, { opening }: BareName, first: string): string | undefined {
-  return (
-    opening &&
-    [opening[0] ?? ANY_BRAND, ANY_BRAND].map(mainstay).find((key) => key && key !== first && isNoun(inCatalogue, key))
-  );
+/** The kind that the category names. A "Filtro de Café" is no coffee, nor is all under "Leite Aromatizado" milk. */
+function kindOfCategory({ category, inCatalogue }: Evidence, { tokens, opening }: BareName): string | undefined {
+  const kind = category.headings.find((key) => FOODS.has(key) || (opening && isCommonNoun(inCatalogue, key)));
+  const isPlain = kind && !sensesOf(markersOf(kind), category.implied);
+  return isPlain && !tokens.some(({ key }) => key === kind) ? kind : undefined;
 }
 
 function putNounFirst(evidence: Evidence, name: BareName): NounFirst {
-  const { category, inCatalogue, inCategory } = evidence;
+  const { inCatalogue, inCategory } = evidence;
   const { tokens, opening = [] } = name;
+  const [brandWord] = opening;
   const first = firstWord(tokens);
-  if (!name.opening && isNoun(inCatalogue, first)) return { name, tokens };
-  const isMereFlavour = isFlavour(evidence, name, first);
 
   // "Água das Pedras" is a brand, and still water.
-  const [brandWord = ''] = opening;
-  const brandSaysIt = opensOften(inCatalogue, brandWord) && inCategory.get(brandWord)?.opens;
-  if (brandSaysIt && !inCategory.get(first)?.isShared) return withNoun(name, brandWord);
-  if (!isMereFlavour && isNoun(inCatalogue, first)) return { name, tokens };
+  const isBrandNoun = brandWord && opensOften(inCatalogue, brandWord) && inCategory.get(brandWord)?.opens;
+  if (isBrandNoun && !inCategory.get(first)?.isShared) return withNoun(name, brandWord);
+
+  const isMereFlavour = brandWord && isFlavour(evidence, first);
+  const opensWithNoun =
+    isNoun(inCatalogue, first) ||
+    (LEXICON_WORDS.has(first) && opensOften(inCatalogue, first) && !BRAND_STAND_INS.has(first));
+  if (opensWithNoun && !isMereFlavour) return { name, tokens };
 
   const later = laterNoun(evidence, name, first);
   if (later) return withNoun(name, later);
-  const isRareNoun = !isMereFlavour && opensOften(inCatalogue, first);
-  const [standIn] = BRAND_STAND_INS.get(opening.join('')) ?? BRAND_STAND_INS.get(brandWord || first) ?? [];
-  if (standIn && !(name.opening && isRareNoun && LEXICON_WORDS.has(first))) return withNoun(name, ...standIn.keys);
-  const implied = isRareNoun ? undefined : impliedNoun(evidence, name, first);
-  if (implied) return withNoun(name, implied);
+  const [standIn] = BRAND_STAND_INS.get(opening.join('')) ?? BRAND_STAND_INS.get(brandWord ?? first) ?? [];
+  if (standIn) return withNoun(name, ...standIn.keys);
 
-  if (isMereFlavour && name.fields.sizes.some(({ isLiquid }) => isLiquid)) return withNoun(name, IMPLIED.drink);
-
-  // A "Filtro de Café" under "Café" is no coffee.
-  const kind = category.headings.find((key) => FOODS.has(key) || (name.opening && isCommonNoun(inCatalogue, key)));
-  return { name, tokens, kind: tokens.some(({ key }) => key === kind) ? undefined : kind };
+  // Where every name opens with its brand, a fruit after one is more often a tin of it than a flavour.
+  const nounFirst = isMereFlavour && !name.fields.capitals ? withNoun(name, brandWord) : { name, tokens };
+  return { ...nounFirst, kind: kindOfCategory(evidence, name) };
 }
 
 /** The noun that most of a category's names have, but further on, as wines do: "Pera Doce Reserva Vinho Tinto". */
@@ -124,11 +107,7 @@ export function putNounsFirst(
   inCategory: Usage,
   inCatalogue: Usage,
 ): NounFirst[] {
-  const mainstay = memoize((brand) => {
-    const ofBrand = names.filter(({ opening }) => brand === ANY_BRAND || opening?.[0] === brand);
-    return majority(ofBrand.map(({ tokens }) => firstWord(tokens)));
-  });
-  const evidence = { category, inCatalogue, inCategory, mainstay };
+  const evidence = { category, inCatalogue, inCategory };
   const trailing = trailingNoun(evidence, names);
   return names.map((name) =>
     trailing && (name.opening || says(name, trailing)) ? withNoun(name, trailing) : putNounFirst(evidence, name),

@@ -11,7 +11,7 @@ const PLURALS: Rewrite[] = [
   [/s$/, ''],
 ];
 
-/** Letters that one label has and the next has not: "protector" and "protetor", "mozzarella" and "mozarela". */
+/** Letters that one name has and the next has not: "protector" and "protetor", "mozzarella" and "mozarela". */
 const SILENT_LETTERS = /(?<=[aeiou])[cp](?=t)|([bcdfglmnptz])(?=\1)/g;
 
 /** "gás", "xxl" and "aaa" are as short as they can be. */

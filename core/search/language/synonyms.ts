@@ -15,7 +15,7 @@ function readPhrase(written: string): Phrase {
   return { keys, unless: unless.flat() };
 }
 
-/** What labels may say for each phrase, by its keys written together: people join and split words as they please. */
+/** What names may say for each phrase, by its keys written together: people join and split words as they please. */
 function readTable(lines: string): Map<string, Phrase[]> {
   const table = new Map<string, Phrase[]>();
   for (const line of lines.trim().split(/\s*\n\s*/)) {

@@ -11,7 +11,7 @@ const MEATLESS = 'vegan|vegetariano|vegetal|veggie|soja|tofu|seitan';
 const COOKED = `take away|brás|gomes|espiritual|lagareiro|bolonhesa|carbonara|gratinado|estufado|guisado|assado|grelhado|
   recheado|salteado|caril|com natas|com broa|com arroz|com batata|com legumes`;
 const DISH = `refeição|${COOKED}`;
-/** A shelf of "meals" may also hold plain dry pasta and rice. */
+/** A category of "meals" may also hold plain dry pasta and rice. */
 const STAPLE_DISH = `pronto|pronta|com molho|com frango|com atum|com tomate|${COOKED}`;
 
 /**
@@ -42,13 +42,14 @@ export const COMPOUNDS: Record<string, string> = {
   carne: `${DISH}, panado|crocante, fumado|charcutaria|fiambre, ${SWEETS}, peluche|brinquedo, ${PETS}, vegan|vegetal`,
   'hambúrguer, almôndega, salsicha, nuggets, enchido, fiambre, bife, escalope, peito, filete': MEATLESS,
   'peru, frango': 'fatiado|lenha',
+  dourada: 'fatiado',
   salame: 'chocolate',
   delícias: 'canela|biscoito',
 
   // Dairy and eggs
   leite: `coco, condensado, evaporado, creme, fermentado, soja, aveia, amêndoa, arroz, pó|${BABY}, ${BODY}, ${FACE},
     ${SUN}, ${PETS}, achocolatado|com chocolate|com cacau, galão|com café|macchiato|mocca|cappuccino|cápsula,
-    com morango, com baunilha, com cereais`,
+    com morango|aromatizado, com baunilha, com cereais`,
   manteiga: `amendoim, amêndoa, caju, avelã, pistácio, girassol, cacau|lábios, ${BODY}, ${FACE}`,
   natas: 'soja|vegetal|aveia, céu',
   ovo: `moles, codorniz, cozido, líquido, ${SWEETS}|surpresa|brinquedo`,

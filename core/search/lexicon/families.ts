@@ -20,7 +20,7 @@ export const FRESH_FAMILIES: Record<string, string> = {
 };
 
 /**
- * A label may give the family, the member or both ("Massa Esparguete", "Esparguete"), and the product answers to either
+ * A name may give the family, the member or both ("Massa Esparguete", "Esparguete"), and the product answers to either
  * word. Members are single words.
  */
 export const FAMILIES: Record<string, string> = {

@@ -22,7 +22,7 @@ export const PLAIN = `
   importada, embalado, embalada, granel, inteiro, inteira, alimentar, clássico, clássica, original, tradicional,
   embalagem, unidade, pack, formato, poupança, familiar, cal, calibre, aprox, sabor, cat, categoria, dop, igp, iqf, atm, ls, pet, tp, tr, multipack`;
 
-/** What a shopper may ask for and a label seldom says. A product without it is still offered, lower down. */
+/** What a shopper may ask for and a name seldom says. A product without it is still offered, lower down. */
 export const PREFERENCES = `
   fresco, fresca, fresquinho, fresquinha, maduro, madura, grande, pequeno, pequena, médio, média, normal, simples, bom,
   boa, barato, barata, económico, económica, caseiro, caseira, nacional, tenro, tenra, fininho, fininha, bem, muito,
@@ -53,7 +53,6 @@ export const IMPLIED = {
   dried: 'desidratado',
   vegetable: 'legume',
   herb: 'erva',
-  drink: 'bebida',
 };
 
 /** What a product can be free of, so that "0% Lactose" and "Zero Açúcar" read as "sem". */

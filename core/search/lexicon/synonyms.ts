@@ -1,5 +1,5 @@
 /**
- * What people in Portugal say, against what labels say. "a = b" are two names for one thing. "a, b > c, d" says that
+ * What people in Portugal say, against what product names say. "a = b" are two names for one thing. "a, b > c, d" says that
  * whoever asks for a or b is also served by c or d, and not the other way round. A product has a phrase when it has all
  * of its words, in any order, and none of those marked with a minus.
  */

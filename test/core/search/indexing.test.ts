@@ -34,7 +34,7 @@ test.each([
   [
     'a flavour after an opening brand is no noun',
     'Frutal Laranja | Frutal | 1 L',
-    { frutal: 'brand', laranja: 'detail' },
+    { frutal: 'head', laranja: 'detail' },
   ],
   ['a noun of the category is one', '[Leite]\nPrado Leite Magro | Prado', { prado: 'brand', leite: 'head' }],
   ['a brand is known under another label', 'Frango Duas Encostas | Talho', { frango: 'head', encostas: 'brand' }],

@@ -51,12 +51,6 @@ test("a name with no known noun is its category's, unless it only mentions that"
   expect(kind('cortador')).toEqual(['Cortador de Biscoitos']);
 });
 
-test("a name of only a brand and a flavour is what the brand's other products are", () => {
-  const { kind } = shopFrom('Croca Bolachas Maria | Croca\nCroca Bolachas Torradas | Croca\nCroca Morango | Croca');
-  expect(kind('bolachas')).toContain('Croca Morango');
-  expect(kind('morangos')).toEqual([]);
-});
-
 test('a word of the brand is not also a word of the name', () => {
   const { kind } = shopFrom(
     'Arroz Doce Serra Doce | Serra Doce\nArroz Agulha Serra Doce | Serra Doce\n' + 'Doce de Figo\n'.repeat(4),

@@ -30,15 +30,6 @@ describe("what a category's other products show", () => {
     const { kind } = shopFrom('[A]\nEsparguete Fino\nBúzios de Sêmola\n[B]\nBúzios Cozidos\nCamarão Cozido');
     expect(kind('massa')).toEqual(['Búzios de Sêmola', 'Esparguete Fino']);
   });
-
-  test('a product that has nothing in common with its namesakes, and is kept among something else, is not one', () => {
-    const { kind } = shopFrom(`
-      [A]\n${several('Chá Preto', 4)}
-      [B]\nChã de Fora\nChá Preto Fumado\nNovilho para Assar\nVitela para Assar\nBorrego para Assar`);
-    expect(kind('chá')).toEqual(expect.arrayContaining(['Chá Preto Fumado', 'Chá Preto Lote 0']));
-    expect(kind('chá')).not.toContain('Chã de Fora');
-    expect(kind('chã de fora')).toEqual(['Chã de Fora']);
-  });
 });
 
 describe('what a category says', () => {

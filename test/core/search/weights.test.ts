@@ -32,7 +32,6 @@ const not = (holds) => () => !holds();
 const WEEKLY = 50;
 const FOOD = `[Mercearia]; ${several(3, 'Arroz')}; Massa Penne; Filtros`;
 const TOOLS = `[Bazar]; ${several(10, 'Martelo')}; Massa de Polir`;
-const BUTCHER = '[Talho]; Chã de Fora; Novilho; Vitela; Borrego';
 
 /** For each weight: what it is for, a check of that, and a value that wrecks it. */
 const EFFECTS = {
@@ -212,21 +211,6 @@ const EFFECTS = {
       'a department of little food sells none',
       not(isOfKind('Massa de Polir', 'massa', `${FOOD}; ${TOOLS}`)),
       0,
-    ],
-    mostOutliers: [
-      'one product makes no home',
-      not(isOfKind('Chã de Fora', 'chá', `[A]; ${several(4, 'Chá')}; ${BUTCHER}`)),
-      0,
-    ],
-    leastForCategory: [
-      'three products make no outlier',
-      isOfKind('Chã de Fora', 'chá', `[A]; ${several(3, 'Chá')}; ${BUTCHER}`),
-      3,
-    ],
-    leastForDepartment: [
-      'nor do ten in a mixed category',
-      isOfKind('Chá Detox', 'chá', `[A]; ${several(10, 'Chá')}; [B]; Chá Detox; Mel; Sumo`),
-      10,
     ],
   },
 };
