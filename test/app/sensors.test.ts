@@ -146,7 +146,7 @@ describe('the scanner', () => {
 
   test('announces an unknown code, and turns the camera off behind the search by name', async () => {
     await scan('5609999999992');
-    expect(announcements()).toEqual([t('scanner.notFound')]);
+    expect(announcements()).toEqual([`5609999999992: ${t('scanner.notFound')}`]);
     await tap(t('scanner.search'));
     expect(camera.view).toBeNull();
 
