@@ -10,7 +10,10 @@ export const REMOVING = `
   eliminar, risca, risque, riscar, exclui, exclua, excluir, dispenso, desisto, tires, retires, removas,
   apagues, não pedi, não disse, nada de`;
 
-/** After such a verb and with no article, these make a product's name: "tira nódoas". */
+/** They remove one product and ask for another: "troca o leite por ovos". */
+export const SWAPPING = 'troca, troque, trocar, troca-me, substitui, substitua, substituir';
+
+/** After a verb of removing and with no article, these make a product's name: "tira nódoas". */
 export const STAINS = `
   nódoa, nódoas, mancha, manchas, gordura, gorduras, odor, odores, cheiros, calcário, pelos, borboto, borbotos, verniz,
   cápsulas, ferrugem, bolor, humidade, gosto`;
