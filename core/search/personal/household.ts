@@ -13,19 +13,29 @@ function rememberedOn(today: string): (stat: PurchaseStat) => boolean {
   return (stat) => isRegular(stat) && stat.lastPurchased > since;
 }
 
+function rememberedRegulars(index: SearchIndex, shopper: Shopper): Regular[] {
+  const isRemembered = rememberedOn(shopper.today);
+  return regularsAmong(index, shopper, [...shopper.stats.keys()]).filter(({ stat }) => isRemembered(stat));
+}
+
 /** Whether the household keeps the diet that this key stands for, across kinds of product. */
 export function keepsDiet(index: SearchIndex, shopper: Shopper, key: string): boolean {
   const isRemembered = rememberedOn(shopper.today);
   const following = regularsWith(index, shopper, key).filter(({ stat }) => isRemembered(stat));
   if (kindsAmong(following) < DIET.leastKinds) return false;
   const share = following.length / [...shopper.stats.values()].filter(isRemembered).length;
-  return share >= Math.min(DIET.sureShare, (DIET.lift * docFrequency(index, key)) / index.docs.length);
+  if (share >= DIET.sureShare) return true;
+  if (share < (DIET.lift * docFrequency(index, key)) / index.docs.length) return false;
+
+  // Much ham is labelled gluten-free, so a household that eats ham has some of that by chance.
+  const shareIn = rangeOf(index).wordShares(key);
+  const byChance = rememberedRegulars(index, shopper).reduce((sum, { doc }) => sum + shareIn(doc.noun), 0);
+  return following.length >= byChance + DIET.deviations * Math.sqrt(byChance);
 }
 
 /** The brands that the household keeps to across kinds of product. */
 export function keptBrands(index: SearchIndex, shopper: Shopper): string[] {
-  const isRemembered = rememberedOn(shopper.today);
-  const regulars = regularsAmong(index, shopper, [...shopper.stats.keys()]).filter(({ stat }) => isRemembered(stat));
+  const regulars = rememberedRegulars(index, shopper);
   const kinds = [...tally(regulars.map(({ doc }) => doc.noun))];
   const { brandShares } = rangeOf(index);
   const byChance = (brand: string): number =>

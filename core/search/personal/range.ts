@@ -22,6 +22,8 @@ export interface Range {
   describeDropped: (name: string) => Described;
   /** The share of a noun's products that each brand has. */
   brandShares: (noun: string) => ReadonlyMap<string, number>;
+  /** The share of a noun's products that have a word. */
+  wordShares: (key: string) => (noun: string) => number;
   keysOfBrand: (brand: string) => readonly string[];
 }
 
@@ -33,6 +35,11 @@ export function docIdsOf(index: SearchIndex, head: string): number[] {
 function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
   const brands = docIdsOf(index, noun).map((docId) => docAt(index, docId).product.brand);
   return new Map([...tally(brands)].map(([brand, count]) => [brand, count / brands.length]));
+}
+
+function wordShareOf(index: SearchIndex, key: string, noun: string): number {
+  const docIds = docIdsOf(index, noun);
+  return docIds.filter((docId) => docAt(index, docId).roles.has(key)).length / (docIds.length || 1);
 }
 
 export function describeName(index: SearchIndex, name: string): Described {
@@ -59,6 +66,7 @@ function learnRange(index: SearchIndex): Range {
     skusNamed: indexNames(index.docs.map(({ product }) => product)),
     describeDropped: memoize((name) => describeName(index, name)),
     brandShares: memoize((noun) => brandSharesOf(index, noun)),
+    wordShares: memoize((key) => memoize((noun) => wordShareOf(index, key, noun))),
     keysOfBrand: memoize(keysOf),
   };
 }
