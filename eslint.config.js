@@ -13,7 +13,8 @@ const LAYERS = [
   { target: 'src/components/ui', from: 'src/components', except: ['./ui'] },
   { target: ['src/hooks', 'src/presenter', 'src/services', 'src/stores'], from: 'src/components' },
   { target: ['src/presenter', 'src/services', 'src/stores'], from: 'src/hooks' },
-  { target: ['src/services', 'src/stores'], from: 'src/presenter' },
+  { target: ['src/services', 'src/stores'], from: ['src/navigation', 'src/presenter'] },
+  { target: 'src/services', from: 'src/stores/toast.ts', message: 'Return an outcome, for the presenter to show.' },
 ];
 
 const restrictedImports = (...packages) => ({
@@ -44,6 +45,7 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     // Expo and Playwright load their settings without the alias.
     ignores: ['**/*.config.ts'],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       ...restrictedImports(),
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYERS }],
@@ -72,6 +74,18 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     plugins: { 'es-x': es },
     rules: { 'no-console': 'error', ...Object.fromEntries(NOT_IN_HERMES.map((rule) => [`es-x/${rule}`, 'error'])) },
+  },
+  {
+    files: ['src/hooks/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportNamedDeclaration > :matches(VariableDeclaration, FunctionDeclaration[id.name!=/^use[A-Z]/])',
+          message: 'This folder exports only hooks.',
+        },
+      ],
+    },
   },
   { files: ['src/logger.ts'], rules: { 'no-console': 'off' } },
   { files: ['eslint.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -1,7 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { CART, type Destination } from '@/core/destination';
-
-export { CART, type Destination };
+import type { Destination } from '@/core/destination';
 
 /** Takes a change back, and returns what makes it again. */
 export type Undo = () => () => Undo;

@@ -26,7 +26,7 @@ export function useCommandBox(destination: Destination, initialText = ''): Comma
     if (command.raw === '') return;
     setText('');
     const outcome = await runCommand(command, { destination });
-    if (leavesWords(outcome)) setText((typed) => [command.raw, typed].filter(Boolean).join('\n'));
+    if (!outcome.earlier && leavesWords(outcome)) setText((typed) => [command.raw, typed].filter(Boolean).join('\n'));
     present(outcome);
   }
 

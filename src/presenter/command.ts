@@ -4,7 +4,7 @@ import { MAX_REQUESTS, type Origin, type Request } from '@/core/requests/schema'
 import type { Card } from '@/core/requests/steps';
 import { t } from '@/src/i18n';
 import { briefly, counted } from '@/src/i18n/formats';
-import { goTo, navigationRef } from '@/src/navigation/navigator';
+import { goTo, screenInFront } from '@/src/navigation/navigator';
 import { announceChange } from '@/src/presenter/change';
 import { showUndoable } from '@/src/presenter/toasts';
 import { showRequests } from '@/src/presenter/visit';
@@ -56,7 +56,7 @@ function keptAsText({ changed }: Outcome.KeptAsText): void {
 /** A shopper who went on to something else while the search ran is offered the results, and not taken to them. */
 function isAwaited({ destination, via }: Origin): boolean {
   if (shownVisit(destination)) return true;
-  const screen: string | undefined = navigationRef.getCurrentRoute()?.name;
+  const screen = screenInFront();
   return destination.kind === 'list'
     ? screen === 'ListDetail'
     : screen === 'Home' || (screen === 'Cart' && via === 'voice');

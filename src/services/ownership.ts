@@ -12,7 +12,6 @@ import { forgetLast } from '@/src/stores/recall';
 import { adoptRequests, currentRequests, useRequestsStore } from '@/src/stores/requests';
 import { eraseOwner, useStorageStore } from '@/src/stores/saved';
 import { shopperId, useSessionStore } from '@/src/stores/session';
-import { dismissToast } from '@/src/stores/toast';
 
 const GUEST = 'guest';
 const ownedStores = [useCartStore, useListsStore, useCommandsStore, useRequestsStore, useProductsStore];
@@ -34,7 +33,6 @@ export async function loadOwner(shopper: Shopper | null): Promise<() => void> {
     openQueuedCommands();
     forgetLast();
     forgetPurchases();
-    dismissToast();
   };
 }
 

@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-import { t } from '@/src/i18n';
-import { diagnose } from '@/src/logger';
+import { useSessionStore } from '@/src/stores/session';
 import type { Action, Toast } from '@/src/types';
 
 const TOAST_MS = 7_000;
@@ -16,15 +15,12 @@ export function showToast(kind: Toast['kind'], message: string, actions: Action[
   timer = setTimeout(dismissToast, TOAST_MS);
 }
 
-export function showFailure(error: unknown): void {
-  showToast('problem', t(`reason.${diagnose(error)}`));
-}
-
-export function showRemoval(name: string, undo: () => void): void {
-  showToast('done', t('product.removed', { name }), [{ label: t('common.undo'), run: undo }]);
-}
-
 export function dismissToast(): void {
   clearTimeout(timer);
   useToastStore.setState({ toast: null });
 }
+
+// A toast speaks of the last owner's data, and its undo would change the next one's.
+useSessionStore.subscribe(({ shopper }, before) => {
+  if (shopper?.id !== before.shopper?.id) dismissToast();
+});

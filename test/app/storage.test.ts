@@ -41,6 +41,8 @@ test('what the first release stored opens whole, with no network', async () => {
   expect(candles).toHaveTextContent('velasFree text3×', { exact: false });
   expect(candles).toBeChecked();
   await tap(t('list.addAll'));
+  expect(text('doce de abóbora')).toBeOnTheScreen();
+  await goBack();
   await goBack();
   await expectCart(MILK, BUTTER);
 

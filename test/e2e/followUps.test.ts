@@ -41,6 +41,16 @@ test('"tira o leite" removes the one line that matches, and otherwise says why n
   await app.expectCart({ [MILK]: 1, [BUTTER]: 1 });
 });
 
+test('a removal and a request in one breath both happen, with one undo', async ({ app }) => {
+  await app.add(MILK);
+  await app.type('tira o leite e põe ovos');
+  await expect(app.alert(`${EGGS} added`)).toContainText(`${MILK} removed`);
+  await app.expectCart({ [EGGS]: 1 });
+
+  await app.tap('Undo');
+  await app.expectCart({ [MILK]: 1 });
+});
+
 test('a qualifier asks the last term again in place of its answer, and a position picks a card', async ({ app }) => {
   await app.type('2 leites');
   await expect(app.alert(`2 × ${MILK} added`)).toBeVisible();

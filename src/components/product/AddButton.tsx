@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MOST_TEXT_GROWTH, palette, radius, TOUCH_TARGET } from '@/constants/theme';
+import type { Destination } from '@/core/destination';
 import { Icon } from '@/src/components/ui/Icon';
 import { Pill } from '@/src/components/ui/Pill';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { counted } from '@/src/i18n/formats';
-import type { Destination } from '@/src/types';
 
 interface AddButtonProps {
   name: string;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
+import { CART } from '@/core/destination';
 import { UnlinkedNotice } from '@/src/components/account/UnlinkedNotice';
 import { CommandBar } from '@/src/components/command/CommandBar';
 import { CommandChips } from '@/src/components/command/CommandChips';
@@ -18,7 +19,6 @@ import { useIsListening } from '@/src/hooks/useMicrophone';
 import { usePromotionCount } from '@/src/hooks/usePurchases';
 import { useWarmSearch } from '@/src/hooks/useWarmSearch';
 import { goTo } from '@/src/navigation/navigator';
-import { CART } from '@/src/types';
 
 export function Home(): ReactNode {
   const { t } = useTranslation();

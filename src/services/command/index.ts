@@ -1,3 +1,4 @@
+import { clausesOf } from '@/core/command/clauses';
 import { MAX_COMMAND_LENGTH, parseCommand, termsOf } from '@/core/command/parse';
 import type { Command } from '@/core/model';
 import { isUnanswered } from '@/core/requests/collection';
@@ -17,9 +18,7 @@ function payFor(command: Command, { destination, followsTalk }: CommandContext):
   return pay({ hasOpenSections: shownChecklist(destination)?.sections.some(isUnanswered) });
 }
 
-/** The one path of every spoken or typed command, to the cart or to a list. It never throws. */
-export async function runCommand(command: Command, context: CommandContext): Promise<CommandOutcome> {
-  if (command.raw.length > MAX_COMMAND_LENGTH) return declined('too-long');
+async function runClause(command: Command, context: CommandContext): Promise<CommandOutcome> {
   const { destination } = context;
   useVisitStore.setState({ look: null });
   if (context.isCutShort) return ask(termsOf(command.raw), command, context);
@@ -51,4 +50,22 @@ export async function runCommand(command: Command, context: CommandContext): Pro
     case 'other':
       return mayBeTalk(command.raw, context) ? { kind: 'overheard' } : declined('not-a-request');
   }
+}
+
+/**
+ * The one path of every spoken or typed command, to the cart or to a list. It never throws. Where a follow-up is joined
+ * to something else ("tira o leite e põe ovos"), it gives the last clause's outcome with the `earlier` ones.
+ */
+export async function runCommand(
+  command: Command,
+  context: CommandContext,
+): Promise<CommandOutcome & { earlier?: CommandOutcome[] }> {
+  if (command.raw.length > MAX_COMMAND_LENGTH) return declined('too-long');
+  const clauses = clausesOf(command.raw);
+  const last = clauses.length > 1 && clauses.pop();
+  if (!last) return runClause(command, context);
+
+  const earlier: CommandOutcome[] = [];
+  for (const raw of clauses) earlier.push(await runClause({ ...command, raw }, context));
+  return { ...(await runClause({ ...command, raw: last }, context)), earlier };
 }
