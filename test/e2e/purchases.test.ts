@@ -1,3 +1,4 @@
+import { orderOf } from '@/dev/shop/shop';
 import { bought, BREAD, expect, MILK, test } from '@/test/e2e/shopping';
 
 test('the filter is blind to accents and case, and a dropped product cannot be added', async ({ app, stack }) => {
@@ -72,4 +73,25 @@ test('a promotion goes at midnight in Lisbon, and an end in another year shows t
   await app.page.clock.fastForward('05:00');
   await expect(app.text(MILK)).toBeHidden();
   await expect(app.text(/until 10 July 2099$/)).toBeVisible();
+});
+
+test('a long history draws only the rows in sight, keeps its place, and is filtered from the top', async ({
+  app,
+  stack,
+}) => {
+  await app.signIn(stack.newCustomer([orderOf(stack.shop.products, new Date())], bought(stack.product(MILK), 1)).email);
+  await app.open('Purchases');
+  await app.text(MILK).hover();
+  await app.page.mouse.wheel(0, 9_000);
+  await expect(app.text(MILK)).toBeHidden();
+
+  await app.tap('Settings');
+  await app.open('Cart');
+  await app.open('Purchases');
+  await expect(app.text(/^Bought/).first()).toBeVisible();
+  expect(await app.text(/^Bought/).count()).toBeLessThan(50);
+  await expect(app.text(MILK)).toBeHidden();
+
+  await app.page.getByRole('textbox', { name: 'Filter' }).fill('vale claro');
+  await expect(app.text(MILK)).toBeInViewport();
 });

@@ -17,6 +17,7 @@ export function ProductPicture({ url, size, style }: ProductPictureProps): React
       {url && url !== brokenUrl ? (
         <Image
           source={url}
+          recyclingKey={url}
           contentFit="contain"
           onError={() => setBrokenUrl(url)}
           style={{ width: size, height: size }}

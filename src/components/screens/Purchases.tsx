@@ -1,7 +1,9 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
+import type { Purchase } from '@/core/purchases';
 import { AccountGate } from '@/src/components/account/AccountGate';
 import { PurchaseList } from '@/src/components/purchases/PurchaseList';
 import { Field } from '@/src/components/ui/Field';
@@ -15,6 +17,8 @@ export function Purchases(): ReactNode {
   const [typed, setTyped] = useState('');
   const filter = useDeferredValue(typed.trim());
   const view = usePurchases(filter);
+  const list = useRef<FlashListRef<Purchase>>(null);
+  useEffect(() => list.current?.scrollToTop(), [filter]);
 
   const field = (filter !== '' || Boolean(view.purchases?.length)) && (
     <View style={styles.filter}>
@@ -43,7 +47,7 @@ export function Purchases(): ReactNode {
       top={field}
     >
       <AccountGate prompt={t('account.purchases')}>
-        <PurchaseList view={view} highlight="count" empty={empty} />
+        <PurchaseList ref={list} view={view} highlight="count" empty={empty} />
       </AccountGate>
     </Page>
   );
