@@ -1,5 +1,5 @@
-import { checkDigit } from '@/core/barcode';
 import { raw, toSVG } from 'bwip-js/node';
+import { checkDigit } from '@/core/barcode';
 
 export const withCheckDigit = (digits: string): string => `${digits}${checkDigit(digits)}`;
 

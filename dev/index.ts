@@ -1,6 +1,3 @@
-import { App } from '@/src/App';
-import { connectFirebase } from '@/src/firebase';
-import { setPolicyPages } from '@/src/services/policyPages';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
@@ -8,6 +5,9 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { portsFrom, PROJECT_ID } from '@/dev/addresses';
+import { App } from '@/src/App';
+import { connectFirebase } from '@/src/firebase';
+import { setPolicyPages } from '@/src/services/policyPages';
 
 // The emulators run beside whatever served this bundle.
 const { hostname, port } = new URL(Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`);

@@ -1,12 +1,12 @@
 import path from 'node:path';
-import { productSchema } from '@/core/model';
-import { run } from '@/scripts/run';
 import { z } from 'zod';
+import { productSchema } from '@/core/model';
 import { DEFAULT_APP_PORT } from '@/dev/addresses';
 import { readJsonLines } from '@/dev/jsonLines';
 import { LOGINS } from '@/dev/sample/logins';
 import { startStack, type Stack } from '@/dev/stack';
 import { startMetro } from '@/dev/stack/app';
+import { run } from '@/scripts/run';
 
 const optionsSchema = z.object({
   PORT: z.coerce.number('Expected a port number').int().min(1024).max(65_500).default(DEFAULT_APP_PORT),

@@ -1,3 +1,8 @@
+import { Hono, type HonoRequest } from 'hono';
+import { bearerAuth } from 'hono/bearer-auth';
+import { HTTPException } from 'hono/http-exception';
+import { z } from 'zod';
+import { admitRevision, replaceCart, type Customer, type Shop } from '@/dev/shop/shop';
 import {
   cartRequestSchema,
   lookupRequestSchema,
@@ -5,11 +10,6 @@ import {
   type OrderPage,
   type ProductPage,
 } from '@/functions/src/retailer/contract';
-import { Hono, type HonoRequest } from 'hono';
-import { bearerAuth } from 'hono/bearer-auth';
-import { HTTPException } from 'hono/http-exception';
-import { z } from 'zod';
-import { admitRevision, replaceCart, type Customer, type Shop } from '@/dev/shop/shop';
 
 export const API_KEY = 'stand-in-key';
 

@@ -1,11 +1,11 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expo } from '@/scripts/expo';
-import { ROOT } from '@/scripts/root';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { LOOPBACK } from '@/dev/addresses';
 import { serve } from '@/dev/stack/serve';
+import { expo } from '@/scripts/expo';
+import { ROOT } from '@/scripts/root';
 
 const DEV_APP = path.join(ROOT, 'dev');
 

@@ -1,6 +1,6 @@
+import type { z } from 'zod';
 import { calls, REGION, type CallName, type CallReply } from '@/core/calls';
 import { reasonOf, reasonSchema, Refusal } from '@/core/refusal';
-import type { z } from 'zod';
 import { LOOPBACK, PROJECT_ID, type Ports } from '@/dev/addresses';
 import { UNKNOWN_BARCODE } from '@/dev/barcodes';
 import { idTokenFor } from '@/dev/stack/authEmulator';

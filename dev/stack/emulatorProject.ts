@@ -1,9 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { LOOPBACK, type Ports } from '@/dev/addresses';
 import release from '@/firebase.json';
 import { bundleFunctions } from '@/scripts/bundleFunctions';
 import { ROOT } from '@/scripts/root';
-import { LOOPBACK, type Ports } from '@/dev/addresses';
 
 export interface EmulatorProject {
   folder: string;

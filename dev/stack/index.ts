@@ -1,15 +1,10 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import type { Product } from '@/core/model';
-import { copyCatalogue } from '@/functions/src/catalogue/copyCatalogue';
-import { usersRef } from '@/functions/src/firestore';
-import { NO_HISTORY, writeHistory } from '@/functions/src/purchases/storedHistory';
-import { httpRetailer } from '@/functions/src/retailer/httpRetailer';
-import { ROOT } from '@/scripts/root';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { MiddlewareHandler } from 'hono';
+import type { Product } from '@/core/model';
 import { LOOPBACK, portsFrom, PROJECT_ID, type Ports } from '@/dev/addresses';
 import { sampleShop } from '@/dev/sample';
 import { API_KEY } from '@/dev/shop/api';
@@ -23,6 +18,11 @@ import { startInbox, type Inbox, type MailMiddleware } from '@/dev/stack/inbox';
 import { freeAppPort, requireFreePorts } from '@/dev/stack/ports';
 import { requireEmulatorTools } from '@/dev/stack/prerequisites';
 import { serve } from '@/dev/stack/serve';
+import { copyCatalogue } from '@/functions/src/catalogue/copyCatalogue';
+import { usersRef } from '@/functions/src/firestore';
+import { NO_HISTORY, writeHistory } from '@/functions/src/purchases/storedHistory';
+import { httpRetailer } from '@/functions/src/retailer/httpRetailer';
+import { ROOT } from '@/scripts/root';
 
 export interface StackOptions {
   /** Every other port follows from it. A free one by default. */

@@ -1,5 +1,3 @@
-import { type CallName, type CallReply, type CallRequest, calls } from '@/core/calls';
-import { parseOrRefuse, type Reason, reasonOf, Refusal } from '@/core/refusal';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import {
   type CallableFunction,
@@ -10,6 +8,8 @@ import {
   onCall,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+import { type CallName, type CallReply, type CallRequest, calls } from '@/core/calls';
+import { parseOrRefuse, type Reason, reasonOf, Refusal } from '@/core/refusal';
 
 export interface Caller {
   /** Undefined for a guest. The token is signed and in date, but only `signedIn` checks that it was not revoked. */

@@ -1,8 +1,8 @@
-import { REGION } from '@/core/calls';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { REGION } from '@/core/calls';
 import { accountExists as onAccountExists } from '@/functions/src/account/accountExists';
 import { confirmCode as onConfirmCode } from '@/functions/src/account/confirmCode';
 import { deleteAccount as onDeleteAccount } from '@/functions/src/account/deleteAccount';

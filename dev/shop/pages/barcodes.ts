@@ -1,5 +1,5 @@
-import type { Product } from '@/core/model';
 import { raw } from 'hono/html';
+import type { Product } from '@/core/model';
 import { barcodeSvg, UNKNOWN_BARCODE, withCheckDigit } from '@/dev/barcodes';
 import { card, layout, type Markup } from '@/dev/shop/pages/layout';
 

@@ -1,7 +1,7 @@
+import { html } from 'hono/html';
 import { lisbonDay } from '@/core/day';
 import type { Choice } from '@/core/model';
 import { costOf } from '@/core/money';
-import { html } from 'hono/html';
 import { card, layout, type Markup } from '@/dev/shop/pages/layout';
 import { basketOf, type Customer } from '@/dev/shop/shop';
 

@@ -1,6 +1,6 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { HOUR_MS } from '@/core/durations';
 import { Refusal } from '@/core/refusal';
-import { FieldValue } from 'firebase-admin/firestore';
 import { networkOf } from '@/functions/src/account/requester';
 import { callerRef } from '@/functions/src/firestore';
 

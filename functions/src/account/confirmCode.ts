@@ -1,6 +1,6 @@
-import type { Shopper } from '@/core/model';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import type { Shopper } from '@/core/model';
 import { eraseAccount } from '@/functions/src/account/deleteAccount';
 import { requesterOf } from '@/functions/src/account/requester';
 import { findShopper, shopperIn } from '@/functions/src/account/shopper';

@@ -1,6 +1,6 @@
-import { HOUR_MS } from '@/core/durations';
 import { getAuth, type UserRecord } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
+import { HOUR_MS } from '@/core/durations';
 import { eraseAccount } from '@/functions/src/account/deleteAccount';
 import { findShopper } from '@/functions/src/account/shopper';
 import { usersRef } from '@/functions/src/firestore';

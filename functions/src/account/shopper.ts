@@ -1,7 +1,7 @@
-import { type Shopper, shopperSchema } from '@/core/model';
-import { Refusal } from '@/core/refusal';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { type DocumentSnapshot, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { type Shopper, shopperSchema } from '@/core/model';
+import { Refusal } from '@/core/refusal';
 import { userRef } from '@/functions/src/firestore';
 
 export function shopperIn(user: DocumentSnapshot): Shopper {

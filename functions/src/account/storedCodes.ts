@@ -1,6 +1,6 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { CODE_DIGITS } from '@/core/account';
 import { DAY_MS } from '@/core/durations';
-import { getFirestore } from 'firebase-admin/firestore';
 import { signInCodeRef } from '@/functions/src/firestore';
 
 export interface StoredCode {

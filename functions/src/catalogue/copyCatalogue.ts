@@ -1,6 +1,6 @@
-import { groupBy } from '@/core/search/collections';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { groupBy } from '@/core/search/collections';
 import { readPointer, storeCopy } from '@/functions/src/catalogue/storedCatalogue';
 import type { Retailer } from '@/functions/src/retailer/contract';
 import { type ListedProduct, readProducts } from '@/functions/src/retailer/entries';

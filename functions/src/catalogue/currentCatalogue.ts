@@ -1,9 +1,9 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { indexBarcodes } from '@/core/barcode';
 import type { Product } from '@/core/model';
 import { indexListings } from '@/core/relisting';
 import { buildIndex, type SearchIndex, updateIndex } from '@/core/search/indexing/buildIndex';
 import { loadIndex } from '@/core/search/indexing/snapshot';
-import { getFirestore } from 'firebase-admin/firestore';
 import { productsOf } from '@/functions/src/catalogue/columns';
 import { type Copy, type Pointer, readCopy, readIndexSnapshot } from '@/functions/src/catalogue/storedCatalogue';
 import { catalogueCheckSeconds } from '@/functions/src/settings';

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Product } from '@/core/model';
 import { Refusal } from '@/core/refusal';
 import { buildIndex } from '@/core/search/indexing/buildIndex';
 import { type IndexSnapshot, saveIndex } from '@/core/search/indexing/snapshot';
-import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { type Columns, columnsOf, productsOf } from '@/functions/src/catalogue/columns';
 import { pack, unpack } from '@/functions/src/packed';
 import { sha256 } from '@/functions/src/sha256';

@@ -1,8 +1,8 @@
-import type { ListStore } from '@/core/lists/server/answer';
-import { listDocumentSchema, listHeadSchema } from '@/core/lists/server/stored';
 import type { CollectionReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
+import type { ListStore } from '@/core/lists/server/answer';
+import { listDocumentSchema, listHeadSchema } from '@/core/lists/server/stored';
 
 export function listStore(transaction: Transaction, lists: CollectionReference): ListStore {
   return {

@@ -1,6 +1,6 @@
+import * as logger from 'firebase-functions/logger';
 import type { SyncReply } from '@/core/lists/schema';
 import { answerSync } from '@/core/lists/server/answer';
-import * as logger from 'firebase-functions/logger';
 import { whileShopperExists } from '@/functions/src/account/shopper';
 import type { ShopperHandler } from '@/functions/src/callable';
 import { currentProductsBySku } from '@/functions/src/catalogue/currentCatalogue';

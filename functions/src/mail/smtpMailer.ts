@@ -1,7 +1,7 @@
-import { Refusal } from '@/core/refusal';
 import * as logger from 'firebase-functions/logger';
 import { createTransport, type NodemailerError } from 'nodemailer';
 import pTimeout, { TimeoutError } from 'p-timeout';
+import { Refusal } from '@/core/refusal';
 import type { Mailer } from '@/functions/src/mail/mailer';
 
 interface SmtpAccess {

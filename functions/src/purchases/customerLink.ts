@@ -1,5 +1,5 @@
-import { Refusal } from '@/core/refusal';
 import type { Transaction } from 'firebase-admin/firestore';
+import { Refusal } from '@/core/refusal';
 import { whileShopperExists } from '@/functions/src/account/shopper';
 
 /** Whose orders are being fetched, and for whom. */

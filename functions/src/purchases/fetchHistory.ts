@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import * as logger from 'firebase-functions/logger';
 import { DAY_MS } from '@/core/durations';
 import { type NamedStat, tallyOrders } from '@/core/purchases';
 import { Refusal } from '@/core/refusal';
-import * as logger from 'firebase-functions/logger';
 import { confirmedCustomerId } from '@/functions/src/account/customer';
 import { readShopper } from '@/functions/src/account/shopper';
 import { connectRetailer } from '@/functions/src/connections';

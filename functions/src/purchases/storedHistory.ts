@@ -1,6 +1,6 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { NamedStat } from '@/core/purchases';
 import { Refusal } from '@/core/refusal';
-import type { Transaction } from 'firebase-admin/firestore';
 import { historyRef, unfinishedFetchRef } from '@/functions/src/firestore';
 import { pack, unpack } from '@/functions/src/packed';
 

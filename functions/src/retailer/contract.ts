@@ -1,7 +1,7 @@
+import { z } from 'zod';
 import { handoffSchema, rejectionSchema, revisionSchema } from '@/core/handoff/schema';
 import { sentLineSchema } from '@/core/model';
 import type { Order } from '@/core/purchases';
-import { z } from 'zod';
 import { codeSchema, listedSkuSchema } from '@/functions/src/retailer/entries';
 
 // docs/retailer.openapi.yaml describes the same messages for the retailer's engineers.

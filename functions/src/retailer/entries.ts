@@ -1,6 +1,6 @@
+import { z } from 'zod';
 import { daySchema, type Product, skuSchema } from '@/core/model';
 import type { Order } from '@/core/purchases';
-import { z } from 'zod';
 import { cleanPictureUrl, cleanSku, cleanText } from '@/functions/src/retailer/clean';
 
 // Products and orders are read one by one, and each field as kindly as is safe, so that a fault costs only itself.

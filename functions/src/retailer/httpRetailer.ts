@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@/core/durations';
-import { type Reason, Refusal } from '@/core/refusal';
 import * as logger from 'firebase-functions/logger';
 import ky, { HTTPError, type Options } from 'ky';
 import { z } from 'zod';
+import { MINUTE_MS } from '@/core/durations';
+import { type Reason, Refusal } from '@/core/refusal';
 import { cleanSku } from '@/functions/src/retailer/clean';
 import {
   cartReplySchema,
