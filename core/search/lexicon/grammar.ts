@@ -14,7 +14,7 @@ export const FORMS = `
   tablete, cápsula, saqueta, recarga, garrafão, barril, resma, conjunto, pack`;
 
 /** Words that may stand before the noun: "Mini Tostas" are toasts. */
-export const PREFIXES = 'mini, maxi, mega, super, ultra, extra, meio, meia, novo, nova';
+export const PREFIXES = 'mini, maxi, mega, super, ultra, extra, meio, meia, novo, nova, multipack, biológico, uht';
 
 /** Words that make no difference to what a product is: "Pescada Fresca" is plain hake. */
 export const PLAIN = `
