@@ -43,6 +43,7 @@ export const COMPOUNDS: Record<string, string> = {
   'hambúrguer, almôndega, salsicha, nuggets, enchido, fiambre, bife, escalope, peito, filete': MEATLESS,
   'peru, frango': 'fatiado|lenha',
   dourada: 'fatiado',
+  pevide: 'abóbora',
   salame: 'chocolate',
   delícias: 'canela|biscoito',
 

@@ -11,7 +11,7 @@ export const CUTS = `
 /** Ways to present anything. "Flocos de Aveia" are flakes, and they are also oats. */
 export const FORMS = `
   miolo, pedaço, cubo, fatia, folha, ramo, flor, pau, vagem, baga, semente, floco, mistura, mix, sortido, seleção,
-  tablete, cápsula, saqueta, recarga, garrafão, barril, resma, conjunto, pack`;
+  tablete, cápsula, saqueta, spray, recarga, garrafão, barril, resma, conjunto, pack`;
 
 /** Words that may stand before the noun: "Mini Tostas" are toasts. */
 export const PREFIXES = 'mini, maxi, mega, super, ultra, extra, meio, meia, novo, nova, multipack, biológico, uht';

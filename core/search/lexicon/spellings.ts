@@ -106,7 +106,7 @@ export const SPELLINGS: Record<string, string> = {
   loiça: 'louça',
   amaciador: 'amac, amaciante',
   higiénico: 'hig',
-  champô: 'shampoo, shampo, xampu, champu, champoo, shampu',
+  champô: 'shampoo, shampo, xampu, xampô, champu, champoo, shampu',
   condicionador: 'cond',
   desodorizante: 'deo, desod, desodorante',
   dentífrico: 'dentífrica, dentifrício, dentif',

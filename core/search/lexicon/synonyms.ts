@@ -201,6 +201,7 @@ export const SYNONYM_RULES: Record<string, string> = {
   bakery: `
     carcaça, papo seco, molete, pãozinho, pãezinhos > carcaça, papo seco, pão bijou, bola de pão
     pão de sandes, pão para torradas, pão para tostas > pão de forma
+    pãozinho, pãezinhos > pão
     pão fatiado > pão de forma
     pão de cachorro = pão hot dog
     pão escuro > pão integral, pão de centeio
@@ -244,6 +245,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     adoçante = edulcorante
     stevia, sacarina > adoçante stevia, adoçante sacarina
     feijão fradinho > feijão frade
+    grão de bico > grão -soja -café
     gravanço > grão de bico
     milho doce > milho conserva
     polpa de tomate > passata, tomate em polpa
@@ -364,6 +366,7 @@ export const SYNONYM_RULES: Record<string, string> = {
     sabão em pó, pó da roupa, pó para a máquina > detergente roupa pó
     cápsulas da roupa > detergente roupa cápsulas, detergente roupa pods, detergente roupa discs
     amaciador do cabelo > condicionador
+    amaciador da roupa > amaciador concentrado
     suavizante > amaciador
     secante > abrilhantador
     água sanitária, cloro > lixívia

@@ -106,9 +106,6 @@ function postingsIn({ postings }: SearchIndex, clauses: readonly Clause[]): Post
   return lists;
 }
 
-const candidatesOf = ({ alternatives }: Clause): (readonly Posting[])[] =>
-  alternatives.map(({ candidates }) => candidates);
-
 function hitsOf(
   index: SearchIndex,
   groups: readonly number[][],
@@ -126,7 +123,8 @@ function hitsOf(
 
 /** How the documents that may match any of the `leading` clauses match all the `clauses`. */
 export function findHits(index: SearchIndex, leading: readonly Clause[], clauses: readonly Clause[]): Hit[] {
-  return hitsOf(index, index.groupAlike(leading.flatMap(candidatesOf), postingsIn(index, clauses)), clauses, []);
+  const candidates = leading.flatMap(({ alternatives }) => alternatives.map((alternative) => alternative.candidates));
+  return hitsOf(index, index.groupAlike(candidates, postingsIn(index, clauses)), clauses, []);
 }
 
 /** The documents that match every required clause. */
@@ -137,7 +135,9 @@ export function findFullHits(index: SearchIndex, clauses: readonly Clause[]): Hi
   // Where one word names a kind, the products that only mention it need not be told apart.
   const heads = others.length === 0 && index.heads.get(rarest.key);
   const mentions = heads ? index.postings.get(rarest.key) : undefined;
-  const candidates = candidatesOf(rarest).map((list) => (heads && list === mentions ? heads : list));
+  const candidates = rarest.alternatives.map(({ keys, candidates: list }) =>
+    heads && list === mentions && keys.length === 1 ? heads : list,
+  );
   const groups = index.groupAlike(candidates, postingsIn(index, clauses), mentions);
   return hitsOf(index, groups, clauses, others).filter(({ missed }) => !missed.some(isRequired));
 }

@@ -107,3 +107,8 @@ test.each([
   expect(shop.kind(plain)).not.toEqual([]);
   expect(shop.kind(said)).toEqual(shop.kind(plain));
 });
+
+test('a kind that is the noun of one name and a detail of another finds both', () => {
+  const { kind } = shopFrom('Espumante Bruto\nSangria Espumante\nVinho Espumante Seco');
+  expect(kind('espumante')).toEqual(['Espumante Bruto', 'Vinho Espumante Seco']);
+});
