@@ -37,18 +37,24 @@ export function readCategory(path: string): Category {
 /** What the products show about the retailer's categories, whatever those are called. */
 export interface Layout {
   categorySizes: Map<Category, number>;
-  /** By department. One that sells a bit of everything is left out. */
-  sellsFood: Map<string, boolean>;
+  /** Undefined where its department sells a bit of everything, or where it is the toiletries of an organic range. */
+  sellsFood: Map<Category | undefined, boolean>;
 }
 
+const foodShare = (docs: readonly ProductDoc[]): number =>
+  docs.filter(({ noun }) => FOODS.has(noun)).length / docs.length;
+
 export function learnLayout(docs: readonly ProductDoc[]): Layout {
-  const sellsFood = new Map<string, boolean>();
-  for (const [department, stock] of groupBy(docs, ({ category }) => category.department)) {
-    const share = stock.filter(({ noun }) => FOODS.has(noun)).length / stock.length;
-    if (share >= LEARNING.foodShare || share <= LEARNING.nonFoodShare)
-      sellsFood.set(department, share >= LEARNING.foodShare);
+  const layout: Layout = { categorySizes: new Map(), sellsFood: new Map() };
+  for (const department of groupBy(docs, ({ category }) => category.department).values()) {
+    const share = foodShare(department);
+    for (const [category, stock] of groupBy(department, ({ category }) => category)) {
+      layout.categorySizes.set(category, stock.length);
+      if (share <= LEARNING.nonFoodShare) layout.sellsFood.set(category, false);
+      if (share >= LEARNING.foodShare && foodShare(stock) > LEARNING.nonFoodShare) layout.sellsFood.set(category, true);
+    }
   }
-  return { categorySizes: tally(docs.map(({ category }) => category)), sellsFood };
+  return layout;
 }
 
 /** The category that is most about a noun: it has many of them, and little else. */
@@ -60,8 +66,7 @@ function homeOf(namesakes: readonly ProductDoc[], { categorySizes }: Layout): Ca
 
 /** Of one noun, those that are food when the others are not, or the other way round: "Massa de Polir" among pasta. */
 export function findOutliers(namesakes: readonly ProductDoc[], layout: Layout): ProductDoc[] {
-  const isFood = (category: Category | undefined): boolean | undefined =>
-    category && layout.sellsFood.get(category.department);
+  const isFood = (category: Category | undefined): boolean | undefined => layout.sellsFood.get(category);
   const meansFood =
     namesakes.some(({ noun, category }) => FOODS.has(noun) && isFood(category)) || isFood(homeOf(namesakes, layout));
   return meansFood === undefined ? [] : namesakes.filter(({ category }) => isFood(category) === !meansFood);

@@ -2,12 +2,17 @@ import { append } from '@/core/search/collections';
 import { stem } from '@/core/search/language/stem';
 import { TYPOS } from '@/core/search/weights';
 
+/** By their length and their first letters, and again by their length and their last two. One typo changes only one. */
+type ByEnds = Map<string, string[]>;
+
 /** The words that are known to exist. */
 export interface Speller {
   /** Each with its sound. */
   words: Map<string, string>;
   bySound: Map<string, string[]>;
   byRoot: Map<string, string[]>;
+  spellings: ByEnds;
+  sounds: ByEnds;
 }
 
 /** Spellings that sound alike in Portugal, where unstressed "o" is "u" and "e" is "i" or nothing. In this order. */
@@ -35,13 +40,26 @@ export function soundOf(key: string): string {
 const ROOT_LENGTH = 5;
 const rootOf = (key: string): string => key.slice(0, ROOT_LENGTH);
 
+const endsOf = (word: string, length = word.length): string[] => [
+  word.slice(0, length > 4 ? 2 : 1) + length,
+  length + word.slice(-2),
+];
+
 export function buildSpeller(vocabulary: Iterable<string>): Speller {
-  const speller: Speller = { words: new Map(), bySound: new Map(), byRoot: new Map() };
+  const speller: Speller = {
+    words: new Map(),
+    bySound: new Map(),
+    byRoot: new Map(),
+    spellings: new Map(),
+    sounds: new Map(),
+  };
   for (const word of new Set(vocabulary)) {
     const sound = soundOf(word);
     speller.words.set(word, sound);
     append(speller.bySound, sound, word);
     append(speller.byRoot, rootOf(word), word);
+    for (const end of endsOf(word)) append(speller.spellings, end, word);
+    for (const end of endsOf(sound)) append(speller.sounds, end, sound);
   }
   return speller;
 }
@@ -74,36 +92,44 @@ export function differsByALetter(a: string, b: string): boolean {
   return start + end + 1 >= Math.max(a.length, b.length);
 }
 
-const LETTERS = [...'abcdefghijlmnopqrstuvxz'];
 const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm';
 /** One vowel for another, and one hissing letter for another. */
 const CONFUSED = /^(?:[aeiou]+|[csxz]+)$/;
 
 const areKeysNear = (a: string, b = '.'): boolean => a === b || KEYBOARD.includes(a + b) || KEYBOARD.includes(b + a);
 
-/** What `typed` would be but for one typo: a letter missed, two swapped, one too many, or a wrong one. */
-function undoTypos(typed: string): string[] {
+/** Whether one typo makes `typed` of `word`: a letter missed, two swapped, one too many, or a wrong one. */
+function isTypoOf(typed: string, word: string): boolean {
   const { length } = typed;
-  const words: string[] = [];
-  for (let position = 0; position <= length && length >= TYPOS.missedOrSwapped; position++) {
-    const [before, here, after] = [typed.slice(0, position), typed.charAt(position), typed.slice(position + 1)];
-    for (const letter of LETTERS) words.push(before + letter + here + after);
-    words.push(before + after.charAt(0) + here + after.slice(1));
-    if (!here || length < TYPOS.nearLetter) continue;
+  let at = 0;
+  while (at < length && typed[at] === word[at]) at++;
+  if (length < word.length) return word.endsWith(typed.slice(at));
 
-    const isBesideNear = areKeysNear(here, typed[position - 1]) || areKeysNear(here, after[0]);
-    if (isBesideNear || (before && length >= TYPOS.anyAdded)) words.push(before + after);
-    for (const letter of LETTERS) {
-      const isNear = areKeysNear(here, letter) || CONFUSED.test(here + letter);
-      if (isNear || (before && length >= TYPOS.anyWrong)) words.push(before + letter + after);
+  const here = typed.charAt(at);
+  const meant = word.charAt(at);
+  if (length === word.length && typed[at + 1] === meant && here === word[at + 1])
+    return word.endsWith(typed.slice(at + 2));
+  if (length < TYPOS.nearLetter || !word.endsWith(typed.slice(at + 1))) return false;
+  return length > word.length
+    ? areKeysNear(here, typed[at - 1]) || areKeysNear(here, typed[at + 1]) || (at > 0 && length >= TYPOS.anyAdded)
+    : areKeysNear(here, meant) || CONFUSED.test(here + meant) || (at > 0 && length >= TYPOS.anyWrong);
+}
+
+/** The words that are one typo away from `typed`. */
+function undoTypos(byEnds: ByEnds, typed: string): string[] {
+  const words: string[] = [];
+  if (typed.length < TYPOS.missedOrSwapped) return words;
+  for (const length of [typed.length + 1, typed.length, typed.length - 1]) {
+    for (const end of endsOf(typed, length)) {
+      for (const word of byEnds.get(end) ?? []) if (isTypoOf(typed, word)) words.push(word);
     }
   }
   return words;
 }
 
-/** Faults that folding and stemming hide: "assúcar", "vaçoura", "fritaz", "cereias". */
+/** Faults that folding and stemming hide: "assúcar", "vaçoura", "fritaz", "cereias", "limoe", "ovso". */
 function undoStemming(key: string): string[] {
-  const plurals = [key.replace(/z$/, 's'), key.replace(/i([aeo])$/, '$1is')];
+  const plurals = [`${key}s`, key.replace(/s(.)$/, '$1s'), key.replace(/z$/, 's'), key.replace(/i([aeo])$/, '$1is')];
   return [key.replace('ss', 'c'), key.replace(/\Bc(?=[aou])/, 'ss'), ...plurals.map(stem)];
 }
 
@@ -111,12 +137,12 @@ function undoStemming(key: string): string[] {
 export function corrections(speller: Speller, key: string, isLikely: (word: string) => boolean): string[] {
   const accepts = (word: string): boolean => word !== key && speller.words.has(word) && isLikely(word);
 
-  const retyped = undoTypos(key).map((word) => (word.endsWith('s') ? stem(word) : word));
+  const retyped = undoTypos(speller.spellings, key);
   const guesses = [...soundAlikes(speller, key), ...undoStemming(key), ...retyped];
   const near = guesses.filter(accepts);
   const sound = soundOf(key);
   if (near.length > 0 || sound.length < TYPOS.twoFaults) return near;
-  return undoTypos(sound)
+  return undoTypos(speller.sounds, sound)
     .flatMap((other) => speller.bySound.get(other) ?? [])
     .filter(accepts);
 }
