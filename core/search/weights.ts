@@ -84,7 +84,7 @@ export const TYPOS = {
 export const LEARNING = {
   /** A noun opens at least this share of the names that have it. */
   nounShare: 1 / 4,
-  /** A word stands for a kind, as "basmati" does for rice, when this share of the products that it describes are of it. */
+  /** A word stands for a kind, as "basmati" does for rice, when this share of its products are of that kind. */
   implyingShare: 2 / 3,
   /** A brand's word with no more ordinary uses than this names the brand alone. Untidy data accounts for a few. */
   untidyUses: 3,

@@ -1,10 +1,10 @@
 // Says why each result of a command ranks where it does. docs/ranking.md has the options and an example.
 import { parseArgs } from 'node:util';
+import { z } from 'zod';
 import { lisbonDay } from '@/core/day';
 import { daySchema, productSchema } from '@/core/model';
 import { orderSchema, tallyOrders } from '@/core/purchases';
 import { buildIndex } from '@/core/search';
-import { z } from 'zod';
 import { explain } from '@/dev/explain/explain';
 import { readJsonLines } from '@/dev/jsonLines';
 import { readSampleCatalogue } from '@/dev/sample/catalogue';

@@ -4,7 +4,7 @@ import { ROLES, type ProductDoc, type Role } from '@/core/search/document';
 /** That a document has a token: the document's id and a payload, packed into one integer. */
 export type Posting = number;
 
-/** A payload is the token's role and, for a detail, whether it is the first and of how many. This cap keeps it a byte. */
+/** A payload is the token's role and, for a detail, whether it is the first and of how many. It fits in a byte. */
 const MOST_DETAILS = 17;
 const PAYLOADS = 256;
 

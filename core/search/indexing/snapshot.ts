@@ -47,7 +47,7 @@ export function saveIndex({ docs, brandPhrases, numberedNames }: SearchIndex): I
   return { keys: [...ids.keys()], docs: stored, brandPhrases, numberedNames: [...numberedNames] };
 }
 
-/** Several times faster than building the index. Since it was saved, only the `products`' other fields may have changed. */
+/** Faster than building. The `products` may differ from those saved only in fields that are not indexed. */
 export function loadIndex(snapshot: IndexSnapshot, products: readonly Product[]): SearchIndex {
   const bySku = new Map(products.map((product) => [product.sku, product]));
   const categoryOf = memoize(readCategory);

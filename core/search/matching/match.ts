@@ -45,7 +45,7 @@ function withinBrand(
   return isSaidAgain ? undefined : match;
 }
 
-/** The clauses that a document matches, in order. An ordinary word of a brand needs another word of it: "pingo doce". */
+/** The clauses that a document matches. An ordinary word of a brand needs another word of it: "pingo doce". */
 export function matchClauses(doc: ProductDoc, clauses: readonly Clause[]): MatchedClause[] {
   const matched: MatchedClause[] = [];
   let last: MatchedClause | undefined;
