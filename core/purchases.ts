@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { lisbonDay } from '@/core/day';
 import { DAY_MS } from '@/core/durations';
 import { clampQuantity, daySchema, productSchema, quantitySchema, skuSchema } from '@/core/model';
+import { memoize, MOST_KEPT } from '@/core/search/collections';
 import { compareText } from '@/core/text';
 
 /** A stat remembers this many days of purchase. Thousands of stats are read at each search, so it keeps no more. */
@@ -36,7 +37,7 @@ export const orderSchema = z.object({
 export type Order = z.infer<typeof orderSchema>;
 
 /** Days since 1970, so that days can be subtracted. */
-export const dayNumber = (day: string): number => Date.parse(day) / DAY_MS;
+export const dayNumber = memoize((day) => Date.parse(day) / DAY_MS, MOST_KEPT);
 
 /** The stat's last days of purchase as day numbers, the latest first. */
 export function daysOf({ lastPurchased, gaps = [] }: PurchaseStat): number[] {

@@ -1,5 +1,6 @@
 import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
 import type { Product } from '@/core/model';
+import { memoizeWeakly } from '@/core/search/collections';
 import { fold } from '@/core/text';
 
 /** "6 x 33 cl" has both parts, "1,5 l" only an amount and "12 un" only a count. */
@@ -41,11 +42,11 @@ const SPOKEN_SIZES: [RegExp, string][] = [
   [/\b(?:1 )?duzia\b/g, '12 un'],
   [/\b(\d) duzias\b/g, '$1 x 12 un'],
 ];
-/** Spares most names the patterns above. */
-const MAY_BE_SPOKEN = /litro|ilo|kg|duzia|meio|1\//;
 /** What labels add to a size and nobody asks by: the drained weight of "120(84)g", and the boast of "4 rolos = 8 rolos". */
 const ASIDE = /(?<=\d) ?\([\d.,]+\)(?= ?g)|= ?\d+ ?(?:rolos|r)\b/g;
 const SPELLED_NUMBER = new RegExp(`\\b${NUMBER_IN_WORDS}`, 'g');
+/** Spares most texts a pass for each of those patterns. */
+const HAS_WORDED_NUMBER = new RegExp([SPELLED_NUMBER.source, ...SPOKEN_SIZES.map(([{ source }]) => source)].join('|'));
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** "15+5" is how a label gives a pack with some for free. */
@@ -68,13 +69,13 @@ const sumOf = (text: string, scale: number): number =>
     .reduce((sum, part) => sum + Number(part.replace(',', '.')) * scale, 0);
 
 function inDigits(text: string): string {
+  if (!HAS_WORDED_NUMBER.test(text)) return text;
   const digits = text.replace(SPELLED_NUMBER, (words) => String(valueOf(words)));
-  if (!MAY_BE_SPOKEN.test(digits)) return digits;
   return SPOKEN_SIZES.reduce((written, [spoken, label]) => written.replace(spoken, label), digits);
 }
 
-/** From the groups of `SIZE`. */
-function toSize([times, number, measure, extent, pack]: (string | undefined)[]): Size | undefined {
+/** From a match of `SIZE`. */
+function toSize([, times, number, measure, extent, pack]: RegExpExecArray): Size | undefined {
   if (!number) return pack ? { count: Number(pack) } : undefined;
   const unit = UNITS.find(({ pattern }) => measure && pattern.test(measure));
   if (!unit) return { count: Number(times ?? 1) * sumOf(number, 1), isExtent: extent !== undefined };
@@ -84,18 +85,22 @@ function toSize([times, number, measure, extent, pack]: (string | undefined)[]):
 /** Takes the sizes out of a name or a term. What is left is folded, with a space for each and numbers in digits. */
 export function takeSizes(text: string): { sizes: Size[]; rest: string } {
   const sizes: Size[] = [];
-  const rest = inDigits(fold(text).replace(ASIDE, '')).replace(SIZE, (_, ...groups: (string | undefined)[]) => {
-    const size = toSize(groups);
+  const written = inDigits(fold(text).replace(ASIDE, ''));
+  let rest = '';
+  let end = 0;
+  for (let match = SIZE.exec(written); match; match = SIZE.exec(written)) {
+    const size = toSize(match);
     if (size) sizes.push(size);
-    return ' ';
-  });
-  return { sizes, rest };
+    rest += `${written.slice(end, match.index)} `;
+    end = SIZE.lastIndex;
+  }
+  return { sizes, rest: rest + written.slice(end) };
 }
 
 /** Retailers put a size in its own field, in the name or in both. */
-export function sizesOf({ name, size }: Product): Size[] {
-  return takeSizes(`${size} | ${name}`).sizes;
-}
+export const sizesOf = memoizeWeakly(
+  ({ name, size }: Product): readonly Size[] => takeSizes(`${size} | ${name}`).sizes,
+);
 
 /** What a product must have to be of this size, as words: "6 x 33 cl" is `6un` and `330g`. */
 export function marksOf({ count, amount }: Size): string[] {

@@ -5,9 +5,26 @@ export function ensure<Key, Value>(map: Map<Key, Value>, key: Key, make: (key: K
   return value;
 }
 
-export function memoize<Value>(read: (text: string) => Value): (text: string) => Value {
+/** Where the texts come from callers, so many are kept and no more. It is about twice a large shop's vocabulary. */
+export const MOST_KEPT = 25_000;
+
+/** Reads each text once. At the `limit` it forgets them all. */
+export function memoize<Value>(read: (text: string) => Value, limit = Infinity): (text: string) => Value {
   const values = new Map<string, Value>();
-  return (text) => ensure(values, text, read);
+  return (text) => {
+    if (values.size >= limit) values.clear();
+    return ensure(values, text, read);
+  };
+}
+
+/** Reads each object once, and keeps the value for as long as the object lives. */
+export function memoizeWeakly<Key extends object, Value>(read: (key: Key) => Value): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    let value = values.get(key);
+    if (value === undefined) values.set(key, (value = read(key)));
+    return value;
+  };
 }
 
 export function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {

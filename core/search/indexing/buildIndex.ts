@@ -1,5 +1,5 @@
 import type { Product } from '@/core/model';
-import { append, ensure, groupBy } from '@/core/search/collections';
+import { append, ensure, groupBy, memoize, memoizeWeakly, MOST_KEPT } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
 import { learnBrands, takeBrands, type Brands } from '@/core/search/indexing/brands';
 import { findOutliers, learnLayout } from '@/core/search/indexing/categories';
@@ -21,6 +21,9 @@ export interface SearchIndex {
   /** The most typical first. A document's id is its position here. */
   docs: readonly ProductDoc[];
   docIdOfSku: Map<string, number>;
+  /** Two fields of the documents, by id. Ranking reads them of hundreds, which is quicker where they lie together. */
+  amounts: Float64Array;
+  atypicalities: Float64Array;
   /** A word that fewer products have is a rare one. */
   fewestCommon: number;
   /** The products that have each word. */
@@ -112,9 +115,11 @@ export function assembleIndex(
   return {
     docs,
     docIdOfSku: new Map(docs.map(({ product }, docId) => [product.sku, docId])),
+    amounts: new Float64Array(docs.map(({ amount = 0 }) => amount)),
+    atypicalities: new Float64Array(docs.map(({ atypicality }) => atypicality)),
     fewestCommon: Math.ceil(docs.length * TYPOS.rareShare),
     postings,
-    groupAlike: makeGrouper(numberSignatures(docs)),
+    groupAlike: makeGrouper(new Int32Array(numberSignatures(docs))),
     heads,
     brands,
     brandPhrases,
@@ -153,6 +158,14 @@ export function rarestPostings({ postings }: SearchIndex, keys: readonly string[
     if (!rarest || list.length < rarest.length) rarest = list;
   }
   return rarest ?? [];
+}
+
+/** Works out a fact about a word once for each index. */
+export function perWord<Fact>(
+  read: (index: SearchIndex, key: string) => Fact,
+): (index: SearchIndex, key: string) => Fact {
+  const readerOf = memoizeWeakly((index: SearchIndex) => memoize((key) => read(index, key), MOST_KEPT));
+  return (index, key) => readerOf(index)(key);
 }
 
 const INDEXED_FIELDS = ['name', 'brand', 'size', 'category'] as const;

@@ -2,7 +2,7 @@ import type { Product } from '@/core/model';
 import { majority, memoize } from '@/core/search/collections';
 import type { Category } from '@/core/search/document';
 import { readCategory } from '@/core/search/indexing/categories';
-import { keysOf, readWord, tokenize, type Token } from '@/core/search/language/tokens';
+import { keysOf, tokenize, type Token } from '@/core/search/language/tokens';
 import { marksOffered, takeSizes, type Size } from '@/core/size';
 
 export type Brand = readonly string[];
@@ -28,7 +28,6 @@ const withMarks = (sizes: readonly Size[]): Pick<Fields, 'sizes' | 'marks'> => (
 
 /** Products share one copy of each word, brand, size and category, which saves both memory and time. */
 export function readFields(products: readonly Product[]): Fields[] {
-  const read = memoize(readWord);
   const brandOf = memoize(keysOf);
   const categoryOf = memoize(readCategory);
   const sizeOf = memoize((text) => withMarks(takeSizes(text).sizes));
@@ -42,7 +41,7 @@ export function readFields(products: readonly Product[]): Fields[] {
     const { sizes, marks } = name.sizes.length > 0 ? withMarks(size.sizes.concat(name.sizes)) : size;
     return {
       product,
-      tokens: tokenize(name.rest, read),
+      tokens: tokenize(name.rest),
       brand: brandOf(product.brand || capitals || ''),
       capitals: capitals ? brandOf(capitals) : undefined,
       sizes,

@@ -1,4 +1,3 @@
-import { groupBy } from '@/core/search/collections';
 import { ROLES, type ProductDoc, type Role } from '@/core/search/document';
 
 /** That a document has a token: the document's id and a payload, packed into one integer. */
@@ -6,18 +5,37 @@ export type Posting = number;
 
 /** A payload is the token's role and, for a detail, whether it is the first and of how many. It fits in a byte. */
 const MOST_DETAILS = 17;
-const PAYLOADS = 256;
+const PAYLOAD_BITS = 8;
+const PAYLOADS = 1 << PAYLOAD_BITS;
 
-export const docIdOf = (posting: Posting): number => Math.trunc(posting / PAYLOADS);
+export const docIdOf = (posting: Posting): number => posting >> PAYLOAD_BITS;
+const payloadOf = (posting: Posting): number => posting & (PAYLOADS - 1);
 
 export function postingOf({ details }: ProductDoc, docId: number, key: string, role: Role): Posting {
   const asDetail = details.includes(key) ? 2 * Math.min(details.length, MOST_DETAILS) + Number(details[0] === key) : 0;
   return docId * PAYLOADS + asDetail * ROLES.length + ROLES.indexOf(role);
 }
 
-const roleOf = (posting: Posting): number => (posting % PAYLOADS) % ROLES.length;
+const roleNumberOf = (posting: Posting): number => payloadOf(posting) % ROLES.length;
+export const roleOf = (posting: Posting): Role => ROLES[roleNumberOf(posting)] as Role;
+export const isOfDetail = (posting: Posting): boolean => payloadOf(posting) >= ROLES.length;
 
-type PostingList = readonly Posting[];
+/** In the order of their documents. */
+export type PostingList = readonly Posting[];
+
+/** A document's posting in the list, by binary search. */
+export function findPosting(postings: PostingList, docId: number): Posting | undefined {
+  let low = 0;
+  let high = postings.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const found = docIdOf(postings[middle] as Posting);
+    if (found === docId) return postings[middle];
+    if (found < docId) low = middle + 1;
+    else high = middle;
+  }
+  return undefined;
+}
 
 /**
  * Groups the ids of the `candidates` that have one signature, and the same payload or none in each of the `lists`. Any
@@ -33,7 +51,7 @@ export type Grouper = (
  * This is what makes search fast. A query is matched once for each group of documents that it cannot tell apart, so 500
  * red wines cost what one does. `signatures` has a number for each document, from 1 to its length.
  */
-export function makeGrouper(signatures: readonly number[]): Grouper {
+export function makeGrouper(signatures: ArrayLike<number>): Grouper {
   // All zeros between calls. Allocating it for each would cost more than the rest of the search.
   const groupOf = new Int32Array(signatures.length);
 
@@ -41,7 +59,7 @@ export function makeGrouper(signatures: readonly number[]): Grouper {
     for (const posting of postings) {
       const docId = docIdOf(posting);
       if (groupOf[docId]) continue;
-      groupOf[docId] = firstRoleGroup ? firstRoleGroup + roleOf(posting) : (signatures[docId] as number);
+      groupOf[docId] = firstRoleGroup ? firstRoleGroup + roleNumberOf(posting) : (signatures[docId] as number);
       docIds.push(docId);
     }
   }
@@ -52,7 +70,7 @@ export function makeGrouper(signatures: readonly number[]): Grouper {
     for (const posting of postings) {
       const group = groupOf[docIdOf(posting)];
       if (!group) continue;
-      const key = group * PAYLOADS + (posting % PAYLOADS);
+      const key = group * PAYLOADS + payloadOf(posting);
       let subgroup = subgroups.get(key);
       if (!subgroup) subgroups.set(key, (subgroup = first + subgroups.size));
       groupOf[docIdOf(posting)] = subgroup;
@@ -60,10 +78,15 @@ export function makeGrouper(signatures: readonly number[]): Grouper {
     return subgroups.size;
   }
 
-  function release(docId: number): number | undefined {
-    const group = groupOf[docId];
-    groupOf[docId] = 0;
-    return group;
+  function release(docIds: readonly number[]): number[][] {
+    const groups = new Map<number | undefined, number[]>();
+    for (const docId of docIds) {
+      const group = groups.get(groupOf[docId]);
+      if (group) group.push(docId);
+      else groups.set(groupOf[docId], [docId]);
+      groupOf[docId] = 0;
+    }
+    return [...groups.values()];
   }
 
   return (candidates, lists, mentions = []) => {
@@ -72,6 +95,6 @@ export function makeGrouper(signatures: readonly number[]): Grouper {
     let nextGroup = signatures.length + 1;
     for (const postings of lists) nextGroup += subdivide(postings, nextGroup);
     admit(mentions, docIds, nextGroup);
-    return [...groupBy(docIds, release).values()];
+    return release(docIds);
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '@/core/search/collections';
+import { groupBy, memoize, MOST_KEPT } from '@/core/search/collections';
 
 /** Foreign words and brands by their consonants, to find them from a Portuguese spelling: "esquipe" for "Skip". */
 export type Loanwords = Map<string, string[]>;
@@ -52,6 +52,7 @@ const LOOSELY_HEARD_AS: Record<string, string[]> = {
 const MANY_CONSONANTS = 5;
 
 const soundOf = (word: string): string => SOUNDS.reduce((sound, rule) => sound.replace(...rule), word);
+const heardSoundOf = memoize(soundOf, MOST_KEPT);
 /** A foreign "x" is "ks", and a Portuguese one "sh". */
 const foreignSoundOf = (word: string): string => soundOf(word.replace(/x/g, 'ks'));
 const consonantsOf = (sound: string): string => sound.replace(/[aeiou]/g, '');
@@ -65,10 +66,13 @@ export function indexLoanwords(names: Iterable<string>): Loanwords {
 
 /** The foreign words and brands that a Portuguese speaker says as `heard`. */
 export function loanwordsLike(loanwords: Loanwords, heard: string): string[] {
-  const sound = soundOf(heard);
-  const [consonants, vowels] = [consonantsOf(sound), vowelsOf(sound)];
+  const sound = heardSoundOf(heard);
+  const consonants = consonantsOf(sound);
+  const names = loanwords.get(consonants);
+  if (!names) return [];
+  const vowels = vowelsOf(sound);
   const tables = consonants.length >= MANY_CONSONANTS ? [HEARD_AS, LOOSELY_HEARD_AS] : [HEARD_AS];
   const isHeard = (written: string, position: number): boolean =>
     written === vowels[position] || tables.some((table) => table[written]?.includes(vowels[position] ?? ''));
-  return (loanwords.get(consonants) ?? []).filter((name) => vowelsOf(foreignSoundOf(name)).every(isHeard));
+  return names.filter((name) => vowelsOf(foreignSoundOf(name)).every(isHeard));
 }

@@ -1,4 +1,4 @@
-import { append } from '@/core/search/collections';
+import { append, memoize, MOST_KEPT } from '@/core/search/collections';
 import { stem } from '@/core/search/language/stem';
 import { TYPOS } from '@/core/search/weights';
 
@@ -7,8 +7,7 @@ type ByEnds = Map<string, string[]>;
 
 /** The words that are known to exist. */
 export interface Speller {
-  /** Each with its sound. */
-  words: Map<string, string>;
+  words: Set<string>;
   bySound: Map<string, string[]>;
   byRoot: Map<string, string[]>;
   spellings: ByEnds;
@@ -33,9 +32,10 @@ const SOUNDS: [RegExp, string][] = [
   [/(.)\1+/g, '$1'],
 ];
 
-export function soundOf(key: string): string {
-  return SOUNDS.reduce((sound, [spelling, letter]) => sound.replace(spelling, letter), key);
-}
+export const soundOf = memoize(
+  (key) => SOUNDS.reduce((sound, rule) => sound.replace(rule[0], rule[1]), key),
+  MOST_KEPT,
+);
 
 const ROOT_LENGTH = 5;
 const rootOf = (key: string): string => key.slice(0, ROOT_LENGTH);
@@ -47,15 +47,14 @@ const endsOf = (word: string, length = word.length): string[] => [
 
 export function buildSpeller(vocabulary: Iterable<string>): Speller {
   const speller: Speller = {
-    words: new Map(),
+    words: new Set(vocabulary),
     bySound: new Map(),
     byRoot: new Map(),
     spellings: new Map(),
     sounds: new Map(),
   };
-  for (const word of new Set(vocabulary)) {
+  for (const word of speller.words) {
     const sound = soundOf(word);
-    speller.words.set(word, sound);
     append(speller.bySound, sound, word);
     append(speller.byRoot, rootOf(word), word);
     for (const end of endsOf(word)) append(speller.spellings, end, word);
@@ -69,8 +68,8 @@ const MOST_LETTERS_APART = 2;
 /** In a word this short the first vowel is stressed, and so heard as it is: "mula" is not "mola". */
 const STRESSED_VOWEL = /^(?=.{1,4}$)[^aeiou]*([aeiou])/;
 
-export function soundAlikes({ words, bySound }: Speller, key: string): string[] {
-  const alike = bySound.get(words.get(key) ?? soundOf(key)) ?? [];
+export function soundAlikes({ bySound }: Speller, key: string): string[] {
+  const alike = bySound.get(soundOf(key)) ?? [];
   const hasVowel = (word: string): boolean => word.includes(STRESSED_VOWEL.exec(key)?.[1] ?? '');
   return alike.filter(
     (word) => word !== key && hasVowel(word) && Math.abs(word.length - key.length) <= MOST_LETTERS_APART,
@@ -102,7 +101,7 @@ const areKeysNear = (a: string, b = '.'): boolean => a === b || KEYBOARD.include
 function isTypoOf(typed: string, word: string): boolean {
   const { length } = typed;
   let at = 0;
-  while (at < length && typed[at] === word[at]) at++;
+  while (at < length && typed.charCodeAt(at) === word.charCodeAt(at)) at++;
   if (length < word.length) return word.endsWith(typed.slice(at));
 
   const here = typed.charAt(at);

@@ -27,7 +27,8 @@ export function stem(word: string): string {
 /** The stem of an adjective in its other gender, or the same stem where it has only one. */
 export function otherGender(key: string): string {
   if (key.length < SHORTEST_INFLECTED) return key;
-  return key.replace(/[oa]$/, (ending) => (ending === 'o' ? 'a' : 'o'));
+  if (key.endsWith('o')) return `${key.slice(0, -1)}a`;
+  return key.endsWith('a') ? `${key.slice(0, -1)}o` : key;
 }
 
 const DIMINUTIVE = /^(.{2,}?)(z)?(?:inh|it)([oa])$/;

@@ -1,3 +1,4 @@
+import { memoize, MOST_KEPT } from '@/core/search/collections';
 import { stem } from '@/core/search/language/stem';
 import { ABSENCES, STOP_WORDS } from '@/core/search/lexicon/grammar';
 import { SPELLINGS } from '@/core/search/lexicon/spellings';
@@ -79,22 +80,22 @@ interface Word {
   effect: Connective | 'denies' | 'may-deny' | undefined;
 }
 
-export function readWord(written: string): Word {
+export const readWord = memoize((written): Word => {
   const stemmed = stem(written);
   const key = USUAL_SPELLING.get(stemmed) ?? stemmed;
   return { stem: stemmed, key, opensPair: OPENS_PAIR.has(stemmed), effect: EFFECTS.get(key) };
-}
+}, MOST_KEPT);
 
-/** The tokens of what `takeSizes` leaves of a text. Whoever reads many texts can pass a memoized `read`. */
-export function tokenize(rest: string, read = readWord): Token[] {
+/** The tokens of what `takeSizes` leaves of a text. */
+export function tokenize(rest: string): Token[] {
   const plain = HAS_SIGN.test(rest) ? rest.replace(SIGNS, (sign) => SHORTHAND[sign] ?? '') : rest;
   const words = plain.match(WORD) ?? [];
   const tokens: Token[] = [];
   let connective: Connective = 'none';
   let isDenied = false;
   for (let position = 0; position < words.length; position++) {
-    const word = read(words[position] as string);
-    const next = word.opensPair || word.effect === 'may-deny' ? read(words[position + 1] ?? '').stem : '';
+    const word = readWord(words[position] as string);
+    const next = word.opensPair || word.effect === 'may-deny' ? readWord(words[position + 1] ?? '').stem : '';
     const ofPair = next && USUAL_SPELLING.get(`${word.stem} ${next}`);
     if (ofPair) position++;
 

@@ -1,7 +1,7 @@
 import type { ProductDoc, Role } from '@/core/search/document';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FORM, hasFormAsHead } from '@/core/search/indexing/name';
-import type { Posting } from '@/core/search/indexing/postings';
+import { findPosting, isOfDetail, type PostingList } from '@/core/search/indexing/postings';
 import { sensesOf } from '@/core/search/language/senses';
 import { isOfBrand, matchClause, matchClauses, type MatchedClause } from '@/core/search/matching/match';
 import { isRequired, type Clause } from '@/core/search/matching/query';
@@ -52,12 +52,10 @@ function openingOf(
   return { role: form, isForm: form !== undefined };
 }
 
-function classify(
-  docIds: readonly number[],
-  doc: ProductDoc,
-  clauses: readonly Clause[],
-  matched: readonly MatchedClause[],
-): Hit {
+function classify(index: SearchIndex, docIds: readonly number[], clauses: readonly Clause[]): Hit {
+  const docId = docIds[0] as number;
+  const doc = docAt(index, docId);
+  const matched = matchClauses(docId, clauses);
   let senses = 0;
   let detailsMatched = 0;
   let inexact = 0;
@@ -65,7 +63,7 @@ function classify(
     if (isInexact(match)) inexact++;
     if (match.role === 'brandPart') continue;
     senses |= sensesOf(doc.markers, match.alternative.keys);
-    for (const key of match.alternative.keys) if (doc.details.includes(key)) detailsMatched++;
+    for (const list of match.alternative.postings) if (isOfDetail(findPosting(list, docId) ?? 0)) detailsMatched++;
   }
   const isBrand = matched.some(isOfBrand);
   const opening = openingOf(doc, clauses, matched);
@@ -93,38 +91,27 @@ export function estimatedHits({ alternatives }: Clause): number {
 }
 
 /** The postings of every key that matching looks at. */
-function postingsIn({ postings }: SearchIndex, clauses: readonly Clause[]): Posting[][] {
-  const lists: Posting[][] = [];
+function postingsIn(clauses: readonly Clause[]): PostingList[] {
+  const lists: PostingList[] = [];
   for (const { alternatives } of clauses) {
-    for (const { keys, unless } of alternatives) {
-      for (const key of unless.length > 0 ? keys.concat(unless) : keys) {
-        const list = postings.get(key);
-        if (list && !lists.includes(list)) lists.push(list);
+    for (const { postings, barred } of alternatives) {
+      for (const list of barred.length > 0 ? [...postings, ...barred] : postings) {
+        if (!lists.includes(list)) lists.push(list);
       }
     }
   }
   return lists;
 }
 
-function hitsOf(
-  index: SearchIndex,
-  groups: readonly number[][],
-  clauses: readonly Clause[],
-  needed: readonly Clause[],
-): Hit[] {
-  const hits: Hit[] = [];
-  for (const docIds of groups) {
-    const doc = docAt(index, docIds[0]);
-    if (needed.every((clause) => matchClause(doc, clause)))
-      hits.push(classify(docIds, doc, clauses, matchClauses(doc, clauses)));
-  }
-  return hits;
-}
-
 /** How the documents that may match any of the `leading` clauses match all the `clauses`. */
 export function findHits(index: SearchIndex, leading: readonly Clause[], clauses: readonly Clause[]): Hit[] {
   const candidates = leading.flatMap(({ alternatives }) => alternatives.map((alternative) => alternative.candidates));
-  return hitsOf(index, index.groupAlike(candidates, postingsIn(index, clauses)), clauses, []);
+  return index.groupAlike(candidates, postingsIn(clauses)).map((docIds) => classify(index, docIds, clauses));
+}
+
+function matchesAll(docId: number, clauses: readonly Clause[]): boolean {
+  for (const clause of clauses) if (!matchClause(docId, clause)) return false;
+  return true;
 }
 
 /** The documents that match every required clause. */
@@ -138,8 +125,12 @@ export function findFullHits(index: SearchIndex, clauses: readonly Clause[]): Hi
   const candidates = rarest.alternatives.map(({ keys, candidates: list }) =>
     heads && list === mentions && keys.length === 1 ? heads : list,
   );
-  const groups = index.groupAlike(candidates, postingsIn(index, clauses), mentions);
-  return hitsOf(index, groups, clauses, others).filter(({ missed }) => !missed.some(isRequired));
+  const hits: Hit[] = [];
+  for (const docIds of index.groupAlike(candidates, postingsIn(clauses), mentions)) {
+    const hit = matchesAll(docIds[0] as number, others) && classify(index, docIds, clauses);
+    if (hit && !hit.missed.some(isRequired)) hits.push(hit);
+  }
+  return hits;
 }
 
 /** How many products of each noun these are. */

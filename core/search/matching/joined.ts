@@ -1,5 +1,5 @@
-import { docAt, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { docIdOf } from '@/core/search/indexing/postings';
+import { perWord, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docIdOf, findPosting } from '@/core/search/indexing/postings';
 import { loanwordsLike } from '@/core/search/language/loanwords';
 import { corrections, soundAlikes } from '@/core/search/language/speller';
 import { stem } from '@/core/search/language/stem';
@@ -12,7 +12,8 @@ const PREPOSITION = /^(?:d[aeo]|com|sem|para)(?=..)/;
 
 /** Whether some product, or the lexicon, has these keys together. */
 export function goTogether(index: SearchIndex, keys: readonly string[]): boolean {
-  const hasAll = (posting: number): boolean => keys.every((key) => docAt(index, docIdOf(posting)).roles.has(key));
+  const lists = keys.map((key) => index.postings.get(key) ?? []);
+  const hasAll = (posting: number): boolean => lists.every((list) => findPosting(list, docIdOf(posting)) !== undefined);
   return SYNONYMS.has(keys.join('')) || rarestPostings(index, keys).some(hasAll);
 }
 
@@ -27,7 +28,7 @@ export function halvesOf({ postings }: SearchIndex, key: string): string[] | und
 }
 
 /** The words that were run together with a preposition, or with a typo in the second: "geldebanho", "papeligienico". */
-export function splitJoined(index: SearchIndex, key: string): string[] | undefined {
+export const splitJoined = perWord((index, key): string[] | null => {
   for (let cut = SHORTEST_HALF; cut <= key.length - SHORTEST_HALF; cut++) {
     const [start, rest] = [key.slice(0, cut), key.slice(cut)];
     const first = stem(start);
@@ -40,8 +41,8 @@ export function splitJoined(index: SearchIndex, key: string): string[] | undefin
     const [second] = corrections(index.speller, rest, (word) => word !== first && goTogether(index, [first, word]));
     if (second) return [first, second];
   }
-  return undefined;
-}
+  return null;
+});
 
 /** The word or the brand that was broken into these `parts`: "choca pic", "quite cate". */
 export function rejoin({ speller, loanwords }: SearchIndex, parts: readonly string[]): string[] | undefined {

@@ -1,4 +1,5 @@
-import type { ProductDoc, Role } from '@/core/search/document';
+import type { Role } from '@/core/search/document';
+import { findPosting, roleOf } from '@/core/search/indexing/postings';
 import type { Alternative, Clause } from '@/core/search/matching/query';
 
 /** How a document matches one clause. */
@@ -9,23 +10,25 @@ export interface MatchedClause {
   role: Role;
 }
 
-function roleIn({ roles }: ProductDoc, { keys, unless }: Alternative): Role | undefined {
+function roleIn(docId: number, { postings, barred }: Alternative): Role | undefined {
   let first: Role | undefined;
-  for (const key of keys) {
-    const role = roles.get(key);
+  for (const list of postings) {
+    const posting = findPosting(list, docId);
+    if (posting === undefined) return undefined;
+    const role = roleOf(posting);
     // "Milho Pingo Doce" is no "milho doce".
-    if (!role || (first === 'head' && role === 'brandPart' && keys.length === 2)) return undefined;
-    first ??= role === 'brandPart' && keys.length > 1 ? 'brand' : role;
+    if (first === 'head' && role === 'brandPart' && postings.length === 2) return undefined;
+    first ??= role === 'brandPart' && postings.length > 1 ? 'brand' : role;
   }
-  for (const key of unless) if (roles.has(key)) return undefined;
+  for (const list of barred) if (findPosting(list, docId) !== undefined) return undefined;
   return first;
 }
 
 /** Prefers an alternative that says what the product is or names its brand, and else takes the first. */
-export function matchClause(doc: ProductDoc, clause: Clause): MatchedClause | undefined {
+export function matchClause(docId: number, clause: Clause): MatchedClause | undefined {
   let matched;
   for (const alternative of clause.alternatives) {
-    const role = roleIn(doc, alternative);
+    const role = roleIn(docId, alternative);
     if (role === 'head' || role === 'brand') return { clause, alternative, role };
     if (role) matched ??= { clause, alternative, role };
   }
@@ -46,11 +49,11 @@ function withinBrand(
 }
 
 /** The clauses that a document matches. An ordinary word of a brand needs another word of it: "pingo doce". */
-export function matchClauses(doc: ProductDoc, clauses: readonly Clause[]): MatchedClause[] {
+export function matchClauses(docId: number, clauses: readonly Clause[]): MatchedClause[] {
   const matched: MatchedClause[] = [];
   let last: MatchedClause | undefined;
   for (const clause of clauses) {
-    const match = matchClause(doc, clause);
+    const match = matchClause(docId, clause);
     last = match && withinBrand(match, last, clauses);
     if (last) matched.push(last);
   }

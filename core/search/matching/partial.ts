@@ -1,3 +1,4 @@
+import { groupBy } from '@/core/search/collections';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { isDenial } from '@/core/search/language/tokens';
 import { estimatedHits, findHits, isOfKind, type Hit } from '@/core/search/matching/hits';
@@ -53,10 +54,10 @@ export function findPartialHits(index: SearchIndex, exact: readonly Clause[]): P
   for (const hit of findHits(index, essential, clauses)) {
     const coverage = 1 - weigh(hit.missed) / total;
     if (coverage < CLOSENESS.leastCoverage || !isExcusable(index, hit)) continue;
-    for (const docId of hit.docIds) {
-      const unsaid = Math.max(0, docAt(index, docId).details.length - hit.detailsMatched);
+    const unsaidOf = (docId: number): number => Math.max(0, docAt(index, docId).details.length - hit.detailsMatched);
+    for (const [unsaid, docIds] of groupBy(hit.docIds, unsaidOf)) {
       const cost = CLOSENESS.extraDetail * unsaid + (isOfKind(hit) ? 0 : CLOSENESS.otherKind);
-      partial.push({ hit: { ...hit, docIds: [docId] }, closeness: coverage / (1 + cost) });
+      partial.push({ hit: { ...hit, docIds }, closeness: coverage / (1 + cost) });
     }
   }
 

@@ -1,5 +1,5 @@
-import { docAt, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { docIdOf, type Posting } from '@/core/search/indexing/postings';
+import { docAt, perWord, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docIdOf, type PostingList } from '@/core/search/indexing/postings';
 import { CONTAINERS, FOODS } from '@/core/search/language/families';
 import { relatives } from '@/core/search/language/speller';
 import { otherGender } from '@/core/search/language/stem';
@@ -12,9 +12,14 @@ import { mishearings, respell, type Correction } from '@/core/search/matching/re
 import { marksOf, takeSizes } from '@/core/size';
 
 /** One way to match a clause: its own tokens, another form of them, or a synonym. */
-export interface Alternative extends Required<Phrase> {
-  /** The postings of its rarest token. */
-  candidates: readonly Posting[];
+export interface Alternative {
+  keys: readonly string[];
+  /** Those of each key. */
+  postings: readonly PostingList[];
+  /** Those of the rarest key. */
+  candidates: PostingList;
+  /** Those of each word that a product must not have. */
+  barred: readonly PostingList[];
   isSynonym: boolean;
 }
 
@@ -22,7 +27,7 @@ export interface Alternative extends Required<Phrase> {
 export interface Clause extends Token {
   /** A product that fails a size or an optional clause is still offered. */
   type: 'required' | 'optional' | 'size';
-  alternatives: Alternative[];
+  alternatives: readonly Alternative[];
   /** Some brand has this word after the one before it, as "doce" is in "arroz pingo doce". */
   continuesBrand: boolean;
 }
@@ -37,6 +42,7 @@ export interface Query {
 }
 
 export const isRequired = ({ type }: Clause): boolean => type === 'required';
+export const isSize = ({ type }: Clause): boolean => type === 'size';
 
 const TELLING = setOf(TELLING_PACKAGING);
 const WRAPPING = new Set([...CONTAINERS].filter((key) => !TELLING.has(key)));
@@ -51,9 +57,12 @@ const alone = (key: string): Phrase => ({ keys: [key] });
 /** Those of the phrases that some product may have: first the shopper's own, then what stands for them. */
 function alternativesOf(index: SearchIndex, own: readonly Phrase[], synonyms: readonly Phrase[] = []): Alternative[] {
   const alternatives: Alternative[] = [];
-  own.concat(synonyms).forEach(({ keys, unless = [] }, position) => {
+  const postingsOf = (key: string): PostingList => index.postings.get(key) ?? [];
+  [...own, ...synonyms].forEach(({ keys, unless = [] }, position) => {
     const candidates = rarestPostings(index, keys);
-    if (candidates.length > 0) alternatives.push({ keys, unless, candidates, isSynonym: position >= own.length });
+    if (candidates.length === 0) return;
+    const isSynonym = position >= own.length;
+    alternatives.push({ keys, postings: keys.map(postingsOf), candidates, barred: unless.map(postingsOf), isSynonym });
   });
   return alternatives;
 }
@@ -66,12 +75,12 @@ function synonymsOf({ postings }: SearchIndex, keys: readonly string[]): Phrase[
 }
 
 /** The other ways in which a name may write the same word. */
-function otherForms({ key, connective }: Token, isFirst: boolean): string[] {
+function otherForms(key: string, mayBeAdjective: boolean): string[] {
   // A bare number may be a size that lacks its unit: "ovos 12", "água 1,5".
   if (isNumber(key))
     return [{ count: Number(key), amount: Number(key) }, { amount: 1000 * Number(key) }].flatMap(marksOf);
   // Only an adjective changes gender, to agree with a noun for which the name may have another word.
-  const other = isFirst || connective !== 'none' ? key : otherGender(key);
+  const other = mayBeAdjective ? otherGender(key) : key;
   return other === key ? [] : [other];
 }
 
@@ -82,17 +91,27 @@ function otherMeanings(index: SearchIndex, key: string, isFirst: boolean): strin
   return base === key ? [] : [base];
 }
 
-function clauseForToken(index: SearchIndex, token: Token, before: string | undefined): Clause {
-  const isFirst = before === undefined;
-  const { key, connective } = token;
+type Place = 'first' | 'adjective' | 'complement';
+
+function alternativesOfWord(index: SearchIndex, key: string, place: Place): readonly Alternative[] {
   const halves = halvesOf(index, key);
-  const own = [key].concat(otherForms(token, isFirst)).map(alone);
+  const own = [key, ...otherForms(key, place === 'adjective')].map(alone);
   if (halves) own.push({ keys: halves });
-  const synonyms = synonymsOf(index, halves ?? [key]).concat(otherMeanings(index, key, isFirst).map(alone));
-  const isPreference = PREFERRED.has(key) || (isNumber(key) && !isFirst) || (connective === 'para' && USES.has(key));
+  const synonyms = [...synonymsOf(index, halves ?? [key]), ...otherMeanings(index, key, place === 'first').map(alone)];
   const alternatives = alternativesOf(index, own, synonyms);
   // What a brand is known for goes before the brand itself: "nutella" is the spread, and not the biscuits.
-  if (isFirst && index.brands.has(key)) alternatives.reverse();
+  return place === 'first' && index.brands.has(key) ? alternatives.reverse() : alternatives;
+}
+
+const asFirst = perWord((index, key) => alternativesOfWord(index, key, 'first'));
+const asAdjective = perWord((index, key) => alternativesOfWord(index, key, 'adjective'));
+const asComplement = perWord((index, key) => alternativesOfWord(index, key, 'complement'));
+
+function clauseForToken(index: SearchIndex, { key, connective }: Token, before: string | undefined): Clause {
+  const isFirst = before === undefined;
+  const isPreference = PREFERRED.has(key) || (!isFirst && isNumber(key)) || (connective === 'para' && USES.has(key));
+  const asLater = connective === 'none' ? asAdjective : asComplement;
+  const alternatives = isFirst ? asFirst(index, key) : asLater(index, key);
   const continuesBrand = !isFirst && index.brandPairs.has(`${before} ${key}`);
   return { key, connective, type: isPreference ? 'optional' : 'required', alternatives, continuesBrand };
 }
@@ -116,23 +135,34 @@ function clauseForPhrase(index: SearchIndex, { connective }: Token, keys: readon
   return { key: keys.join(' '), connective, type: 'required', alternatives, continuesBrand: false };
 }
 
+function clauseForSize(index: SearchIndex, key: string): Clause {
+  const alternatives = alternativesOf(index, [alone(key)]);
+  return { key, connective: 'none', type: 'size', alternatives, continuesBrand: false };
+}
+
 function clausesFor(index: SearchIndex, tokens: readonly Token[]): Clause[] {
   const keys = tokens.map(({ key }) => key);
   const clauses: Clause[] = [];
   for (let start = 0; start < tokens.length;) {
     const token = tokens[start] as Token;
     const phrase = phraseAt(index, keys, start);
-    clauses.push(phrase ? clauseForPhrase(index, token, phrase) : clauseForToken(index, token, keys[start - 1]));
+    const before = start > 0 ? keys[start - 1] : undefined;
+    clauses.push(phrase ? clauseForPhrase(index, token, phrase) : clauseForToken(index, token, before));
     start += phrase?.length ?? 1;
   }
   return clauses;
 }
 
+const asRelatives = perWord((index, key) => {
+  const words = relatives(index.speller, key).filter((word) => !index.brands.has(word));
+  return alternativesOf(index, [], words.map(alone));
+});
+
 /** The clause, matched also by the relatives of its word. */
 export function loosen(index: SearchIndex, clause: Clause): Clause {
-  if (clause.type === 'size') return clause;
-  const words = relatives(index.speller, clause.key).filter((word) => !index.brands.has(word));
-  return { ...clause, alternatives: [...clause.alternatives, ...alternativesOf(index, [], words.map(alone))] };
+  const { key, connective, type, alternatives, continuesBrand } = clause;
+  if (type === 'size') return clause;
+  return { key, connective, type, alternatives: [...alternatives, ...asRelatives(index, key)], continuesBrand };
 }
 
 /** Whether the clause can say what a product is. */
@@ -165,9 +195,6 @@ export function parseQuery(index: SearchIndex, text: string): Query {
   if (first?.type === 'optional' && isTheGoods(index, first, clauses.find(isRequired))) first.type = 'required';
   else if (first && WRAPPING.has(first.key)) clauses.shift();
 
-  for (const key of sizes.flatMap(marksOf)) {
-    const alternatives = alternativesOf(index, [alone(key)]);
-    clauses.push({ key, connective: 'none', type: 'size', alternatives, continuesBrand: false });
-  }
+  for (const size of sizes) for (const key of marksOf(size)) clauses.push(clauseForSize(index, key));
   return { clauses, corrections, isCorrected: corrections.length > 0 };
 }

@@ -1,7 +1,7 @@
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { countNouns, findFullHits, type Hit } from '@/core/search/matching/hits';
 import { findPartialHits } from '@/core/search/matching/partial';
-import { isRequired, namesKind, parseQuery, type Query } from '@/core/search/matching/query';
+import { isRequired, isSize, namesKind, parseQuery, type Query } from '@/core/search/matching/query';
 import { chooseReading, isWorthShowing } from '@/core/search/matching/reading';
 import { RELEVANCE, TIE_BREAK } from '@/core/search/weights';
 
@@ -29,8 +29,8 @@ function levelOf({ doc, opening, missed, detailsMatched, inexact }: Hit, isAsked
   return isOnlyOne && detailsMatched >= doc.details.length && inexact === 0 ? 'named' : 'kind';
 }
 
-function scored(hit: Hit, level: Level, { closeness = 1, nounShare = 1 }): ScoredHit {
-  const sizesMissed = hit.missed.filter(({ type }) => type === 'size').length;
+function scored(hit: Hit, level: Level, nounShare: number, closeness = 1): ScoredHit {
+  const sizesMissed = hit.missed.filter(isSize).length;
   const tieBreak =
     TIE_BREAK.inexact * (hit.inexact + hit.missed.length) +
     TIE_BREAK.otherSize * sizesMissed +
@@ -57,7 +57,7 @@ function scoreHits(
   const isOnlyOne = nouns.total === 1 && corrections.length === 0;
   const full = hits.map((hit) => {
     const nounShare = (nouns.counts.get(hit.doc.noun) ?? 0) / (nouns.total || 1);
-    return scored(hit, levelOf(hit, isAsked(hit), isOnlyOne), { nounShare });
+    return scored(hit, levelOf(hit, isAsked(hit), isOnlyOne), nounShare);
   });
 
   // A product with all the words comes first even in another size, so a size never outweighs a word.
@@ -65,7 +65,7 @@ function scoreHits(
 
   const partial = allWords ? [] : findPartialHits(index, clauses);
   if (partial.length === 0 && hits.some((hit) => isWorthShowing(opening, hit))) return { hits: full };
-  return { hits: partial.map(({ hit, closeness }) => scored(hit, 'partial', { closeness })) };
+  return { hits: partial.map(({ hit, closeness }) => scored(hit, 'partial', 1, closeness)) };
 }
 
 /**

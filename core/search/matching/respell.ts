@@ -1,4 +1,4 @@
-import { docFrequency, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docFrequency, perWord, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS } from '@/core/search/language/families';
 import { loanwordsLike } from '@/core/search/language/loanwords';
 import { corrections, soundAlikes, soundOf } from '@/core/search/language/speller';
@@ -31,11 +31,15 @@ function mayOpen(index: SearchIndex, typed: string, word: string): boolean {
 const isSuspect = (index: SearchIndex, key: string): boolean =>
   isRare(index, key) && !index.brands.has(key) && !LEXICON_WORDS.has(key) && !isNumber(key);
 
-function correctTypo(index: SearchIndex, key: string, isFirst: boolean): string | undefined {
+/** The likeliest first. */
+function rankCorrections(index: SearchIndex, key: string, isFirst: boolean): readonly string[] {
   const likely = corrections(index.speller, key, (word) => !isFirst || mayOpen(index, key, word));
   const odds = (word: string): number => docFrequency(index, word) * (soundsLike(word, key) ? TYPOS.soundOdds : 1);
-  return likely.sort((a, b) => odds(b) - odds(a))[0];
+  return likely.sort((a, b) => odds(b) - odds(a));
 }
+
+const correctionsOfFirst = perWord((index, key) => rankCorrections(index, key, true));
+const correctionsOfLater = perWord((index, key) => rankCorrections(index, key, false));
 
 /** A short word sounds like too many brands, unless it follows what the brand makes: "ketchup ainz". */
 function correctLoanword(index: SearchIndex, key: string, before: string | undefined): string[] | undefined {
@@ -50,14 +54,14 @@ function respellToken(index: SearchIndex, token: Token, before: string | undefin
   const { key } = token;
   const isWord = index.speller.words.has(withoutDenial(key));
   if (!isSuspect(index, key) || (isWord && (before || isDenial(key)))) return undefined;
-  if (isDenial(key)) return [`sem ${correctTypo(index, withoutDenial(key), false) ?? withoutDenial(key)}`];
+  if (isDenial(key)) return [`sem ${correctionsOfLater(index, withoutDenial(key))[0] ?? withoutDenial(key)}`];
 
   const brand = isWord ? undefined : rejoinPreposition(index, token);
   if (brand) return brand;
   const isBase = (word: string): boolean => index.speller.words.has(word) && (!!before || mayOpen(index, key, word));
-  const word = diminutiveBases(key).find(isBase) ?? correctTypo(index, key, !before);
+  const word = diminutiveBases(key).find(isBase) ?? (before ? correctionsOfLater : correctionsOfFirst)(index, key)[0];
   if (word) return [word];
-  return isWord ? undefined : (correctLoanword(index, key, before) ?? splitJoined(index, key));
+  return isWord ? undefined : (correctLoanword(index, key, before) ?? splitJoined(index, key) ?? undefined);
 }
 
 export interface Correction {

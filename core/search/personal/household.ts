@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/core/durations';
 import type { PurchaseStat } from '@/core/purchases';
-import { groupBy, tally } from '@/core/search/collections';
+import { groupBy, memoize, tally } from '@/core/search/collections';
 import { docFrequency, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { rangeOf } from '@/core/search/personal/range';
 import { isRegular, regularsAmong, regularsWith, type Regular, type Shopper } from '@/core/search/personal/shopper';
@@ -8,10 +8,10 @@ import { BRAND, DIET, TASTE } from '@/core/search/personal/weights';
 
 const kindsAmong = (regulars: readonly Regular[]): number => new Set(regulars.map(({ doc }) => doc.noun)).size;
 
-function rememberedOn(today: string): (stat: PurchaseStat) => boolean {
+const rememberedOn = memoize((today) => {
   const since = new Date(Date.parse(today) - TASTE.memoryDays * DAY_MS).toISOString();
-  return (stat) => isRegular(stat) && stat.lastPurchased > since;
-}
+  return (stat: PurchaseStat): boolean => isRegular(stat) && stat.lastPurchased > since;
+});
 
 function rememberedRegulars(index: SearchIndex, shopper: Shopper): Regular[] {
   const isRemembered = rememberedOn(shopper.today);

@@ -1,6 +1,6 @@
 import type { Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import type { Clause } from '@/core/search/matching/query';
+import { isSize } from '@/core/search/matching/query';
 import { textRelevance, type TextRelevance } from '@/core/search/matching/relevance';
 import { goodsOf } from '@/core/search/personal/amount';
 import type { Ranked } from '@/core/search/personal/rank';
@@ -26,8 +26,6 @@ function noteOf({ doc, stat, tasteFit }: Ranked, { habit, taste }: Verdict, isBe
   if (stat === habit.present) return { kind: 'usual' };
   return habit.former.includes(stat) ? { kind: 'former', lastPurchased: stat.lastPurchased } : undefined;
 }
-
-const isSize = ({ type }: Clause): boolean => type === 'size';
 
 function matchesOf(verdict: Verdict): Match[] {
   const bestNew = verdict.ranked.find(({ stat }) => !stat);

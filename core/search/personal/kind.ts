@@ -1,5 +1,5 @@
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import { isRequired, type Clause } from '@/core/search/matching/query';
+import { isRequired, type Clause, type Query } from '@/core/search/matching/query';
 import type { ScoredHit, TextRelevance } from '@/core/search/matching/relevance';
 import { regularsAmong, regularsWith, type Regular, type Shopper } from '@/core/search/personal/shopper';
 
@@ -25,26 +25,42 @@ function latestOf(regulars: readonly Regular[]): Regular | undefined {
   return regulars[0] && regulars.reduce((latest, regular) => (isLater(regular, latest) ? regular : latest));
 }
 
-export function readKind(index: SearchIndex, shopper: Shopper, { query, hits: all }: TextRelevance): Kind {
-  const hits = all.filter(({ relevance }) => relevance === all[0]?.relevance);
-  const docIds = ([] as number[]).concat(...hits.map(({ hit }) => hit.docIds));
+const hasSense = ({ doc }: Regular, hits: readonly ScoredHit[]): boolean =>
+  hits.some(({ hit }) => hit.doc.senses === doc.senses);
+
+function droppedOfKind({ dropped }: Shopper, hits: readonly ScoredHit[]): readonly Regular[] {
+  if (dropped.length === 0) return dropped;
   // A name alone seldom gives a size, and never what its category implies.
   const named = hits[0]?.hit.matched.filter(({ clause, role }) => isRequired(clause) || role !== 'implied') ?? [];
   const nouns = new Set(hits.map(({ hit }) => hit.doc.noun));
-  const hasSense = ({ doc }: Regular): boolean => hits.some(({ hit }) => hit.doc.senses === doc.senses);
-
-  const dropped = shopper.dropped.filter(
-    (gone) => nouns.has(gone.doc.noun) && hasSense(gone) && named.every(({ clause }) => grants(gone, clause)),
+  return dropped.filter(
+    (gone) => nouns.has(gone.doc.noun) && hasSense(gone, hits) && named.every(({ clause }) => grants(gone, clause)),
   );
-  const ofKind = latestOf(regularsAmong(index, shopper, docIds).concat(dropped));
-  if (ofKind) return { hits, docIds, dropped, model: ofKind, isOtherVariety: false };
+}
 
-  // "Doce de Leite" and "Leite de Coco" are no varieties of milk.
-  const varieties = [...new Set([query.clauses.find(isRequired)?.key ?? '', hits[0]?.hit.doc.noun ?? ''])].flatMap(
-    (head) =>
-      regularsWith(index, shopper, head).filter(
-        (regular) => regular.doc.roles.get(head) === 'head' && (regular.doc.senses === 0 || hasSense(regular)),
-      ),
+/** "Doce de Leite" and "Leite de Coco" are no varieties of milk. */
+function otherVarieties(
+  index: SearchIndex,
+  shopper: Shopper,
+  { clauses }: Query,
+  hits: readonly ScoredHit[],
+): Regular[] {
+  const heads = new Set([clauses.find(isRequired)?.key ?? '', hits[0]?.hit.doc.noun ?? '']);
+  return [...heads].flatMap((head) =>
+    regularsWith(index, shopper, head).filter(
+      (regular) => regular.doc.roles.get(head) === 'head' && (regular.doc.senses === 0 || hasSense(regular, hits)),
+    ),
   );
-  return { hits, docIds, dropped, model: latestOf(varieties), isOtherVariety: true };
+}
+
+export function readKind(index: SearchIndex, shopper: Shopper, { query, hits: all }: TextRelevance): Kind {
+  const hits = all.filter(({ relevance }) => relevance === all[0]?.relevance);
+  const docIds: number[] = [];
+  for (const { hit } of hits) for (const docId of hit.docIds) docIds.push(docId);
+
+  const dropped = droppedOfKind(shopper, hits);
+  const ofKind = latestOf([...regularsAmong(index, shopper, docIds), ...dropped]);
+  const isGuest = shopper.stats.size + shopper.dropped.length === 0;
+  const model = ofKind || isGuest ? ofKind : latestOf(otherVarieties(index, shopper, query, hits));
+  return { hits, docIds, dropped, model, isOtherVariety: !ofKind };
 }

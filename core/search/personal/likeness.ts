@@ -1,4 +1,4 @@
-import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf, type Posting } from '@/core/search/indexing/postings';
 import { DIETS, isNeed } from '@/core/search/personal/needs';
 import type { Described } from '@/core/search/personal/range';
@@ -47,7 +47,7 @@ export function likenessTo(
   if (positions.length < index.docs.length) positions = new Int32Array(index.docs.length);
   const shared: number[] = [];
   for (const docId of docIds) {
-    positions[docId] = shared.push(model.amount && docAt(index, docId).amount === model.amount ? LIKENESS.size : 0);
+    positions[docId] = shared.push(model.amount && index.amounts[docId] === model.amount ? LIKENESS.size : 0);
   }
 
   const features = featuresOf(index, model);

@@ -1,10 +1,10 @@
 import type { Product } from '@/core/model';
 import { indexNames, type SkusNamed } from '@/core/relisting';
-import { memoize, tally } from '@/core/search/collections';
+import { memoize, memoizeWeakly, tally } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { readName } from '@/core/search/indexing/name';
-import { docIdOf } from '@/core/search/indexing/postings';
+import { docIdOf, findPosting } from '@/core/search/indexing/postings';
 import { familyOf } from '@/core/search/language/families';
 import { markersOf, sensesOf } from '@/core/search/language/senses';
 import { keysOf, tokensOf } from '@/core/search/language/tokens';
@@ -29,7 +29,7 @@ export interface Range {
 
 /** The documents that are this: the products of a noun, or of a whole family. */
 export function docIdsOf(index: SearchIndex, head: string): number[] {
-  return (index.postings.get(head) ?? []).map(docIdOf).filter((id) => docAt(index, id).roles.get(head) === 'head');
+  return (index.heads.get(head) ?? []).map(docIdOf);
 }
 
 function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
@@ -39,7 +39,8 @@ function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
 
 function wordShareOf(index: SearchIndex, key: string, noun: string): number {
   const docIds = docIdsOf(index, noun);
-  return docIds.filter((docId) => docAt(index, docId).roles.has(key)).length / (docIds.length || 1);
+  const postings = index.postings.get(key) ?? [];
+  return docIds.filter((docId) => findPosting(postings, docId) !== undefined).length / (docIds.length || 1);
 }
 
 export function describeName(index: SearchIndex, name: string): Described {
@@ -71,10 +72,4 @@ function learnRange(index: SearchIndex): Range {
   };
 }
 
-const ranges = new WeakMap<SearchIndex, Range>();
-
-export function rangeOf(index: SearchIndex): Range {
-  const range = ranges.get(index) ?? learnRange(index);
-  ranges.set(index, range);
-  return range;
-}
+export const rangeOf = memoizeWeakly(learnRange);

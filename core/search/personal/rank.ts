@@ -45,8 +45,9 @@ function keepIfBest(best: Ranked[], ranked: Ranked): boolean {
   let position = best.length;
   while (position > 0 && outranks(ranked, best[position - 1])) position--;
   if (position === MAX_MATCHES) return false;
-  best.splice(position, 0, ranked);
-  if (best.length > MAX_MATCHES) best.pop();
+  for (let last = Math.min(best.length, MAX_MATCHES - 1); last > position; last--)
+    best[last] = best[last - 1] as Ranked;
+  best[position] = ranked;
   return true;
 }
 
@@ -77,7 +78,7 @@ export function rank(
         score: stat ? text.relevance * habitFactor(stat, today) : text.relevance,
         tasteFit: fit,
         amountFit: weighsAmount && suitsAmount(doc, amount) ? FIT.amount : 0,
-        tieBreak: doc.atypicality + text.tieBreak,
+        tieBreak: (index.atypicalities[docId] as number) + text.tieBreak,
       };
       if (stat) bought.push(ranked);
       if (promoOnly && !isOnPromotion(doc.product, today)) continue;

@@ -64,6 +64,9 @@ export function regularsAmong(index: SearchIndex, { stats }: Shopper, docIds: re
 
 /** The regulars that have this word, whether or not the shop still sells them. */
 export function regularsWith(index: SearchIndex, shopper: Shopper, key: string): Regular[] {
-  const sold = regularsAmong(index, shopper, index.postings.get(key)?.map(docIdOf) ?? []);
-  return sold.concat(shopper.dropped.filter(({ doc }) => doc.roles.has(key)));
+  const bought: number[] = [];
+  for (const posting of index.postings.get(key) ?? []) {
+    if (shopper.stats.has(docIdOf(posting))) bought.push(docIdOf(posting));
+  }
+  return [...regularsAmong(index, shopper, bought), ...shopper.dropped.filter(({ doc }) => doc.roles.has(key))];
 }

@@ -4,7 +4,7 @@ import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { isRequired } from '@/core/search/matching/query';
 import type { TextRelevance } from '@/core/search/matching/relevance';
 import { readAmount, type Amount } from '@/core/search/personal/amount';
-import { readHabit, type Habit } from '@/core/search/personal/habit';
+import { readHabit, type Contender, type Habit } from '@/core/search/personal/habit';
 import { readKind, type Kind } from '@/core/search/personal/kind';
 import { rank, type Ranked } from '@/core/search/personal/rank';
 import type { Shopper } from '@/core/search/personal/shopper';
@@ -36,9 +36,10 @@ export function judge(index: SearchIndex, term: Term, shopper: Shopper, relevant
   const taste = readTaste(index, shopper, kind);
   const { best, bought } = rank(index, shopper, { hits: relevant.hits, kind, fits: taste.fits, amount, promoOnly });
 
-  const contenders = bought.flatMap(({ text, stat, score }) =>
-    stat && kind.hits.includes(text) ? { stat, isStrong: score >= STRONG_SCORE } : [],
-  );
+  const contenders: Contender[] = [];
+  for (const { text, stat, score } of bought) {
+    if (stat && kind.hits.includes(text)) contenders.push({ stat, isStrong: score >= STRONG_SCORE });
+  }
   const dropped = kind.dropped.map(({ stat }) => stat);
   const habit = readHabit(contenders, dropped);
 
