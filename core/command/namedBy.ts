@@ -1,47 +1,14 @@
-import { splitAmount } from '@/core/command/quantity';
 import type { Term } from '@/core/command/term';
-import { FORM } from '@/core/search/indexing/name';
-import { familyOf, FOODS } from '@/core/search/language/families';
-import { markersOf, sensesOf } from '@/core/search/language/senses';
-import { soundOf } from '@/core/search/language/speller';
-import { otherGender } from '@/core/search/language/stem';
-import { SYNONYMS } from '@/core/search/language/synonyms';
-import { keysOf, tokensOf, type Token } from '@/core/search/language/tokens';
-
-/** How well words name a product, the higher the better. */
-const FIT = { none: 0, byDetail: 1, asCompound: 2, asKind: 3 };
-
-/** The words that say what a product is: its first, and its first food unless that is an ingredient, as in "Pão de Leite". */
-function nounsOf(name: readonly Token[]): string[] {
-  const end = name.findIndex(({ connective }, at) => connective !== 'none' && !FORM.has(name[at - 1]?.key ?? ''));
-  const food = name.slice(0, end < 0 ? undefined : end).find(({ key }) => FOODS.has(key) && !FORM.has(key));
-  const nouns = [name[0]?.key, food?.key].flatMap((key) => (key ? [key, familyOf(key) ?? key] : []));
-  return nouns.concat(name.flatMap(({ key }) => (food && familyOf(key) === food.key ? key : [])));
-}
-
-function fitOf([first = '', ...others]: readonly string[], name: readonly Token[]): number {
-  const keys = name.map(({ key }) => key);
-  const isSame = (said: string, key: string): boolean =>
-    said === key || (!FOODS.has(said) && soundOf(said) === soundOf(key));
-  if (!others.every((said) => keys.some((key) => isSame(said, key) || otherGender(said) === key))) return FIT.none;
-
-  const noun = nounsOf(name).find((key) => isSame(first, key));
-  if (!noun) return !FOODS.has(first) && keys.some((key) => isSame(first, key)) ? FIT.byDetail : FIT.none;
-  return sensesOf(markersOf(noun), keys) === sensesOf(markersOf(noun), others) ? FIT.asKind : FIT.asCompound;
-}
 
 /**
  * The cart lines or list items that a term means, each described by its name and perhaps its brand. "leite" means plain
  * milk sooner than coconut milk, and never "Doce de Leite".
  */
 export function namedBy<Thing>(term: Term, things: readonly Thing[], describe: (thing: Thing) => string): Thing[] {
-  const goodsOf = (text: string): string => splitAmount(`1 ${splitAmount(text.toLowerCase()).goods}`).goods;
-  const said = keysOf(goodsOf(term.text));
-  const wordings = [keysOf(term.text), said, ...(SYNONYMS.get(said.join('')) ?? []).map(({ keys }) => keys)];
-  const fits = things.map(describe).map((text) => {
-    const names = [text, goodsOf(text)].map(tokensOf);
-    return Math.max(...wordings.flatMap((keys) => names.map((name) => fitOf(keys, name))));
-  });
+  // An inline require, as React Native advises: the module builds the search's word tables, which start-up does not need.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { fitsOf } = require('@/core/command/fit') as typeof import('@/core/command/fit');
+  const fits = fitsOf(term, things.map(describe));
   const best = Math.max(...fits);
-  return things.filter((_, at) => best > FIT.none && fits[at] === best);
+  return things.filter((_, at) => best > 0 && fits[at] === best);
 }
