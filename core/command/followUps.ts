@@ -24,17 +24,21 @@ const CARD = anyOf(lexicon.CARDS);
 const THAT = `${anyOf(lexicon.DEMONSTRATIVES)}(?: ${CARD})?`;
 const OF_THEM = `(?: (?:unidades?|${PACKAGING}))?(?: ${THAT})?`;
 
+const APPROVED = `(?: ${anyOf(lexicon.APPROVALS)})?`;
+
 const UNDO = whole(
-  `${anyOf(lexicon.CANCELLING, lexicon.MISTAKES)}(?: la)?|${anyOf(lexicon.CANCELLING, lexicon.REMOVING, 'não quero')}(?: la)? ${THAT}`,
+  `${anyOf(lexicon.CANCELLING, lexicon.MISTAKES)}(?: la| que (?:eu )?(?:pedi|disse|queria))?|${anyOf(lexicon.CANCELLING, lexicon.REMOVING, 'não quero')}(?: la)? ${THAT}`,
 );
 const SET_QUANTITY = whole(
-  `(?:${anyOf(lexicon.CHANGING)} (?:(?:a )?quantidade )?(?:para |pra |a )?)?${NUMBER}${OF_THEM}`,
+  `(?:${anyOf(lexicon.CHANGING)} (?:(?:a )?quantidade )?(?:antes )?(?:para |pra |a )?)?${NUMBER}${OF_THEM}${APPROVED}`,
 );
 const RAISE_QUANTITY = whole(`(?:mais ${NUMBER}|(?:mais )?outr[oa])${OF_THEM}`);
 const PICK = whole(
-  `(?:${anyOf(lexicon.CHOOSING)} )?(?:[oa] |ess[ea] |est[ea] )?(?:(${ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})|[oa] (\\d\\d?)`,
+  `(?:${anyOf(lexicon.CHOOSING)} )?(?:[oa] |ess[ea] |est[ea] )?(?:(${ORDINALS.join('|')})[oa](?: ${CARD})?|${CARD} ${NUMBER})(?: da lista| que aparece)?${APPROVED}|[oa] (\\d\\d?)`,
 );
-const USUALS = whole(`(?:tod[oa]s )?(?:[oa]s? )?(?:meus? )?(?:produtos )?${anyOf(lexicon.USUALS)}(?: todos)?`);
+const USUALS = whole(
+  `(?:tod[oa]s )?(?:[oa]s? )?(?:meus? )?(?:produtos |coisas |compras )?${anyOf(lexicon.USUALS)}(?: todos)?`,
+);
 const DONE = whole(`(?:por (?:hoje|agora) )?${anyOf(lexicon.ENDINGS)}(?: por (?:hoje|agora|enquanto))?`);
 
 const quantityOf = (numeral: string): number => clampQuantity(takeQuantity(`${numeral} de algo`)?.count ?? 1);

@@ -55,6 +55,10 @@ export function parseCommand(raw: string): ParsedCommand {
   if (followUp) return followUp;
 
   const { asked, refused, qualifier } = readMentions(words);
+  // "são seis e não dois"
+  const recount = asked.length + refused.length === 1 && asked[0]?.every(isNumber) && readFollowUp(asked[0]);
+  if (recount) return recount;
+
   const terms = asked.flatMap(termsIn);
   if (qualifier) return { intent: 'refine', qualifier: textOf(qualifier), terms };
   if (terms.length > 0) return { intent: 'add', terms };

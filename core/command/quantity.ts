@@ -46,7 +46,7 @@ const MEASURED = new RegExp(
 /** "6 pack" and "6 x 33 cl" are one pack of six. */
 const PACK_SIZE = new RegExp(`^(?:[4-9]|\\d\\d) (?:pack|${TIMES} [\\d.,]+ ?${SIZE_UNIT}) `);
 
-const CONTAINER = `(?:${PACKAGING}|rolos?|fatias?)`;
+const CONTAINER = `(?:${PACKAGING}|rolos?|fatias?|cabe[çc]as?)`;
 const COUNT_UNIT = `(?:d[úu]zias?(?: e meia)?|${CONTAINER}|${PIECES}|${TIMES})`;
 const UNIT = `(?:${COUNT_UNIT}|${SIZE_UNIT}(?: e meio)?)`;
 const AMOUNT = new RegExp(`^(?:${FRACTION} ?${UNIT}|\\d{1,3}|${NUMBER_IN_WORDS})$`);

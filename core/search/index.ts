@@ -4,7 +4,7 @@ import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { answer, readShopper } from '@/core/search/personal';
 import type { Section } from '@/core/search/section';
 import { segment } from '@/core/search/segmentation';
-import { typoBudget } from '@/core/search/segmentation/typoBudget';
+import { budgetFor } from '@/core/search/segmentation/budget';
 
 export { buildIndex, type SearchIndex } from '@/core/search/indexing/buildIndex';
 
@@ -16,7 +16,7 @@ export function search(
   today: string,
 ): Section[] {
   const shopper = readShopper(index, purchases, today);
-  const budget = typoBudget(terms);
+  const budget = budgetFor(terms);
   return terms.flatMap((asked, termIndex): Section[] => {
     if (asked.replaces) return [{ termIndex, term: asked, ...answer(index, asked, shopper) }];
     return segment(index, asked, budget).map(({ term, relevant, leftOut }) => ({

@@ -50,6 +50,15 @@ export function recounted(goods: Words, amount: Words): Words {
   return tagWords(withAmount(textOf(goods), textOf(amount)));
 }
 
+/** The terms for "arroz e massa, dois" when "de cada" follows. */
+export function eachCounted(goods: Words): Words[] {
+  const amount = nounPhrases(goods).at(-1) ?? [];
+  if (amount.length === goods.length || !isAmount(textOf(amount))) return [goods];
+  return textOf(goods.slice(0, -amount.length))
+    .split(' e ')
+    .map((one) => tagWords(withAmount(one, textOf(amount))));
+}
+
 /** The terms that are left when a speaker corrects these goods: "dois leites, não, três", "frango, aliás, peru". */
 export function corrected(goods: Words, correction: Words): Words[] {
   const phrases = nounPhrases(goods);
@@ -67,7 +76,10 @@ export function corrected(goods: Words, correction: Words): Words[] {
   }
   // In "leite mimosa, não, leite agros" the correction goes back two noun phrases.
   const isRepeated = nounOf(phrases.at(-2) ?? []) === nounOf(correction);
-  return [joinPhrases(phrases.slice(0, isRepeated ? -2 : -1)), correction];
+  const kept = joinPhrases(phrases.slice(0, isRepeated ? -2 : -1));
+  // Only the catalogue can tell that "cerveja sagres, não, super bock" corrects a brand.
+  const mayGoOn = !isRepeated && phrases.at(-1)?.[0]?.tag === 'noun' && !isNumber(correction[0]);
+  return mayGoOn ? [[...kept, ...correction]] : [kept, correction];
 }
 
 /** The goods without the noun phrase that some words name, or else without their last. */

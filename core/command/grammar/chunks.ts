@@ -25,6 +25,7 @@ export interface Chunk {
 }
 
 const isDepartment = isAnyOf(DEPARTMENTS);
+const isDay = isAnyOf('hoje, amanhã, ontem, esta semana');
 const isModifier = tagged('adjective', 'grade', 'promotion');
 export const isAdverbial = tagged('for', 'at');
 export const endsSentence = tagged('stop', 'line');
@@ -34,7 +35,9 @@ function withSettings(words: Words): Tagged[] {
   let lead: Tagged | undefined;
   let isInSetting = false;
   return words.map((word) => {
-    const opens = word.tag === 'app' || (word.tag === 'occasion' && (!lead || isTalk(lead) || isAdverbial(lead)));
+    const opens =
+      word.tag === 'app' ||
+      (word.tag === 'occasion' && (!lead || isTalk(lead) || isAdverbial(lead) || isDay(word.word)));
     // "da Inês" goes on with a setting, where "de leite" may be what is needed.
     const goesOn = isInSetting && lead?.tag === 'of' && (lead.word !== 'de' || isWeak(word) || isDepartment(word.word));
     if (!isConnective(word)) isInSetting = !isTalk(word) && (opens || goesOn);
@@ -56,12 +59,14 @@ function startOfGoods(words: Words): number {
   return words.findIndex((word, at) => !isWeak(word) && !isConnective(word) && !(isNumber(word) && countsNothing(at)));
 }
 
-/** Whether a new product surely begins here, with no talk before it. */
-function opensProduct(word: Tagged, at: number, words: Words): boolean {
+/** Whether the product before this word surely ends here, with no talk between them. */
+function followsProduct(word: Tagged, at: number, words: Words): boolean {
   const [before, after, later] = [words[at - 1], words[at + 1], words[at + 2]];
   if (before?.tag === 'promotion') return true;
   // "dois naturais três de morango"
   if (isNumber(word)) return isContent(before) && after?.word === 'de';
+  // "café o resto pode esperar"
+  if (isDeterminer(word)) return isContent(before) && isWeak(isDeterminer(after) ? later : after);
   if (word.word !== 'e') return false;
   return isNumber(after)
     ? later !== undefined && !isTalk(later)
@@ -85,7 +90,9 @@ export function chunksOf(command: Words): Chunk[] {
     pending = [];
   };
   words.forEach((word, at) => {
-    if (isTalk(word) || opensProduct(word, at, words)) close();
+    // "não, dois e pão"
+    const followsAmount = word.word === 'e' && isNumber(pending[0]) && isAmount(textOf(pending.slice(0, 3)));
+    if (isTalk(word) || followsAmount || followsProduct(word, at, words)) close();
     (isTalk(word) ? talk : pending).push(word);
   });
   close();
@@ -113,7 +120,9 @@ export function nounPhrases(goods: Words): Words[] {
   goods.forEach((word, at) => {
     const before = goods[at - 1];
     const isCounted = isNumber(before) && goods[at - 2]?.tag !== 'grade' && !(at > 1 && word.tag === 'and');
-    const isAwaited = isConnective(before) || isCounted || before?.tag === 'grade';
+    // "vinho para temperar a carne"
+    const isObject = isDeterminer(word) && goods[at - 2]?.tag === 'for' && /[aei]r$/.test(before?.word ?? '');
+    const isAwaited = isConnective(before) || isObject || isCounted || before?.tag === 'grade';
     if (before && (isAwaited || isPreposition(word) || isModifier(word))) phrases.at(-1)?.push(word);
     else phrases.push([word]);
   });

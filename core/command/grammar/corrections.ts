@@ -1,13 +1,19 @@
 import { endsSentence, type Chunk } from '@/core/command/grammar/chunks';
-import { cueOfClause, endsClause } from '@/core/command/grammar/cues';
+import { cueOfClause, endsClause, isThat } from '@/core/command/grammar/cues';
 import { isRequest, isVerb, isWeak, tagged, type Tagged, type Words } from '@/core/command/grammar/tags';
+import { PLENTY } from '@/core/command/lexicon/talk';
+import { isAnyOf } from '@/core/command/pattern';
 
 // What some talk makes of the goods before it.
 
+const isPlenty = isAnyOf(PLENTY);
+const goesOn = (word: Tagged | undefined): boolean => word?.word === 'e' || word?.tag === 'turn';
 const decides = (word: Tagged): boolean => isRequest(word) || tagged('cancel', 'remove', 'have')(word);
 
 function isLoneDenial(talk: Words): boolean {
-  const said = talk.filter((word) => !tagged('comma', 'rather', 'filler', 'hesitation')(word) && word.word !== '.');
+  const said = talk.filter(
+    (word) => !tagged('comma', 'rather', 'filler', 'hesitation', 'setting')(word) && word.word !== '.',
+  );
   return said.length > 0 && said.every(tagged('not'));
 }
 
@@ -18,6 +24,9 @@ export function retracts({ talk, goods }: Chunk, isOfPantry: boolean): boolean {
   const hasGoods = goods.length > 0 && lineEnd < 0;
   const at = line.findIndex(decides);
   const verb = line[at];
+  // "bolachas não, que ainda há"
+  const reason = line.findIndex(tagged('because'));
+  if (reason > 0 && !isOfPantry && isLoneDenial(line.slice(0, reason))) return true;
   // "ovos há, mas leite não" asks for milk.
   if (!verb) return !hasGoods && !isOfPantry && isLoneDenial(line);
 
@@ -26,18 +35,20 @@ export function retracts({ talk, goods }: Chunk, isOfPantry: boolean): boolean {
     hasGoods &&
     !after.some(
       (word) =>
-        endsClause(word) || endsSentence(word) || (tagged('want', 'need', 'get')(word) && !word.word.endsWith('r')),
+        endsClause(word) ||
+        endsSentence(word) ||
+        isThat(word) ||
+        (tagged('want', 'need', 'get')(word) && !word.word.endsWith('r')),
     );
   const isAboutOther = after.some(
-    (word) => isWeak(word) || tagged('of', 'few', 'plus')(word) || word.word.includes('nada'),
+    (word) => (isWeak(word) && !isPlenty(word.word)) || tagged('of', 'few', 'plus')(word) || word.word.includes('nada'),
   );
-  const isOwnClause = before.some((word) => tagged('because', 'and')(word) || word.word === 'se');
+  const isOwnClause = before.some((word) => tagged('because', 'and', 'except')(word) || word.word === 'se');
   if (isAboutNext || isAboutOther || isOwnClause) return false;
   if (verb.tag === 'have')
     return (before.length === 0 && !after.some(tagged('setting'))) || before.at(-1)?.tag === 'still';
-  return (
-    tagged('cancel', 'remove')(verb) || (cueOfClause([...before, verb]) === 'refuse' && before.at(-1)?.tag !== 'comma')
-  );
+  const isDenied = before.some(tagged('not')) && cueOfClause([...before, verb]) !== 'ask';
+  return tagged('cancel', 'remove')(verb) || (isDenied && before.at(-1)?.tag !== 'comma');
 }
 
 /** A "não" that denies no verb. */
@@ -51,10 +62,10 @@ function isBareDenial({ tag, word }: Tagged, at: number, talk: Words): boolean {
 export function corrects({ talk }: Chunk): boolean {
   if (talk.some(tagged('also', 'line', 'plus', 'forget', 'lack', 'because'))) return false;
   // "leite e não ovos" keeps the milk.
-  if (talk.some(isBareDenial)) return !tagged('and', 'turn')(talk[0]);
-  return talk.some(tagged('rather')) && !talk.some(tagged('and'));
+  if (talk.some(isBareDenial)) return !goesOn(talk[0]);
+  return talk.some(tagged('rather')) && !talk.some(({ word }) => word === 'e');
 }
 
 /** "leite, mas não o magro" */
 export const excludes = ({ talk }: Chunk): boolean =>
-  talk.some(tagged('and', 'turn')) && talk.findLast(({ tag }) => !['article', 'of'].includes(tag))?.word === 'não';
+  talk.some(goesOn) && talk.findLast(({ tag }) => !['article', 'of'].includes(tag))?.word === 'não';

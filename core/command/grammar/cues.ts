@@ -1,6 +1,15 @@
 import { endsSentence, type Chunk } from '@/core/command/grammar/chunks';
 import { conjugate } from '@/core/command/grammar/inflect';
-import { isConnective, isWeak, tagged, type Tag, type Tagged, type Words } from '@/core/command/grammar/tags';
+import {
+  isConnective,
+  isRequest,
+  isWeak,
+  tagged,
+  type Tag,
+  type Tagged,
+  type Words,
+} from '@/core/command/grammar/tags';
+import { APP } from '@/core/command/lexicon/talk';
 import { CHORES, CONSUMING, MAKING } from '@/core/command/lexicon/verbs';
 import { isAnyOf } from '@/core/command/pattern';
 
@@ -36,6 +45,9 @@ const SENTENCE_REACH = 30;
 
 const takesFood = isAnyOf(...conjugate(CONSUMING.regular), ...conjugate(CHORES), CONSUMING.forms);
 const isMaking = isAnyOf(MAKING);
+const isOfApp = isAnyOf(APP);
+export const isShopping = ({ word }: Tagged): boolean => isOfApp(word);
+export const isThat = ({ word }: Tagged): boolean => word === 'isso' || word === 'isto';
 export const endsClause = tagged('comma', 'and', 'turn', 'rather', 'also');
 
 /** The talk since the last full stop or line break. */
@@ -58,8 +70,7 @@ function cueOfVerb(verb: Tagged, before: Words, isDenied: boolean, isQuestion: b
 
 /** Whether the clause's last verb is complete without the goods: "tenho visitas", "para levar para a escola". */
 function isComplete(clause: Words, [first]: Words, opensSentence: boolean): boolean {
-  // "fazer o pedido de"
-  const last = clause.at(clause.at(-1)?.word === 'de' && clause.at(-2)?.tag === 'setting' ? -2 : -1);
+  const last = clause.at(-1);
   if (isConnective(last) || clause.some(tagged('still', 'question'))) return false;
   // "e para acompanhar vinho"
   if ((opensSentence || last?.tag === 'get') && clause[0]?.tag === 'for' && clause.length === 2)
@@ -75,7 +86,9 @@ export function cueOfClause(clause: Words, isQuestion = false): Cue | undefined 
   let isDenied = false;
   clause.forEach((word, at) => {
     if (word.tag === 'not') isDenied = true;
-    else if (word.tag === 'vague') isDenied = false;
+    else if (word.tag === 'vague' || word.tag === 'question') isDenied = false;
+    // "risca isso" and "fazer o pedido de" have their object.
+    else if (cue === 'refuse' ? isThat(word) : cue === 'aside' && isShopping(word)) cue = undefined;
     else if (word.tag === 'discourse') {
       isDenied = false;
       if (cue === 'aside') cue = undefined;
@@ -107,6 +120,7 @@ export function cueOf({ talk, goods, isQuestion }: Chunk, followsGoods = false):
   const reaches =
     earlier === 'ask' ||
     sentence.some(tagged('remove')) ||
+    (sentence[start - 1]?.word === 'afinal' && isRequest(sentence[start - 2])) ||
     (sentence[start - 1]?.word === 'também' && sentence[start - 2]?.tag !== 'and');
   return reaches ? earlier : undefined;
 }

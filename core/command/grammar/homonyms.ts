@@ -32,16 +32,19 @@ const isStain = isAnyOf(STAINS);
 const isDeniedQuality = isAnyOf(decline(DENIED_QUALITIES).join());
 const takesInfinitive = tagged('auxiliary', 'state', 'want', 'need');
 
+const isCommonVerb = ({ word, tag }: Tagged): boolean =>
+  tag === 'noun' && VERB_STEMS.has(word.replace(/(?:o|[ae][sm]?)$/, ''));
 const followsVerb = ({ before, earlier }: Window): boolean => takesInfinitive(isConnective(before) ? earlier : before);
 const followsNoun = ({ before, earlier }: Window): boolean => isContent(isPreposition(before) ? earlier : before);
 
 function isInName(window: Window): boolean {
   const { word, tag, before, after } = window;
   if (!NAME_PARTS.has(word)) return false;
-  if (tag === 'do' && isDeterminer(before)) return true;
+  if (tag === 'do' && (isDeterminer(before) || (before?.tag === 'of' && followsNoun(window)))) return true;
   const opensClause =
     isDeterminer(after) ||
     isNumber(after) ||
+    (tag === 'be' && after?.tag !== 'noun') ||
     (isTalk(after) && !tagged('comma', 'stop', 'line', 'plus', 'filler')(after));
   return (
     !opensClause && (followsNoun(window) || isNumber(before) || (tag === 'do' && after?.tag === 'noun' && !before))
@@ -50,12 +53,11 @@ function isInName(window: Window): boolean {
 
 function isChore(window: Window): boolean {
   const { word, before, after } = window;
-  return (
-    CHORE_FORMS.has(word) &&
-    (word.endsWith('r')
-      ? followsVerb(window)
-      : (isDeterminer(after) || /^n[oa]$/.test(after?.word ?? '')) && (!before || isTalk(before)))
-  );
+  if (word.endsWith('r')) return CHORE_FORMS.has(word) && followsVerb(window);
+  if (before && !isTalk(before)) return false;
+  if (CHORE_FORMS.has(word)) return isDeterminer(after) || /^n[oa]$/.test(after?.word ?? '');
+  // "mexe o arroz"
+  return after?.tag === 'article' && isCommonVerb(window);
 }
 
 /** Each rule gives a word another class where its neighbours call for it. The first that holds applies. */
@@ -77,6 +79,12 @@ const RULES: [Tag, (window: Window) => boolean][] = [
   ['determiner', ({ word, after }) => (word === 'um' || word === 'uma') && tagged('app', 'occasion')(after)],
   // "com pouco sal"
   ['adjective', (window) => window.tag === 'few' && followsNoun(window)],
+  // "das mais pequenas"
+  ['hesitation', ({ word, before }) => word === 'mais' && /^d?[oa]s?$/.test(before?.word ?? '')],
+  // "leite vezes seis"
+  ['comma', ({ word, before, after }) => word === 'vezes' && isContent(before) && isNumber(after)],
+  // "que marca é esta"
+  ['question', ({ word, before, after }) => word === 'que' && !before && isContent(after)],
   // A recogniser writes "é" for "e", and "por" for "pôr".
   [
     'and',
@@ -85,7 +93,7 @@ const RULES: [Tag, (window: Window) => boolean][] = [
   ],
   ['get', (window) => window.word === 'por' && followsVerb(window)],
   // "reserva-me leite", but not "passa-me o sal"
-  ['get', ({ word, tag, after }) => tag === 'do' && /-(?:me|nos)$/.test(word) && after?.tag !== 'article'],
+  ['get', ({ word, tag, after }) => tag === 'do' && /[ae]s?-(?:me|nos)$/.test(word) && after?.tag !== 'article'],
   // "antes que me esqueça"
   ['forget', ({ word, before }) => word.startsWith('esque') && before?.tag === 'pronoun'],
   // "já está no carrinho"
@@ -103,11 +111,7 @@ const RULES: [Tag, (window: Window) => boolean][] = [
   // "deixa lá ver"
   ['discourse', ({ word, after }) => word.startsWith('deix') && after?.tag === 'discourse'],
   // "não interessa" corrects nothing.
-  [
-    'discourse',
-    ({ word, tag, before }) =>
-      tag === 'noun' && before?.tag === 'not' && VERB_STEMS.has(word.replace(/(?:o|[ae][sm]?)$/, '')),
-  ],
+  ['discourse', (window) => window.before?.tag === 'not' && isCommonVerb(window)],
   ['do', isChore],
   // "ele detesta"
   [
@@ -126,7 +130,8 @@ const RULES: [Tag, (window: Window) => boolean][] = [
 /** The word with the class that it has among its neighbours. */
 export function inContext(each: Tagged, at: number, words: Words): Tagged {
   const { word, tag } = each;
-  if (isContent(each) && !isTalk(words[at - 1]) && !CHORE_FORMS.has(word)) return each;
+  if (isContent(each) && !isTalk(words[at - 1]) && !CHORE_FORMS.has(word) && words[at + 1]?.tag !== 'article')
+    return each;
   const window = {
     word,
     tag,

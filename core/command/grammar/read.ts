@@ -1,12 +1,12 @@
-import { retracted } from '@/core/command/grammar/amend';
+import { eachCounted, retracted } from '@/core/command/grammar/amend';
 import { chunksOf, endsSentence, joinPhrases, nounPhrases, type Chunk } from '@/core/command/grammar/chunks';
 import { excludes, retracts } from '@/core/command/grammar/corrections';
-import { cueOf, lastSentence, type Cue } from '@/core/command/grammar/cues';
+import { cueOf, isShopping, lastSentence, type Cue } from '@/core/command/grammar/cues';
 import * as roles from '@/core/command/grammar/roles';
 import { readSequel } from '@/core/command/grammar/sequels';
 import { tagWords } from '@/core/command/grammar/tagger';
 import { isContent, isVerb, tagged, textOf, type Tagged, type Words } from '@/core/command/grammar/tags';
-import { APP, PETS } from '@/core/command/lexicon/talk';
+import { PETS } from '@/core/command/lexicon/talk';
 import { isAnyOf } from '@/core/command/pattern';
 import { isAmount } from '@/core/command/quantity';
 
@@ -35,8 +35,8 @@ interface Context extends Mentions {
 }
 
 const isOfName = tagged('noun', 'adjective', 'article', 'of', 'for', 'at', 'preposition');
+const isConclusion = isAnyOf('então, portanto, por isso');
 const isPet = isAnyOf(PETS);
-const isShopping = isAnyOf(APP);
 /** A refusal looks for its product among this many of the terms before it. */
 const REFUSAL_REACH = 5;
 
@@ -62,7 +62,8 @@ function afterAside(context: Context, goods: Words): Words {
 function ask(context: Context, chunk: Chunk, goods: Words): boolean {
   const [first, ...others] = goods;
   const isLeftOver = context.isRemark && !isListing(context) && roles.isLast(chunk) && nounPhrases(goods).length === 1;
-  const isLacking = context.isOfPantry && chunk.next?.talk[0]?.tag === 'not';
+  const after = chunk.next?.talk ?? [];
+  const isLacking = (context.isOfPantry && after[0]?.tag === 'not') || after.slice(0, 3).some(tagged('lack'));
   if (!first || (isLeftOver && !isLacking)) return false;
   const isUnsure = first !== chunk.goods[0] || roles.mayBeTalk(chunk);
   const pet = goods.some(tagged('for', 'and')) ? undefined : context.topic.find(({ word }) => isPet(word));
@@ -82,22 +83,37 @@ function askOrAmend(context: Context, chunk: Chunk): boolean {
   return sequel !== undefined || ask(context, chunk, chunk.goods);
 }
 
-function refuse(context: Context, goods: Words): void {
+function takeBack(context: Context, goods: Words): void {
   const kept = context.asked.slice(-REFUSAL_REACH).map((words) => retracted(words, goods));
   replaceLast(context, REFUSAL_REACH, kept);
+}
+
+function refuse(context: Context, goods: Words): void {
+  takeBack(context, goods);
   if (!isAmount(textOf(goods))) context.refused.push(goods);
+}
+
+/** In "azeite e vinagre, o vinagre não" the product is said again to take back its first mention too. */
+function retractLast(context: Context): void {
+  const last = context.asked.at(-1) ?? [];
+  const gone = joinPhrases(nounPhrases(last).slice(-1));
+  replaceLast(context, 1, [retracted(last)]);
+  if (gone.length === 1) takeBack(context, gone);
 }
 
 /** Lets the chunk's talk act on the context, and gives the cue for its goods. */
 function readTalk(context: Context, chunk: Chunk): Cue {
   const { talk, goods } = chunk;
   if (context.followsGoods && retracts(chunk, context.isOfPantry)) {
-    replaceLast(context, 1, [retracted(context.asked.at(-1) ?? [])]);
+    retractLast(context);
     context.followsGoods = false;
   }
+  if (context.followsGoods && talk[0]?.word === 'de cada')
+    replaceLast(context, 1, eachCounted(context.asked.at(-1) ?? []));
   const sentence = lastSentence(talk);
   context.isOfPantry = sentence.some(tagged('have'));
-  const hasRemark = sentence.some(tagged('do', 'state', 'have')) && !sentence.some(({ word }) => isShopping(word));
+  const turnsToShopping = sentence.some(isShopping) || isConclusion(sentence.at(-1)?.word ?? '');
+  const hasRemark = sentence.some(tagged('do', 'state', 'have')) && !turnsToShopping;
   context.isRemark = hasRemark || (context.isRemark && !talk.some(endsSentence));
 
   const cue = context.followsGoods && excludes(chunk) ? 'aside' : cueOf(chunk, context.followsGoods);

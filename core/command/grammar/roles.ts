@@ -3,6 +3,7 @@ import { endsSentence, isAdverbial, leadOf, nounPhrases, type Chunk } from '@/co
 import { cueOf, cueOfClause, lastSentence, type Cue } from '@/core/command/grammar/cues';
 import {
   isConnective,
+  isContent,
   isDeterminer,
   isNumber,
   isRequest,
@@ -28,14 +29,14 @@ const isDefinite = ({ talk }: Chunk): boolean => talk.at(-1)?.tag === 'article';
 const THIRD_PERSON = /^(?!(?:v|est|s|t)ou\b)\p{L}*(?:[aeêéá]m?|ou|[ei]u|ão|quer|vai|foi|z)(?:$|[- ])/u;
 const canHaveSubject = tagged('want', 'need', 'have', 'be', 'state', 'do', 'auxiliary', 'discourse');
 const standsBeforeVerb = ({ tag, word }: Tagged): boolean =>
-  ['still', 'not', 'only'].includes(tag) || word === 'também';
+  ['still', 'not', 'only', 'of', 'setting'].includes(tag) || ['também', 'lá', 'cá'].includes(word);
 
 /** The verb that opens this talk, if the goods before it can be its subject: "o café | já está frio". */
 function verbAfterSubject(talk: Words): Tagged | undefined {
   const verb = talk.find((word) => !standsBeforeVerb(word));
   if (!verb || !THIRD_PERSON.test(verb.word) || (verb.tag === 'discourse' && !verb.word.startsWith('di')))
     return undefined;
-  return canHaveSubject(verb) || /^pedi| sem$/.test(verb.word) ? verb : undefined;
+  return canHaveSubject(verb) || /^pedi|^leva$| sem$/.test(verb.word) ? verb : undefined;
 }
 
 /** "o café" in "o café está frio", and "a Rita" in "a Rita quer cereais". But not what has run out: "o café está no fim". */
@@ -46,21 +47,35 @@ export function isSubject({ talk, goods, next }: Chunk, isListing: boolean): boo
   // With no article it must be all of a short sentence: "leite tem muito cálcio".
   const isShortRemark =
     talk.length === 0 && tagged('have', 'state', 'do')(verb) && isLast(next) && !next.talk.some(tagged('and'));
-  if (!isDeterminer(talk.at(-1)) && !(isShortRemark && goods.length === 1)) return false;
+  // "o preço do azeite"
+  const isKnown = isDeterminer(talk.at(-1)) || (talk.at(-1)?.tag === 'of' && talk.at(-3)?.tag === 'article');
+  if (!isKnown && !(isShortRemark && goods.length === 1)) return false;
   if (isRequest(verb)) return next.goods.length > 0 && !isAmount(textOf(next.goods));
-  const hasRunOut = next.talk.slice(0, 5).some(({ tag, word }) => tag === 'lack' && !word.endsWith(' sem'));
-  return !hasRunOut && !(isListing && tagged('be', 'auxiliary')(verb));
+  const hasRunOut = next.talk.slice(0, 5).some(({ tag, word }) => tag === 'lack' && !word.endsWith('sem'));
+  // "os ovos devem ser adicionados"
+  const isAskedFor = next.goods.length === 0 && next.talk.slice(0, 3).some(tagged('get'));
+  return !hasRunOut && !isAskedFor && !(isListing && tagged('be', 'auxiliary')(verb));
 }
 
-/** Whether the goods stand where a word of the talk could as well: "acho que chega", "francamente preciso de". */
+const saysNothing = tagged('filler', 'vague', 'hesitation', 'setting');
+/** What a list has before each of its products. */
+const announces = tagged('have', 'discourse', 'still', 'comma', 'only', 'be', 'turn', 'rather');
+
+/** Whether nothing announces the goods, so that they could as well be talk: "acho que zarpo", "bolas preciso de". */
 export function mayBeTalk({ talk, goods, next }: Chunk): boolean {
-  const before = lastSentence(talk).findLast((word) => word.tag === 'and' || !isConnective(word));
-  if (isNumber(goods[0]) || isRequest(before) || tagged('and', 'also', 'plus')(before)) return false;
-  const isInClause = tagged('pronoun', 'because', 'not', 'discourse', 'auxiliary', 'do', 'state', 'vague')(before);
+  const sentence = lastSentence(talk);
+  const before = sentence.findLast((word) => word.tag === 'and' || !(isConnective(word) || saysNothing(word)));
+  if (before && !goods.some(isContent)) return true;
+  if (tagged('and', 'also', 'plus')(before) || sentence.slice(-4).some(isRequest)) return false;
+  // "que eu sou intolerante"
+  if (sentence.slice(sentence.findLastIndex(tagged('comma', 'and')) + 1).some(tagged('because'))) return true;
+  if (isNumber(goods[0])) return false;
+  if (before && !announces(before)) return true;
   const after = next?.talk.find(({ tag }) => tag !== 'comma');
-  const opensClause =
-    !before && (isVerb(after) || tagged('pronoun', 'not', 'still')(after) || /^a[íi]$/.test(after?.word ?? ''));
-  return (isInClause && !lastSentence(talk).slice(-4).some(isRequest)) || opensClause;
+  return (
+    !before &&
+    (isVerb(after) || tagged('pronoun', 'not', 'still', 'because')(after) || /^a[íi]$/.test(after?.word ?? ''))
+  );
 }
 
 /** Whether the goods open with what the others are for, or where: "para a sopa, cenouras", "do talho, bifes". */
@@ -69,7 +84,7 @@ export function isFronted(chunk: Chunk, goodsBefore: Words | undefined): boolean
   const [lead] = leadOf(chunk);
   const [first = [], second] = nounPhrases(goods);
   const precedesRequest = isRequest(next?.talk.find(({ tag }) => tag !== 'pronoun'));
-  if (lead?.tag === 'of') return isHeading(textOf(first)) && !talk.some(isRequest) && (!!second || precedesRequest);
+  if (lead?.tag === 'of') return isHeading(textOf(first)) && !talk.some(isRequest) && (!!second || !isLast(chunk));
   if (!isAdverbial(lead) || (lead?.word === 'em' && talk.some(isVerb))) return false;
   // "comida para o cão e para o gato" goes on with the same product.
   const opensClause = !!second && talk.some(tagged('and')) && !goodsBefore?.some(tagged('for'));
@@ -113,5 +128,5 @@ export const isRefusedAfter = (chunk: Chunk): boolean =>
 export function asksForMore(chunk: Chunk): boolean {
   const last = chunk.talk.findLast((word) => !tagged('filler', 'stop')(word));
   const namesNothing = chunk.next ? isAmount(textOf(chunk.goods)) : /^(?:mais|outr[oa]s?)$/.test(last?.word ?? '');
-  return namesNothing && chunk.talk.some(tagged('get', 'need')) && cueOf(chunk) === 'ask';
+  return namesNothing && (last?.tag === 'turn' || (chunk.talk.some(tagged('get', 'need')) && cueOf(chunk) === 'ask'));
 }

@@ -8,7 +8,7 @@ function buildDictionary(): Map<string, Tag> {
   const written = Object.entries({ ...NAME_WORDS, ...TALK_WORDS }).flatMap(([tag, words]) =>
     words.map((word) => [word, tag as Tag] as const),
   );
-  const spaced = written.map(([word, tag]) => [word.replaceAll('-', ' '), tag] as const);
+  const spaced = written.map(([word, tag]) => [word.replace(/-me(?= )/, '').replaceAll('-', ' '), tag] as const);
   const unaccented = spaced.filter(([word]) => /[à-ú]/.test(word)).map(([word, tag]) => [fold(word), tag] as const);
   return new Map([...spaced, ...unaccented].reverse());
 }
@@ -26,12 +26,14 @@ const SHAPES = new RegExp(
   [
     String.raw`^(\d[\d.,/]*x?|${NUMBER_IN_WORDS})$`,
     '^([ãéh]{2,}|e{2,}h*|a+h+[mn]*|h*[uãe]*h+m+|h[ueã]+m+|m{3,})$',
-    '^([a-zà-ú]{4,}mente)$',
-    '^([a-zà-ú]{3,}(?:ou|[aei]ram|[áí]vamos|ámos|avam|[aei]rmos|[aei]ssem))$',
+    '^([a-zà-ú]{4,}mente|k{3,}|(?:rs|h[ae]|[ae]h){2,})$',
+    '^([a-zà-ú]{3,}(?:ou|iu|ceu|[aei]ram|[áí]vamos|ámos|avam|[aei]rmos|[aei]ssem))$',
   ].join('|'),
 );
 
 function tagOf(word: string): Tag {
+  // "olá, preciso de: leite"
+  if (word.endsWith(':')) return DICTIONARY.get(word.slice(0, -1)) ?? 'noun';
   if (!word.includes('-'))
     return DICTIONARY.get(word) ?? SHAPE_TAGS[(SHAPES.exec(word)?.lastIndexOf(word) ?? 0) - 1] ?? 'noun';
   const known = DICTIONARY.get(word.replaceAll('-', ' '));

@@ -32,7 +32,7 @@ export const TALK_WORDS = {
   line: ['\n'],
   plus: ['mais', '+'],
   hesitation: entriesOf(talk.HESITATIONS),
-  filler: entriesOf(talk.COURTESIES, talk.INTERJECTIONS),
+  filler: entriesOf(talk.COURTESIES, talk.INTERJECTIONS, talk.EXCLAMATIONS, talk.VAGUE_AMOUNTS),
   /** A whole phrase of time or place, once it is found. */
   setting: [],
   pronoun: entriesOf(talk.PRONOUNS),
@@ -49,10 +49,14 @@ export const TALK_WORDS = {
   pay: entriesOf(PAYING),
   cancel: entriesOf(CANCELLING),
   remove: entriesOf(REMOVING),
-  forget: conjugate(verbs.FORGETTING),
+  forget: [...conjugate(verbs.FORGETTING.regular), ...entriesOf(verbs.FORGETTING.forms)],
   want: entriesOf(verbs.WANTING),
   need: [...conjugate(verbs.NEEDING.regular), ...entriesOf(verbs.NEEDING.forms)],
-  get: [...conjugate(verbs.GETTING.regular, 'present'), ...entriesOf(verbs.GETTING.present)],
+  get: [
+    ...conjugate(verbs.GETTING.regular, 'present'),
+    ...entriesOf(verbs.GETTING.present),
+    ...decline(verbs.GETTING.passive),
+  ],
   lack: [...conjugate(verbs.RUNNING_OUT.regular), ...entriesOf(verbs.RUNNING_OUT.forms)],
   few: entriesOf(talk.FEW),
   have: [

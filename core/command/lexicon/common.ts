@@ -5,30 +5,62 @@
 
 /** All their regular forms count. */
 export const COMMON_VERBS = `
-  abastecer, aceitar, acertar, acreditar, adiantar, adiar, admitir, aguardar, aguentar, amar, apostar, aprender, apresentar,
-  arrancar, arriscar, assegurar, assinalar, assistir, atirar, atrasar, atualizar, aumentar, avançar, avisar, bastar, bater,
-  caber, calcular, calhar, carecer, carregar, casar, chatear, chorar, combinar, completar, concluir, concordar, conferir,
-  confessar, confirmar, conhecer, considerar, constar, contar, conversar, correr, criar, cumprir, decidir, depender,
-  descansar, descer, descobrir, desenrascar, discutir, dispensar, dividir, durar, duvidar, encerrar, encher, enganar,
-  ensinar, entender, entrar, entregar, errar, escapar, escassear, escolher, evitar, exagerar, exigir, falhar, ganhar,
-  garantir, gravar, gritar, imaginar, implicar, incomodar, indicar, informar, iniciar, insistir, interessar, introduzir,
-  inventar, lançar, largar, levantar, ler, listar, manter, marcar, melhorar, mencionar, merecer, mexer, morar, morrer,
-  notar, obrigar, ocorrer, optar, organizar, parar, passear, pegar, permitir, planear, poupar, preencher, preocupar,
-  prestar, prometer, prosseguir, providenciar, puxar, reabastecer, reclamar, referir, regressar, rematar, renovar, repetir,
-  requisitar, reservar, resolver, resultar, resumir, rever, saltar, seguir, selecionar, sentir, separar, significar,
-  solicitar, sonhar, subir, sugerir, surgir, tencionar, tocar, tornar, tratar, valer, variar, vender, verificar,
-  viajar, virar, viver`;
+  abusar, acalmar, aceitar, acertar, acreditar, acumular, adiantar, adiar, adivinhar, admitir, adoecer, afastar,
+  agarrar, agradar, aguardar, aguentar, amar, animar, antecipar, apertar, apoiar, apostar, apreciar,
+  aprender, apresentar, aprontar, arrancar, arriscar, assegurar, assinalar, assistir, assustar, atirar, atrapalhar,
+  atrasar, atualizar, aturar, aumentar, autorizar, avançar, averiguar, avisar, baixar, bastar, bater, caber,
+  calcular, calhar, cansar, carecer, carregar, casar, celebrar, chatear, checar, chorar, cobrar, combinar, comemorar,
+  comentar, comparar, compensar, completar, complicar, compreender, comunicar, concluir, concordar, conduzir,
+  conferir, confessar, confiar, confirmar, confundir, conhecer, considerar, constar, consultar, consumir, contar,
+  controlar, convencer, conversar, correr, criar, cuidar, cumprir, decidir, declarar, demolhar, depender, 
+  descansar, descascar, descer, descobrir, desconfiar, descongelar, descuidar, desenrascar, desistir, despejar,
+  detetar, discutir, dispensar, distrair, divertir, dividir, durar, duvidar, economizar, 
+  encerrar, encher, enganar, ensinar, entender, entrar, entregar, entreter, errar, escassear,
+  esclarecer, escolher, espreitar, estimar, estranhar, evitar, exagerar, exceder, exigir, facilitar, falhar,
+  festejar, fingir, ganhar, garantir, gozar, gravar, gritar, habituar, ignorar, imaginar, impedir, implicar,
+  incomodar, indicar, informar, iniciar, insistir, inspecionar, interessar, interromper, introduzir, inventar,
+  lamentar, lançar, largar, ler, levantar, listar, livrar, maçar, manter, marcar, melhorar, mencionar, mentir,
+  merecer, mexer, morar, morrer, notar, obrigar, ocorrer, ocupar, opinar, optar, organizar, orientar, parar,
+  participar, passear, pegar, permitir, pertencer, piorar, planear, poupar, precaver, preencher, preferir, preocupar,
+  prestar, presumir, pretender, prevenir, priorizar, programar, prometer, prosseguir, puxar, recapitular, recear,
+  reclamar, recomendar, recusar, referir, refletir, regressar, relaxar, rematar, renovar, repetir, reservar, resolver,
+  resultar, resumir, retomar, rever, saltar, salvar, seguir, selecionar, sentir, separar, significar, sonhar,
+  sossegar, subir, sugerir, surgir, suspeitar, telefonar, temer, tencionar, testar, tocar, tornar, tratar, trincar,
+  ultrapassar, utilizar, valer, variar, vender, verificar, viajar, virar, viver, zangar`;
 
 /** Each counts in both genders and numbers. */
 export const COMMON_WORDS = `
-  acaso, adiante, afinal, agradável, além, alternativa, amável, apetite, apressado, atrasado, aula, aviso, bocado, bonito,
-  breve, cabeça, caminho, cansado, capaz, causa, chatice, chato, cidade, cima, colega, começo, completo, consulta, contente,
-  contudo, conversa, culpa, cunhado, dentista, desde, desgraça, despesa, detalhe, disponível, doente, dono,
-  durante, embora, emprego, entrega, escolha, espetáculo, esquecido, excelente, falha, fantástico, farto, feliz,
-  final, fundamental, genro, gentil, geral, graça, hipótese, história, horrível, igual, imenso, imprescindível,
-  impossível, inclusive, indispensável, instante, instantinho, legal, lembrete, lugar, maçada, maravilha, médico, memória,
-  mínimo, minutinho, modo, momentinho, motivo, mundo, namorado, necessário, nora, nota, novidade, obséquio, obrigatório, óbvio, novo, feita, ocupado,
-  opinião, ordem, paciência, palavra, passado, perto, pessoa, pior, plano, ponto, pormenor, prazer, princípio, prioridade,
-  professor, provável, rapidinho, razão, recado, repente, restante, resumo, reunião, saudade, semanal, sério, simpático, situação,
-  sobrinho, solução, sugestão, tal, tarefa, tranquilo, trânsito, triste, troço, útil, vontade, quiser,
-  quiseres, souber, fizer, fizeres, sigo, siga, diria, faria, teria, quis, pude, tive, teve, sido, tido, dito, visto`;
+  aborrecido, acabado, acaso, acordo, adiante, afinal, aflito, agradável, ajudinha, além, alternativa,
+  amável, anjo, anterior, apelo, apetite, apressado, assustador, atencioso, atrasado, aula, aviso, barulho, bocado,
+  bondade, bonito, breve, brincadeira, cabeça, caminho, cansaço, cansado, capaz, causa, cautela, chato, cidade,
+  ciente, cima, coitado, colega, começado, começo, companheiro, completo, comprado, confusão, constipado, consulta,
+  contente, continuação, contudo, conversa, crise, culpa, cunhado, curto, decente, dela, dele, demasiado, dentista,
+  desde, desgraça, desperdício, despesa, detalhe, diabético, diabo, dica, diferente, diria, disponível, disposto,
+  distraído, dito, doente, dono, dor, durante, educado, embora, emergência, empregado, emprego, enorme, 
+  época, errado, escolha, escusado, esgotado, espetáculo, esquecido, esquecimento, estranho, estúpido, exagero,
+  exceção, excelente, exemplo, facto, falha, fantástico, faria, farto, fartura, favorzinho, feita, feliz, filhote,
+  final, fizer, fizeres, fundamental, fundo, garoto, genro, gentil, gentileza, geral, graça, gripe, hábito, hipótese,
+  história, horrível, hóspede, igual, imenso, importância, impossível, imprescindível, inclusive, indeciso,
+  indispensável, inesperado, instante, instantinho, interessado, intolerante, jeitinho, legal, lembrança, lembrete,
+  listagem, lógico, lugar, maioria, maldito, maluco, mania, maravilha, maravilhoso, máximo, médico, memória, mínimo,
+  minutinho, minutito, mistério, modo, momentinho, mor, motivo, mundo, namorado, necessário, nervoso, netinho, nora,
+  nota, novidade, novo, obrigatório, obséquio, óbvio, ocasião, ocupado, opinião, oportunidade, orçamento, ordem,
+  paciência, palavra, parvo, passado, patrão, patroa, pequenada, perto, péssimo, pessoa, pessoalzinho, pior, plano,
+  ponto, porcaria, pormenor, possibilidade, prático, prazer, preferido, preguiça, preocupado, prevenção, prezado,
+  primo, princípio, prioridade, professor, próprio, provável, pude, qualquer, quantidade, quieto, quis, quiser,
+  quiseres, raio, rapaziada, rapidinho, razão, recado, repente, respeito, resposta, restante, resumo, reunião, rico,
+  rotina, ruim, santinho, satisfeito, saudade, segredo, semanal, sério, servido, sido, siga, sigo, simpático,
+  situação, sobrinho, solução, souber, sozinho, sugestão, surpresa, tal, tarefa, teimoso, tempinho, teria, termo,
+  terrível, teve, tido, tive, tosse, tradição, tranquilo, trânsito, triste, troço, único, urgência, útil, vergonha,
+  visto, vizinhança, vontade`;
+
+/** Things that a shop may sell, and that also say how much of a food: "um tabuleiro de ovos". */
+export const PORTIONS = 'tabuleiro, bandeja, travessa, taça, tigela, balde, alguidar, rodela, cubo, naco, lasca, dose';
+
+/** Who is spoken to, or who a product is for. */
+export const FIRST_NAMES = `
+  afonso, alice, amélia, ana, andré, antónio, beatriz, bruno, carla, carlos, carolina, catarina, cláudia, cristina,
+  daniel, diana, diogo, duarte, fátima, fernanda, fernando, filipa, filipe, francisco, gonçalo, guilherme, helena,
+  henrique, inês, isabel, joana, joão, joaquim, jorge, josé, laura, leonor, lucas, luís, luísa, madalena, manel,
+  manuel, margarida, maria, mariana, marta, martim, matilde, miguel, nuno, patrícia, paula, paulo, pedro, rafael,
+  raquel, ricardo, rita, rodrigo, rui, sandra, sara, sofia, sónia, susana, teresa, tiago, tomás, vasco, vera, zé`;

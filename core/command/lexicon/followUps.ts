@@ -8,7 +8,7 @@ export const CANCELLING = `
 export const REMOVING = `
   tira, tire, tirar, retira, retire, retirar, remove, remova, remover, apaga, apague, apagar, elimina, elimine,
   eliminar, risca, risque, riscar, exclui, exclua, excluir, dispenso, desisto, tires, retires, removas,
-  apagues, não pedi, não disse, nada de`;
+  apagues, não pedi, não disse, nada de, desmarca, desmarque, desmarcar, descarta, manda fora, deixa de fora`;
 
 /** They remove one product and ask for another: "troca o leite por ovos". */
 export const SWAPPING = 'troca, troque, trocar, troca-me, substitui, substitua, substituir';
@@ -20,14 +20,15 @@ export const STAINS = `
 
 export const MISTAKES = `
   enganei-me, me enganei, engano, foi engano, errado, está errado, volta atrás, volte atrás, voltar atrás,
-  volta para trás, afinal não, afinal não quero, afinal já não quero, afinal não é preciso, não era isso, não é isso,
-  não era esse, não é esse, não era essa, não é essa, não era isto, não era este, não é este, esse não, essa não`;
+  volta para trás, retrocede, retroceder, afinal não, afinal não quero, afinal já não quero, afinal não é preciso, não era isso, não é isso,
+  não era esse, não é esse, não era essa, não é essa, não era isto, não era este, não é este, esse não, essa não,
+  não foi isso, não foi esse, não foi essa, está mal`;
 
 /** What stands for the product that was last added. */
 export const DEMONSTRATIVES = `
   isso, isto, esse, essa, esses, essas, este, esta, estes, estas, disso, disto, desse, dessa, desses, dessas, deste,
   desta, destes, destas, deles, delas, igual, iguais, o último, a última, esse último, essa última, este último,
-  o anterior, o que eu disse, o que disse`;
+  o anterior, o que eu disse, o que disse, o que acabei de dizer, o que acabei de pedir`;
 
 export const ORDINALS = ['primeir', 'segund', 'terceir', 'quart', 'quint', 'sext', 'sétim', 'oitav', 'non', 'decim'];
 
@@ -38,15 +39,22 @@ export const CHOOSING = 'escolho, escolhe, escolha, escolher, seleciona, selecio
 
 export const CHANGING = `
   muda, mude, mudar, altera, altere, alterar, passa, passe, passar, corrige, corrigir, aumenta, aumentar, reduz, reduzir,
-  baixa, baixar, faz, quantidade`;
+  baixa, baixar, faz, quantidade, basta, bastam, chegam`;
 
-export const USUALS = 'habituais, habitual, do costume, costume, de sempre, usuais, mesmo de sempre, mesmos de sempre';
+/** What may follow a choice or a quantity: "o primeiro serve", "dois chegam". */
+export const APPROVALS = `
+  serve, servem, chega, chegam, basta, bastam, pode ser, está bom, está boa, tá bom, está ótimo, está ótima, parece bem,
+  parece-me bem`;
+
+export const USUALS = `
+  habituais, habitual, do costume, de costume, costume, de sempre, usuais, mesmo de sempre, mesmos de sempre, que costumo levar,
+  que costumo comprar, que levo sempre, que compro sempre`;
 
 export const ENDINGS = `
   é tudo, era tudo, está tudo, é só, era só, é só isso, é só isto, era só isso, era só isto, só isso, só isto, é isso,
   mais nada, nada mais, não quero mais nada, não preciso de mais nada, não é preciso mais nada, não falta mais nada,
   já está, está feito, pronto, terminei, já terminei, terminar, acabei, já acabei, chega, já chega, basta, fim, parar,
-  para, pare, stop, para de ouvir, parar de ouvir, desliga o microfone, desligar o microfone, fecha o microfone, adeus,
-  até logo, ficamos por aqui, fica assim`;
+  para, pare, stop, para de ouvir, parar de ouvir, desliga o microfone, desligar o microfone, fecha o microfone, desliga, desligar, fico por aqui, fico-me por aqui, adeus,
+  até logo, ficamos por aqui, fica assim, está bom assim, tá bom assim`;
 
 export const PAYING = 'pagar, pagamento, checkout, finalizar, finaliza, finalize';

@@ -6,7 +6,11 @@ export const DEPARTMENTS = `
   higiene, limpeza, frescos, congelados, frios, secos, hortícolas, hortaliças, hortifruti, frutas e legumes,
   fruta e legumes, higiene pessoal, higiene e limpeza, animais, diversos, extras, preparação, recheio, cobertura`;
 
-/** Before a colon these too are headings, and no part of the products after it. */
+/** In a recipe, the lines under these are its steps. */
+export const METHOD_HEADINGS =
+  'preparação, preparo, confeção, confecção, modo de preparação, modo de preparo, modo de preparar, modo de fazer, instruções';
+
+/** These too are headings, before a colon or at the top of each group of lines. Anywhere else they are products. */
 export const HEADINGS = `
   fruta, frutas, legumes, vegetais, verduras, carne, carnes, peixe, peixes, carne e peixe, marisco, bebidas, conservas,
   enlatados, temperos, especiarias, doces, snacks, cozinha, casa de banho, frigorífico, congelador, sopa, salada, bolo,
@@ -33,7 +37,7 @@ export const COLUMNS = {
 export const CHAT_NOTICES = `
   omitido, omitida, ocultado, ocultada, oculta, oculto, omitted, mensagem foi apagada, mensagem foi eliminada,
   mensagem apagada, apagou esta mensagem, ponto a ponto, ponta a ponta, ficheiro anexado, ficheiro não revelado,
-  reencaminhada, encaminhada, chamada de voz`;
+  reencaminhada, encaminhada, chamada de voz, enviado do meu, enviado a partir do`;
 
 /** A recipe's measures, in the singular and the plural. No shop sells by them. */
 export const SPOONS =

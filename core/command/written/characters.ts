@@ -3,7 +3,8 @@ const MARKS: [RegExp, string][] = [
   // Invisible characters, the emoji digits that number a list, links, and what a chat shows as struck out.
   [/\p{Cf}|\d\ufe0f?\u20e3|[①-⑳]|https?:\/\/\S+|~+\p{L}[^~\n]{0,80}~+/gu, ''],
   // What Markdown, HTML and a spreadsheet's export leave in a copy.
-  [/^```.*|^sep=.$|<\/?[a-z]{1,6}>|&nbsp;/gm, ' '],
+  [/<\/(?:li|p|div|tr|h\d)>|<br ?\/?>/gi, '\n'],
+  [/^```.*|^sep=.$|<\/?[a-z][a-z\d]{0,5}(?: [a-z-]+=[^<>]{0,200})?>|&nbsp;/gim, ' '],
   [/[‘’`´]/g, "'"],
   [/[–—]/g, '-'],
   [/\r\n?|[\v\f\u0085\u2028\u2029•☐☑☒]/g, '\n'],

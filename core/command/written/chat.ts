@@ -6,11 +6,15 @@ const TIME = String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?:\s?[ap]\.?\s?m\.?| d[ae] (?:
 const STAMP = String.raw`[[(]?(?:${DATE}[,;\s]{1,4}(?:às )?)?${TIME}(?:,?\s${DATE})?[\])]?`;
 
 /** "[9/1/27, 10:15] Ana:", "09/01/27, 10:15 - Ana:", "Ana (10:15):", and a sender and a time on a line of their own. */
-const PREFIX = new RegExp(
-  String.raw`^\s*${STAMP}(?:[^:]{1,40}:|\s-|\s)|^[^:\d]{0,40}?(?:${STAMP}(?::|\s*$)|\d\d?[/.]\d\d?[/.]\d{2,4}\s*$)`,
-  'u',
+const PREFIX = new RegExp(String.raw`^\s*${STAMP}(?:[^:]{1,40}:|\s-|\s)|^[^:\d]{0,40}?${STAMP}(?::|\s*$)`, 'u');
+const MONTH = anyOf(
+  'janeiro, fevereiro, março, abril, maio, junho, julho, agosto, setembro, outubro, novembro, dezembro',
 );
-const LEFT_OVER = /<[^<>]{0,40}editada>|\b\d{1,4}[/-]\d\d?[/-]\d{2,4}\b/g;
+/** The mark of an edited message, and a date anywhere in a line. */
+const LEFT_OVER = new RegExp(
+  String.raw`<[^<>]{0,40}editada>|\b\d{1,4}([/.-])\d\d?\1\d{2,4}\b|\b[0-3]\d/(?:0\d|1[0-2])$|\b\d\d? de ${MONTH}(?: de \d{4})?`,
+  'g',
+);
 const NOTICE = new RegExp(`\\b${anyOf(CHAT_NOTICES)}\\b`);
 
 /** A copied message without its time and sender. What the chat app itself wrote gives nothing. */

@@ -34,9 +34,11 @@ function readLabelled(label: string, items: string): string {
 /** Takes the headings out of a list, but for those that name the product: "Iogurtes: morango". */
 export function withoutHeadings(lines: readonly string[]): string[] {
   let product = '';
-  return lines.map((line) => {
+  const opensGroup = (line: string, at: number): boolean => !lines[at - 1] && !!lines[at + 1] && isHeading(line);
+  const isGrouped = lines.filter(opensGroup).length > 1;
+  return lines.map((line, at) => {
     const [, label, items = ''] = LABELLED.exec(line) ?? [];
-    const isBareHeading = lines.length > 1 && isDepartment(line);
+    const isBareHeading = (lines.length > 1 && isDepartment(line)) || (isGrouped && opensGroup(line, at));
     if (label || isBareHeading || !line) product = label && !items && isVaried(label) ? label : '';
     if (label) return readLabelled(label, items);
     if (isBareHeading) return '';

@@ -12,8 +12,9 @@ const MARKS: [RegExp, string][] = [
   // A title in Markdown, tick boxes and prices.
   [/^\s*#+ (.*)/, '$1:'],
   [/\[[ xv]?\]|\d[\d.,]{0,7} ?(?:€|eur\b)(?:\/\w+)?|€ ?[\d.,]+/g, ' '],
-  // The number of a numbered list.
+  // The number or the letter that opens a list's line.
   [/^[\s(*-]*\d{1,3}(?:\.?[ºª]|\)|\.(?!\d)| ?-(?= |\p{L}{3}))(?=.*\p{L})/u, ''],
+  [/^\s*[a-z]\) /, ''],
   // What parts items or cells: not the comma of "1,5 l", nor the plus of "FPS 50+" or "+6 meses".
   [/[;|]|(?<!\d),|,(?!\d)| \/ |(?<!mais *)\t(?! *mais)/gu, ' , '],
   [/(?<!\d)\+(?=\s?\p{L})/gu, ' + '],

@@ -27,7 +27,7 @@ function costOf(index: SearchIndex, span: Span, phrases: readonly Words[]): numb
   // The lexicon may know several words as one thing: "ice tea".
   const [clause, another] = span.relevant.query.clauses;
   const isOneThing = clause && !another && clause.key !== nounKeyOf(first) && isGoods(clause.key.replaceAll(' ', ''));
-  if (second && !isAnswered(span)) return isOneThing ? COSTS.unsold : Infinity;
+  if (second && !isAnswered(span)) return isOneThing && !opensWithAmount ? COSTS.unsold : Infinity;
   if (!second && opensWithAmount) return COSTS.unknown;
   if (!isAnswered(span)) return isGoods(nounKeyOf(first)) ? COSTS.unsold : COSTS.unknown;
 

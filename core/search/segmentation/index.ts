@@ -4,6 +4,8 @@ import { isPreposition, textOf, type Words } from '@/core/command/grammar/tags';
 import type { Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { familyOf } from '@/core/search/language/families';
+import { budgetFor, type Budget } from '@/core/search/segmentation/budget';
+import { withClosingCounts } from '@/core/search/segmentation/closingCounts';
 import { divide } from '@/core/search/segmentation/divide';
 import { itemsOf } from '@/core/search/segmentation/items';
 import { beginsProduct, joinsIn } from '@/core/search/segmentation/joins';
@@ -12,7 +14,6 @@ import { answered, nearest, partOf, type Part } from '@/core/search/segmentation
 import { asOneName, isSurelyOneName, mayBeOneName } from '@/core/search/segmentation/productNames';
 import { endsInSize, isAnswered, makeSpanReader, type SpanReader } from '@/core/search/segmentation/spans';
 import { isSurelyGoods, withoutTalk } from '@/core/search/segmentation/talk';
-import { pastBudget, type TypoBudget } from '@/core/search/segmentation/typoBudget';
 
 /** The words as one part, if some product answers them all and not by chance. */
 function asWhole(index: SearchIndex, words: Words, phrases: readonly Words[], read: SpanReader): Part | undefined {
@@ -53,14 +54,14 @@ function partsOf(index: SearchIndex, words: Words, read: SpanReader): Part[] {
 
   const items = itemsOf(index, divide(index, phrases, read));
   const name = mayBeOneName(index, textOf(words), items) && asOneName(index, read(words), items);
-  return name ? [name] : items.map((item) => partOf(item, read));
+  return name ? [name] : items.map((item) => partOf(index, item, read));
 }
 
 /** The things that a term asks for: itself if some product answers all of it, and else its best division. */
-export function segment(index: SearchIndex, whole: Term, budget?: TypoBudget): Part[] {
-  const words = tagWords(whole.text);
+export function segment(index: SearchIndex, whole: Term, budget: Budget = budgetFor([whole])): Part[] {
+  const words = withClosingCounts(index, whole, tagWords(whole.text));
   const goods = withoutTalk(index, words);
-  const parts = partsOf(index, goods, makeSpanReader(index, whole, words, budget && pastBudget(index, goods, budget)));
+  const parts = partsOf(index, goods, makeSpanReader(index, whole, words, budget));
   if (!whole.promoOnly && !whole.mayBeTalk) return parts;
   return parts.flatMap(({ term: { mayBeTalk, ...term }, ...part }, at) => {
     if (mayBeTalk && !isSurelyGoods(index, part.relevant)) return [];

@@ -1,5 +1,6 @@
 import { isMeasure } from '@/core/command/grammar/chunks';
 import { isDeterminer, tagged, textOf } from '@/core/command/grammar/tags';
+import { numeralOf } from '@/core/command/term';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf } from '@/core/search/indexing/postings';
 import { familyOf } from '@/core/search/language/families';
@@ -11,7 +12,8 @@ import { isTalk } from '@/core/search/segmentation/talk';
 /** The span of one thing that is asked for, and the stray ones after it. */
 export type Item = [Span, ...Span[]];
 
-const ADJECTIVE_ENDING = /(?:inh|it|ad|id|os|ic|iv)[oa]s?$|(?:nte|vel|veis)s?$/;
+const ADJECTIVE_ENDING = /(?:inh|it|ad|id|os|ic|iv|an|eir)[oa]s?$|(?:nte|vel|veis|ense|ês)s?$/;
+const DESCRIBING = /^(?:bem|mal|e sem) /;
 /** A brand names a product by itself when this share of what it makes is one thing: "nutella", but not "nestlé". */
 const ONE_PRODUCT_SHARE = 1 / 2;
 
@@ -37,21 +39,23 @@ function isStray(index: SearchIndex, span: Span, previous: Span): boolean {
   const [before, words] = [previous.words, span.words];
   const text = textOf(words);
   const key = nounKeyOf(words);
-  if (isMeasure(words)) return true;
+  // "bem geladas", "e sem sementes"
+  if (isMeasure(words) || DESCRIBING.test(text)) return true;
   if (opensItem(words[0])) return false;
   // "queijo cheddar ralado"
   if (familyOf(key) === nounKeyOf(before.slice(-1)) || isVarietyOf(index, span, previous)) return true;
   if (isGoods(key) || words.some(tagged('of', 'for'))) return false;
   // An adjective agrees with its noun, so a plural after a singular is another thing.
-  const agrees = !text.endsWith('s') || before.some(({ word }) => word.endsWith('s'));
+  const agrees = !words[0]?.word.endsWith('s') || before.some(({ word }) => word.endsWith('s'));
   const mayDescribe = agrees && !index.heads.has(key) && !text.includes('-');
   if (!isAnswered(span)) return mayDescribe;
   return isBroadBrand(span) || (mayDescribe && !index.brands.has(key) && ADJECTIVE_ENDING.test(words[0]?.word ?? ''));
 }
 
-/** An unknown word right before an article: "desenrasca uns ovos". */
-function isVerb({ words, answers }: Span, next: Span): boolean {
-  return words.length === 1 && answers.length === 0 && isDeterminer(next.words[0]) && !isGoods(nounKeyOf(words));
+/** An unknown word with no count, and no "e" after it: "desenrasca uns ovos". */
+function leadsUpTo({ words, term, answers }: Span, next: Span): boolean {
+  const isUnknown = words.length === 1 && answers.length === 0 && !isGoods(nounKeyOf(words));
+  return isUnknown && !numeralOf(term) && next.words[0]?.tag !== 'and';
 }
 
 /** Sorts the spans of a division into the things that are asked for. Talk is in none of them. */
@@ -60,8 +64,12 @@ export function itemsOf(index: SearchIndex, spans: readonly Span[]): Item[] {
   spans.forEach((span, at) => {
     const [before, last] = [spans[at - 1], items.at(-1)];
     if (isTalk(index, span)) return;
-    if (last && before && (isVerb(before, span) || isStray(index, span, before))) last.push(span);
+    if (last && before && ((last.length === 1 && leadsUpTo(last[0], span)) || isStray(index, span, before)))
+      last.push(span);
     else items.push([span]);
   });
-  return items.filter(([first, second]) => !(second && isVerb(first, second) && !isAnswered(second)));
+  // "sintoniza a telefonia"
+  const isClause = ([first, second]: Item): boolean =>
+    !!second && isDeterminer(second.words[0]) && leadsUpTo(first, second) && !isAnswered(second);
+  return items.filter((item) => !isClause(item));
 }

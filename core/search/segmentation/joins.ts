@@ -5,7 +5,7 @@ import { splitAmount } from '@/core/command/quantity';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { familyOf, FOODS, PERISHABLES, THINGS } from '@/core/search/language/families';
 import { stem } from '@/core/search/language/stem';
-import { SYNONYMS } from '@/core/search/language/synonyms';
+import { SYNONYMS, withoutDiminutive } from '@/core/search/language/synonyms';
 import { keysOf } from '@/core/search/language/tokens';
 import { goTogether } from '@/core/search/matching/joined';
 import { nounKeyOf, standsAlone } from '@/core/search/segmentation/nouns';
@@ -25,7 +25,7 @@ export function beginsProduct(index: SearchIndex, before: Words, phrase: Words):
   if (isNumber(opening)) {
     const text = textOf(phrase);
     if (isMeasure(phrase) || index.numberedNames.has(keysOf(text).slice(0, 2).join(' '))) return false;
-    return phrase.some(tagged('of')) || index.heads.has(keysOf(splitAmount(text).goods)[0] ?? '');
+    return phrase.some(tagged('of')) || index.heads.has(withoutDiminutive(keysOf(splitAmount(text).goods)[0] ?? ''));
   }
   const [noun, key] = [nounKeyOf(before), nounKeyOf(phrase)];
   if (!standsAlone(index, key)) return false;
@@ -54,9 +54,11 @@ function joinOf(index: SearchIndex, span: Span, before: Words, phrase: Words): J
   const missed = span.answers[0]?.hit.missed.map((clause) => clause.key) ?? [];
   if (beginsProduct(index, before, phrase) || (THINGS.has(key) && missed.includes(key))) return 'never';
   if (opening?.tag === 'vague' && span.relevant.query.isCorrected) return 'never';
+  // A word that is on no label was misheard or mistyped, and could be any product.
+  const mayBeProduct = index.brands.has(key) || (key !== '' && !index.postings.has(key) && !isMeasure(phrase));
   // The number of "fraldas 4 dodot" is the product's, and that of "cerveja 2 sagres" is not.
-  if (isNumber(opening)) return index.brands.has(key) && missed.length > 0 ? 'never' : 'sure';
-  if (!standsAlone(index, key) && !(opening?.tag === 'and' && index.brands.has(key))) return 'sure';
+  if (isNumber(opening)) return mayBeProduct && missed.length > 0 ? 'never' : 'sure';
+  if (!standsAlone(index, key) && !(opening?.tag === 'and' && mayBeProduct)) return 'sure';
 
   const last = keysOf(textOf(before)).at(-1);
   if (opening?.tag === 'and') {

@@ -2,7 +2,7 @@ import { isContent, type Tagged, type Words } from '@/core/command/grammar/tags'
 import { groupBy } from '@/core/search/collections';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS, THINGS } from '@/core/search/language/families';
-import { SYNONYMS } from '@/core/search/language/synonyms';
+import { SYNONYMS, withoutDiminutive } from '@/core/search/language/synonyms';
 import { tokenize } from '@/core/search/language/tokens';
 import { fold } from '@/core/text';
 
@@ -33,7 +33,7 @@ export function keysOfWord(word: Tagged): string[] {
 /** The key of the first word that says something. */
 export function nounKeyOf(words: Words): string {
   const noun = words.find(isContent);
-  return (noun && keysOfWord(noun)[0]) ?? '';
+  return withoutDiminutive((noun && keysOfWord(noun)[0]) ?? '');
 }
 
 /** Whether the lexicon knows it as a thing that people buy, in this shop or another. */

@@ -1,11 +1,15 @@
 import { containerOf } from '@/core/command/containers';
 import { isConnective, isNumber, textOf, type Words } from '@/core/command/grammar/tags';
+import { PORTIONS } from '@/core/command/lexicon/common';
 import { isAmount } from '@/core/command/quantity';
 import type { Term } from '@/core/command/term';
+import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import { CONTAINERS, FOODS } from '@/core/search/language/families';
+import { setOf } from '@/core/search/language/tokens';
 import { isRequired } from '@/core/search/matching/query';
 import type { TextRelevance } from '@/core/search/matching/relevance';
 import type { Item } from '@/core/search/segmentation/items';
-import { keysOfWord } from '@/core/search/segmentation/nouns';
+import { isGoods, keysOfWord, nounKeyOf } from '@/core/search/segmentation/nouns';
 import { isAnswered, type Span, type SpanReader } from '@/core/search/segmentation/spans';
 
 /** One thing that a term asks for. */
@@ -18,6 +22,7 @@ export interface Part {
 
 /** So many ways to shorten a thing's words are tried. */
 const MOST_SHORTENINGS = 4;
+const PORTION = setOf(PORTIONS);
 
 /** Where no product has the size that is asked for, one that has it and lacks some word may be nearer. */
 export function answered({ term, relevant, answers, withPartial }: Span): Part {
@@ -44,18 +49,25 @@ function shortenings(words: Words): Words[] {
   return beginnings.filter(mayName).slice(0, MOST_SHORTENINGS).reverse();
 }
 
+/** The food after a word that names nothing to buy, and so may measure it: "réstia de cebolas". */
+function afterMeasure(index: SearchIndex, words: Words): Words {
+  const [key, rest] = [nounKeyOf(words), words.slice(2)];
+  const isKnown = isGoods(key) || CONTAINERS.has(key) || index.heads.has(key);
+  return words[1]?.word === 'de' && (!isKnown || PORTION.has(key)) && FOODS.has(nounKeyOf(rest)) ? rest : [];
+}
+
 /** The products for one thing, or else for as much of it as the shop has. */
-export function partOf(item: Item, read: SpanReader): Part {
+export function partOf(index: SearchIndex, item: Item, read: SpanReader): Part {
   const [first, second] = item;
   const whole = second ? read(item.flatMap(({ words }) => words)) : first;
   if (isAnswered(whole)) return answered(whole);
+  const isSold = (words: Words | undefined): boolean => !!words?.length && isAnswered(read(words));
+  const measured = afterMeasure(index, first.words);
   const near = nearest(whole);
   const best = near.relevant.hits[0]?.hit;
-  if (best?.opening === 'head' || best?.isBrand) return near;
+  if (!isSold(measured) && (best?.opening === 'head' || best?.isBrand)) return near;
 
-  const kept = [first.words, ...shortenings(first.words), second?.words].find(
-    (words) => words && isAnswered(read(words)),
-  );
+  const kept = [measured, first.words, ...shortenings(first.words), second?.words].find(isSold);
   if (!kept) return near;
   const leftOut = textOf(whole.words.filter((word) => !kept.includes(word)));
   return { term: whole.term, relevant: read(kept).relevant, leftOut };

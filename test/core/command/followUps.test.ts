@@ -107,3 +107,15 @@ describe('a phrase', () => {
 test("a list's free text keeps the number of its name", () => {
   expect(written(termOfText('7 Up em promoção', 2))).toBe('2 7 up %');
 });
+
+test.each([
+  ['dois chegam', { intent: 'set-quantity', quantity: 2 }],
+  ['faz antes três', { intent: 'set-quantity', quantity: 3 }],
+  ['são seis e não dois', { intent: 'set-quantity', quantity: 6 }],
+  ['o primeiro serve', { intent: 'pick', position: 1 }],
+  ['dá-me o terceiro da lista', { intent: 'pick', position: 3 }],
+  ['não foi isso que eu pedi', { intent: 'undo' }],
+  ['as coisas do costume', { intent: 'usuals' }],
+])('"%s" is a follow-up with words after it or around it', (command, followUp) =>
+  expect(parseCommand(command)).toEqual(followUp),
+);

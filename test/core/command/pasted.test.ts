@@ -57,3 +57,24 @@ test('a kitchen measure stays with its term, to be written back', () => {
     { text: 'mel', quantity: 1, promoOnly: false, numeral: '3 colheres de sopa de' },
   ]);
 });
+
+test.each([
+  ["a spreadsheet's separator line", 'sep=;\nProduto;Qtd\nleite;2\npão;1'],
+  ['that line as Windows saves it', '\ufeffsep=;\r\nProduto;Qtd\r\nleite;2\r\npão;1\r\n'],
+  ['an HTML list on one line', '<ul><li>2 leite</li><li>pão</li></ul>'],
+  ['HTML with attributes and capitals', '<P class="a b">2&nbsp;<b>leite</b><br/>pão</P>'],
+  ['a date above the list', '09/01/2027\n2 leite\npão'],
+  ['a date in its title', 'Compras 2027-01-09\n2 leite\npão'],
+  ['a date with no year', 'Compras sábado 16/01\n2 leite\npão'],
+  ['a date with full stops', 'Lista 09.01.2027\n2 leite\npão'],
+  ['a date in words', 'sábado, 9 de janeiro de 2027\n2 leite\npão'],
+  ['a date on each line', '09/01/2027 2 leite\npão 09/01/2027'],
+  ['lettered lines', 'a) 2 leite\nb) pão'],
+  ['a heading over each group', 'Bebidas\n2 leite\n\nSnacks\npão'],
+  ["a mail's signature", '2 leite\npão\nEnviado do meu iPhone'],
+  ['a whole recipe', 'Rabanadas\n\nIngredientes:\n2 leite\npão\n\nModo de preparação\nBata os ovos com o açúcar.'],
+])('%s gives only the products', (_, pasted) => expect(read(pasted)).toEqual(['2 leite', '1 pão']));
+
+test('a word that could be a heading is a product in a plain list', () => {
+  expect(read('fruta\nleite\ncarne\npão')).toEqual(['1 fruta', '1 leite', '1 carne', '1 pão']);
+});

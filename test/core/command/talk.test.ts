@@ -120,3 +120,52 @@ test.each([
   'lava as mãos antes de comer',
   'são sete horas',
 ])('"%s" asks for nothing', (command) => expect(parseCommand(command)).toEqual({ intent: 'other' }));
+
+describe('other speakers', () =>
+  asks(`
+    eita acabou o feijão viu => feijão
+    valha-me deus já não tenho açúcar => açúcar
+    um monte de bananas => bananas
+    um quilinho de batatas => um quilo de batatas
+    uma meia dúzia de laranjas => 6 laranjas
+    leite que não tenha lactose => leite sem lactose
+    bananas das mais pequenas => bananas das pequenas
+    melão se for doce => melão
+    leite qualquer um menos o magro => leite
+    escapou-me a manteiga => manteiga
+    os ovos devem ser adicionados à lista => ovos
+    atualiza a minha lista com mel => mel
+    queria fazer uma encomenda de três alfaces => 3 alfaces
+    o bebé está sem toalhitas e sem fraldas => toalhitas | fraldas
+    o mais importante é o café o resto pode esperar => café
+    de leite quero seis e de bebidas só água => 6 leite | água
+    arroz e massa dois de cada => 2 arroz | 2 massa
+    leite vezes seis => 6 leite
+    dois sumos um de laranja e um de maçã => sumos de laranja | sumos de maçã
+    Boa noite, preciso de: leite, pão => leite | pão`));
+
+describe('what is taken back after it was said', () =>
+  asks(`
+    arroz massa e atum a massa afinal não => arroz e atum
+    mel e bolachas bolachas não que ainda há => mel
+    manteiga risca isso margarina => margarina
+    massa ah não massa ainda tenho então arroz => arroz
+    fiambre de peru ou não de frango => fiambre de frango
+    um chouriço não dois e pão => 2 chouriço | pão
+    papel de alumínio não vá ele acabar => papel de alumínio`));
+
+describe('what names a product and asks for none', () =>
+  asks(`
+    leite ainda temos muito
+    ovos não vale a pena
+    café não me faz falta
+    cerveja hoje não
+    escusas de pôr arroz
+    não sei se ainda há ovos
+    que marca de café é esta
+    alguém quer chá
+    mexe o arroz
+    a vizinha ofereceu-nos laranjas
+    o pão de ontem ainda está bom
+    o preço do azeite subiu
+    estas laranjas são muito doces`));

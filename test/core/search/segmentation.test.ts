@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { termsOf } from '@/core/command/parse';
 import { buildIndex, search } from '@/core/search';
 import { sectionSchema } from '@/core/search/section';
+import { segment } from '@/core/search/segmentation';
 import { readSampleCatalogue } from '@/dev/sample/catalogue';
 import { brief, casesOf, written } from '@/test/core/command/read';
 
@@ -34,6 +35,21 @@ describe('several products in one breath', () =>
     leite magro dois pacotes não três pacotes => 3 pacotes de leite magro
     leiet mantiega e ovos => leiet | mantiega | ovos`));
 
+describe('a bare number after a product', () =>
+  divides(`
+    iogurtes naturais quatro => 4 iogurtes naturais
+    leite seis manteiga duas => 6 leite | 2 manteiga
+    cebolas 3 e alho => 3 cebolas | alho
+    atum três latas e grão duas => 3 latas de atum | 2 grão
+    fraldas 4 => fraldas 4
+    cerveja 33 => cerveja 33`));
+
+describe('a diminutive or a typo is a product like any other', () =>
+  divides(`
+    açúcar chocolatinho => açúcar | chocolatinho
+    seis gelados três iogurtinhos => 6 gelados | 3 iogurtinhos
+    leites e arros => leites | arros`));
+
 test.each(['bolachas de água e sal', 'pizza de queijo e fiambre', 'pizza 4 queijos', 'iogurte morango', 'arroz doce'])(
   '"%s" stays one product',
   (command) => expect(parts(command)).toEqual([command]),
@@ -48,6 +64,7 @@ describe('a thing that is not sold keeps its section', () =>
     ovos e pneus => ovos | pneus?
     leite aspirina ovos => leite | aspirina? | ovos
     leite e um astrolábio e pão => leite | astrolábio? | pão
+    azeite 3 litros e pneus => azeite 3 litros | pneus?
     sal saca-rolhas => sal | saca-rolhas?`));
 
 describe('talk gets none', () =>
@@ -57,6 +74,9 @@ describe('talk gets none', () =>
     arroz não interessa a marca => arroz
     azeite para entregar em casa => azeite
     mel e acho que zarpo => mel
+    leite que eu sou lambareiro => leite
+    desconfio que já não há cebolas => cebolas
+    Sofia põe aí ovos => ovos
     Ana: leite e ovos => leite | ovos
     sintoniza a telefonia`));
 
@@ -66,6 +86,9 @@ describe('a word that no product has', () => {
     ['leite de burra', 'de burra', /^Leite/],
     ['2 caixas de ovos jurássicos', 'jurássicos', /^Ovos/],
     ['iogurte grego supimpa', 'supimpa', /^Iogurte Grego/],
+    ['réstia de cebolas', 'réstia de', /^Cebola/],
+    ['catrapus batatas', 'catrapus', /^Batata/],
+    ['cerveja bem gelada', 'bem gelada', /^Cerveja/],
     ['iogurtes: kiwi', 'kiwi', /^Iogurte/],
   ])('"%s" leaves out "%s"', (command, words, name) => {
     const [section, ...others] = sectionsOf(command);
@@ -114,4 +137,11 @@ test('any list of counted products comes back whole, past ten too', () => {
     expect(sections.map(({ term }) => written(term))).toEqual(items.map(([, count, name]) => `${count} ${name}`));
   });
   fc.assert(comesBack, { seed: 1, numRuns: 100 });
+});
+
+test('past its budget a call joins no words, and still loses none', () => {
+  const [term] = termsOf('feijão manteiga tomate cereja');
+  const texts = (postings) => segment(index, term, { letters: Infinity, postings }).map((part) => part.term.text);
+  expect(texts(Infinity)).toEqual(['feijão manteiga', 'tomate cereja']);
+  expect(texts(-1)).toEqual(['feijão', 'manteiga', 'tomate', 'cereja']);
 });
