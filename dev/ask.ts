@@ -1,5 +1,6 @@
 // Answers a file of commands with the parser, the search and the automatic-add rule that the app uses.
 // docs/ranking.md has the formats.
+import { z } from 'zod';
 import { parseCommand, type ParsedCommand } from '@/core/command/parse';
 import { MAX_TERMS } from '@/core/command/term';
 import { lisbonDay } from '@/core/day';
@@ -7,7 +8,7 @@ import { daySchema, productSchema } from '@/core/model';
 import { orderSchema, purchaseStatSchema, tallyOrders } from '@/core/purchases';
 import { buildIndex, search, type SearchIndex } from '@/core/search';
 import { autoAdd } from '@/core/search/choice';
-import { z } from 'zod';
+import { rehearse } from '@/core/search/rehearsal';
 import { readJsonLines } from '@/dev/jsonLines';
 
 const requestSchema = z.object({
@@ -55,6 +56,7 @@ try {
   if (!catalogueFile || !requestsFile) throw new Error('Usage: npm run -s ask -- CATALOGUE.jsonl REQUESTS.jsonl');
   const requests = readJsonLines(requestsFile, requestSchema);
   const index = buildIndex(readJsonLines(catalogueFile, productSchema));
+  rehearse(index, [], lisbonDay());
   for (const request of requests) console.log(JSON.stringify(answer(index, request)));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);

@@ -43,7 +43,8 @@ function termsIn(words: Words): Term[] {
   const mayEndInCount = words.some(isNumber) && nounPhrases(words).length === 2;
   return cutToLength(words).flatMap((text, at) => {
     const term = readTerm(mayEndInCount ? withCountFirst(text) : text);
-    return term && at === 0 && words[0]?.mayBeTalk ? { ...term, mayBeTalk: true } : (term ?? []);
+    const { mayBeTalk, mayBeList } = (at === 0 && words[0]) || {};
+    return term ? { ...term, ...(mayBeTalk && { mayBeTalk }), ...(mayBeList && { mayBeList }) } : [];
   });
 }
 

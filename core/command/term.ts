@@ -18,6 +18,8 @@ export const termSchema = z.object({
   numeral: wordsSchema.optional(),
   /** Its first words stood where talk could, so they count only if the shop has such a thing. */
   mayBeTalk: z.boolean().optional(),
+  /** The speaker said "de" before each product, so one among its words may begin another. */
+  mayBeList: z.boolean().optional(),
   /** Asks for the products most like this one, without it. `text` is then its name. */
   replaces: skuSchema.optional(),
 });

@@ -67,7 +67,11 @@ function ask(context: Context, chunk: Chunk, goods: Words): boolean {
   if (!first || (isLeftOver && !isLacking)) return false;
   const isUnsure = first !== chunk.goods[0] || roles.mayBeTalk(chunk);
   const pet = goods.some(tagged('for', 'and')) ? undefined : context.topic.find(({ word }) => isPet(word));
-  context.asked.push([{ ...first, mayBeTalk: isUnsure }, ...others, ...(pet ? tagWords(`para ${pet.word}`) : [])]);
+  context.asked.push([
+    { ...first, mayBeTalk: isUnsure, mayBeList: roles.repeatsOf(chunk) },
+    ...others,
+    ...(pet ? tagWords(`para ${pet.word}`) : []),
+  ]);
   context.topic = [];
   return true;
 }

@@ -78,6 +78,10 @@ export function mayBeTalk({ talk, goods, next }: Chunk): boolean {
   );
 }
 
+/** Whether a list says its verb's "de" before each product, as "preciso de leite de ovos e de pão" does. */
+export const repeatsOf = ({ talk, goods, next }: Chunk): boolean =>
+  talk.some(tagged('need')) && goods.some(tagged('of')) && textOf(next?.talk.slice(0, 2) ?? []) === 'e de';
+
 /** Whether the goods open with what the others are for, or where: "para a sopa, cenouras", "do talho, bifes". */
 export function isFronted(chunk: Chunk, goodsBefore: Words | undefined): boolean {
   const { talk, goods, next } = chunk;

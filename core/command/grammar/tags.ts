@@ -85,6 +85,8 @@ export interface Tagged {
   tag: Tag;
   /** It opens a term, but stands where a word of the talk could: "acho que chega". */
   mayBeTalk?: boolean;
+  /** It opens a term in which "de" may begin another product. */
+  mayBeList?: boolean;
 }
 export type Words = readonly Tagged[];
 

@@ -31,7 +31,7 @@ export const COMMON_VERBS = `
 /** Each counts in both genders and numbers. */
 export const COMMON_WORDS = `
   aborrecido, acabado, acaso, acordo, adiante, afinal, aflito, agradável, ajudinha, além, alternativa,
-  amável, anjo, anterior, apelo, apetite, apressado, assustador, atencioso, atrasado, aula, aviso, barulho, bocado,
+  amável, anjo, anterior, apelo, apetite, apressado, assustador, atencioso, atrasado, aula, aviso, barulho, belo, bocado,
   bondade, bonito, breve, brincadeira, cabeça, caminho, cansaço, cansado, capaz, causa, cautela, chato, cidade,
   ciente, cima, coitado, colega, começado, começo, companheiro, completo, comprado, confusão, constipado, consulta,
   contente, continuação, contudo, conversa, crise, culpa, cunhado, curto, decente, dela, dele, demasiado, dentista,
@@ -45,11 +45,11 @@ export const COMMON_WORDS = `
   listagem, lógico, lugar, maioria, maldito, maluco, mania, maravilha, maravilhoso, máximo, médico, memória, mínimo,
   minutinho, minutito, mistério, modo, momentinho, mor, motivo, mundo, namorado, necessário, nervoso, netinho, nora,
   nota, novidade, novo, obrigatório, obséquio, óbvio, ocasião, ocupado, opinião, oportunidade, orçamento, ordem,
-  paciência, palavra, parvo, passado, patrão, patroa, pequenada, perto, péssimo, pessoa, pessoalzinho, pior, plano,
+  paciência, palavra, parte, parvo, passado, patrão, patroa, pequenada, perto, péssimo, pessoa, pessoalzinho, pior, plano,
   ponto, porcaria, pormenor, possibilidade, prático, prazer, preferido, preguiça, preocupado, prevenção, prezado,
   primo, princípio, prioridade, professor, próprio, provável, pude, qualquer, quantidade, quieto, quis, quiser,
   quiseres, raio, rapaziada, rapidinho, razão, recado, repente, respeito, resposta, restante, resumo, reunião, rico,
-  rotina, ruim, santinho, satisfeito, saudade, segredo, semanal, sério, servido, sido, siga, sigo, simpático,
+  rotina, ruim, santinho, satisfeito, saudade, segredo, segundo, semanal, sério, servido, sido, siga, sigo, simpático,
   situação, sobrinho, solução, souber, sozinho, sugestão, surpresa, tal, tarefa, teimoso, tempinho, teria, termo,
   terrível, teve, tido, tive, tosse, tradição, tranquilo, trânsito, triste, troço, único, urgência, útil, vergonha,
   visto, vizinhança, vontade`;

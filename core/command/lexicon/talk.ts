@@ -38,7 +38,7 @@ export const VAGUE_AMOUNTS = `
 export const ADDITIONS = `
   também, tb, tbm, tmb, já agora, depois, a seguir, em seguida, de seguida, além disso, para além disso, por fim,
   por último, finalmente, para terminar, para acabar, para finalizar, para começar, primeiro, em primeiro lugar,
-  bem como, assim como, fora isso, de resto, igualmente, depois temos, a seguir temos, e até, de caminho, entretanto, a propósito, juntamente com, junto com`;
+  bem como, assim como, fora isso, de resto, igualmente, depois temos, a seguir temos, e até, de caminho, entretanto, a propósito, afinal de contas, em segundo lugar, juntamente com, junto com`;
 
 /** After a refusal or other talk, they turn back to what is wanted. */
 export const TURNS = 'mas, porém, portanto, por isso, então, atão, agora, logo, daí';
@@ -84,7 +84,7 @@ export const DETERMINERS = `
   outros, outras, muita, muitos, muitas, vários, várias, próximo, próxima, tal, tais`;
 
 export const OF = 'de, do, da, dos, das, dum, duma, deste, desta';
-export const FOR = 'para, pra, pró, prá, prós, p/';
+export const FOR = 'para, pra, pró, prá, p/';
 export const AT =
   'no, na, nos, nas, ao, aos, à, á, às, ás, em, num, numa, neste, nesta, até, quanto a, quanto ao, quanto aos, quanto à, quanto às';
 export const OTHER_PREPOSITIONS = 'com, sem, c/, s/, por, pelo, pela';
@@ -112,7 +112,7 @@ export const VAGUE = `
   fim, feira, teste, mãe, mamã, pai, pais, filho, filha, filhos, filhas, marido, mulher, esposa, avó, avô, avós, neto, neta,
   netos, sogra, sogro, sogros, irmão, irmã, tio, tia, primos, vizinha, vizinho, amigo, amiga, amigos, família, gente,
   pessoal, pessoas, malta, miúdo, miúda, miúdos, miúdas, menino, menina, meninos, meninas, putos, crianças, amor, querido,
-  querida, senhor, senhora, senhores, pena, sorte, jeito, pressa, fome, sede, incómodo, maçada, chatice, certeza, dúvida, maneira, parte,
+  querida, senhor, senhora, senhores, pena, sorte, jeito, pressa, fome, sede, incómodo, maçada, fineza, chatice, certeza, dúvida, maneira, parte,
   lado, sítio, altura, ano, anos, vida, assunto, questão, pergunta, mensagem, nome, stock, principal,
   essencial, essenciais, básico, básicos, habitual, habituais, último, última, últimos, últimas, mesma, mesmos, mesmas,
   vazio, vazia, cheio, cheia, fácil, difícil, ideal, impecável, porreiro, beleza, combinado, feito, entendido, okey,

@@ -1,5 +1,6 @@
 import { tagWords } from '@/core/command/grammar/tagger';
 import { isConnective, isContent, isTalk } from '@/core/command/grammar/tags';
+import { FIRST_NAMES } from '@/core/command/lexicon/common';
 import { DEPARTMENTS, HEADINGS, VARIED_GOODS } from '@/core/command/lexicon/written';
 import { bareWords, entriesOf, isAnyOf } from '@/core/command/pattern';
 import { splitAmount } from '@/core/command/quantity';
@@ -7,6 +8,7 @@ import { stem } from '@/core/search/language/stem';
 
 const isDepartment = isAnyOf(DEPARTMENTS);
 const isHeading = isAnyOf(DEPARTMENTS, HEADINGS);
+const isFirstName = isAnyOf(FIRST_NAMES);
 const LABELLED = /^([^:,]{1,60}?) ?: ?(.*)$/;
 
 const kindOf = (words: string): string => stem(bareWords(words).split(' ')[0] ?? '');
@@ -26,7 +28,8 @@ function readLabelled(label: string, items: string): string {
   // "já temos:" and "preciso de:" say what the items are.
   if (isTalk(words.findLast((word) => !isConnective(word)))) return `${label} ${items}`;
   if (words.some(isTalk)) return `${label} , ${items}`;
-  if (!items || isHeading(label) || !isContent(tagWords(splitAmount(label).goods)[0])) return items;
+  if (!items || isHeading(label) || isFirstName(label) || !isContent(tagWords(splitAmount(label).goods)[0]))
+    return items;
   const labelled = items.split(' , ').map((item, at) => (at === 0 || isVaried(label) ? underLabel(label, item) : item));
   return labelled.join(' , ');
 }

@@ -1,7 +1,7 @@
 import { nounPhrases } from '@/core/command/grammar/chunks';
 import { tagWords } from '@/core/command/grammar/tagger';
 import { isPreposition, textOf, type Words } from '@/core/command/grammar/tags';
-import type { Term } from '@/core/command/term';
+import { readTerm, type Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { familyOf } from '@/core/search/language/families';
 import { budgetFor, type Budget } from '@/core/search/segmentation/budget';
@@ -57,8 +57,22 @@ function partsOf(index: SearchIndex, words: Words, read: SpanReader): Part[] {
   return name ? [name] : items.map((item) => partOf(index, item, read));
 }
 
+/** Where no product has the words from a "de" on, they are the next things of the list: "leite de ovos de pão". */
+function segmentList(index: SearchIndex, { mayBeList, ...whole }: Term, budget: Budget): Part[] {
+  return segment(index, whole, budget).flatMap((part) => {
+    const { term, leftOut = '' } = part;
+    const rest =
+      leftOut.startsWith('de ') && term.text.endsWith(` ${leftOut}`) && readTerm(leftOut.slice('de '.length));
+    if (!rest) return part;
+    const first = { ...term, text: term.text.slice(0, -leftOut.length - 1) };
+    return [first, { ...rest, mayBeList }].flatMap((each) => segment(index, each, budget));
+  });
+}
+
 /** The things that a term asks for: itself if some product answers all of it, and else its best division. */
 export function segment(index: SearchIndex, whole: Term, budget: Budget = budgetFor([whole])): Part[] {
+  if (whole.mayBeList) return segmentList(index, whole, budget);
+
   const words = withClosingCounts(index, whole, tagWords(whole.text));
   const goods = withoutTalk(index, words);
   const parts = partsOf(index, goods, makeSpanReader(index, whole, words, budget));

@@ -1,6 +1,5 @@
 import { isMeasure } from '@/core/command/grammar/chunks';
 import { isDeterminer, tagged, textOf } from '@/core/command/grammar/tags';
-import { numeralOf } from '@/core/command/term';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf } from '@/core/search/indexing/postings';
 import { familyOf } from '@/core/search/language/families';
@@ -55,7 +54,7 @@ function isStray(index: SearchIndex, span: Span, previous: Span): boolean {
 /** An unknown word with no count, and no "e" after it: "desenrasca uns ovos". */
 function leadsUpTo({ words, term, answers }: Span, next: Span): boolean {
   const isUnknown = words.length === 1 && answers.length === 0 && !isGoods(nounKeyOf(words));
-  return isUnknown && !numeralOf(term) && next.words[0]?.tag !== 'and';
+  return isUnknown && term.quantity === 1 && next.words[0]?.tag !== 'and';
 }
 
 /** Sorts the spans of a division into the things that are asked for. Talk is in none of them. */

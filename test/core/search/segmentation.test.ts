@@ -33,6 +33,8 @@ describe('several products in one breath', () =>
     ovos uma dúzia leite seis pacotes => 12 ovos | 6 pacotes de leite
     pão e leite, 6 pacotes => pão | 6 pacotes de leite
     leite magro dois pacotes não três pacotes => 3 pacotes de leite magro
+    preciso de leite de ovos de cebolas e de pão => leite | ovos | cebolas | pão
+    preciso de pão de forma e de ovos => pão de forma | ovos
     leiet mantiega e ovos => leiet | mantiega | ovos`));
 
 describe('a bare number after a product', () =>
@@ -77,6 +79,7 @@ describe('talk gets none', () =>
     leite que eu sou lambareiro => leite
     desconfio que já não há cebolas => cebolas
     Sofia põe aí ovos => ovos
+    Rita: não, é só
     Ana: leite e ovos => leite | ovos
     sintoniza a telefonia`));
 
