@@ -135,6 +135,7 @@ test("a guest's cart, lists and requests join the account", async ({ guest: app,
   await other.signIn(email);
   await other.openList('Semana');
   await other.tap('Add all to cart');
+  await expect(other.alert(`${BREAD} added`)).toBeVisible();
   await other.expectCart({ [BREAD]: 1 });
 });
 

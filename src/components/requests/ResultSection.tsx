@@ -21,6 +21,12 @@ interface ResultSectionProps {
   isTop: boolean;
 }
 
+function restOf(text: string, leftOut: string): string {
+  const words = text.split(' ');
+  const stray = leftOut.split(' ').map((word) => words.lastIndexOf(word));
+  return words.filter((_, index) => !stray.includes(index)).join(' ');
+}
+
 export function ResultSection({ request, cardCount, isTop }: ResultSectionProps): ReactNode {
   const { t } = useTranslation();
   const { close, toggleMore, keepAsText } = useRequestActions(request);
@@ -31,7 +37,7 @@ export function ResultSection({ request, cardCount, isTop }: ResultSectionProps)
   const { matches, leftOut, state } = request;
   const isMiss = matches.length === 0 || Boolean(leftOut);
   let title = term.replaces ? t('results.insteadOf', { name }) : name;
-  if (leftOut) title = t('results.without', { words: leftOut });
+  if (leftOut) title = t('results.forRest', { words: counted(term.quantity, restOf(term.text, leftOut)) });
 
   return (
     <View role="region" aria-label={name}>

@@ -40,7 +40,7 @@ export function Scanner({ route }: NativeStackScreenProps<Routes, 'Scanner'>): R
 
   return (
     <Viewfinder isOn={camera === 'allowed' && isFocused} busy={busy} onCode={onCode} onBroken={() => setIsBroken(true)}>
-      <ScrollView style={styles.misses} contentContainerStyle={styles.rows}>
+      <ScrollView role={latest && 'alert'} style={styles.misses} contentContainerStyle={styles.rows}>
         {misses.map((request) => (
           <RequestRow key={request.id} request={request} />
         ))}

@@ -40,7 +40,7 @@ export function Page({ title, isTab, status, tool, top, footer, children }: Page
           {title}
         </Text>
         {status ? (
-          <Text tone="surface" style={styles.status}>
+          <Text variant="bodySmall" tone="surface" style={styles.status}>
             {status}
           </Text>
         ) : null}
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.bar,
   },
   tabTitle: { marginLeft: space.md },
-  status: { marginHorizontal: space.sm },
+  status: { marginLeft: space.xs },
   notice: { marginHorizontal: space.lg, marginTop: space.sm },
   top: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },

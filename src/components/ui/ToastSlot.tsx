@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   line: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
+    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
