@@ -1,4 +1,4 @@
-import { NUMBER_IN_WORDS, valueOf } from '@/core/command/numbers';
+import { NUMBER_IN_WORDS, NUMBER_WORD, valueOf } from '@/core/command/numbers';
 import type { Product } from '@/core/model';
 import { memoizeWeakly } from '@/core/search/collections';
 import { fold } from '@/core/text';
@@ -46,7 +46,7 @@ const SPOKEN_SIZES: [RegExp, string][] = [
 const ASIDE = /(?<=\d) ?\([\d.,]+\)(?= ?g)|= ?\d+ ?(?:rolos|r)\b/g;
 const SPELLED_NUMBER = new RegExp(`\\b${NUMBER_IN_WORDS}`, 'g');
 /** Spares most texts a pass for each of those patterns. */
-const HAS_WORDED_NUMBER = new RegExp([SPELLED_NUMBER.source, ...SPOKEN_SIZES.map(([{ source }]) => source)].join('|'));
+const HAS_WORDED_NUMBER = new RegExp(`\\b(?:${NUMBER_WORD}|${SPOKEN_SIZES.map(([{ source }]) => source).join('|')})`);
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** "15+5" is how a label gives a pack with some for free. */

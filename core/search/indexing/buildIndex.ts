@@ -8,7 +8,14 @@ import { readFields, type Brand, type Fields } from '@/core/search/indexing/fiel
 import { hasFormAsHead } from '@/core/search/indexing/name';
 import { mendTypos, neighboursIn } from '@/core/search/indexing/neighbours';
 import { putNounsFirst } from '@/core/search/indexing/nouns';
-import { makeGrouper, postingOf, type Grouper, type Posting } from '@/core/search/indexing/postings';
+import {
+  makeGrouper,
+  NO_POSTINGS,
+  postingOf,
+  type Grouper,
+  type Posting,
+  type PostingList,
+} from '@/core/search/indexing/postings';
 import { rateAtypicality } from '@/core/search/indexing/typical';
 import { countUsage } from '@/core/search/indexing/usage';
 import { indexLoanwords, looksForeign, type Loanwords } from '@/core/search/language/loanwords';
@@ -27,10 +34,10 @@ export interface SearchIndex {
   /** A word that fewer products have is a rare one. */
   fewestCommon: number;
   /** The products that have each word. */
-  postings: Map<string, Posting[]>;
+  postings: Map<string, PostingList>;
   groupAlike: Grouper;
   /** The words that say what some product is, and their postings in that role. */
-  heads: Map<string, Posting[]>;
+  heads: Map<string, PostingList>;
   /** The words that are a brand at least as often as not. */
   brands: Set<string>;
   /** Each number in a name with the word after it: "7 up". */
@@ -67,6 +74,18 @@ function compareNamesakes(docs: readonly ProductDoc[]): void {
   }
 }
 
+/** The lists, side by side in one buffer. */
+function pack(lists: Map<string, Posting[]>): Map<string, PostingList> {
+  const buffer = new Int32Array([...lists.values()].reduce((sum, { length }) => sum + length, 0));
+  const packed = new Map<string, PostingList>();
+  let end = 0;
+  lists.forEach((list, key) => {
+    for (const posting of list) buffer[end++] = posting;
+    packed.set(key, buffer.subarray(end - list.length, end));
+  });
+  return packed;
+}
+
 function invert(docs: readonly ProductDoc[]): Pick<SearchIndex, 'postings' | 'heads' | 'brands'> {
   const postings = new Map<string, Posting[]>();
   const heads = new Map<string, Posting[]>();
@@ -80,7 +99,7 @@ function invert(docs: readonly ProductDoc[]): Pick<SearchIndex, 'postings' | 'he
     });
   }
   const brands = [...brandUses].filter(([key, uses]) => 2 * uses >= (postings.get(key)?.length ?? 0));
-  return { postings, heads, brands: new Set(brands.map(([key]) => key)) };
+  return { postings: pack(postings), heads: pack(heads), brands: new Set(brands.map(([key]) => key)) };
 }
 
 /** A signature is all that matching reads of a product, besides how it uses the term's own words. */
@@ -147,18 +166,10 @@ export function buildIndex(products: readonly Product[]): SearchIndex {
 
 export const docAt = ({ docs }: SearchIndex, docId: number = 0): ProductDoc => docs[docId] as ProductDoc;
 
-/** How many products have the word. */
-export const docFrequency = ({ postings }: SearchIndex, key: string): number => postings.get(key)?.length ?? 0;
+export const postingsOf = ({ postings }: SearchIndex, key: string): PostingList => postings.get(key) ?? NO_POSTINGS;
 
-/** The postings of the rarest of these keys. Every document that has them all is among these. */
-export function rarestPostings({ postings }: SearchIndex, keys: readonly string[]): readonly Posting[] {
-  let rarest: readonly Posting[] | undefined;
-  for (const key of keys) {
-    const list = postings.get(key) ?? [];
-    if (!rarest || list.length < rarest.length) rarest = list;
-  }
-  return rarest ?? [];
-}
+/** How many products have the word. */
+export const docFrequency = (index: SearchIndex, key: string): number => postingsOf(index, key).length;
 
 /** Works out a fact about a word once for each index. */
 export function perWord<Fact>(

@@ -118,6 +118,7 @@ export function describe({ name: { fields, brands }, tokens, kind }: NounFirst, 
     byWeight,
     amount,
     isOutlier: false,
-    atypicality: 0,
+    // Not yet rated. With 0 here, V8 would lay every document out again for the first fraction.
+    atypicality: NaN,
   };
 }

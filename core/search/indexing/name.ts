@@ -80,5 +80,7 @@ export function readName(tokens: readonly Token[], nouns: Nouns): Name {
 }
 
 /** "Costeleta do Lombo" is a chop, and so no loin. */
-export const hasFormAsHead = ({ details: [first = ''], roles }: Pick<ProductDoc, 'details' | 'roles'>): boolean =>
-  FORM.has(first) && roles.get(first) === 'head';
+export function hasFormAsHead({ details, roles }: Pick<ProductDoc, 'details' | 'roles'>): boolean {
+  const first = details[0] ?? '';
+  return FORM.has(first) && roles.get(first) === 'head';
+}

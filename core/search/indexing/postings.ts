@@ -1,4 +1,5 @@
 import { ROLES, type ProductDoc, type Role } from '@/core/search/document';
+import { DocTable } from '@/core/search/indexing/docTable';
 
 /** That a document has a token: the document's id and a payload, packed into one integer. */
 export type Posting = number;
@@ -21,7 +22,12 @@ export const roleOf = (posting: Posting): Role => ROLES[roleNumberOf(posting)] a
 export const isOfDetail = (posting: Posting): boolean => payloadOf(posting) >= ROLES.length;
 
 /** In the order of their documents. */
-export type PostingList = readonly Posting[];
+export type PostingList = Int32Array;
+export const NO_POSTINGS: PostingList = new Int32Array();
+
+/** Every document that is in all the lists is in this one. */
+export const shortestOf = (lists: readonly PostingList[]): PostingList =>
+  lists.reduce((shortest, list) => (list.length < shortest.length ? list : shortest), lists[0] ?? NO_POSTINGS);
 
 /** A document's posting in the list, by binary search. */
 export function findPosting(postings: PostingList, docId: number): Posting | undefined {
@@ -52,14 +58,13 @@ export type Grouper = (
  * red wines cost what one does. `signatures` has a number for each document, from 1 to its length.
  */
 export function makeGrouper(signatures: ArrayLike<number>): Grouper {
-  // All zeros between calls. Allocating it for each would cost more than the rest of the search.
-  const groupOf = new Int32Array(signatures.length);
+  const groupOf = new DocTable(signatures.length);
 
   function admit(postings: PostingList, docIds: number[], firstRoleGroup?: number): void {
     for (const posting of postings) {
       const docId = docIdOf(posting);
-      if (groupOf[docId]) continue;
-      groupOf[docId] = firstRoleGroup ? firstRoleGroup + roleNumberOf(posting) : (signatures[docId] as number);
+      if (groupOf.get(docId)) continue;
+      groupOf.set(docId, firstRoleGroup ? firstRoleGroup + roleNumberOf(posting) : (signatures[docId] as number));
       docIds.push(docId);
     }
   }
@@ -68,33 +73,33 @@ export function makeGrouper(signatures: ArrayLike<number>): Grouper {
   function subdivide(postings: PostingList, first: number): number {
     const subgroups = new Map<number, number>();
     for (const posting of postings) {
-      const group = groupOf[docIdOf(posting)];
+      const group = groupOf.get(docIdOf(posting));
       if (!group) continue;
       const key = group * PAYLOADS + payloadOf(posting);
       let subgroup = subgroups.get(key);
       if (!subgroup) subgroups.set(key, (subgroup = first + subgroups.size));
-      groupOf[docIdOf(posting)] = subgroup;
+      groupOf.set(docIdOf(posting), subgroup);
     }
     return subgroups.size;
   }
 
-  function release(docIds: readonly number[]): number[][] {
-    const groups = new Map<number | undefined, number[]>();
+  function gather(docIds: readonly number[]): number[][] {
+    const groups = new Map<number, number[]>();
     for (const docId of docIds) {
-      const group = groups.get(groupOf[docId]);
+      const group = groups.get(groupOf.get(docId));
       if (group) group.push(docId);
-      else groups.set(groupOf[docId], [docId]);
-      groupOf[docId] = 0;
+      else groups.set(groupOf.get(docId), [docId]);
     }
     return [...groups.values()];
   }
 
-  return (candidates, lists, mentions = []) => {
+  return (candidates, lists, mentions = NO_POSTINGS) => {
+    groupOf.clear();
     const docIds: number[] = [];
     for (const postings of candidates) admit(postings, docIds);
     let nextGroup = signatures.length + 1;
     for (const postings of lists) nextGroup += subdivide(postings, nextGroup);
     admit(mentions, docIds, nextGroup);
-    return release(docIds);
+    return gather(docIds);
   };
 }

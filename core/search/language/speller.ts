@@ -101,7 +101,7 @@ const areKeysNear = (a: string, b = '.'): boolean => a === b || KEYBOARD.include
 function isTypoOf(typed: string, word: string): boolean {
   const { length } = typed;
   let at = 0;
-  while (at < length && typed.charCodeAt(at) === word.charCodeAt(at)) at++;
+  while (at < length && at < word.length && typed.charCodeAt(at) === word.charCodeAt(at)) at++;
   if (length < word.length) return word.endsWith(typed.slice(at));
 
   const here = typed.charAt(at);

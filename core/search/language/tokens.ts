@@ -1,4 +1,4 @@
-import { memoize, MOST_KEPT } from '@/core/search/collections';
+import { groupBy, memoize, MOST_KEPT } from '@/core/search/collections';
 import { stem } from '@/core/search/language/stem';
 import { ABSENCES, STOP_WORDS } from '@/core/search/lexicon/grammar';
 import { SPELLINGS } from '@/core/search/lexicon/spellings';
@@ -25,9 +25,10 @@ const CONNECTIVES = new Map<string, Connective>([
   ['and', 'e'],
 ]);
 
+const WRITTEN_AS = groupBy(CONNECTIVES.keys(), (word) => CONNECTIVES.get(word));
+
 /** The words that a connective may have been written as. */
-export const spellingsOf = (connective: Connective): string[] =>
-  [...CONNECTIVES].filter(([, other]) => other === connective).map(([word]) => word);
+export const spellingsOf = (connective: Connective): readonly string[] => WRITTEN_AS.get(connective) ?? [];
 
 const EFFECTS = new Map<string, Word['effect']>([
   ...stemsOf(fold(STOP_WORDS)).map((word) => [word, 'none'] as const),

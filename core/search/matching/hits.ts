@@ -95,7 +95,7 @@ function postingsIn(clauses: readonly Clause[]): PostingList[] {
   const lists: PostingList[] = [];
   for (const { alternatives } of clauses) {
     for (const { postings, barred } of alternatives) {
-      for (const list of barred.length > 0 ? [...postings, ...barred] : postings) {
+      for (const list of barred ? [...postings, ...barred] : postings) {
         if (!lists.includes(list)) lists.push(list);
       }
     }

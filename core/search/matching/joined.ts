@@ -1,5 +1,5 @@
-import { perWord, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { docIdOf, findPosting } from '@/core/search/indexing/postings';
+import { perWord, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docIdOf, findPosting, shortestOf } from '@/core/search/indexing/postings';
 import { loanwordsLike } from '@/core/search/language/loanwords';
 import { corrections, soundAlikes } from '@/core/search/language/speller';
 import { stem } from '@/core/search/language/stem';
@@ -12,9 +12,9 @@ const PREPOSITION = /^(?:d[aeo]|com|sem|para)(?=..)/;
 
 /** Whether some product, or the lexicon, has these keys together. */
 export function goTogether(index: SearchIndex, keys: readonly string[]): boolean {
-  const lists = keys.map((key) => index.postings.get(key) ?? []);
+  const lists = keys.map((key) => postingsOf(index, key));
   const hasAll = (posting: number): boolean => lists.every((list) => findPosting(list, docIdOf(posting)) !== undefined);
-  return SYNONYMS.has(keys.join('')) || rarestPostings(index, keys).some(hasAll);
+  return SYNONYMS.has(keys.join('')) || shortestOf(lists).some(hasAll);
 }
 
 /** The first way to read one word as two that the catalogue has: "cocacola", "lavatudo". */

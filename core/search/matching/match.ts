@@ -20,7 +20,7 @@ function roleIn(docId: number, { postings, barred }: Alternative): Role | undefi
     if (first === 'head' && role === 'brandPart' && postings.length === 2) return undefined;
     first ??= role === 'brandPart' && postings.length > 1 ? 'brand' : role;
   }
-  for (const list of barred) if (findPosting(list, docId) !== undefined) return undefined;
+  if (barred) for (const list of barred) if (findPosting(list, docId) !== undefined) return undefined;
   return first;
 }
 

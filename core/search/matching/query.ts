@@ -1,5 +1,5 @@
-import { docAt, perWord, rarestPostings, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { docIdOf, type PostingList } from '@/core/search/indexing/postings';
+import { docAt, perWord, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docIdOf, shortestOf, type PostingList } from '@/core/search/indexing/postings';
 import { CONTAINERS, FOODS } from '@/core/search/language/families';
 import { relatives } from '@/core/search/language/speller';
 import { otherGender } from '@/core/search/language/stem';
@@ -19,7 +19,7 @@ export interface Alternative {
   /** Those of the rarest key. */
   candidates: PostingList;
   /** Those of each word that a product must not have. */
-  barred: readonly PostingList[];
+  barred: readonly PostingList[] | undefined;
   isSynonym: boolean;
 }
 
@@ -57,12 +57,14 @@ const alone = (key: string): Phrase => ({ keys: [key] });
 /** Those of the phrases that some product may have: first the shopper's own, then what stands for them. */
 function alternativesOf(index: SearchIndex, own: readonly Phrase[], synonyms: readonly Phrase[] = []): Alternative[] {
   const alternatives: Alternative[] = [];
-  const postingsOf = (key: string): PostingList => index.postings.get(key) ?? [];
-  [...own, ...synonyms].forEach(({ keys, unless = [] }, position) => {
-    const candidates = rarestPostings(index, keys);
-    if (candidates.length === 0) return;
-    const isSynonym = position >= own.length;
-    alternatives.push({ keys, postings: keys.map(postingsOf), candidates, barred: unless.map(postingsOf), isSynonym });
+  // Not `map`: V8 lays its arrays out in two ways, and matching would be compiled again for the second.
+  const listsOf = (keys: readonly string[]): PostingList[] => Array.from(keys, (key) => postingsOf(index, key));
+  [...own, ...synonyms].forEach(({ keys, unless }, position) => {
+    const postings = listsOf(keys);
+    const candidates = shortestOf(postings);
+    const barred = unless?.length ? listsOf(unless) : undefined;
+    if (candidates.length > 0)
+      alternatives.push({ keys, postings, candidates, barred, isSynonym: position >= own.length });
   });
   return alternatives;
 }
@@ -135,9 +137,10 @@ function clauseForPhrase(index: SearchIndex, { connective }: Token, keys: readon
   return { key: keys.join(' '), connective, type: 'required', alternatives, continuesBrand: false };
 }
 
+const asSize = perWord((index, key) => alternativesOf(index, [alone(key)]));
+
 function clauseForSize(index: SearchIndex, key: string): Clause {
-  const alternatives = alternativesOf(index, [alone(key)]);
-  return { key, connective: 'none', type: 'size', alternatives, continuesBrand: false };
+  return { key, connective: 'none', type: 'size', alternatives: asSize(index, key), continuesBrand: false };
 }
 
 function clausesFor(index: SearchIndex, tokens: readonly Token[]): Clause[] {
@@ -173,12 +176,11 @@ export function namesKind({ heads }: SearchIndex, { alternatives }: Clause): boo
 /** Whether an opening word such as "saco" is what is wanted, as in "saco do lixo", and not what "batatas" come in. */
 function isTheGoods(index: SearchIndex, first: Clause, next: Clause | undefined): boolean {
   if (!next || next.connective === 'para' || !(namesKind(index, next) || index.brands.has(next.key))) return true;
-  const bearers = (WRAPPING.has(first.key) && index.postings.get(first.key)) || [];
-  return bearers
-    .map((posting) => docAt(index, docIdOf(posting)))
-    .some(
-      ({ noun, details, roles }) => noun === first.key && details[0] === next.key && roles.get(next.key) === 'detail',
-    );
+  if (!WRAPPING.has(first.key)) return false;
+  return postingsOf(index, first.key).some((posting) => {
+    const { noun, details, roles } = docAt(index, docIdOf(posting));
+    return noun === first.key && details[0] === next.key && roles.get(next.key) === 'detail';
+  });
 }
 
 function isTelling({ key }: Token, position: number, tokens: readonly Token[]): boolean {

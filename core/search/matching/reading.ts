@@ -36,10 +36,12 @@ const AS_BRAND_ALONE: Reading = { name: 'a brand alone', accepts: ({ isBrand, op
 /** Some retailers leave the brand's field empty, and write the brand anywhere in the name. */
 const AS_UNMARKED_BRAND: Reading = { name: 'a brand inside names', accepts: ({ opening }) => opening === 'detail' };
 
-function readingsFor({ lead, isOneWord }: Opening): Reading[] {
-  if (!THINGS.has(lead.key)) return [...AS_KIND, AS_BRAND];
+function asBrand({ lead, isOneWord }: Opening, hits: readonly Hit[]): Reading | undefined {
+  const isThing = THINGS.has(lead.key);
   // "vaca que ri" is a brand, but a shop with no duck must not take "pato" for the toilet cleaner.
-  return isOneWord ? AS_KIND : [...AS_KIND, AS_BRAND_ALONE];
+  if (isThing && isOneWord) return undefined;
+  const reading = isThing ? AS_BRAND_ALONE : AS_BRAND;
+  return hits.some(reading.accepts) ? reading : undefined;
 }
 
 function asImpliedKind(index: SearchIndex, { lead }: Opening, hits: readonly Hit[]): Reading | undefined {
@@ -55,7 +57,10 @@ function asImpliedKind(index: SearchIndex, { lead }: Opening, hits: readonly Hit
 
 /** The surest reading that some product meets: as a kind, else as a brand, else as a word that implies a kind. */
 export function chooseReading(index: SearchIndex, opening: Opening, hits: readonly Hit[]): Reading | undefined {
-  return readingsFor(opening).find(({ accepts }) => hits.some(accepts)) ?? asImpliedKind(index, opening, hits);
+  if (hits.length === 0) return undefined;
+  return (
+    AS_KIND.find(({ accepts }) => hits.some(accepts)) ?? asBrand(opening, hits) ?? asImpliedKind(index, opening, hits)
+  );
 }
 
 /** Where nothing is what was asked for, whether a product with all the words is still better than no answer. */

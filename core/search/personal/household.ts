@@ -6,6 +6,7 @@ import { rangeOf } from '@/core/search/personal/range';
 import { isRegular, regularsAmong, regularsWith, type Regular, type Shopper } from '@/core/search/personal/shopper';
 import { BRAND, DIET, TASTE } from '@/core/search/personal/weights';
 
+const brandOf = (regular?: Regular): string => regular?.doc.product.brand ?? '';
 const kindsAmong = (regulars: readonly Regular[]): number => new Set(regulars.map(({ doc }) => doc.noun)).size;
 
 const rememberedOn = memoize((today) => {
@@ -36,17 +37,21 @@ export function keepsDiet(index: SearchIndex, shopper: Shopper, key: string): bo
 /** The brands that the household keeps to across kinds of product. */
 export function keptBrands(index: SearchIndex, shopper: Shopper): string[] {
   const regulars = rememberedRegulars(index, shopper);
-  const kinds = [...tally(regulars.map(({ doc }) => doc.noun))];
+  const kinds = tally(regulars.map(({ doc }) => doc.noun));
   const { brandShares } = rangeOf(index);
-  const byChance = (brand: string): number =>
-    kinds.reduce((sum, [noun, count]) => sum + count * (brandShares(noun).get(brand) ?? 0), 0);
+  const isBeyondChance = (brand: string, bought: number): boolean => {
+    let byChance = 0;
+    for (const [noun, count] of kinds) {
+      byChance += count * (brandShares(noun).get(brand) ?? 0);
+      if (bought < BRAND.lift * byChance) return false;
+    }
+    return true;
+  };
 
-  return [...groupBy(regulars, ({ doc }) => doc.product.brand)]
-    .filter(([brand, bought]) => brand && bought.length >= BRAND.leastKinds)
-    .sort(([, a], [, b]) => b.length - a.length)
+  return [...groupBy(regulars, brandOf).values()]
+    .filter((bought) => bought.length >= BRAND.leastKinds && brandOf(bought[0]))
+    .sort((a, b) => b.length - a.length)
     .slice(0, BRAND.mostWeighed)
-    .filter(
-      ([brand, bought]) => kindsAmong(bought) >= BRAND.leastKinds && bought.length >= BRAND.lift * byChance(brand),
-    )
-    .map(([brand]) => brand);
+    .filter((bought) => kindsAmong(bought) >= BRAND.leastKinds && isBeyondChance(brandOf(bought[0]), bought.length))
+    .map((bought) => brandOf(bought[0]));
 }

@@ -1,5 +1,7 @@
-import type { SearchIndex } from '@/core/search/indexing/buildIndex';
-import { docIdOf, type Posting } from '@/core/search/indexing/postings';
+import { memoizeWeakly } from '@/core/search/collections';
+import { postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { DocTable } from '@/core/search/indexing/docTable';
+import { docIdOf, type PostingList } from '@/core/search/indexing/postings';
 import { DIETS, isNeed } from '@/core/search/personal/needs';
 import type { Described } from '@/core/search/personal/range';
 import { LIKENESS } from '@/core/search/personal/weights';
@@ -24,14 +26,14 @@ function featuresOf({ brands }: SearchIndex, { roles, product }: Described): Fea
 /** 1 for a word that half the products have, and 0 for one that all or none have. */
 const splitting = (share: number): number => 4 * share * (1 - share);
 
-/** For each document, its position among those being compared, plus one. All zeros between calls. */
-let positions = new Int32Array();
+/** For each document, its position among those being compared, plus one. */
+const positionsFor = memoizeWeakly(({ docs }: SearchIndex) => new DocTable(docs.length));
 
 /** The positions of those that have a word. Its postings are far quicker to read than the documents. */
-function bearersAmong(postings: readonly Posting[] = []): number[] {
+function bearersAmong(positions: DocTable, postings: PostingList): number[] {
   const bearers: number[] = [];
   for (const posting of postings) {
-    const position = positions[docIdOf(posting)];
+    const position = positions.get(docIdOf(posting));
     if (position) bearers.push(position - 1);
   }
   return bearers;
@@ -44,10 +46,11 @@ export function likenessTo(
   docIds: readonly number[],
   brandWeight: number = LIKENESS.brand,
 ): number[] {
-  if (positions.length < index.docs.length) positions = new Int32Array(index.docs.length);
+  const positions = positionsFor(index);
+  positions.clear();
   const shared: number[] = [];
   for (const docId of docIds) {
-    positions[docId] = shared.push(model.amount && index.amounts[docId] === model.amount ? LIKENESS.size : 0);
+    positions.set(docId, shared.push(model.amount && index.amounts[docId] === model.amount ? LIKENESS.size : 0));
   }
 
   const features = featuresOf(index, model);
@@ -56,7 +59,7 @@ export function likenessTo(
   let lead = LIKENESS.firstWord;
   let whole = LIKENESS.size;
   for (const { key, type } of features) {
-    const bearers = bearersAmong(index.postings.get(key));
+    const bearers = bearersAmong(positions, postingsOf(index, key));
     const split = splitting(bearers.length / docIds.length);
     if (!split) continue;
     const weight = type === 'variety' ? split + lead : weights[type];
@@ -65,6 +68,5 @@ export function likenessTo(
     for (const position of bearers) shared[position] = (shared[position] ?? 0) + weight;
   }
 
-  for (const docId of docIds) positions[docId] = 0;
   return shared.map((weight) => Math.max(0, weight / whole));
 }

@@ -2,7 +2,7 @@ import type { Product } from '@/core/model';
 import { indexNames, type SkusNamed } from '@/core/relisting';
 import { memoize, memoizeWeakly, tally } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
-import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docAt, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { readName } from '@/core/search/indexing/name';
 import { docIdOf, findPosting } from '@/core/search/indexing/postings';
 import { familyOf } from '@/core/search/language/families';
@@ -29,7 +29,7 @@ export interface Range {
 
 /** The documents that are this: the products of a noun, or of a whole family. */
 export function docIdsOf(index: SearchIndex, head: string): number[] {
-  return (index.heads.get(head) ?? []).map(docIdOf);
+  return Array.from(index.heads.get(head) ?? [], docIdOf);
 }
 
 function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
@@ -39,7 +39,7 @@ function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
 
 function wordShareOf(index: SearchIndex, key: string, noun: string): number {
   const docIds = docIdsOf(index, noun);
-  const postings = index.postings.get(key) ?? [];
+  const postings = postingsOf(index, key);
   return docIds.filter((docId) => findPosting(postings, docId) !== undefined).length / (docIds.length || 1);
 }
 

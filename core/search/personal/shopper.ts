@@ -1,6 +1,6 @@
 import type { PurchaseStat } from '@/core/purchases';
 import { carryOver } from '@/core/relisting';
-import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docAt, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf } from '@/core/search/indexing/postings';
 import { rangeOf, type Described } from '@/core/search/personal/range';
 import { TASTE } from '@/core/search/personal/weights';
@@ -65,7 +65,7 @@ export function regularsAmong(index: SearchIndex, { stats }: Shopper, docIds: re
 /** The regulars that have this word, whether or not the shop still sells them. */
 export function regularsWith(index: SearchIndex, shopper: Shopper, key: string): Regular[] {
   const bought: number[] = [];
-  for (const posting of index.postings.get(key) ?? []) {
+  for (const posting of postingsOf(index, key)) {
     if (shopper.stats.has(docIdOf(posting))) bought.push(docIdOf(posting));
   }
   return [...regularsAmong(index, shopper, bought), ...shopper.dropped.filter(({ doc }) => doc.roles.has(key))];
