@@ -32,7 +32,7 @@ export const EXCLAMATIONS = `
 /** They say that much or little is wanted, and give no quantity. */
 export const VAGUE_AMOUNTS = `
   um pouco, um pouquinho, um bocado, um bocadinho, um bocadito, um nadinha, um pedaço, um pedacinho, um naco, um monte, montes de, uma data,
-  uma carrada, carradas, resmas de, uma porção, maningue, bastante, bastantes, uns quantos, umas quantas`;
+  uma carrada, carradas, resmas de, uma porção, maningue, bastante, bastantes, uns poucos, umas poucas, uns quantos, umas quantas`;
 
 /** They announce one more product, so a "não" or an "afinal" beside them corrects nothing. */
 export const ADDITIONS = `
@@ -112,7 +112,7 @@ export const VAGUE = `
   fim, feira, teste, mãe, mamã, pai, pais, filho, filha, filhos, filhas, marido, mulher, esposa, avó, avô, avós, neto, neta,
   netos, sogra, sogro, sogros, irmão, irmã, tio, tia, primos, vizinha, vizinho, amigo, amiga, amigos, família, gente,
   pessoal, pessoas, malta, miúdo, miúda, miúdos, miúdas, menino, menina, meninos, meninas, putos, crianças, amor, querido,
-  querida, senhor, senhora, senhores, pena, sorte, jeito, pressa, fome, sede, incómodo, maçada, fineza, chatice, certeza, dúvida, maneira, parte,
+  querida, senhor, senhora, senhores, pena, sorte, jeito, pressa, fome, sede, incómodo, maçada, fineza, impressão, chatice, certeza, dúvida, maneira, parte,
   lado, sítio, altura, ano, anos, vida, assunto, questão, pergunta, mensagem, nome, stock, principal,
   essencial, essenciais, básico, básicos, habitual, habituais, último, última, últimos, últimas, mesma, mesmos, mesmas,
   vazio, vazia, cheio, cheia, fácil, difícil, ideal, impecável, porreiro, beleza, combinado, feito, entendido, okey,

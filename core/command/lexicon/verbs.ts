@@ -36,7 +36,7 @@ export const RUNNING_OUT = {
   regular: 'faltar, acabar, esgotar, gastar, terminar',
   forms: `
     em falta, faz falta, fazem falta, fazia falta, fazer falta, no fim, no final, no finzinho, no fundo, por um fio, mal de, curtos de, não chega, não chegam, não vai chegar, está vazio, está vazia, ao fim, nas últimas, foi-se, foram-se,
-    lá se foi, lá se foram, não pode faltar, não podem faltar, quase sem, mesmo sem, ando sem, andado sem, tem de haver, tem que haver, andamos sem, sem falta, sem esquecer,
+    lá se foi, lá se foram, não pode faltar, não podem faltar, quase sem, sem nada de, mesmo sem, ando sem, andado sem, tem de haver, tem que haver, andamos sem, sem falta, sem esquecer,
     foi à vida, foram à vida, já era, ainda não disse, ainda não pedi`,
 };
 

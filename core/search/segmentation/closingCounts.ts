@@ -4,6 +4,7 @@ import { valueOf } from '@/core/command/numbers';
 import { isAmount } from '@/core/command/quantity';
 import { numeralOf, type Term } from '@/core/command/term';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
+import { FOODS } from '@/core/search/language/families';
 import { textRelevance } from '@/core/search/matching/relevance';
 import { isGoods, nounKeyOf } from '@/core/search/segmentation/nouns';
 
@@ -16,6 +17,8 @@ function counts(index: SearchIndex, words: Words): boolean {
   const value = valueOf(words.at(-1)?.word ?? '');
   const noun = phrases.map(nounKeyOf).findLast((key) => isGoods(key) || index.heads.has(key));
   if (!noun || !Number.isInteger(value) || value < 1 || value > MOST) return false;
+  // "pão dez" is no "Pão 10 Cereais".
+  if (FOODS.has(nounKeyOf(words.slice(-2)))) return true;
   const [best] = textRelevance(index, `${noun} ${words.at(-2)?.word} ${value}`, { allWords: true }).hits;
   return !best?.hit.matched.some(({ alternative }) => alternative.keys[0] === String(value));
 }

@@ -125,13 +125,14 @@ describe('other speakers', () =>
   asks(`
     eita acabou o feijão viu => feijão
     valha-me deus já não tenho açúcar => açúcar
-    um monte de bananas => bananas
+    um monte de bananas e uns poucos de alhos => bananas | alhos
     um quilinho de batatas => um quilo de batatas
     uma meia dúzia de laranjas => 6 laranjas
     leite que não tenha lactose => leite sem lactose
     bananas das mais pequenas => bananas das pequenas
     melão se for doce => melão
     leite qualquer um menos o magro => leite
+    tô sem nada de açúcar => açúcar
     escapou-me a manteiga => manteiga
     os ovos devem ser adicionados à lista => ovos
     atualiza a minha lista com mel => mel
