@@ -28,9 +28,10 @@ export interface SearchIndex {
   /** The most typical first. A document's id is its position here. */
   docs: readonly ProductDoc[];
   docIdOfSku: Map<string, number>;
-  /** Two fields of the documents, by id. Ranking reads them of hundreds, which is quicker where they lie together. */
+  /** Three fields of the documents, by id. Ranking reads them of hundreds, which is quicker where they lie together. */
   amounts: Float64Array;
   atypicalities: Float64Array;
+  brandNames: readonly string[];
   /** A word that fewer products have is a rare one. */
   fewestCommon: number;
   /** The products that have each word. */
@@ -136,6 +137,7 @@ export function assembleIndex(
     docIdOfSku: new Map(docs.map(({ product }, docId) => [product.sku, docId])),
     amounts: new Float64Array(docs.map(({ amount = 0 }) => amount)),
     atypicalities: new Float64Array(docs.map(({ atypicality }) => atypicality)),
+    brandNames: docs.map(({ product }) => product.brand),
     fewestCommon: Math.ceil(docs.length * TYPOS.rareShare),
     postings,
     groupAlike: makeGrouper(new Int32Array(numberSignatures(docs))),
@@ -167,6 +169,13 @@ export function buildIndex(products: readonly Product[]): SearchIndex {
 export const docAt = ({ docs }: SearchIndex, docId: number = 0): ProductDoc => docs[docId] as ProductDoc;
 
 export const postingsOf = ({ postings }: SearchIndex, key: string): PostingList => postings.get(key) ?? NO_POSTINGS;
+
+export function postingsOfEach(index: SearchIndex, keys: readonly string[]): PostingList[] {
+  // Not `map`: V8 lays its results out in two ways, and would compile all of matching again for the second.
+  const lists: PostingList[] = [];
+  for (const key of keys) lists.push(postingsOf(index, key));
+  return lists;
+}
 
 /** How many products have the word. */
 export const docFrequency = (index: SearchIndex, key: string): number => postingsOf(index, key).length;

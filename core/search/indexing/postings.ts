@@ -43,63 +43,81 @@ export function findPosting(postings: PostingList, docId: number): Posting | und
   return undefined;
 }
 
-/**
- * Groups the ids of the `candidates` that have one signature, and the same payload or none in each of the `lists`. Any
- * other documents among `mentions` are grouped by role alone.
- */
-export type Grouper = (
-  candidates: readonly PostingList[],
-  lists: readonly PostingList[],
-  mentions?: PostingList,
-) => number[][];
+/** Which documents to group, and by what. */
+interface Selection {
+  candidates: readonly PostingList[];
+  /** The candidates of a group have one signature, and the same payload or none in each of these. */
+  lists: readonly PostingList[];
+  /** Any other documents among these are grouped by role alone. */
+  mentions: PostingList;
+}
+
+export interface Group<Match> {
+  docIds: number[];
+  match: Match;
+}
+
+/** `match` is asked of one document for all that have the same payloads. Where it gives null, they are left out. */
+export type Grouper = <Match>(selection: Selection, match: (docId: number) => Match | null) => Group<Match>[];
 
 /**
  * This is what makes search fast. A query is matched once for each group of documents that it cannot tell apart, so 500
  * red wines cost what one does. `signatures` has a number for each document, from 1 to its length.
  */
 export function makeGrouper(signatures: ArrayLike<number>): Grouper {
-  const groupOf = new DocTable(signatures.length);
+  // The documents of one class have the same payloads.
+  const classOf = new DocTable(signatures.length);
 
-  function admit(postings: PostingList, docIds: number[], firstRoleGroup?: number): void {
+  function admit(postings: PostingList, docIds: number[], firstRoleClass: number): void {
     for (const posting of postings) {
       const docId = docIdOf(posting);
-      if (groupOf.get(docId)) continue;
-      groupOf.set(docId, firstRoleGroup ? firstRoleGroup + roleNumberOf(posting) : (signatures[docId] as number));
+      if (classOf.get(docId)) continue;
+      classOf.set(docId, firstRoleClass ? firstRoleClass + roleNumberOf(posting) : 1);
       docIds.push(docId);
     }
   }
 
-  /** Numbers the new groups from `first`, and returns how many there are. */
+  /** Numbers the new classes from `first`, and returns how many there are. */
   function subdivide(postings: PostingList, first: number): number {
-    const subgroups = new Map<number, number>();
+    const subclasses = new Map<number, number>();
     for (const posting of postings) {
-      const group = groupOf.get(docIdOf(posting));
-      if (!group) continue;
-      const key = group * PAYLOADS + payloadOf(posting);
-      let subgroup = subgroups.get(key);
-      if (!subgroup) subgroups.set(key, (subgroup = first + subgroups.size));
-      groupOf.set(docIdOf(posting), subgroup);
+      const parent = classOf.get(docIdOf(posting));
+      if (!parent) continue;
+      const key = parent * PAYLOADS + payloadOf(posting);
+      let subclass = subclasses.get(key);
+      if (!subclass) subclasses.set(key, (subclass = first + subclasses.size));
+      classOf.set(docIdOf(posting), subclass);
     }
-    return subgroups.size;
+    return subclasses.size;
   }
 
-  function gather(docIds: readonly number[]): number[][] {
-    const groups = new Map<number, number[]>();
+  function gather<Match>(
+    docIds: readonly number[],
+    firstRoleClass: number,
+    read: (docId: number) => Match | null,
+  ): Group<Match>[] {
+    const matches = new Array<Match | null>(firstRoleClass + ROLES.length);
+    const groups = new Map<number, Group<Match>>();
     for (const docId of docIds) {
-      const group = groups.get(groupOf.get(docId));
-      if (group) group.push(docId);
-      else groups.set(groupOf.get(docId), [docId]);
+      const ofDoc = classOf.get(docId);
+      if (matches[ofDoc] === undefined) matches[ofDoc] = read(docId);
+      const match = matches[ofDoc];
+      if (!match) continue;
+      const key = ofDoc < firstRoleClass ? ofDoc + matches.length * (signatures[docId] as number) : ofDoc;
+      const group = groups.get(key);
+      if (group) group.docIds.push(docId);
+      else groups.set(key, { docIds: [docId], match });
     }
     return [...groups.values()];
   }
 
-  return (candidates, lists, mentions = NO_POSTINGS) => {
-    groupOf.clear();
+  return ({ candidates, lists, mentions }, match) => {
+    classOf.clear();
     const docIds: number[] = [];
-    for (const postings of candidates) admit(postings, docIds);
-    let nextGroup = signatures.length + 1;
-    for (const postings of lists) nextGroup += subdivide(postings, nextGroup);
-    admit(mentions, docIds, nextGroup);
-    return gather(docIds);
+    for (const postings of candidates) admit(postings, docIds, 0);
+    let nextClass = 2;
+    for (const postings of lists) nextClass += subdivide(postings, nextClass);
+    admit(mentions, docIds, nextClass);
+    return gather(docIds, nextClass, match);
   };
 }

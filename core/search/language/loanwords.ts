@@ -51,8 +51,7 @@ const LOOSELY_HEARD_AS: Record<string, string[]> = {
 };
 const MANY_CONSONANTS = 5;
 
-const soundOf = (word: string): string => SOUNDS.reduce((sound, rule) => sound.replace(...rule), word);
-const heardSoundOf = memoize(soundOf, MOST_KEPT);
+const soundOf = memoize((word) => SOUNDS.reduce((sound, rule) => sound.replace(...rule), word), MOST_KEPT);
 /** A foreign "x" is "ks", and a Portuguese one "sh". */
 const foreignSoundOf = (word: string): string => soundOf(word.replace(/x/g, 'ks'));
 const consonantsOf = (sound: string): string => sound.replace(/[aeiou]/g, '');
@@ -66,7 +65,7 @@ export function indexLoanwords(names: Iterable<string>): Loanwords {
 
 /** The foreign words and brands that a Portuguese speaker says as `heard`. */
 export function loanwordsLike(loanwords: Loanwords, heard: string): string[] {
-  const sound = heardSoundOf(heard);
+  const sound = soundOf(heard);
   const consonants = consonantsOf(sound);
   const names = loanwords.get(consonants);
   if (!names) return [];

@@ -32,10 +32,7 @@ const SOUNDS: [RegExp, string][] = [
   [/(.)\1+/g, '$1'],
 ];
 
-export const soundOf = memoize(
-  (key) => SOUNDS.reduce((sound, rule) => sound.replace(rule[0], rule[1]), key),
-  MOST_KEPT,
-);
+export const soundOf = memoize((key) => SOUNDS.reduce((sound, rule) => sound.replace(...rule), key), MOST_KEPT);
 
 const ROOT_LENGTH = 5;
 const rootOf = (key: string): string => key.slice(0, ROOT_LENGTH);

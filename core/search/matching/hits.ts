@@ -1,28 +1,32 @@
 import type { ProductDoc, Role } from '@/core/search/document';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FORM, hasFormAsHead } from '@/core/search/indexing/name';
-import { findPosting, isOfDetail, type PostingList } from '@/core/search/indexing/postings';
+import { findPosting, isOfDetail, NO_POSTINGS, type Group, type PostingList } from '@/core/search/indexing/postings';
 import { sensesOf } from '@/core/search/language/senses';
-import { isOfBrand, matchClause, matchClauses, type MatchedClause } from '@/core/search/matching/match';
+import { isOfBrand, matchClauses, type MatchedClause } from '@/core/search/matching/match';
 import { isRequired, type Clause } from '@/core/search/matching/query';
 
-/** A group of documents that a query cannot tell apart, and how they match it. */
-export interface Hit {
-  /** The most typical first. */
-  docIds: readonly number[];
-  /** The first of them, which stands for all. */
-  doc: ProductDoc;
+/** How a document has the query's words, whatever product it is. */
+export interface WordMatch {
   matched: readonly MatchedClause[];
   missed: readonly Clause[];
-  /** What the query's first word is to the product, brand aside. The product is what was asked for only if `head`. */
-  opening: Role | undefined;
-  /** The compounds of its noun that the query makes, as in `ProductDoc.senses`. */
-  senses: number;
   isBrand: boolean;
   /** How many of its details the query gives. */
   detailsMatched: number;
   /** How many clauses it matches otherwise than as the shopper put them. */
   inexact: number;
+}
+
+/** A group of documents that a query cannot tell apart, and how they match it. */
+export interface Hit extends WordMatch {
+  /** The most typical first. */
+  docIds: readonly number[];
+  /** The first of them, which stands for all. */
+  doc: ProductDoc;
+  /** What the query's first word is to the product, brand aside. The product is what was asked for only if `head`. */
+  opening: Role | undefined;
+  /** The compounds of its noun that the query makes, as in `ProductDoc.senses`. */
+  senses: number;
 }
 
 function isInexact({ clause: { type, connective }, alternative, role }: MatchedClause): boolean {
@@ -39,47 +43,49 @@ function openingOf(
   doc: ProductDoc,
   clauses: readonly Clause[],
   matched: readonly MatchedClause[],
-): { role?: Role; isForm?: boolean } {
+): { role: Role | undefined; isForm: boolean } {
   let form: Role | undefined;
   for (const clause of clauses) {
     const match = matchOf(clause, matched);
     if (!isRequired(clause) || (match && isOfBrand(match))) continue;
     // A product that lacks the first word cannot be what the query opens with.
-    if (!match && !form) return { role: 'extra' };
-    if (match && (match.role === 'head' || !FORM.has(clause.key) || hasFormAsHead(doc))) return { role: match.role };
+    if (!match && !form) return { role: 'extra', isForm: false };
+    if (match && (match.role === 'head' || !FORM.has(clause.key) || hasFormAsHead(doc)))
+      return { role: match.role, isForm: false };
     form = match?.role ?? form;
   }
   return { role: form, isForm: form !== undefined };
 }
 
-function classify(index: SearchIndex, docIds: readonly number[], clauses: readonly Clause[]): Hit {
-  const docId = docIds[0] as number;
-  const doc = docAt(index, docId);
+function matchWords(docId: number, clauses: readonly Clause[]): WordMatch {
   const matched = matchClauses(docId, clauses);
-  let senses = 0;
   let detailsMatched = 0;
   let inexact = 0;
   for (const match of matched) {
     if (isInexact(match)) inexact++;
     if (match.role === 'brandPart') continue;
-    senses |= sensesOf(doc.markers, match.alternative.keys);
     for (const list of match.alternative.postings) if (isOfDetail(findPosting(list, docId) ?? 0)) detailsMatched++;
   }
-  const isBrand = matched.some(isOfBrand);
-  const opening = openingOf(doc, clauses, matched);
+  const missed: Clause[] = [];
+  for (const clause of clauses) if (!matchOf(clause, matched)) missed.push(clause);
+  return { matched, missed, isBrand: matched.some(isOfBrand), detailsMatched, inexact };
+}
+
+function sensesMade({ markers }: ProductDoc, matched: readonly MatchedClause[]): number {
+  let senses = 0;
+  for (const { role, alternative } of matched) if (role !== 'brandPart') senses |= sensesOf(markers, alternative.keys);
+  return senses;
+}
+
+function classify(index: SearchIndex, { docIds, match }: Group<WordMatch>, clauses: readonly Clause[]): Hit {
+  const { matched, missed, isBrand, detailsMatched, inexact } = match;
+  const doc = docAt(index, docIds[0]);
+  const { role, isForm } = openingOf(doc, clauses, matched);
   // "cápsulas dolce gusto" are whatever that brand has in capsules.
-  const isFormOfBrand = opening.isForm && isBrand;
-  return {
-    docIds,
-    doc,
-    matched,
-    missed: matched.length === clauses.length ? [] : clauses.filter((clause) => !matchOf(clause, matched)),
-    opening: isFormOfBrand ? 'head' : opening.role,
-    senses: isFormOfBrand ? doc.senses : senses,
-    isBrand,
-    detailsMatched,
-    inexact,
-  };
+  const isFormOfBrand = isForm && isBrand;
+  const opening = isFormOfBrand ? 'head' : role;
+  const senses = isFormOfBrand ? doc.senses : sensesMade(doc, matched);
+  return { docIds, doc, matched, missed, opening, senses, isBrand, detailsMatched, inexact };
 }
 
 /** The query opens with the product's noun, and makes the same compound of it, or none. */
@@ -103,34 +109,37 @@ function postingsIn(clauses: readonly Clause[]): PostingList[] {
   return lists;
 }
 
-/** How the documents that may match any of the `leading` clauses match all the `clauses`. */
-export function findHits(index: SearchIndex, leading: readonly Clause[], clauses: readonly Clause[]): Hit[] {
-  const candidates = leading.flatMap(({ alternatives }) => alternatives.map((alternative) => alternative.candidates));
-  return index.groupAlike(candidates, postingsIn(clauses)).map((docIds) => classify(index, docIds, clauses));
+/** How the `candidates` match the clauses, where that `isEnough`. */
+export function findHits(
+  index: SearchIndex,
+  clauses: readonly Clause[],
+  isEnough: (match: WordMatch) => boolean,
+  candidates: readonly PostingList[],
+  mentions = NO_POSTINGS,
+): Hit[] {
+  const groups = index.groupAlike({ candidates, lists: postingsIn(clauses), mentions }, (docId) => {
+    const match = matchWords(docId, clauses);
+    return isEnough(match) ? match : null;
+  });
+  return groups.map((group) => classify(index, group, clauses));
 }
 
-function matchesAll(docId: number, clauses: readonly Clause[]): boolean {
-  for (const clause of clauses) if (!matchClause(docId, clause)) return false;
-  return true;
-}
+const isFull = ({ missed }: WordMatch): boolean => !missed.some(isRequired);
+const rarer = (a: Clause, b: Clause): Clause => (estimatedHits(b) < estimatedHits(a) ? b : a);
 
-/** The documents that match every required clause. */
+/** The documents that match every required clause, of which there must be one. */
 export function findFullHits(index: SearchIndex, clauses: readonly Clause[]): Hit[] {
-  const [rarest, ...others] = clauses.filter(isRequired).sort((a, b) => estimatedHits(a) - estimatedHits(b));
-  if (!rarest || rarest.alternatives.length === 0) return [];
+  const required = clauses.filter(isRequired);
+  const { key, alternatives } = required.reduce(rarer);
+  if (alternatives.length === 0) return [];
 
   // Where one word names a kind, the products that only mention it need not be told apart.
-  const heads = others.length === 0 && index.heads.get(rarest.key);
-  const mentions = heads ? index.postings.get(rarest.key) : undefined;
-  const candidates = rarest.alternatives.map(({ keys, candidates: list }) =>
+  const heads = required.length === 1 && index.heads.get(key);
+  const mentions = heads ? index.postings.get(key) : undefined;
+  const candidates = alternatives.map(({ keys, candidates: list }) =>
     heads && list === mentions && keys.length === 1 ? heads : list,
   );
-  const hits: Hit[] = [];
-  for (const docIds of index.groupAlike(candidates, postingsIn(clauses), mentions)) {
-    const hit = matchesAll(docIds[0] as number, others) && classify(index, docIds, clauses);
-    if (hit && !hit.missed.some(isRequired)) hits.push(hit);
-  }
-  return hits;
+  return findHits(index, clauses, isFull, candidates, mentions);
 }
 
 /** How many products of each noun these are. */

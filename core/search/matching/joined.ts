@@ -1,4 +1,4 @@
-import { perWord, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { perWord, postingsOfEach, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf, findPosting, shortestOf } from '@/core/search/indexing/postings';
 import { loanwordsLike } from '@/core/search/language/loanwords';
 import { corrections, soundAlikes } from '@/core/search/language/speller';
@@ -12,7 +12,7 @@ const PREPOSITION = /^(?:d[aeo]|com|sem|para)(?=..)/;
 
 /** Whether some product, or the lexicon, has these keys together. */
 export function goTogether(index: SearchIndex, keys: readonly string[]): boolean {
-  const lists = keys.map((key) => postingsOf(index, key));
+  const lists = postingsOfEach(index, keys);
   const hasAll = (posting: number): boolean => lists.every((list) => findPosting(list, docIdOf(posting)) !== undefined);
   return SYNONYMS.has(keys.join('')) || shortestOf(lists).some(hasAll);
 }

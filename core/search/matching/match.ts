@@ -25,7 +25,7 @@ function roleIn(docId: number, { postings, barred }: Alternative): Role | undefi
 }
 
 /** Prefers an alternative that says what the product is or names its brand, and else takes the first. */
-export function matchClause(docId: number, clause: Clause): MatchedClause | undefined {
+function matchClause(docId: number, clause: Clause): MatchedClause | undefined {
   let matched;
   for (const alternative of clause.alternatives) {
     const role = roleIn(docId, alternative);

@@ -1,7 +1,7 @@
 import { groupBy } from '@/core/search/collections';
 import { docAt, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { isDenial } from '@/core/search/language/tokens';
-import { estimatedHits, findHits, isOfKind, type Hit } from '@/core/search/matching/hits';
+import { estimatedHits, findHits, isOfKind, type Hit, type WordMatch } from '@/core/search/matching/hits';
 import { isRequired, loosen, namesKind, type Clause } from '@/core/search/matching/query';
 import { CLOSENESS } from '@/core/search/weights';
 
@@ -49,11 +49,13 @@ export function findPartialHits(index: SearchIndex, exact: readonly Clause[]): P
   const essential = rarestFirst.filter(
     (_, position) => weigh(rarestFirst.slice(position)) >= CLOSENESS.leastCoverage * total,
   );
+  const candidates = essential.flatMap(({ alternatives }) => alternatives.map((alternative) => alternative.candidates));
+  const coverageOf = ({ missed }: WordMatch): number => 1 - weigh(missed) / total;
 
   const partial: PartialHit[] = [];
-  for (const hit of findHits(index, essential, clauses)) {
-    const coverage = 1 - weigh(hit.missed) / total;
-    if (coverage < CLOSENESS.leastCoverage || !isExcusable(index, hit)) continue;
+  for (const hit of findHits(index, clauses, (match) => coverageOf(match) >= CLOSENESS.leastCoverage, candidates)) {
+    if (!isExcusable(index, hit)) continue;
+    const coverage = coverageOf(hit);
     const unsaidOf = (docId: number): number => Math.max(0, docAt(index, docId).details.length - hit.detailsMatched);
     for (const [unsaid, docIds] of groupBy(hit.docIds, unsaidOf)) {
       const cost = CLOSENESS.extraDetail * unsaid + (isOfKind(hit) ? 0 : CLOSENESS.otherKind);

@@ -1,4 +1,4 @@
-import { docAt, perWord, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { docAt, perWord, postingsOf, postingsOfEach, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { docIdOf, shortestOf, type PostingList } from '@/core/search/indexing/postings';
 import { CONTAINERS, FOODS } from '@/core/search/language/families';
 import { relatives } from '@/core/search/language/speller';
@@ -57,12 +57,10 @@ const alone = (key: string): Phrase => ({ keys: [key] });
 /** Those of the phrases that some product may have: first the shopper's own, then what stands for them. */
 function alternativesOf(index: SearchIndex, own: readonly Phrase[], synonyms: readonly Phrase[] = []): Alternative[] {
   const alternatives: Alternative[] = [];
-  // Not `map`: V8 lays its arrays out in two ways, and matching would be compiled again for the second.
-  const listsOf = (keys: readonly string[]): PostingList[] => Array.from(keys, (key) => postingsOf(index, key));
   [...own, ...synonyms].forEach(({ keys, unless }, position) => {
-    const postings = listsOf(keys);
+    const postings = postingsOfEach(index, keys);
     const candidates = shortestOf(postings);
-    const barred = unless?.length ? listsOf(unless) : undefined;
+    const barred = unless?.length ? postingsOfEach(index, unless) : undefined;
     if (candidates.length > 0)
       alternatives.push({ keys, postings, candidates, barred, isSynonym: position >= own.length });
   });

@@ -27,6 +27,8 @@ export interface Habit {
   days: number[];
 }
 
+const NO_HABIT: Habit = { present: undefined, former: [], days: [] };
+
 interface Dated extends Contender {
   days: number[];
 }
@@ -48,13 +50,14 @@ function isSuccessor(one: Dated, bought: readonly Dated[]): boolean {
 
 /** `dropped` are the shopper's regulars of the kind that the shop no longer sells. */
 export function readHabit(contenders: readonly Contender[], dropped: readonly PurchaseStat[]): Habit {
+  if (contenders.length + dropped.length === 0) return NO_HABIT;
   // A dropped product has replaced the habits before it, but cannot contest what was bought after it.
   const unreplaced = dropped.filter((gone) => contenders.every(({ stat }) => stat.lastPurchased < gone.lastPurchased));
 
   if (contenders.some(({ stat }) => !stat.gaps)) {
     // With no dates, nothing shows which of two habits is the present one.
     const [only, second] = contenders.filter(({ isStrong }) => isStrong);
-    return { present: second || unreplaced.length > 0 ? undefined : only?.stat, former: [], days: [] };
+    return { ...NO_HABIT, present: second || unreplaced.length > 0 ? undefined : only?.stat };
   }
 
   const bought = contenders.map(({ stat, isStrong }) => ({ stat, isStrong, days: daysOf(stat) }));

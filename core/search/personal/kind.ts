@@ -55,9 +55,7 @@ function otherVarieties(
 
 export function readKind(index: SearchIndex, shopper: Shopper, { query, hits: all }: TextRelevance): Kind {
   const hits = all.filter(({ relevance }) => relevance === all[0]?.relevance);
-  const docIds: number[] = [];
-  for (const { hit } of hits) for (const docId of hit.docIds) docIds.push(docId);
-
+  const docIds = ([] as number[]).concat(...hits.map(({ hit }) => hit.docIds));
   const dropped = droppedOfKind(shopper, hits);
   const ofKind = latestOf([...regularsAmong(index, shopper, docIds), ...dropped]);
   const isGuest = shopper.stats.size + shopper.dropped.length === 0;

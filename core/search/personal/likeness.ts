@@ -29,14 +29,14 @@ const splitting = (share: number): number => 4 * share * (1 - share);
 /** For each document, its position among those being compared, plus one. */
 const positionsFor = memoizeWeakly(({ docs }: SearchIndex) => new DocTable(docs.length));
 
-/** The positions of those that have a word. Its postings are far quicker to read than the documents. */
-function bearersAmong(positions: DocTable, postings: PostingList): number[] {
-  const bearers: number[] = [];
+/** Fills `bearers` with the positions of those that have a word, and counts them. */
+function findBearers(positions: DocTable, postings: PostingList, bearers: number[]): number {
+  let count = 0;
   for (const posting of postings) {
     const position = positions.get(docIdOf(posting));
-    if (position) bearers.push(position - 1);
+    if (position) bearers[count++] = position - 1;
   }
-  return bearers;
+  return count;
 }
 
 /** How like the model each of these documents is, from 0 to 1. */
@@ -45,28 +45,32 @@ export function likenessTo(
   model: Described,
   docIds: readonly number[],
   brandWeight: number = LIKENESS.brand,
-): number[] {
+): Float64Array {
   const positions = positionsFor(index);
   positions.clear();
-  const shared: number[] = [];
-  for (const docId of docIds) {
-    positions.set(docId, shared.push(model.amount && index.amounts[docId] === model.amount ? LIKENESS.size : 0));
-  }
+  const shared = new Float64Array(docIds.length);
+  docIds.forEach((docId, position) => {
+    positions.set(docId, position + 1);
+    if (model.amount && index.amounts[docId] === model.amount) shared[position] = LIKENESS.size;
+  });
 
   const features = featuresOf(index, model);
   const brand = brandWeight / features.filter(({ type }) => type === 'brand').length;
   const weights = { need: LIKENESS.need, brand, otherDiet: -LIKENESS.otherDiet };
   let lead = LIKENESS.firstWord;
   let whole = LIKENESS.size;
+  const bearers = new Array<number>(docIds.length);
   for (const { key, type } of features) {
-    const bearers = bearersAmong(positions, postingsOf(index, key));
-    const split = splitting(bearers.length / docIds.length);
+    // A word's postings are far quicker to read than the documents.
+    const count = findBearers(positions, postingsOf(index, key), bearers);
+    const split = splitting(count / docIds.length);
     if (!split) continue;
     const weight = type === 'variety' ? split + lead : weights[type];
     if (type !== 'brand') lead = 0;
     whole += Math.max(0, weight);
-    for (const position of bearers) shared[position] = (shared[position] ?? 0) + weight;
+    for (let nth = 0; nth < count; nth++) (shared[bearers[nth] as number] as number) += weight;
   }
 
-  return shared.map((weight) => Math.max(0, weight / whole));
+  for (let at = 0; at < shared.length; at++) shared[at] = Math.max(0, (shared[at] as number) / whole);
+  return shared;
 }

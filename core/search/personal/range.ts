@@ -2,9 +2,9 @@ import type { Product } from '@/core/model';
 import { indexNames, type SkusNamed } from '@/core/relisting';
 import { memoize, memoizeWeakly, tally } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
-import { docAt, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { readName } from '@/core/search/indexing/name';
-import { docIdOf, findPosting } from '@/core/search/indexing/postings';
+import { docIdOf, findPosting, NO_POSTINGS } from '@/core/search/indexing/postings';
 import { familyOf } from '@/core/search/language/families';
 import { markersOf, sensesOf } from '@/core/search/language/senses';
 import { keysOf, tokensOf } from '@/core/search/language/tokens';
@@ -29,12 +29,16 @@ export interface Range {
 
 /** The documents that are this: the products of a noun, or of a whole family. */
 export function docIdsOf(index: SearchIndex, head: string): number[] {
-  return Array.from(index.heads.get(head) ?? [], docIdOf);
+  const docIds: number[] = [];
+  for (const posting of index.heads.get(head) ?? NO_POSTINGS) docIds.push(docIdOf(posting));
+  return docIds;
 }
 
 function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
-  const brands = docIdsOf(index, noun).map((docId) => docAt(index, docId).product.brand);
-  return new Map([...tally(brands)].map(([brand, count]) => [brand, count / brands.length]));
+  const brands = docIdsOf(index, noun).map((docId) => index.brandNames[docId] as string);
+  const shares = tally(brands);
+  shares.forEach((count, brand) => shares.set(brand, count / brands.length));
+  return shares;
 }
 
 function wordShareOf(index: SearchIndex, key: string, noun: string): number {

@@ -29,7 +29,7 @@ interface Criteria {
   /** The first of those hits. */
   kind: Kind;
   /** How well each of the kind's documents suits the shopper's taste. */
-  fits: readonly number[];
+  fits: Float64Array;
   amount: Amount;
   promoOnly: boolean;
 }
@@ -68,7 +68,7 @@ export function rank(
     let lostWithFit = -1;
     for (const docId of text.hit.docIds) {
       const stat = stats.get(docId);
-      const fit = fits[position++] ?? 0;
+      const fit = position < fits.length ? (fits[position++] as number) : 0;
       if (fit <= lostWithFit && !stat && !weighsAmount) continue;
       const doc = docAt(index, docId);
       const ranked = {

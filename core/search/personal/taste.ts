@@ -9,14 +9,14 @@ import type { Note } from '@/core/search/section';
 
 /** What a shopper would choose among the products of one kind. */
 export interface Taste {
-  model?: Regular;
+  model: Regular | undefined;
   diets: typeof DIETS;
   brands: readonly string[];
   /** How well each of the kind's documents suits it. */
-  fits: readonly number[];
+  fits: Float64Array;
 }
 
-const NO_TASTE: Taste = { diets: [], brands: [], fits: [] };
+const NO_TASTE: Taste = { model: undefined, diets: [], brands: [], fits: new Float64Array() };
 
 export function readTaste(index: SearchIndex, shopper: Shopper, { docIds, model, isOtherVariety }: Kind): Taste {
   if (docIds.length < 2 || (!model && shopper.stats.size === 0)) return NO_TASTE;
@@ -24,13 +24,13 @@ export function readTaste(index: SearchIndex, shopper: Shopper, { docIds, model,
   const diets = DIETS.filter(({ key }) => (model?.doc.roles.has(key) ?? true) && keepsDiet(index, shopper, key));
   const brands = model ? [] : keptBrands(index, shopper);
   const brandWeight = isOtherVariety ? LIKENESS.brandOfOtherVariety : LIKENESS.brand;
-  const likeness = model ? likenessTo(index, model.doc, docIds, brandWeight) : [];
+  const likeness = model ? likenessTo(index, model.doc, docIds, brandWeight) : new Float64Array(docIds.length);
   if (diets.length + brands.length === 0) return { model, diets, brands, fits: likeness };
 
-  const fits = docIds.map((docId, position) => {
-    const { roles, product } = docAt(index, docId);
+  const fits = likeness.map((alike, position) => {
+    const { roles, product } = docAt(index, docIds[position]);
     const followed = diets.reduce((sum, { key }) => sum + (roles.has(key) ? FIT.diet : 0), 0);
-    return followed + (brands.includes(product.brand) ? FIT.brand : (likeness[position] ?? 0));
+    return followed + (brands.includes(product.brand) ? FIT.brand : alike);
   });
   return { model, diets, brands, fits };
 }
