@@ -6,7 +6,7 @@ import { memoize, MOST_KEPT } from '@/core/search/collections';
 import { compareText } from '@/core/text';
 
 /** A stat remembers this many days of purchase. Thousands of stats are read at each search, so it keeps no more. */
-export const KEPT_DAYS = 8;
+const KEPT_DAYS = 8;
 /** The usual quantity is the middle one of this many last orders, so that one party does not change it. */
 const QUANTITY_ORDERS = 5;
 

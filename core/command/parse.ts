@@ -38,14 +38,20 @@ const PAY = /^[^\p{L}\p{N}]*pagar[^\p{L}\p{N}]*$/iu;
 const isOtherTalk = (word: Tagged): boolean =>
   (isVerb(word) && !isRequest(word)) || isWeak(word) || tagged('not', 'question', 'noun')(word);
 
-function termsIn(words: Words): Term[] {
-  // In anything longer than "atum 3 latas", only the catalogue can tell what the count is of.
-  const mayEndInCount = words.some(isNumber) && nounPhrases(words).length === 2;
-  return cutToLength(words).flatMap((text, at) => {
-    const term = readTerm(mayEndInCount ? withCountFirst(text) : text);
-    const { mayBeTalk, mayBeList } = (at === 0 && words[0]) || {};
-    return term ? { ...term, ...(mayBeTalk && { mayBeTalk }), ...(mayBeList && { mayBeList }) } : [];
-  });
+function termsIn(mentions: readonly Words[]): Term[] {
+  const terms: Term[] = [];
+  for (const words of mentions) {
+    // In anything longer than "atum 3 latas", only the catalogue can tell what the count is of.
+    const mayEndInCount = words.some(isNumber) && nounPhrases(words).length === 2;
+    cutToLength(words).forEach((text, at) => {
+      const term = readTerm(mayEndInCount ? withCountFirst(text) : text);
+      if (!term) return;
+      if (at === 0 && words[0]?.mayBeTalk) term.mayBeTalk = true;
+      if (at === 0 && words[0]?.mayBeList) term.mayBeList = true;
+      terms.push(term);
+    });
+  }
+  return terms;
 }
 
 /** Reads what was said, typed or pasted. It needs no catalogue, and never throws. */
@@ -60,12 +66,12 @@ export function parseCommand(raw: string): ParsedCommand {
   const recount = asked.length + refused.length === 1 && asked[0]?.every(isNumber) && readFollowUp(asked[0]);
   if (recount) return recount;
 
-  const terms = asked.flatMap(termsIn);
+  const terms = termsIn(asked);
   if (qualifier) return { intent: 'refine', qualifier: textOf(qualifier), terms };
   if (terms.length > 0) return { intent: 'add', terms };
   if (words.some(tagged('pay'))) return { intent: 'pay-hint' };
 
-  const unwanted = refused.flatMap(termsIn);
+  const unwanted = termsIn(refused);
   if (unwanted.length > 0) return { intent: 'remove', terms: unwanted };
   return words.some(isOtherTalk) ? { intent: 'other' } : { intent: 'add', terms };
 }

@@ -8,6 +8,7 @@ import {
   isWeak,
   tagged,
   textOf,
+  wordAt,
   type Tagged,
   type Words,
 } from '@/core/command/grammar/tags';
@@ -111,6 +112,16 @@ export function leadOf({ talk }: Chunk): Words {
   return isPreposition(talk[start]) ? talk.slice(start) : [];
 }
 
+function continuesPhrase(word: Tagged, at: number, goods: Words): boolean {
+  const before = wordAt(goods, at - 1);
+  const earlier = wordAt(goods, at - 2);
+  const isCounted = isNumber(before) && earlier?.tag !== 'grade' && !(earlier && word.tag === 'and');
+  // "vinho para temperar a carne"
+  const isObject = earlier?.tag === 'for' && isDeterminer(word) && /[aei]r$/.test(before?.word ?? '');
+  const isAwaited = isConnective(before) || isObject || isCounted || before?.tag === 'grade';
+  return isAwaited || isPreposition(word) || isModifier(word);
+}
+
 /**
  * Parts goods into noun phrases: a noun with its number, its adjectives and what prepositions tie to it. A product is
  * one or more of them, since only the catalogue can tell "leite mimosa" from "leite pão".
@@ -118,12 +129,7 @@ export function leadOf({ talk }: Chunk): Words {
 export function nounPhrases(goods: Words): Words[] {
   const phrases: Tagged[][] = [];
   goods.forEach((word, at) => {
-    const before = goods[at - 1];
-    const isCounted = isNumber(before) && goods[at - 2]?.tag !== 'grade' && !(at > 1 && word.tag === 'and');
-    // "vinho para temperar a carne"
-    const isObject = isDeterminer(word) && goods[at - 2]?.tag === 'for' && /[aei]r$/.test(before?.word ?? '');
-    const isAwaited = isConnective(before) || isObject || isCounted || before?.tag === 'grade';
-    if (before && (isAwaited || isPreposition(word) || isModifier(word))) phrases.at(-1)?.push(word);
+    if (at > 0 && continuesPhrase(word, at, goods)) phrases.at(-1)?.push(word);
     else phrases.push([word]);
   });
   return phrases;

@@ -7,6 +7,7 @@ import {
   isPreposition,
   isTalk,
   tagged,
+  wordAt,
   type Tag,
   type Tagged,
   type Words,
@@ -130,13 +131,13 @@ const RULES: [Tag, (window: Window) => boolean][] = [
 /** The word with the class that it has among its neighbours. */
 export function inContext(each: Tagged, at: number, words: Words): Tagged {
   const { word, tag } = each;
-  if (isContent(each) && !isTalk(words[at - 1]) && !CHORE_FORMS.has(word) && words[at + 1]?.tag !== 'article')
-    return each;
+  const before = wordAt(words, at - 1);
+  if (isContent(each) && !isTalk(before) && !CHORE_FORMS.has(word) && words[at + 1]?.tag !== 'article') return each;
   const window = {
     word,
     tag,
-    earlier: words[at - 2],
-    before: words[at - 1],
+    earlier: wordAt(words, at - 2),
+    before,
     after: words[at + 1],
     later: words[at + 2],
   };

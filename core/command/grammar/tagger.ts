@@ -1,6 +1,7 @@
 import { inContext } from '@/core/command/grammar/homonyms';
 import { NAME_WORDS, TALK_WORDS, type Tag, type Tagged } from '@/core/command/grammar/tags';
 import { NUMBER_IN_WORDS } from '@/core/command/numbers';
+import { memoize, MOST_KEPT } from '@/core/search/collections';
 import { fold } from '@/core/text';
 
 /** The first list that has a spelling keeps it, and one with its accents comes before one without: "é" and "e". */
@@ -31,7 +32,7 @@ const SHAPES = new RegExp(
   ].join('|'),
 );
 
-function tagOf(word: string): Tag {
+const tagOf = memoize((word): Tag => {
   // "olá, preciso de: leite"
   if (word.endsWith(':')) return DICTIONARY.get(word.slice(0, -1)) ?? 'noun';
   if (!word.includes('-'))
@@ -40,7 +41,7 @@ function tagOf(word: string): Tag {
   if (known || !CLITIC.test(word)) return known ?? 'noun';
   const verb = DICTIONARY.get(word.replace(CLITIC, ''));
   return verb && verb in TALK_WORDS ? verb : 'do';
-}
+}, MOST_KEPT);
 
 function phraseAt(words: readonly string[], start: number): Tagged | undefined {
   if (start + 1 === words.length) return undefined;

@@ -90,6 +90,9 @@ export interface Tagged {
 }
 export type Words = readonly Tagged[];
 
+/** Reading an array before its start takes V8's slowest path. */
+export const wordAt = (words: Words, at: number): Tagged | undefined => (at < 0 ? undefined : words[at]);
+
 /** Makes a test for these tags. */
 export function tagged(...tags: Tag[]): (word: Tagged | undefined) => boolean {
   return (word) => word !== undefined && tags.includes(word.tag);

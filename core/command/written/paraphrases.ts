@@ -8,5 +8,7 @@ const PLAIN = new Map(
 const PARAPHRASE = new RegExp(`(^| )(${anyOf(...Object.values(PARAPHRASES))})(?= |$)`, 'g');
 
 /** The text with the plain wording in place of each paraphrase. */
-export const withoutParaphrases = (text: string): string =>
-  text.replace(PARAPHRASE, (_, space: string, other: string) => space + (PLAIN.get(fold(other)) ?? other));
+export function withoutParaphrases(text: string): string {
+  if (text.search(PARAPHRASE) < 0) return text;
+  return text.replace(PARAPHRASE, (_, space: string, other: string) => space + (PLAIN.get(fold(other)) ?? other));
+}

@@ -48,6 +48,7 @@ function scoreHits(
   if (!lead || (next?.connective === 'e' && index.heads.has(lead.key) && namesKind(index, next))) return { hits: [] };
 
   const hits = findFullHits(index, clauses);
+  if (allWords && hits.length === 0) return { hits: [] };
   const opening = { lead, isOneWord: !next };
   const reading = chooseReading(index, opening, hits);
   const isAsked = (hit: Hit): boolean => reading?.accepts(hit) ?? false;

@@ -74,9 +74,9 @@ export function respell(
   index: SearchIndex,
   typed: readonly Token[],
 ): { tokens: readonly Token[]; corrections: Correction[] } {
-  if (!typed.some(({ key }) => isSuspect(index, key))) return { tokens: typed, corrections: [] };
-  const tokens: Token[] = [];
   const made: Correction[] = [];
+  if (!typed.some(({ key }) => isSuspect(index, key))) return { tokens: typed, corrections: made };
+  const tokens: Token[] = [];
   for (let position = 0; position < typed.length; position++) {
     const [token, next] = [typed[position] as Token, typed[position + 1]];
     const pair = next && next.connective !== 'de' && next.connective !== 'para' ? [token.key, next.key] : [];

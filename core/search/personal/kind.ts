@@ -15,7 +15,7 @@ export interface Kind {
   isOtherVariety: boolean;
 }
 
-const grants = ({ doc }: Regular, { alternatives }: Clause): boolean =>
+const matchesClause = ({ doc }: Regular, { alternatives }: Clause): boolean =>
   alternatives.some(({ keys }) => keys.every((key) => doc.roles.has(key)));
 
 const isLater = ({ stat: a }: Regular, { stat: b }: Regular): boolean =>
@@ -34,7 +34,8 @@ function droppedOfKind({ dropped }: Shopper, hits: readonly ScoredHit[]): readon
   const named = hits[0]?.hit.matched.filter(({ clause, role }) => isRequired(clause) || role !== 'implied') ?? [];
   const nouns = new Set(hits.map(({ hit }) => hit.doc.noun));
   return dropped.filter(
-    (gone) => nouns.has(gone.doc.noun) && hasSense(gone, hits) && named.every(({ clause }) => grants(gone, clause)),
+    (gone) =>
+      nouns.has(gone.doc.noun) && hasSense(gone, hits) && named.every(({ clause }) => matchesClause(gone, clause)),
   );
 }
 

@@ -1,7 +1,7 @@
 import { memoizeWeakly } from '@/core/search/collections';
-import { postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
-import { DocTable } from '@/core/search/indexing/docTable';
-import { docIdOf, type PostingList } from '@/core/search/indexing/postings';
+import { perWord, postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { DocSet, DocTable } from '@/core/search/indexing/docTable';
+import { docIdOf } from '@/core/search/indexing/postings';
 import { DIETS, isNeed } from '@/core/search/personal/needs';
 import type { Described } from '@/core/search/personal/range';
 import { LIKENESS } from '@/core/search/personal/weights';
@@ -29,12 +29,35 @@ const splitting = (share: number): number => 4 * share * (1 - share);
 /** For each document, its position among those being compared, plus one. */
 const positionsFor = memoizeWeakly(({ docs }: SearchIndex) => new DocTable(docs.length));
 
-/** Fills `bearers` with the positions of those that have a word, and counts them. */
-function findBearers(positions: DocTable, postings: PostingList, bearers: number[]): number {
+/** A word that this share of the products have gets a set of them. Only a few hundred do. */
+const COMMON_SHARE = 1 / 256;
+
+const docSetOf = perWord((index, key) => {
+  const docSet = new DocSet(index.docs.length);
+  for (const posting of postingsOf(index, key)) docSet.add(docIdOf(posting));
+  return docSet;
+});
+
+/** The documents being compared. */
+interface Compared {
+  docIds: readonly number[];
+  positions: DocTable;
+  /** The positions of those that have one word. */
+  bearers: number[];
+}
+
+/** Fills `bearers` and counts them. It reads no document, since that is far slower. */
+function findBearers(index: SearchIndex, key: string, { docIds, positions, bearers }: Compared): number {
+  const postings = postingsOf(index, key);
   let count = 0;
-  for (const posting of postings) {
-    const position = positions.get(docIdOf(posting));
-    if (position) bearers[count++] = position - 1;
+  if (postings.length > Math.max(docIds.length, COMMON_SHARE * index.docs.length)) {
+    const docSet = docSetOf(index, key);
+    for (let at = 0; at < docIds.length; at++) if (docSet.has(docIds[at] as number)) bearers[count++] = at;
+  } else {
+    for (const posting of postings) {
+      const position = positions.get(docIdOf(posting));
+      if (position) bearers[count++] = position - 1;
+    }
   }
   return count;
 }
@@ -61,8 +84,7 @@ export function likenessTo(
   let whole = LIKENESS.size;
   const bearers = new Array<number>(docIds.length);
   for (const { key, type } of features) {
-    // A word's postings are far quicker to read than the documents.
-    const count = findBearers(positions, postingsOf(index, key), bearers);
+    const count = findBearers(index, key, { docIds, positions, bearers });
     const split = splitting(count / docIds.length);
     if (!split) continue;
     const weight = type === 'variety' ? split + lead : weights[type];

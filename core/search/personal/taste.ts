@@ -38,14 +38,15 @@ export function readTaste(index: SearchIndex, shopper: Shopper, { docIds, model,
 /** Why taste favours a product that the shopper has not bought. Only the best of those is called alike. */
 export function tasteNote(
   { model, diets, brands }: Taste,
-  { roles, product: { brand } }: Regular['doc'],
+  doc: Regular['doc'],
   fit: number,
   isBest: boolean,
 ): Note | undefined {
-  if (fit === 0) return undefined;
-  const followed = diets.find(({ key }) => roles.has(key));
+  if (fit === 0 || (!isBest && diets.length === 0)) return undefined;
+  const followed = diets.find(({ key }) => doc.roles.has(key));
   if (followed) return { kind: 'diet', diet: followed.diet };
   if (!isBest) return undefined;
+  const { brand } = doc.product;
   if (brand && (brands.includes(brand) || brand === model?.doc.product.brand)) return { kind: 'brand', brand };
   return fit >= LIKENESS.worthSaying ? { kind: 'similar' } : undefined;
 }

@@ -33,6 +33,7 @@ export function withClosingCounts(index: SearchIndex, term: Term, words: Words):
     counts(index, words.slice(0, at + 1));
   // Whoever ends on a count has said each count after its product.
   const endsOnCount = closes(words.length - 1);
+  if (!endsOnCount && !words.some(({ word }) => word === 'e')) return words;
   return words.flatMap((word, at): Tagged[] =>
     (endsOnCount || words[at + 1]?.word === 'e') && closes(at) ? [word, { word: 'x', tag: 'noun' }] : [word],
   );

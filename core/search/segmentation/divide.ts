@@ -42,7 +42,7 @@ function costOf(index: SearchIndex, span: Span, phrases: readonly Words[]): numb
 
 /** The cheapest way to cover the noun phrases with spans, as in Viterbi word segmentation. No word is left out. */
 export function divide(index: SearchIndex, phrases: readonly Words[], read: SpanReader): Span[] {
-  const isBoundary = phrases.map((phrase, at) => beginsProduct(index, phrases[at - 1] ?? [], phrase));
+  const isBoundary = phrases.map((phrase, at) => at > 0 && beginsProduct(index, phrases[at - 1] ?? [], phrase));
   const continuesBrand = (at: number): boolean =>
     index.brandPairs.has(
       phrases
@@ -56,7 +56,7 @@ export function divide(index: SearchIndex, phrases: readonly Words[], read: Span
     for (let end = start + 1; end <= Math.min(phrases.length, start + MOST_PHRASES); end++) {
       if (soFar + COSTS.answered >= (best[end]?.cost ?? Infinity)) continue;
       const covered = phrases.slice(start, end);
-      const span = read(covered.flat());
+      const span = read(([] as Words).concat(...covered));
       const cost = costOf(index, span, covered);
       if (soFar + cost < (best[end]?.cost ?? Infinity)) best[end] = { cost: soFar + cost, spans: [...spans, span] };
 

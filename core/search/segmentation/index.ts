@@ -26,6 +26,7 @@ function asWhole(index: SearchIndex, words: Words, phrases: readonly Words[], re
   if (phrases.some((phrase, at) => at > 0 && beginsProduct(index, phrases[at - 1] ?? [], phrase))) return undefined;
   const whole = read(words);
   if (!isAnswered(whole)) return undefined;
+  if (phrases.length === 1) return answered(whole);
   const joins = joinsIn(index, whole, phrases);
   // Whoever says one preposition does not leave out another: "atum em lata tomates".
   const isDoubted = joins.includes('doubtful') && words.some(isPreposition) && !whole.answers[0]?.hit.isBrand;

@@ -1,5 +1,5 @@
 import { isContent, type Tagged, type Words } from '@/core/command/grammar/tags';
-import { groupBy } from '@/core/search/collections';
+import { groupBy, memoize, MOST_KEPT } from '@/core/search/collections';
 import type { SearchIndex } from '@/core/search/indexing/buildIndex';
 import { FOODS, THINGS } from '@/core/search/language/families';
 import { SYNONYMS, withoutDiminutive } from '@/core/search/language/synonyms';
@@ -21,20 +21,13 @@ function findLoneNouns({ docs, postings }: SearchIndex): Set<string> {
   );
 }
 
-const keysByWord = new WeakMap<Tagged, string[]>();
+const keysOfSpelling = memoize((word): readonly string[] => tokenize(fold(word)).map(({ key }) => key), MOST_KEPT);
+const nounKeyOfSpelling = memoize((word) => withoutDiminutive(keysOfSpelling(word)[0] ?? ''), MOST_KEPT);
 
-/** Each word is in several spans, so its keys are kept while the word lives. */
-export function keysOfWord(word: Tagged): string[] {
-  const keys = keysByWord.get(word) ?? tokenize(fold(word.word)).map(({ key }) => key);
-  keysByWord.set(word, keys);
-  return keys;
-}
+export const keysOfWord = ({ word }: Tagged): readonly string[] => keysOfSpelling(word);
 
 /** The key of the first word that says something. */
-export function nounKeyOf(words: Words): string {
-  const noun = words.find(isContent);
-  return withoutDiminutive((noun && keysOfWord(noun)[0]) ?? '');
-}
+export const nounKeyOf = (words: Words): string => nounKeyOfSpelling(words.find(isContent)?.word ?? '');
 
 /** Whether the lexicon knows it as a thing that people buy, in this shop or another. */
 export const isGoods = (key: string): boolean => FOODS.has(key) || THINGS.has(key) || SYNONYMS.has(key);
