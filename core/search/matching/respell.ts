@@ -49,6 +49,12 @@ function correctLoanword(index: SearchIndex, key: string, before: string | undef
   return key.length >= TYPOS.inLoanword ? names.find((keys) => keys.every(isAskedFor)) : undefined;
 }
 
+/** The parser takes the preposition off "do dote", which leaves the rest of a brand. */
+function restorePreposition(index: SearchIndex, key: string): string[] | undefined {
+  const keys = rejoinPreposition(index, { key, connective: 'de' });
+  return keys?.every((word) => index.brands.has(word) && !isRare(index, word)) ? keys : undefined;
+}
+
 /** What a token stands for, unless it is a real word. `before` is the key that opens the term, if this one does not. */
 function respellToken(index: SearchIndex, token: Token, before: string | undefined): string[] | undefined {
   const { key } = token;
@@ -61,7 +67,9 @@ function respellToken(index: SearchIndex, token: Token, before: string | undefin
   const isBase = (word: string): boolean => index.speller.words.has(word) && (!!before || mayOpen(index, key, word));
   const word = diminutiveBases(key).find(isBase) ?? (before ? correctionsOfLater : correctionsOfFirst)(index, key)[0];
   if (word) return [word];
-  return isWord ? undefined : (correctLoanword(index, key, before) ?? splitJoined(index, key) ?? undefined);
+  if (isWord) return undefined;
+  const keys = correctLoanword(index, key, before) ?? splitJoined(index, key);
+  return keys ?? (before ? undefined : restorePreposition(index, key));
 }
 
 export interface Correction {

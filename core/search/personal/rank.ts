@@ -52,14 +52,14 @@ function keepIfBest(best: Ranked[], ranked: Ranked): boolean {
 }
 
 /** The best matches in order, and all that the shopper has bought, on promotion or not. */
-export function rank(
-  index: SearchIndex,
-  { stats, today }: Shopper,
-  { hits, kind, fits, amount, promoOnly }: Criteria,
-): { best: Ranked[]; bought: Ranked[] } {
+export function rank(index: SearchIndex, shopper: Shopper, criteria: Criteria): { best: Ranked[]; bought: Ranked[] } {
+  const { stats, today } = shopper;
+  const { hits, kind, fits, amount, promoOnly } = criteria;
   const best: Ranked[] = [];
   const bought: Ranked[] = [];
   const hasAmount = amount.weight !== undefined || (amount.count ?? 1) > 1;
+  // "3 peras" are loose pears, but "3 atuns" are tins, as "atum" is.
+  const meansFresh = hasAmount && !!rank(index, shopper, { ...criteria, amount: {} }).best[0]?.doc.isFresh;
   let position = 0;
   for (const text of hits) {
     // An amount never lifts a synonym or a flavouring over the shopper's own word.
@@ -77,7 +77,7 @@ export function rank(
         stat,
         score: stat ? text.relevance * habitFactor(stat, today) : text.relevance,
         tasteFit: fit,
-        amountFit: weighsAmount && suitsAmount(doc, amount) ? FIT.amount : 0,
+        amountFit: weighsAmount && suitsAmount(doc, amount, meansFresh) ? FIT.amount : 0,
         tieBreak: (index.atypicalities[docId] as number) + text.tieBreak,
       };
       if (stat) bought.push(ranked);

@@ -78,14 +78,17 @@ export function unitsOf(
 
 const hasSize = ({ roles }: ProductDoc, size: Size): boolean => marksOf(size).every((mark) => roles.has(mark));
 
-/** Among equal scores, these come first: the very weight, loose pieces for a count, or a box of just that many eggs. */
-export function suitsAmount(doc: ProductDoc, { count = 1, container, weight }: Amount): boolean {
+/**
+ * Among equal scores, these come first: the very weight, a box of just that many eggs, or loose pieces for a count of
+ * something that `meansFresh`.
+ */
+export function suitsAmount(doc: ProductDoc, { count = 1, container, weight }: Amount, meansFresh: boolean): boolean {
   if (weight) {
     const portion = hasSize(doc, weight) ? byWeight(doc, weight, 1) : undefined;
     return portion?.units === 1 && portion.isExact;
   }
   if (container && container !== 'piece') return false;
-  if (doc.isFresh) return !doc.byWeight;
+  if (doc.isFresh) return meansFresh && !doc.byWeight;
   // A multipack has a weight too, and "6 leites" does not ask for six of the smallest cartons.
   return count >= AMOUNT.fewestPieces && hasSize(doc, { count }) && !contentOf(sizesOf(doc.product));
 }

@@ -83,6 +83,8 @@ describe('a foreign brand, as a Portuguese recogniser writes it', () => {
 
   test.each([
     ['fraldas do dote', 'Fraldas Dodot'],
+    ['do dote', 'Fraldas Dodot'],
+    ['quero do dote', 'Fraldas Dodot'],
     ['esquipe', 'Detergente Skip'],
     ['quite cate', 'Chocolate Kit Kat'],
     ['ketchup ainz', 'Ketchup Heinz'],

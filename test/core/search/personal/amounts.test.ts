@@ -137,6 +137,20 @@ describe('among equal scores', () => {
       'Pera Rocha',
     ]);
   });
+
+  test('a count does not turn what is usually tinned into the fresh fish', () => {
+    const { found } = shopOf(
+      productsOf(`
+      [Mercearia > Conservas]
+      Atum em Azeite Maré | Maré | 120 g
+      Atum em Azeite Farol | Farol | 120 g
+      Atum em Azeite Bóia | Bóia | 120 g
+      Atum em Azeite Vaga | Vaga | 120 g
+      [Peixaria]
+      Lombo de Atum - Unidade 0.33 Kg`),
+    );
+    for (const command of ['atum', '3 atuns', 'atum x3']) expect(found(command)[0]).toBe('Atum em Azeite Maré');
+  });
 });
 
 test('a size after the name asks for that product, and not for more of the usual', () => {
