@@ -7,6 +7,7 @@ import { App } from '@/src/App';
 import { connectFirebase } from '@/src/firebase';
 import { queryClient } from '@/src/services/connection';
 import { useStorageStore } from '@/src/stores/saved';
+import { dismissToast } from '@/src/stores/toast';
 import { system } from '@/test/app/fakes/system';
 
 export const WINDOW = { x: 0, y: 0, width: 390, height: 844 };
@@ -49,6 +50,7 @@ export async function closeApp() {
   await wait(0);
   jest.clearAllTimers();
   queryClient.clear();
+  dismissToast();
   useStorageStore.setState(useStorageStore.getInitialState());
 }
 
