@@ -87,6 +87,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'A phone draws text only inside <Text>, even a space.',
+        },
+      ],
+    },
+  },
   { files: ['src/logger.ts'], rules: { 'no-console': 'off' } },
   { files: ['eslint.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

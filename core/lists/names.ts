@@ -37,7 +37,7 @@ export function freeName(name: string, names: readonly string[]): string {
 type Thing = Pick<ListItem, 'sku' | 'name'>;
 
 /** The same for one product, or for the same words in any case or number. A new item takes it as its id. */
-export function itemKey({ sku, name }: Thing): string {
+function itemKey({ sku, name }: Thing): string {
   if (sku !== null) return `sku:${sku}`;
   const key = `text:${fold(name).replace(/[a-z]+/g, stem)}`;
   return key.length <= MAX_ITEM_ID ? key : endingIn(key, `#${checksum(key)}`, MAX_ITEM_ID);

@@ -10,7 +10,7 @@ import { declined } from '@/src/services/requests/outcomes';
 import { recordAndSearch } from '@/src/services/requests/search';
 import { usePendingStore, useRequestsStore } from '@/src/stores/requests';
 
-export function useUnanswered(destination: Destination): Request[] {
+function useUnanswered(destination: Destination): Request[] {
   return useRequestsStore(useShallow((requests) => requestsFor(requests, destination).filter(isUnanswered)));
 }
 

@@ -26,7 +26,6 @@ function ToastBar({ kind, message, actions, dismiss }: ToastBarProps): ReactNode
   const pointerEvents = useIsRepeating() ? 'none' : 'box-none';
   return (
     <View pointerEvents={pointerEvents} style={StyleSheet.absoluteFill}>
-      {' '}
       <Snackbar
         pointerEvents={pointerEvents}
         visible
