@@ -1,19 +1,14 @@
 import { rejectionOf, unitsOf } from '@/core/cart';
-import type { Destination } from '@/core/destination';
 import { answersOf } from '@/core/requests/states';
 import { unitsInSwap, unitsPerTap, type Card } from '@/core/requests/steps';
 import { goBack } from '@/src/navigation/navigator';
 import { present } from '@/src/presenter';
-import { contentsOf, unitsHeld, type Held } from '@/src/services/destination';
+import { contentsOf, unitsHeld } from '@/src/services/destination';
 import { addCards, answerOf, stepRow, swapFor, takeOneBack, takeUsualQuantities } from '@/src/services/requests/answer';
 import { useCartStore } from '@/src/stores/cart';
 import { useListsStore } from '@/src/stores/lists';
 import { dismissToast } from '@/src/stores/toast';
 import { moveOn, useVisitStore } from '@/src/stores/visit';
-
-export function useContents(destination: Destination): Held[] | undefined {
-  return contentsOf(destination, useCartStore().cart, useListsStore());
-}
 
 /** Selects the number alone, so that a tap draws only its own card again. */
 function useHeld({ request: { destination }, match: { product } }: Card): number {

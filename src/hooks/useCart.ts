@@ -1,6 +1,7 @@
 import { rejectionOf, unitsOf, type Line } from '@/core/cart';
 import type { Rejection } from '@/core/handoff/schema';
 import { costOf, type Cost } from '@/core/money';
+import { useDeferredBehind } from '@/src/hooks/useDeferredBehind';
 import { useToday } from '@/src/hooks/useToday';
 import { present } from '@/src/presenter';
 import { describeListProblem } from '@/src/presenter/lists';
@@ -31,7 +32,7 @@ function saveAsList(name: string): string | null {
 }
 
 export function useCart(): CartView {
-  const lines = useCartStore(({ cart }) => cart.lines);
+  const lines = useDeferredBehind(useCartStore(({ cart }) => cart.lines));
   return { lines, cost: costOf(lines, useToday()), actions, saveAsList };
 }
 

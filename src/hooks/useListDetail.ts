@@ -52,7 +52,7 @@ function actionsFor(listId: string): ItemActions {
 
 export function useListDetail(listId: string): ListDetail {
   const list = useListsStore((lists) => liveList(lists, listId));
-  const deletedElsewhere = useListsStore(({ [listId]: held }) => (held?.isDeletedElsewhere ? held : undefined));
+  const deletedElsewhere = useListsStore((lists) => (lists[listId]?.isDeletedElsewhere ? lists[listId] : undefined));
   useFocusEffect(useCallback(() => watchLists(listId), [listId]));
   return { list, deletedElsewhere, actions: actionsFor(listId) };
 }

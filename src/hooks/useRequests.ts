@@ -4,15 +4,12 @@ import type { Choice } from '@/core/model';
 import { isUnanswered, requestsFor } from '@/core/requests/collection';
 import type { Request } from '@/core/requests/schema';
 import { replacementOf } from '@/core/requests/states';
+import { useDeferredBehind } from '@/src/hooks/useDeferredBehind';
 import { present } from '@/src/presenter';
 import { showRequests } from '@/src/presenter/visit';
 import { declined } from '@/src/services/requests/outcomes';
 import { recordAndSearch } from '@/src/services/requests/search';
 import { usePendingStore, useRequestsStore } from '@/src/stores/requests';
-
-function useUnanswered(destination: Destination): Request[] {
-  return useRequestsStore(useShallow((requests) => requestsFor(requests, destination).filter(isUnanswered)));
-}
 
 export function useIsPending({ id }: Request): boolean {
   return usePendingStore(({ ids }) => ids.includes(id));
@@ -21,8 +18,10 @@ export function useIsPending({ id }: Request): boolean {
 /** What is left to choose. A request that is being searched for the first time is not left yet. */
 export function useLeftToChoose(destination: Destination): { requests: Request[]; show: () => void } {
   const pending = usePendingStore(({ ids }) => ids);
+  const isLeft = (request: Request): boolean => isUnanswered(request) && !pending.includes(request.id);
+  const requests = useRequestsStore(useShallow((all) => requestsFor(all, destination).filter(isLeft)));
   return {
-    requests: useUnanswered(destination).filter(({ id }) => !pending.includes(id)),
+    requests: useDeferredBehind(requests),
     show: () => showRequests({ destination, askedAt: 0 }),
   };
 }

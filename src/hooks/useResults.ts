@@ -1,17 +1,19 @@
+import { useDeferredValue } from 'react';
 import { wordsOf } from '@/core/command/term';
 import type { Destination } from '@/core/destination';
 import { isUnanswered } from '@/core/requests/collection';
 import type { WaitingRequest } from '@/core/requests/schema';
 import { isScan } from '@/core/requests/states';
 import { bulkChoice, cardCount, checklistOf, topSection, type BulkChoice, type Checklist } from '@/core/requests/visit';
-import { useContents } from '@/src/hooks/useCard';
 import { useTask, type Task } from '@/src/hooks/useTask';
 import { present } from '@/src/presenter';
-import { unitsHeld } from '@/src/services/destination';
+import { contentsOf, unitsHeld } from '@/src/services/destination';
 import { addCards, dismissRequests, takeUsualQuantities } from '@/src/services/requests/answer';
 import type { CommandOutcome } from '@/src/services/requests/outcomes';
 import { resume } from '@/src/services/requests/resume';
 import { whilePending } from '@/src/services/requests/search';
+import { useCartStore } from '@/src/stores/cart';
+import { useListsStore } from '@/src/stores/lists';
 import { usePendingStore, useRequestsStore } from '@/src/stores/requests';
 import { moveOn, useVisitStore } from '@/src/stores/visit';
 
@@ -39,10 +41,11 @@ const showEarlier = (): void => useVisitStore.setState({ since: 0, look: null })
 const toggleBox = (): void => useVisitStore.setState(({ box }) => ({ box: box ? null : { retrying: null } }));
 
 export function useResults(destination: Destination): ResultsView {
-  const requests = useRequestsStore();
-  const visit = { ...useVisitStore(), destination };
-  const pending = usePendingStore(({ ids }) => ids);
-  const contents = useContents(destination);
+  // A tap's own card and its toast are drawn first, and the rest of the checklist just after.
+  const requests = useDeferredValue(useRequestsStore());
+  const visit = { ...useDeferredValue(useVisitStore()), destination };
+  const pending = useDeferredValue(usePendingStore(({ ids }) => ids));
+  const contents = contentsOf(destination, useDeferredValue(useCartStore().cart), useDeferredValue(useListsStore()));
 
   const checklist = checklistOf(requests, visit);
   const top = topSection(checklist, visit);

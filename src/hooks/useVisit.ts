@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { dismissRequests } from '@/src/services/requests/answer';
 import { currentRequests } from '@/src/stores/requests';
 import { noteShift } from '@/src/stores/tap';
@@ -22,7 +22,7 @@ function dropLook(): void {
 /** Ties the visit to the Results screen. */
 export function useVisit(): { turn: number; setIsTouching: (isTouching: boolean) => void } {
   const navigation = useNavigation();
-  const unfolded = useVisitStore((visit) => visit.unfolded);
+  const unfolded = useDeferredValue(useVisitStore((visit) => visit.unfolded));
   const [isTouching, setIsTouching] = useState(false);
 
   useFocusEffect(showWhileFocused);
@@ -39,5 +39,5 @@ export function useVisit(): { turn: number; setIsTouching: (isTouching: boolean)
     return () => clearTimeout(timer);
   }, [isTouching, unfolded]);
 
-  return { turn: useVisitStore(({ turn }) => turn), setIsTouching };
+  return { turn: useDeferredValue(useVisitStore(({ turn }) => turn)), setIsTouching };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Card } from '@/core/requests/steps';
 import { ProductRow } from '@/src/components/product/ProductRow';
@@ -7,7 +7,7 @@ import { Stepper } from '@/src/components/ui/Stepper';
 import { Text } from '@/src/components/ui/Text';
 import { useAnswer } from '@/src/hooks/useCard';
 
-export function AnswerRow({ request, match }: Card): ReactNode {
+export const AnswerRow = memo(function AnswerRow({ request, match }: Card): ReactNode {
   const { t } = useTranslation();
   const { held, raise, lower, swap, takeUsual } = useAnswer({ request, match });
   const { product, usualQuantity: quantity } = match;
@@ -33,4 +33,4 @@ export function AnswerRow({ request, match }: Card): ReactNode {
       <Stepper name={name} quantity={held} onLower={lower} onRaise={raise} />
     </ProductRow>
   );
-}
+});

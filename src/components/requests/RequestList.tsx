@@ -45,7 +45,8 @@ export function RequestList({ destination, results }: RequestListProps): ReactNo
       {...pageScroll}
       data={rows}
       renderItem={({ item }) => item}
-      initialNumToRender={3}
+      initialNumToRender={2}
+      maxToRenderPerBatch={3}
       windowSize={5}
       onTouchStart={() => setIsTouching(true)}
       onTouchEnd={() => setIsTouching(false)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
@@ -27,7 +27,7 @@ function restOf(text: string, leftOut: string): string {
   return words.filter((_, index) => !stray.includes(index)).join(' ');
 }
 
-export function ResultSection({ request, cardCount, isTop }: ResultSectionProps): ReactNode {
+export const ResultSection = memo(function ResultSection({ request, cardCount, isTop }: ResultSectionProps): ReactNode {
   const { t } = useTranslation();
   const { close, toggleMore, keepAsText } = useRequestActions(request);
   const { term } = request;
@@ -83,7 +83,7 @@ export function ResultSection({ request, cardCount, isTop }: ResultSectionProps)
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, marginRight: -space.sm },

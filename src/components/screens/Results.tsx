@@ -30,7 +30,7 @@ export function Results({ route }: NativeStackScreenProps<Routes, 'Results'>): R
 
   const footer = (
     <>
-      {main && <ActionButton key={main.label} {...main} />}
+      {main && <ActionButton {...main} />}
       {!isListening && (
         <View style={styles.row}>
           <View style={styles.fill}>
