@@ -22,17 +22,17 @@ export interface Listings {
 
 const spellingOf = (name: string): string => fold(name).replace(/[^a-z\d]/g, '');
 
-export function indexNames(products: readonly Product[]): SkusNamed {
+export function indexNames(products: () => readonly Product[]): SkusNamed {
   let bySpelling: Map<string, Product[]> | undefined;
   // The same names come with each of a shopper's searches, and folding them all would take longer than the search.
   return memoize((name) => {
-    bySpelling ??= groupBy(products, (product) => spellingOf(product.name));
+    bySpelling ??= groupBy(products(), (product) => spellingOf(product.name));
     return (name && bySpelling.get(spellingOf(name))?.map(({ sku }) => sku)) || [];
   });
 }
 
 export function indexListings(products: readonly Product[]): Listings {
-  return { bySku: new Map(products.map((product) => [product.sku, product])), skusNamed: indexNames(products) };
+  return { bySku: new Map(products.map((product) => [product.sku, product])), skusNamed: indexNames(() => products) };
 }
 
 function joined(earlier: PurchaseStat, later: PurchaseStat): PurchaseStat {

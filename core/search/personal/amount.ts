@@ -26,13 +26,16 @@ const LONGEST_LIST_LINE = 5;
 const OF = /^d[eoa]s?$/;
 const HAS_UNIT = new RegExp(`(?<![a-z])${SIZE_UNIT}\\b`);
 const MAY_OPEN_WEIGHT = new RegExp(`^(?:\\d|meio |quarto |${NUMBER_IN_WORDS}|${SIZE_UNIT} )`);
+const OPENS_WITH_WORD = /^[a-z]+ /;
 /** What a recipe counts. One unit of any product holds enough of them. */
 const RECIPE_PIECES = /^(?:dente|folha|raminho|talo|pé|pau|rodela|gomo)s? de /;
 
 /** The longest of the runs of words that is one weight or volume, and nothing else. */
 function findWeight(wordCount: number, run: (length: number) => string[]): { weight?: Size; length: number } {
   for (let length = Math.min(LONGEST_WEIGHT, wordCount - 1); length > 0; length--) {
-    const { sizes, rest } = takeSizes(run(length).join(' '));
+    const text = run(length).join(' ');
+    if (OPENS_WITH_WORD.test(text) && !MAY_OPEN_WEIGHT.test(text)) continue;
+    const { sizes, rest } = takeSizes(text);
     const [weight, other] = sizes;
     if (weight?.amount && !weight.count && !other && !/\w/.test(rest)) return { weight, length };
   }

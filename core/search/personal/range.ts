@@ -68,7 +68,7 @@ export function describeName(index: SearchIndex, name: string): Described {
 
 function learnRange(index: SearchIndex): Range {
   return {
-    skusNamed: indexNames(index.docs.map(({ product }) => product)),
+    skusNamed: indexNames(() => index.docs.map(({ product }) => product)),
     describeDropped: memoize((name) => describeName(index, name)),
     brandShares: memoize((noun) => brandSharesOf(index, noun)),
     wordShares: memoize((key) => memoize((noun) => wordShareOf(index, key, noun))),
