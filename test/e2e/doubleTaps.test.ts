@@ -6,6 +6,7 @@ import {
   COFFEE_ON_PROMOTION,
   EGGS,
   expect,
+  inSixes,
   MILK,
   SOLD_OUT,
   test,
@@ -141,6 +142,23 @@ for (const viewport of [
       await doubleTap(app.button('Choose another'));
       await app.expectCart({ [SOLD_OUT]: 1 });
       expect([sends.count, context.pages().length]).toEqual([2, 2]);
+    });
+
+    test('a double tap takes the usual quantity once, and keeps words as text once', async ({ app, stack }) => {
+      await app.signIn(
+        stack.newCustomer(...[MILK, BUTTER, EGGS].map((name) => inSixes(bought(stack.product(name), 8)))).email,
+      );
+      await app.type('leite mais manteiga mais ovos');
+      await app.tap('Add my 3 usual products');
+      await doubleTap(app.button('Take 6, as usual').first());
+      await doubleTap(app.button('Take the usual quantities'));
+      await app.expectCart({ [MILK]: 6, [BUTTER]: 6, [EGGS]: 6 });
+
+      await app.createList('Semana');
+      await app.type('arroz mais atum');
+      await doubleTap(app.button('Keep as text').first());
+      await app.tap('Back to the list');
+      await app.expectItems('arroz.*1×');
     });
 
     test('a double tap on a list adds it once, removes one item, and confirms no deletion', async ({ guest: app }) => {

@@ -1,4 +1,4 @@
-import { bought, BREAD, BUTTER, EGGS, expect, MILK, SKIMMED, test as base } from '@/test/e2e/shopping';
+import { bought, BREAD, BUTTER, EGGS, expect, inSixes, MILK, SKIMMED, test as base } from '@/test/e2e/shopping';
 
 const test = base.extend({
   async app({ app, stack }, provide) {
@@ -99,12 +99,9 @@ test('follow-ups work offline, reach back a minute, and need their cards on scre
 });
 
 base('the usual quantity is offered on the toast, on the row and for all rows', async ({ app, stack }) => {
-  const inSixes = (name: string) =>
-    bought(stack.product(name), 8).map((order) => ({
-      ...order,
-      lines: order.lines.map((line) => ({ ...line, quantity: 6 })),
-    }));
-  await app.signIn(stack.newCustomer(...[MILK, BUTTER, EGGS, BREAD].map(inSixes)).email);
+  await app.signIn(
+    stack.newCustomer(...[MILK, BUTTER, EGGS, BREAD].map((name) => inSixes(bought(stack.product(name), 8)))).email,
+  );
   await app.type('leite');
   await app.tap('Take 6, as usual');
   await app.type('manteiga mais ovos mais pão');

@@ -1,4 +1,5 @@
 import type { Locator, Route } from '@playwright/test';
+import type { Order } from '@/core/purchases';
 import { test as base, expect } from '@/test/support/browser';
 import type { Phone } from '@/test/support/phone';
 import type { TestStack } from '@/test/support/stack';
@@ -12,6 +13,9 @@ export const BREAD = 'Pão de Centeio Forno da Vila';
 export const EGGS = 'Ovos de Solo Classe M Quinta do Galo';
 export const COFFEE_ON_PROMOTION = 'Café Moído Lote Intenso Farol';
 export const SOLD_OUT = 'Baguete Rústica';
+
+export const inSixes = (orders: Order[]) =>
+  orders.map((order) => ({ ...order, lines: order.lines.map((line) => ({ ...line, quantity: 6 })) }));
 
 /** What a shopper does and sees on one phone, in English. */
 function shopWith(phone: Phone, stack: TestStack) {
