@@ -14,29 +14,19 @@ const rememberedOn = memoize((today) => {
   return (stat: PurchaseStat): boolean => isRegular(stat) && stat.lastPurchased > since;
 });
 
-function rememberedRegulars(index: SearchIndex, shopper: Shopper): Regular[] {
-  const isRemembered = rememberedOn(shopper.today);
-  return regularsAmong(index, shopper, [...shopper.stats.keys()]).filter(({ stat }) => isRemembered(stat));
-}
-
 /** Whether the household keeps the diet that this key stands for, across kinds of product. */
 export function keepsDiet(index: SearchIndex, shopper: Shopper, key: string): boolean {
   const isRemembered = rememberedOn(shopper.today);
   const following = regularsWith(index, shopper, key).filter(({ stat }) => isRemembered(stat));
   if (kindsAmong(following) < DIET.leastKinds) return false;
   const share = following.length / [...shopper.stats.values()].filter(isRemembered).length;
-  if (share >= DIET.sureShare) return true;
-  if (share < (DIET.lift * docFrequency(index, key)) / index.docs.length) return false;
-
-  // Much ham is labelled gluten-free, so a household that eats ham has some of that by chance.
-  const shareIn = rangeOf(index).wordShares(key);
-  const byChance = rememberedRegulars(index, shopper).reduce((sum, { doc }) => sum + shareIn(doc.noun), 0);
-  return following.length >= byChance + DIET.deviations * Math.sqrt(byChance);
+  return share >= Math.min(DIET.sureShare, (DIET.lift * docFrequency(index, key)) / index.docs.length);
 }
 
 /** The brands that the household keeps to across kinds of product. */
 export function keptBrands(index: SearchIndex, shopper: Shopper): string[] {
-  const regulars = rememberedRegulars(index, shopper);
+  const isRemembered = rememberedOn(shopper.today);
+  const regulars = regularsAmong(index, shopper, [...shopper.stats.keys()]).filter(({ stat }) => isRemembered(stat));
   const kinds = tally(regulars.map(({ doc }) => doc.noun));
   const { brandShares } = rangeOf(index);
   const isBeyondChance = (brand: string, bought: number): boolean => {

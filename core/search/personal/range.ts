@@ -2,9 +2,9 @@ import type { Product } from '@/core/model';
 import { indexNames, type SkusNamed } from '@/core/relisting';
 import { memoize, memoizeWeakly, tally } from '@/core/search/collections';
 import type { ProductDoc } from '@/core/search/document';
-import { postingsOf, type SearchIndex } from '@/core/search/indexing/buildIndex';
+import { type SearchIndex } from '@/core/search/indexing/buildIndex';
 import { readName } from '@/core/search/indexing/name';
-import { docIdOf, findPosting, NO_POSTINGS } from '@/core/search/indexing/postings';
+import { docIdOf, NO_POSTINGS } from '@/core/search/indexing/postings';
 import { familyOf } from '@/core/search/language/families';
 import { markersOf, sensesOf } from '@/core/search/language/senses';
 import { keysOf, tokensOf } from '@/core/search/language/tokens';
@@ -22,8 +22,6 @@ export interface Range {
   describeDropped: (name: string) => Described;
   /** The share of a noun's products that each brand has. */
   brandShares: (noun: string) => ReadonlyMap<string, number>;
-  /** The share of a noun's products that have a word. */
-  wordShares: (key: string) => (noun: string) => number;
   keysOfBrand: (brand: string) => readonly string[];
 }
 
@@ -39,12 +37,6 @@ function brandSharesOf(index: SearchIndex, noun: string): Map<string, number> {
   const shares = tally(brands);
   shares.forEach((count, brand) => shares.set(brand, count / brands.length));
   return shares;
-}
-
-function wordShareOf(index: SearchIndex, key: string, noun: string): number {
-  const docIds = docIdsOf(index, noun);
-  const postings = postingsOf(index, key);
-  return docIds.filter((docId) => findPosting(postings, docId) !== undefined).length / (docIds.length || 1);
 }
 
 export function describeName(index: SearchIndex, name: string): Described {
@@ -71,7 +63,6 @@ function learnRange(index: SearchIndex): Range {
     skusNamed: indexNames(() => index.docs.map(({ product }) => product)),
     describeDropped: memoize((name) => describeName(index, name)),
     brandShares: memoize((noun) => brandSharesOf(index, noun)),
-    wordShares: memoize((key) => memoize((noun) => wordShareOf(index, key, noun))),
     keysOfBrand: memoize(keysOf),
   };
 }

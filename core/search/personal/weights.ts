@@ -36,8 +36,6 @@ export const DIET = {
   leastKinds: 2,
   /** And they follow it this many times more often than the shop's products do. */
   lift: 3,
-  /** And they are this many standard deviations more than if it picked at random in the kinds that it buys. */
-  deviations: 2,
   /** This share of its regulars is enough in any shop, even one that is largely organic. */
   sureShare: 0.25,
 };
